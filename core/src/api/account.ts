@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { scheduleEntrySchema } from '../schedule';
+import { instantSchema } from '../session/schema';
+import { nameField } from './fields';
+
+export const ROLES = ['patient', 'clinician', 'admin'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** The version of the consent text that the app shows. */
+export const CONSENT_VERSION = '1';
+
+export const userSchema = z.object({
+  id: z.uuid(),
+  /** The e-mail address that signs in. */
+  authSubject: z.string(),
+  /** Null until enrolment. An unlinked patient keeps the role and has no facility. */
+  role: z.enum(ROLES).nullable(),
+  facilityId: z.uuid().nullable(),
+  /** Empty for a patient who has not consented yet. */
+  displayName: z.string(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const facilitySchema = z.object({
+  id: z.uuid(),
+  name: z.string(),
+  country: z.string().length(2),
+  timezone: z.string(),
+  phone: z.string(),
+  emergencyPhone: z.string(),
+});
+export type Facility = z.infer<typeof facilitySchema>;
+
+const choices = { monitoring: z.boolean(), sharing: z.boolean(), reminders: z.boolean() };
+export type ConsentChoices = Record<keyof typeof choices, boolean>;
+
+export const consentSchema = z.object({
+  id: z.uuid(),
+  userId: z.uuid(),
+  ...choices,
+  version: z.string(),
+  givenAt: instantSchema,
+  withdrawnAt: instantSchema.nullable(),
+});
+export type Consent = z.infer<typeof consentSchema>;
+
+export const consentChangeSchema = z.object({
+  ...choices,
+  version: z.string().regex(/^[\w.-]{1,20}$/),
+  /** Required with the first consent. */
+  displayName: nameField.optional(),
+  /**
+   * Marks a withdrawal that may have waited offline: only the choices that are false apply, so it can
+   * never switch back on what another phone has switched off meanwhile.
+   */
+  withdrawOnly: z.boolean().optional(),
+});
+
+export const scheduleSchema = z.object({
+  patientId: z.uuid(),
+  /** Rises with each edit. An edit names the revision that it started from. */
+  revision: z.int(),
+  entries: z.array(scheduleEntrySchema.extend({ lastSetBy: z.uuid().nullable(), updatedAt: instantSchema.nullable() })),
+});
+export type Schedule = z.infer<typeof scheduleSchema>;
+
+export const accountSchema = z.object({
+  user: userSchema,
+  facility: facilitySchema.nullable(),
+  /** The patient's current consent record. */
+  consent: consentSchema.nullable(),
+  /** True from joining a facility until the patient has answered its consent screen. */
+  consentNeeded: z.boolean(),
+  firstConsentAt: instantSchema.nullable(),
+  /** When a clinician last marked this patient's results as reviewed. */
+  reviewedAt: instantSchema.nullable(),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const signedInSchema = z.object({ token: z.string(), account: accountSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const passkeySchema = z.object({
+  id: z.string(),
+  createdAt: instantSchema,
+  lastUsedAt: instantSchema.nullable(),
+});

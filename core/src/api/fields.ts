@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+// Messages are keys of `fieldErrors` in the app's texts, so one rule serves the form and the server.
+
+/** No 0, O, 1, I or L, which look alike. */
+export const ENROLMENT_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const ENROLMENT_CODE_LENGTH = 8;
+export const SIGN_IN_CODE_LENGTH = 6;
+
+const withoutSeparators = (typed: string) => typed.normalize('NFKC').replace(/[\s\u200b\u2010-\u2015-]/g, '');
+const NO_CONTROL_CHARACTERS = /^[^\p{Cc}\p{Cs}]*$/u;
+
+export const emailField = z.string().trim().toLowerCase().max(254, 'emailInvalid').check(z.email('emailInvalid'));
+
+export const signInCodeField = z
+  .string()
+  .overwrite(withoutSeparators)
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), 'signInCodeFormat');
+
+export const enrolmentCodeField = z
+  .string()
+  .overwrite(withoutSeparators)
+  .toUpperCase()
+  .length(ENROLMENT_CODE_LENGTH, 'enrolmentCodeLength')
+  .regex(new RegExp(`^[${ENROLMENT_ALPHABET}]*$`), 'enrolmentCodeCharacters');
+
+export const textField = (maxLength: number) =>
+  z
+    .string()
+    .overwrite((typed) => typed.normalize('NFC').replace(/\s+/g, ' ').trim())
+    .max(maxLength, 'tooLong')
+    .regex(NO_CONTROL_CHARACTERS, 'controlCharacters');
+
+export const nameField = textField(100).min(1, 'nameRequired');
+
+export const phoneField = textField(40).regex(
+  /^\+?[\d ()./\u2010-\u2015-]*\d{2}[\d ()./\u2010-\u2015-]*$/,
+  'phoneInvalid',
+);

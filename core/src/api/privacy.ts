@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { instantSchema, receivedSessionSchema } from '../session/schema';
+import { consentSchema, facilitySchema, passkeySchema, scheduleSchema, userSchema } from './account';
+
+export const accessEntrySchema = z.object({
+  at: instantSchema,
+  viewerName: z.string(),
+  facilityName: z.string(),
+  action: z.enum(['viewed', 'exported']),
+});
+export type AccessEntry = z.infer<typeof accessEntrySchema>;
+
+export const deviceSchema = z.object({ installationId: z.uuid(), platform: z.enum(['ios', 'android']) });
+
+export const deviceRegistrationSchema = deviceSchema.extend({
+  userId: z.uuid(),
+  /** Always empty: reminders are local, and no push service is used. */
+  pushHandle: z.literal(''),
+  tags: z.array(z.string()),
+});
+
+export const deletionRequestSchema = z.object({
+  id: z.uuid(),
+  userId: z.uuid(),
+  requestedAt: instantSchema,
+  state: z.enum(['received', 'processing', 'done']),
+});
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+export const exportSchema = z.object({
+  exportedAt: instantSchema,
+  user: userSchema,
+  facility: facilitySchema.nullable(),
+  recordNumber: z.string(),
+  consents: z.array(consentSchema),
+  schedule: scheduleSchema,
+  sessions: z.array(receivedSessionSchema),
+  accessLog: z.array(accessEntrySchema),
+  devices: z.array(deviceRegistrationSchema),
+  passkeys: z.array(passkeySchema),
+});
+export type ServerExport = z.infer<typeof exportSchema>;

@@ -1,0 +1,127 @@
+import { HANDS } from './dexterity/schema';
+import { isSessionOf, type Session, type SessionOf } from './session/schema';
+import type { TaskType } from './tasks';
+import { EYES, type Contrast } from './vision/schema';
+
+export type MeasureId =
+  | 'steps'
+  | 'cadence'
+  | 'speed'
+  | 'pinches'
+  | 'pinchTime'
+  | 'correct'
+  | 'errors'
+  | 'lettersFull'
+  | 'lettersLow'
+  | 'lettersFaint'
+  | 'fatigue'
+  | 'mood';
+export type SeriesId = 'all' | 'dominant' | 'nonDominant' | 'right' | 'left' | 'subA' | 'subB';
+export type Unit = 'steps' | 'stepsPerMin' | 'metresPerS' | 'pinches' | 'ms' | 'answers' | 'letters' | 'points';
+
+export interface Series {
+  id: SeriesId;
+  /** Undefined where the session did not measure it, such as a skipped hand or eye. */
+  read: (session: Session) => number | undefined;
+}
+
+export interface Measure {
+  id: MeasureId;
+  taskType: TaskType;
+  unit: Unit;
+  decimals: number;
+  better: 'higher' | 'lower';
+  /** The published size of a real change. Measures without one show a usual range only. */
+  realChange?: { points: number } | { fraction: number };
+  series: Series[];
+}
+
+function seriesOf<Task extends TaskType, Id extends SeriesId>(
+  taskType: Task,
+  ids: readonly Id[],
+  read: (results: SessionOf<Task>['results'], id: Id) => number | null | undefined,
+): Pick<Measure, 'taskType' | 'series'> {
+  const series = ids.map((id) => ({
+    id,
+    read: (session: Session) => (isSessionOf(taskType, session) ? (read(session.results, id) ?? undefined) : undefined),
+  }));
+  return { taskType, series };
+}
+
+const ONE = ['all'] as const;
+
+const letters = (id: MeasureId, contrast: Contrast): Measure => ({
+  id,
+  unit: 'letters',
+  decimals: 0,
+  better: 'higher',
+  realChange: { points: 7 },
+  ...seriesOf(
+    'vision',
+    EYES,
+    (rows, eye) => rows.find((row) => row.eye === eye && row.contrast === contrast)?.correctLetters,
+  ),
+});
+
+/** Every number that is shown, charted or exported. A task's first measure leads. */
+export const MEASURES: readonly Measure[] = [
+  {
+    id: 'steps',
+    unit: 'steps',
+    decimals: 0,
+    better: 'higher',
+    realChange: { fraction: 0.2 },
+    ...seriesOf('walk', ONE, ([row]) => row?.steps),
+  },
+  {
+    id: 'cadence',
+    unit: 'stepsPerMin',
+    decimals: 1,
+    better: 'higher',
+    ...seriesOf('walk', ONE, ([row]) => row?.cadence),
+  },
+  { id: 'speed', unit: 'metresPerS', decimals: 2, better: 'higher', ...seriesOf('walk', ONE, ([row]) => row?.speedMs) },
+  {
+    id: 'pinches',
+    unit: 'pinches',
+    decimals: 0,
+    better: 'higher',
+    ...seriesOf('dexterity', HANDS, (rows, hand) => rows.find((row) => row.hand === hand)?.pinches),
+  },
+  {
+    id: 'pinchTime',
+    unit: 'ms',
+    decimals: 0,
+    better: 'lower',
+    ...seriesOf('dexterity', HANDS, (rows, hand) => rows.find((row) => row.hand === hand)?.meanMs),
+  },
+  {
+    id: 'correct',
+    unit: 'answers',
+    decimals: 0,
+    better: 'higher',
+    realChange: { points: 8 },
+    ...seriesOf('cognition', ONE, ([row]) => row?.correct),
+  },
+  {
+    id: 'errors',
+    unit: 'answers',
+    decimals: 0,
+    better: 'lower',
+    ...seriesOf('cognition', ONE, ([row]) => row?.errors),
+  },
+  letters('lettersFull', 1),
+  letters('lettersLow', 0.025),
+  letters('lettersFaint', 0.0125),
+  { id: 'fatigue', unit: 'points', decimals: 0, better: 'lower', ...seriesOf('fatigueQ', ONE, ([row]) => row?.total) },
+  {
+    id: 'mood',
+    unit: 'points',
+    decimals: 0,
+    better: 'lower',
+    ...seriesOf('moodQ', ['subA', 'subB'], ([row], subscale) => row?.[subscale]),
+  },
+];
+
+export const measuresOf = (taskType: TaskType): Measure[] =>
+  MEASURES.filter((measure) => measure.taskType === taskType);

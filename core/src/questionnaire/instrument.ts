@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { sum } from '../statistics';
+import { INSTRUMENT_KINDS, type QuestionnaireResponse } from './schema';
+
+const wording = z.string().trim().min(1).max(500);
+
+export const instrumentSchema = z.object({
+  id: z.string().regex(/^[a-z0-9-]{1,50}$/),
+  version: z.string().regex(/^[\w.-]{1,20}$/),
+  kind: z.enum(INSTRUMENT_KINDS),
+  name: z.string().trim().min(1).max(120),
+  language: z.string().min(2).max(20),
+  rightsHolder: wording,
+  validated: z.boolean(),
+  instructions: wording,
+  items: z
+    .array(
+      z.object({
+        text: wording,
+        subscale: z.enum(['subA', 'subB']).optional(),
+        options: z.array(z.object({ label: wording, score: z.int() })).max(10),
+      }),
+    )
+    .max(50),
+});
+export type Instrument = z.infer<typeof instrumentSchema>;
+
+export const instrumentIdOf = ({ id, version }: Pick<Instrument, 'id' | 'version'>): string => `${id}@${version}`;
+
+export function scoreAnswers(
+  { items }: Instrument,
+  answers: readonly number[],
+): Pick<QuestionnaireResponse, 'total' | 'subA' | 'subB'> {
+  const subtotal = (subscale: 'subA' | 'subB') => {
+    const scores = answers.filter((_, index) => items[index]?.subscale === subscale);
+    return scores.length > 0 ? sum(scores) : null;
+  };
+  return { total: sum(answers), subA: subtotal('subA'), subB: subtotal('subB') };
+}

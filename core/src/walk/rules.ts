@@ -1,0 +1,19 @@
+import type { Flag } from '../session/flags';
+import { roundTo } from '../statistics';
+import { WALK_DURATION_S, type WalkResult } from './schema';
+
+export const MIN_VALID_STEPS = 40;
+const LONG_REST_S = 15;
+const STEP_LENGTH_PER_HEIGHT = 0.415;
+const DEFAULT_STEP_LENGTH_M = 0.7;
+
+export function walkPace(steps: number, heightCm: number | null): Pick<WalkResult, 'cadence' | 'speedMs'> {
+  const cadence = steps / (WALK_DURATION_S / 60);
+  const stepLengthM = heightCm === null ? DEFAULT_STEP_LENGTH_M : (STEP_LENGTH_PER_HEIGHT * heightCm) / 100;
+  return { cadence, speedMs: roundTo((cadence / 60) * stepLengthM, 2) };
+}
+
+export function walkFlags({ steps, restS }: Pick<WalkResult, 'steps' | 'restS'>): Flag[] {
+  if (steps < MIN_VALID_STEPS) return ['tooFewSteps'];
+  return restS >= LONG_REST_S ? ['longRest'] : [];
+}
