@@ -5,8 +5,8 @@ import { INSTRUMENT_KINDS, type QuestionnaireResponse } from './schema';
 const wording = z.string().trim().min(1).max(500);
 
 export const instrumentSchema = z.object({
-  id: z.string().regex(/^[a-z0-9-]{1,50}$/),
-  version: z.string().regex(/^[\w.-]{1,20}$/),
+  id: z.string().regex(/^[a-z0-9-]{1,50}$/, 'use 1 to 50 lower-case letters, digits or hyphens'),
+  version: z.string().regex(/^[\w.-]{1,20}$/, 'use 1 to 20 letters, digits, dots or hyphens'),
   kind: z.enum(INSTRUMENT_KINDS),
   name: z.string().trim().min(1).max(120),
   language: z.string().min(2).max(20),
