@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const COGNITION_DURATION_S = 90;
 export const MAX_VALID_CORRECT = 110;
+export const PACE_SPAN_S = 30;
 
 const answerCount = z.int().min(0).max(500);
 const responseMs = z
@@ -17,7 +18,7 @@ export const cognitionResultSchema = z.object({
   correct: answerCount,
   errors: answerCount,
   durationS: z.literal(COGNITION_DURATION_S),
-  correctPer30s: z.array(answerCount).length(COGNITION_DURATION_S / 30),
+  correctPer30s: z.array(answerCount).length(COGNITION_DURATION_S / PACE_SPAN_S),
   medianResponseMs: responseMs.optional(),
   /** The digit-to-digit part, which tells slow hands from slow thinking. */
   baselineCorrect: answerCount.optional(),

@@ -1,0 +1,91 @@
+import type { Digit } from './keypad';
+
+/** After an answer every key is ignored for this long: nobody reads and answers a new symbol sooner. */
+export const ANY_KEY_GUARD_MS = 200;
+/** The answered key is ignored until it has been left alone for this long, which outlasts a beat of 3 Hz tremor. */
+export const SAME_KEY_GUARD_MS = 350;
+/** A longer wait for the next symbol is the phone's fault, and is not taken from the patient's time. */
+export const STALL_FROM_MS = 100;
+
+export interface RoundPlan {
+  /** The right answer to each prompt in turn. */
+  prompts: readonly Digit[];
+  durationMs: number;
+  repeatsAfterError: boolean;
+}
+
+/** `atMs` is on a monotonic clock and tells when the thing happened, not when the app heard of it. */
+export type RoundEvent = { type: 'shown'; atMs: number } | { type: 'press'; digit: Digit; atMs: number };
+
+export interface Answer {
+  digit: Digit;
+  correct: boolean;
+  elapsedMs: number;
+  responseMs: number;
+}
+
+/** One run of prompts: the practice, the test or the baseline. Elapsed times leave out stalls. */
+export interface Round {
+  plan: RoundPlan;
+  promptIndex: number;
+  answers: readonly Answer[];
+  startedAtMs: number | null;
+  /** Null from an answer until the next prompt is on the screen. */
+  shownAtMs: number | null;
+  stalledMs: number;
+  /** The latest touch of the key that gave the last answer, bounces included. */
+  lastTouchElapsedMs: number;
+}
+
+export const startRound = (plan: RoundPlan): Round => ({
+  plan,
+  promptIndex: 0,
+  answers: [],
+  startedAtMs: null,
+  shownAtMs: null,
+  stalledMs: 0,
+  lastTouchElapsedMs: 0,
+});
+
+/** Undefined once the prompts are used up, which only practice reaches. */
+export const promptOf = ({ plan, promptIndex }: Round): Digit | undefined => plan.prompts[promptIndex];
+
+export const elapsedMsAt = ({ startedAtMs, stalledMs }: Round, atMs: number): number =>
+  startedAtMs === null ? 0 : atMs - startedAtMs - stalledMs;
+
+export const remainingMsAt = (round: Round, atMs: number): number =>
+  Math.max(0, round.plan.durationMs - elapsedMsAt(round, atMs));
+
+function show(round: Round, atMs: number): Round {
+  if (round.shownAtMs !== null) return round;
+  const last = round.answers.at(-1);
+  if (!last) return { ...round, startedAtMs: atMs, shownAtMs: atMs };
+  const waitMs = elapsedMsAt(round, atMs) - last.elapsedMs;
+  return { ...round, shownAtMs: atMs, stalledMs: round.stalledMs + (waitMs > STALL_FROM_MS ? waitMs : 0) };
+}
+
+function press(round: Round, digit: Digit, atMs: number): Round {
+  const { plan, shownAtMs, answers } = round;
+  const prompt = promptOf(round);
+  const elapsedMs = elapsedMsAt(round, atMs);
+  // A touch on a frozen screen is no answer to a symbol that had not yet appeared.
+  if (prompt === undefined || shownAtMs === null || atMs < shownAtMs || elapsedMs >= plan.durationMs) return round;
+
+  const last = answers.at(-1);
+  if (last?.digit === digit && elapsedMs - round.lastTouchElapsedMs < SAME_KEY_GUARD_MS) {
+    return { ...round, lastTouchElapsedMs: elapsedMs };
+  }
+  if (elapsedMs - (last?.elapsedMs ?? 0) < ANY_KEY_GUARD_MS) return round;
+
+  const correct = digit === prompt;
+  return {
+    ...round,
+    answers: [...answers, { digit, correct, elapsedMs, responseMs: atMs - shownAtMs }],
+    promptIndex: round.promptIndex + (correct || !plan.repeatsAfterError ? 1 : 0),
+    shownAtMs: null,
+    lastTouchElapsedMs: elapsedMs,
+  };
+}
+
+export const advanceRound = (round: Round, event: RoundEvent): Round =>
+  event.type === 'shown' ? show(round, event.atMs) : press(round, event.digit, event.atMs);
