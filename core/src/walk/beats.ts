@@ -1,0 +1,103 @@
+/**
+ * Places a beat wherever a step could have fallen, through rests too.
+ * 1. Filter the bounce around the step frequency of the moment.
+ * 2. Choose the chain of beats that best trades landing on peaks against keeping time (dynamic programming), so that
+ *    a weak step from the far leg is kept and a double impact counts once.
+ * 3. Measure each beat, for the stage that decides which of them were steps.
+ */
+import type { BodyMotion } from './bodyMotion';
+import type { Rhythm } from './rhythm';
+import { type Axes, highPass, lowPass, mapTriple, movingMean, power, scaled, type Series, type Triple } from './series';
+
+/** The filter's widths, in steps. */
+const BAND = { narrow: 0.3, wide: 1.2 };
+const PEAK_FLOOR_G = 0.005;
+/** A step a third longer than expected costs about half a clear peak. */
+const TIMING_COST = 8;
+const MATCH_SLACK_TICKS = 2;
+
+export interface Beat {
+  tick: number;
+  /** The expected length of a step here. */
+  stepTicks: number;
+  /** The height of the filtered bounce. */
+  peakG: number;
+  /** The root mean square of the whole bounce over this step. */
+  bounceG: number;
+  periodicity: number;
+  /** How like the same foot's previous or next step the movement is, up to 1. */
+  likeness: number;
+  /** Gravity as the phone feels it over this stride. */
+  posture: Triple<number>;
+}
+
+function chainOfBeats(wave: Series, stepTicks: Series): number[] {
+  const { length } = wave;
+  const level = lowPass(power([wave]), scaled(stepTicks, 2));
+  const logs = Float64Array.from(
+    { length: Math.ceil(2 * stepTicks.reduce((a, b) => Math.max(a, b))) + 1 },
+    (_, ticks) => Math.log(ticks),
+  );
+  const totals = new Float64Array(length);
+  const previous = new Int32Array(length).fill(-1);
+  for (let tick = 0; tick < length; tick++) {
+    const expected = stepTicks[tick]!;
+    const logExpected = Math.log(expected);
+    const longest = Math.min(tick, 2 * expected);
+    let best = tick < 1.5 * expected ? 0 : -Infinity;
+    for (let interval = Math.ceil(expected / 2); interval <= longest; interval++) {
+      const stretch = logs[interval]! - logExpected;
+      const total = totals[tick - interval]! - TIMING_COST * stretch * stretch;
+      if (total > best) {
+        best = total;
+        previous[tick] = tick - interval;
+      }
+    }
+    totals[tick] = best + wave[tick]! / (Math.sqrt(Math.abs(level[tick]!)) + PEAK_FLOOR_G);
+  }
+
+  const lastStep = totals.subarray(-Math.round(stepTicks[length - 1]!));
+  const ticks: number[] = [];
+  let tick = length - lastStep.length + lastStep.indexOf(Math.max(...lastStep));
+  for (; tick >= 0; tick = previous[tick]!) ticks.push(tick);
+  return ticks.reverse();
+}
+
+/** Compares the movement around two ticks in shape and in size. */
+function likeness([x, y, z]: Axes, energy: Series, first: number, second: number, reach: number): number {
+  let best = 0;
+  for (let lag = second - first - MATCH_SLACK_TICKS; lag <= second - first + MATCH_SLACK_TICKS; lag++) {
+    const last = Math.min(first + reach, x.length - 1 - lag);
+    let shared = 0;
+    let total = Number.EPSILON;
+    for (let i = Math.max(0, first - reach), j = i + lag; i <= last; i++, j++) {
+      shared += x[i]! * x[j]! + y[i]! * y[j]! + z[i]! * z[j]!;
+      total += energy[i]! + energy[j]!;
+    }
+    best = Math.max(best, (2 * shared) / total);
+  }
+  return best;
+}
+
+export function findBeats({ acceleration, movement, bounce }: BodyMotion, { stepTicks, periodicity }: Rhythm): Beat[] {
+  const wave = highPass(lowPass(bounce, scaled(stepTicks, BAND.narrow)), scaled(stepTicks, BAND.wide));
+  const ticks = chainOfBeats(wave, stepTicks);
+
+  const strideTicks = scaled(stepTicks, 2);
+  const gravity = mapTriple(acceleration, (axis) => movingMean(axis, strideTicks));
+  const bouncePower = movingMean(power([bounce]), stepTicks);
+  const energy = power(movement);
+  const likeNext = ticks
+    .slice(2)
+    .map((sameFoot, i) => likeness(movement, energy, ticks[i]!, sameFoot, Math.round(stepTicks[ticks[i]!]!)));
+
+  return ticks.map((tick, i) => ({
+    tick,
+    stepTicks: stepTicks[tick]!,
+    peakG: wave[tick]!,
+    bounceG: Math.sqrt(Math.abs(bouncePower[tick]!)),
+    periodicity: periodicity[tick]!,
+    likeness: Math.max(likeNext[i] ?? 0, likeNext[i - 2] ?? 0),
+    posture: mapTriple(gravity, (axis) => axis[tick]!),
+  }));
+}

@@ -1,0 +1,59 @@
+/** Arithmetic on evenly sampled signals. Positions and widths are in ticks of the counter's own clock. */
+
+export const TICK_MS = 40;
+export const TICKS_PER_S = 1000 / TICK_MS;
+
+export type Series = Float64Array;
+export type Triple<T> = readonly [T, T, T];
+export type Axes = Triple<Series>;
+/** One width for the whole signal, or one for each tick. */
+type Width = number | Series;
+
+export const mapTriple = <T, U>([x, y, z]: Triple<T>, change: (item: T) => U): Triple<U> => [
+  change(x),
+  change(y),
+  change(z),
+];
+
+export function scaled(series: Series, factor: number): Series {
+  const result = new Float64Array(series.length);
+  for (let i = 0; i < series.length; i++) result[i] = series[i]! * factor;
+  return result;
+}
+
+/** The squared length of the vector that the channels form at each tick. */
+export function power(channels: readonly Series[]): Series {
+  const result = new Float64Array(channels[0]!.length);
+  for (const channel of channels) {
+    for (let i = 0; i < result.length; i++) result[i]! += channel[i]! * channel[i]!;
+  }
+  return result;
+}
+
+/** A centred mean whose cost does not depend on its width, which may be fractional. It narrows at the ends. */
+export function movingMean(series: Series, width: Width): Series {
+  const { length } = series;
+  const totals = new Float64Array(length + 1);
+  for (let i = 0; i < length; i++) totals[i + 1] = totals[i]! + series[i]!;
+
+  const result = new Float64Array(length);
+  for (let i = 0; i < length; i++) {
+    const half = (typeof width === 'number' ? width : width[i]!) / 2;
+    const from = i + 0.5 > half ? i + 0.5 - half : 0;
+    const to = i + 0.5 + half < length ? i + 0.5 + half : length;
+    const first = from | 0;
+    const last = to < length ? to | 0 : length - 1;
+    const total = totals[last]! + (to - last) * series[last]! - totals[first]! - (from - first) * series[first]!;
+    result[i] = total / (to - from);
+  }
+  return result;
+}
+
+/** A triangular low-pass filter without delay. It removes a wave whose period is `width`. */
+export const lowPass = (series: Series, width: Width): Series => movingMean(movingMean(series, width), width);
+
+export function highPass(series: Series, width: Width): Series {
+  const result = lowPass(series, width);
+  for (let i = 0; i < series.length; i++) result[i] = series[i]! - result[i]!;
+  return result;
+}
