@@ -39,11 +39,11 @@ export interface Measure {
 function seriesOf<Task extends TaskType, Id extends SeriesId>(
   taskType: Task,
   ids: readonly Id[],
-  read: (results: SessionOf<Task>['results'], id: Id) => number | null | undefined,
+  read: (session: SessionOf<Task>, id: Id) => number | null | undefined,
 ): Pick<Measure, 'taskType' | 'series'> {
   const series = ids.map((id) => ({
     id,
-    read: (session: Session) => (isSessionOf(taskType, session) ? (read(session.results, id) ?? undefined) : undefined),
+    read: (session: Session) => (isSessionOf(taskType, session) ? (read(session, id) ?? undefined) : undefined),
   }));
   return { taskType, series };
 }
@@ -59,7 +59,7 @@ const letters = (id: MeasureId, contrast: Contrast): Measure => ({
   ...seriesOf(
     'vision',
     EYES,
-    (rows, eye) => rows.find((row) => row.eye === eye && row.contrast === contrast)?.correctLetters,
+    ({ results }, eye) => results.find((row) => row.eye === eye && row.contrast === contrast)?.correctLetters,
   ),
 });
 
@@ -71,29 +71,35 @@ export const MEASURES: readonly Measure[] = [
     decimals: 0,
     better: 'higher',
     realChange: { fraction: 0.2 },
-    ...seriesOf('walk', ONE, ([row]) => row?.steps),
+    ...seriesOf('walk', ONE, ({ results: [row] }) => row?.steps),
   },
   {
     id: 'cadence',
     unit: 'stepsPerMin',
     decimals: 1,
     better: 'higher',
-    ...seriesOf('walk', ONE, ([row]) => row?.cadence),
+    ...seriesOf('walk', ONE, ({ results: [row] }) => row?.cadence),
   },
-  { id: 'speed', unit: 'metresPerS', decimals: 2, better: 'higher', ...seriesOf('walk', ONE, ([row]) => row?.speedMs) },
+  {
+    id: 'speed',
+    unit: 'metresPerS',
+    decimals: 2,
+    better: 'higher',
+    ...seriesOf('walk', ONE, ({ results: [row] }) => row?.speedMs),
+  },
   {
     id: 'pinches',
     unit: 'pinches',
     decimals: 0,
     better: 'higher',
-    ...seriesOf('dexterity', HANDS, (rows, hand) => rows.find((row) => row.hand === hand)?.pinches),
+    ...seriesOf('dexterity', HANDS, ({ results }, hand) => results.find((row) => row.hand === hand)?.pinches),
   },
   {
     id: 'pinchTime',
     unit: 'ms',
     decimals: 0,
     better: 'lower',
-    ...seriesOf('dexterity', HANDS, (rows, hand) => rows.find((row) => row.hand === hand)?.meanMs),
+    ...seriesOf('dexterity', HANDS, ({ results }, hand) => results.find((row) => row.hand === hand)?.meanMs),
   },
   {
     id: 'correct',
@@ -101,25 +107,31 @@ export const MEASURES: readonly Measure[] = [
     decimals: 0,
     better: 'higher',
     realChange: { points: 8 },
-    ...seriesOf('cognition', ONE, ([row]) => row?.correct),
+    ...seriesOf('cognition', ONE, ({ results: [row] }) => row?.correct),
   },
   {
     id: 'errors',
     unit: 'answers',
     decimals: 0,
     better: 'lower',
-    ...seriesOf('cognition', ONE, ([row]) => row?.errors),
+    ...seriesOf('cognition', ONE, ({ results: [row] }) => row?.errors),
   },
   letters('lettersFull', 1),
   letters('lettersLow', 0.025),
   letters('lettersFaint', 0.0125),
-  { id: 'fatigue', unit: 'points', decimals: 0, better: 'lower', ...seriesOf('fatigueQ', ONE, ([row]) => row?.total) },
+  {
+    id: 'fatigue',
+    unit: 'points',
+    decimals: 0,
+    better: 'lower',
+    ...seriesOf('fatigueQ', ONE, ({ results: [row] }) => row?.total),
+  },
   {
     id: 'mood',
     unit: 'points',
     decimals: 0,
     better: 'lower',
-    ...seriesOf('moodQ', ['subA', 'subB'], ([row], subscale) => row?.[subscale]),
+    ...seriesOf('moodQ', ['subA', 'subB'], ({ results: [row] }, subscale) => row?.[subscale]),
   },
 ];
 

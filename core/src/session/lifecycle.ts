@@ -49,3 +49,8 @@ export function finishSession<Task extends TaskType>(
   } as unknown as Session;
   return settleSession(session);
 }
+
+/** Ends a session that has nothing to score. */
+export function invalidateSession(open: OpenSession, fault: Flag, endedAt: string): Session {
+  return { ...open, endedAt, status: 'invalid', reason: fault, flags: [fault], conditions: null, results: [] };
+}
