@@ -24,6 +24,7 @@ export const FLAGS = {
 
   // Dexterity
   handSkipped: behaviourNote,
+  noMultiTouch: technicalFault,
 
   // Cognition
   scoreTooHigh: behaviourFault,

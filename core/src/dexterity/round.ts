@@ -1,0 +1,148 @@
+/*
+ * One round of pinch and drag, as a pure function of timestamped touches:
+ *   1. Two fingers land on opposite sides of the target, outside its ring.
+ *   2. They close until both are within gripping distance. The target then follows their midpoint.
+ *   3. Its centre enters the goal, and the next target shows after a short gap.
+ * A target that is let go returns to its place, so every success covers the same distance.
+ *
+ * On a phone these functions are worklets and run on the UI thread. A worklet may call only other worklets,
+ * and only those defined above it.
+ */
+import { followFingers, isGone, type Finger, type Touch } from './fingers';
+import {
+  distanceMm,
+  GOAL_RADIUS_MM,
+  GRIP_RADIUS_MM,
+  midpoint,
+  onOppositeSides,
+  OPEN_RADIUS_MM,
+  type Point,
+} from './geometry';
+import type { Trial } from './trials';
+
+export const NEXT_TARGET_AFTER_MS = 250;
+
+/** A round ends when its trials or its time run out. */
+export interface RoundPlan {
+  trials: Trial[];
+  durationMs: number;
+}
+
+/** Everything that touches the screen at one moment of a monotonic clock. */
+export interface TouchFrame {
+  atMs: number;
+  touches: Touch[];
+  /** The system took the touches away, which is not the patient's doing. */
+  cancelled?: boolean;
+}
+
+export interface Round {
+  deadlineMs: number;
+  targetShownMs: number;
+  fingers: Finger[];
+  /** From target shown to success. Its length is the index of the present trial. */
+  pinchTimesMs: number[];
+  fingerLagsMs: number[];
+  attempts: number;
+  drops: number;
+  feltTwoFingers: boolean;
+}
+
+export function startRound({ durationMs }: RoundPlan, firstTargetShownMs: number): Round {
+  'worklet';
+  return {
+    deadlineMs: firstTargetShownMs + durationMs,
+    targetShownMs: firstTargetShownMs,
+    fingers: [],
+    pinchTimesMs: [],
+    fingerLagsMs: [],
+    attempts: 0,
+    drops: 0,
+    feltTwoFingers: false,
+  };
+}
+
+/** The two fingers that hold the target, if any do. */
+export function gripOf({ fingers }: Round): [Finger, Finger] | null {
+  'worklet';
+  const [first, second] = fingers.filter(({ role }) => role === 'holding');
+  return first && second ? [first, second] : null;
+}
+
+function isAttempting({ fingers }: Round): boolean {
+  'worklet';
+  return fingers.filter(({ role }) => role === 'closing' || role === 'holding').length >= 2;
+}
+
+function letGo(round: Round): Round {
+  'worklet';
+  const down = round.fingers.filter(({ liftedMs }) => liftedMs === null);
+  return { ...round, fingers: down.map((finger) => ({ ...finger, role: 'spent' })) };
+}
+
+function drop(round: Round): Round {
+  'worklet';
+  return letGo({ ...round, drops: round.drops + 1 });
+}
+
+/** The round at a later moment, when nothing has touched or left the screen since. */
+export function roundAt(round: Round, nowMs: number): Round {
+  'worklet';
+  const untilMs = Math.min(nowMs, round.deadlineMs);
+  if (gripOf(round)?.some((finger) => isGone(finger, untilMs))) return drop(round);
+  return { ...round, fingers: round.fingers.filter((finger) => !isGone(finger, untilMs)) };
+}
+
+function tryToGrip(round: Round, target: Point): Round {
+  'worklet';
+  const closed = round.fingers.filter(
+    ({ role, at, landedAt, liftedMs }) =>
+      role === 'closing' &&
+      liftedMs === null &&
+      distanceMm(landedAt, target) >= OPEN_RADIUS_MM &&
+      distanceMm(at, target) <= GRIP_RADIUS_MM,
+  );
+  for (const first of closed) {
+    const second = closed.find(({ landedAt }) => onOppositeSides(target, first.landedAt, landedAt));
+    if (!second) continue;
+    return {
+      ...round,
+      fingers: round.fingers.map((finger) =>
+        finger === first || finger === second ? { ...finger, role: 'holding' } : finger,
+      ),
+      fingerLagsMs: [...round.fingerLagsMs, Math.abs(first.landedMs - second.landedMs)],
+    };
+  }
+  return round;
+}
+
+function carry(round: Round, [first, second]: [Finger, Finger], goal: Point, nowMs: number): Round {
+  'worklet';
+  if (distanceMm(first.at, second.at) > 2 * OPEN_RADIUS_MM) return drop(round);
+  if (distanceMm(midpoint(first.at, second.at), goal) > GOAL_RADIUS_MM) return round;
+  return letGo({
+    ...round,
+    pinchTimesMs: [...round.pinchTimesMs, nowMs - round.targetShownMs],
+    targetShownMs: nowMs + NEXT_TARGET_AFTER_MS,
+  });
+}
+
+export function applyTouches({ trials }: RoundPlan, previous: Round, { atMs, touches, cancelled }: TouchFrame): Round {
+  'worklet';
+  const trial = trials[previous.pinchTimesMs.length];
+  if (!trial || atMs >= previous.deadlineMs) return previous;
+
+  const before = roundAt(previous, atMs);
+  if (cancelled) return { ...before, fingers: [], attempts: before.attempts - (isAttempting(before) ? 1 : 0) };
+
+  const moved = {
+    ...before,
+    fingers: followFingers(before.fingers, touches, trial.target, atMs),
+    feltTwoFingers: before.feltTwoFingers || touches.length >= 2,
+  };
+  const round = isAttempting(moved) && !isAttempting(before) ? { ...moved, attempts: moved.attempts + 1 } : moved;
+
+  const grip = gripOf(round);
+  if (grip) return carry(round, grip, trial.goal, atMs);
+  return atMs > round.targetShownMs ? tryToGrip(round, trial.target) : round;
+}

@@ -1,0 +1,120 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { DAY_MS, dayIn } from '../src/calendar';
+import { DEFAULT_REMINDERS, MAX_PENDING_NOTICES, planReminders, reminderSettingSchema } from '../src/reminders';
+import { DEFAULT_SCHEDULE, tasksDue, type LastCompleted } from '../src/schedule';
+import { TASK_TYPES } from '../src/tasks';
+
+const LONDON = 'Europe/London';
+
+function visionNotices(lastCompleted: LastCompleted, now: string, phoneZone = LONDON, timeZone = LONDON) {
+  const facts = { schedule: DEFAULT_SCHEDULE, lastCompleted, consentedAt: '2027-01-01T10:00:00Z', timeZone };
+  const plan = planReminders(facts, DEFAULT_REMINDERS, phoneZone, new Date(now));
+  const notices = plan.find(({ task }) => task.taskType === 'vision')?.task.notices;
+  return Array.isArray(notices) ? notices.map((moment) => moment.toISOString()) : notices;
+}
+
+test('a task that is due has one repeating notice', () => {
+  expect(visionNotices({}, '2027-03-01T12:00:00Z')).toBe('daily');
+});
+
+test('dated notices start on the due day and keep the chosen time over a clock change', () => {
+  expect(visionNotices({ vision: '2027-02-27T12:00:00Z' }, '2027-03-01T12:00:00Z')?.slice(0, 2)).toEqual([
+    '2027-03-27T09:00:00.000Z',
+    '2027-03-28T08:00:00.000Z',
+  ]);
+});
+
+test("the day before, the notice repeats only once that day's time has passed", () => {
+  const done = { vision: '2027-02-01T12:00:00Z' };
+  expect(visionNotices(done, '2027-02-28T08:59:00Z')?.[0]).toBe('2027-03-01T09:00:00.000Z');
+  expect(visionNotices(done, '2027-02-28T09:01:00Z')).toBe('daily');
+});
+
+test('a traveller is not reminded before the task is due at the facility', () => {
+  const [first] = visionNotices({ vision: '2027-02-01T12:00:00Z' }, '2027-02-10T12:00:00Z', 'Pacific/Auckland') ?? [];
+  expect(first).toBe('2027-03-01T20:00:00.000Z');
+});
+
+test('the due day starts at its first moment where the clocks change at midnight', () => {
+  const zone = 'America/Santiago';
+  const facts = {
+    schedule: DEFAULT_SCHEDULE,
+    lastCompleted: { walk: '2027-08-29T15:00:00Z' },
+    consentedAt: '2027-01-01T10:00:00Z',
+    timeZone: zone,
+  };
+  const settings = [{ taskType: 'walk' as const, timeLocal: '23:30', enabled: true }];
+  const notices = planReminders(facts, settings, zone, new Date('2027-09-01T12:00:00Z'))[0]?.task.notices;
+  expect(notices?.[0]).toEqual(new Date('2027-09-05T23:30:00-03:00'));
+});
+
+test.each(['9:00', '24:00', '09:00:00', ''])('"%s" is not a stored reminder time', (timeLocal) => {
+  expect(reminderSettingSchema.safeParse({ taskType: 'walk', timeLocal, enabled: true }).success).toBe(false);
+});
+
+describe('any plan', () => {
+  const zone = fc.constantFrom(LONDON, 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland', 'America/Santiago');
+  const task = fc.record({
+    everyDays: fc.integer({ min: 1, max: 90 }),
+    paused: fc.nat(5).map((draw) => draw === 0),
+    enabled: fc.nat(5).map((draw) => draw > 0),
+    doneAgoMs: fc.option(fc.nat(40 * 24).map((hours) => hours * 3_600_000)),
+    // Times in the small hours are skipped or repeated when the clocks change.
+    timeLocal: fc
+      .integer({ min: 4 * 60, max: 1439 })
+      .map((minute) => new Date(minute * 60_000).toISOString().slice(11, 16)),
+  });
+  const situations = fc
+    .tuple(fc.array(task, { minLength: 6, maxLength: 6 }), zone, zone, fc.nat(365 * 1440))
+    .map(([drawn, timeZone, phoneZone, minute]) => {
+      const now = new Date(Date.parse('2027-01-01T00:00:30Z') + minute * 60_000);
+      const tasks = TASK_TYPES.map((taskType, index) => ({ taskType, ...drawn[index]! }));
+      const lastCompleted = Object.fromEntries(
+        tasks.flatMap(({ taskType, doneAgoMs }) =>
+          doneAgoMs === null ? [] : [[taskType, new Date(now.getTime() - doneAgoMs).toISOString()]],
+        ),
+      );
+      const facts = { schedule: tasks, lastCompleted, consentedAt: '2026-06-01T10:00:00Z', timeZone };
+      return { tasks, facts, phoneZone, now, plan: planReminders(facts, tasks, phoneZone, now) };
+    });
+
+  test('covers exactly the tasks that are enabled and not paused, within the limit of pending notices', () => {
+    fc.assert(
+      fc.property(situations, ({ tasks, plan }) => {
+        expect(plan.map(({ task }) => task.taskType)).toEqual(
+          tasks.filter(({ enabled, paused }) => enabled && !paused).map(({ taskType }) => taskType),
+        );
+        expect(plan.flatMap(({ task }) => [task.notices].flat()).length).toBeLessThanOrEqual(MAX_PENDING_NOTICES);
+      }),
+    );
+  });
+
+  test('reminds at the chosen phone time, from the first day on which the task is due and never before', () => {
+    fc.assert(
+      fc.property(situations, ({ facts, phoneZone, now, plan }) => {
+        for (const { task, timeLocal } of plan) {
+          const isDueAt = (moment: number) =>
+            tasksDue(facts, new Date(moment)).some(
+              ({ taskType, status }) => taskType === task.taskType && (status === 'due' || status === 'overdue'),
+            );
+          if (task.notices === 'daily') {
+            expect(isDueAt(now.getTime() + DAY_MS + 3_600_000)).toBe(true);
+            continue;
+          }
+          const first = task.notices[0]!.getTime();
+          expect(first).toBeGreaterThan(now.getTime());
+          expect(isDueAt(first)).toBe(true);
+          expect(isDueAt(first - DAY_MS - 3_600_000)).toBe(false);
+          expect(task.notices.length).toBeGreaterThanOrEqual(10);
+          expect(new Set(task.notices.map((at) => dayIn(phoneZone, at))).size).toBe(task.notices.length);
+          expect(new Set(task.notices.map((at) => formatInTimeZone(at, phoneZone, 'HH:mm')))).toEqual(
+            new Set([timeLocal]),
+          );
+        }
+      }),
+      { numRuns: 60 },
+    );
+  });
+});
