@@ -1,0 +1,44 @@
+import { createContext, useContext, useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useWakeUps } from '../hooks/useWakeUps';
+import { routeApiThrough } from '../services/api';
+import { apiBaseUrl } from '../services/api/baseUrl';
+import { AuthSession } from '../services/auth/authSession';
+import { thisDevice } from '../services/device/thisDevice';
+import { clearSharedFiles } from '../services/files';
+
+const AuthContext = createContext<AuthSession | null>(null);
+
+function createAuthSession(): AuthSession {
+  const device = thisDevice();
+  return new AuthSession(device, { baseUrl: apiBaseUrl(), clock: device.clock });
+}
+
+export function AuthProvider({ children }: { children: ReactNode }) {
+  const [auth] = useState(createAuthSession);
+  const unavailable = useSyncExternalStore(auth.subscribe, () => auth.state.status === 'unavailable');
+  const retry = unavailable ? auth.start : undefined;
+
+  useEffect(() => {
+    routeApiThrough(auth);
+    void auth.start();
+    clearSharedFiles();
+  }, [auth]);
+  useWakeUps(retry, retry);
+
+  return <AuthContext value={auth}>{children}</AuthContext>;
+}
+
+export function useAuthSession(): AuthSession {
+  const auth = useContext(AuthContext);
+  if (!auth) throw new Error('useAuth needs an AuthProvider.');
+  return auth;
+}
+
+export function useAuth() {
+  const auth = useAuthSession();
+  const state = useSyncExternalStore(auth.subscribe, () => auth.state);
+  return useMemo(() => {
+    const { completeSignIn, setAccount, signOut, wipeDevice, start: retry } = auth;
+    return { ...state, completeSignIn, setAccount, signOut, wipeDevice, retry };
+  }, [auth, state]);
+}

@@ -1,0 +1,55 @@
+import { createContext, useContext, useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useWakeUps } from '../hooks/useWakeUps';
+import { PatientData } from '../services/sync/patientData';
+import { useAuthSession } from './AuthContext';
+
+const PatientContext = createContext<PatientData | null>(null);
+
+export function PatientProvider({ children, fallback = null }: { children: ReactNode; fallback?: ReactNode }) {
+  const auth = useAuthSession();
+  const patientId = useSyncExternalStore(auth.subscribe, () => auth.state.account?.user.id);
+  const [opened, setOpened] = useState<PatientData>();
+  const data = opened?.store.vault.userId === patientId ? opened : undefined;
+
+  useEffect(() => {
+    if (!patientId) return;
+    let wanted = true;
+    const opening = PatientData.open(auth.device, auth.patientLink());
+    opening.then(
+      (ready) => wanted && setOpened(ready),
+      () => wanted && auth.markUnavailable(),
+    );
+    return () => {
+      wanted = false;
+      setOpened(undefined);
+      opening.then((ready) => ready.close()).catch(() => undefined);
+    };
+  }, [auth, patientId]);
+
+  // After the first screen has been drawn, so that History is ready by the time that it is opened.
+  useEffect(() => {
+    void data?.sync();
+    data?.store.sessions.loadAll().catch(() => undefined);
+  }, [data]);
+  useWakeUps(data?.sync, data?.refresh);
+
+  return data ? <PatientContext value={data}>{children}</PatientContext> : fallback;
+}
+
+/** Null for staff, and before consent. */
+export const useOptionalPatientData = (): PatientData | null => useContext(PatientContext);
+
+export function usePatientData(): PatientData {
+  const data = useOptionalPatientData();
+  if (!data) throw new Error('usePatient needs a PatientProvider.');
+  return data;
+}
+
+export function usePatient() {
+  const data = usePatientData();
+  const view = useSyncExternalStore(data.subscribe, () => data.view);
+  return useMemo(() => {
+    const { startSession, saveSession, changeConsent, refresh } = data;
+    return { ...view, startSession, saveSession, changeConsent, refresh };
+  }, [data, view]);
+}

@@ -1,0 +1,42 @@
+import type { OpenSession } from '@ms-monitoring/core/session/lifecycle';
+import { idsOn, OPEN, recordName } from './sessionRecord';
+import type { Vault } from './vault';
+
+/** Sessions in progress. Each holds a lock while it runs, which tells another tab that it is not abandoned. */
+export class OpenSessions {
+  private readonly releases = new Map<string, () => void>();
+
+  constructor(private readonly vault: Vault) {}
+
+  async begin(open: OpenSession): Promise<void> {
+    const name = recordName(OPEN, open.id);
+    await new Promise<void>((held, failed) => {
+      const hold = () =>
+        new Promise<void>((release) => {
+          this.releases.set(open.id, release);
+          held();
+        });
+      this.vault.exclusive(name, hold).catch(failed);
+    });
+    await this.vault.write(name, open);
+  }
+
+  end(id: string): void {
+    this.releases.get(id)?.();
+    this.releases.delete(id);
+  }
+
+  async abandoned(names: readonly string[]): Promise<OpenSession[]> {
+    const found: OpenSession[] = [];
+    for (const id of idsOn(OPEN, names)) {
+      const name = recordName(OPEN, id);
+      const open = (await this.vault.isHeld(name)) ? undefined : await this.vault.read<OpenSession>(name);
+      if (open) found.push(open);
+    }
+    return found;
+  }
+
+  forget(id: string): Promise<void> {
+    return this.vault.remove([recordName(OPEN, id)]);
+  }
+}

@@ -1,0 +1,20 @@
+import type { ErrorCode } from '@ms-monitoring/core/api/errors';
+
+/** `unreachable` covers no network, a time-out, and any reply that is not our server's. */
+export type ApiErrorCode = ErrorCode | 'unreachable';
+
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  constructor(
+    readonly code: ApiErrorCode,
+    message: string = code,
+    /** With `duplicateSession`: the session that the server already holds. */
+    readonly sessionId?: string,
+  ) {
+    super(message);
+  }
+}
+
+export const isApiError = (error: unknown, ...codes: ApiErrorCode[]): error is ApiError =>
+  error instanceof ApiError && (codes.length === 0 || codes.includes(error.code));

@@ -1,0 +1,161 @@
+import type { Account, SignedIn } from '@ms-monitoring/core/api/account';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { Device } from '../../data/device';
+import { migrate } from '../../data/migrations';
+import { Observable } from '../../data/observable';
+import { Vault } from '../../data/vault';
+import type { ApiError } from '../api/ApiError';
+import { createApi, type Api, type Transport } from '../api/client';
+import { dropToken, findToken, keepToken, type KeptToken } from './tokenKeeper';
+
+const ACCOUNT = 'account';
+
+export interface AuthState {
+  /** `unavailable`: the keychain, the store or the server could not be read, and a later try may work. */
+  status: 'starting' | 'unavailable' | 'signedOut' | 'signedIn';
+  account: Account | null;
+}
+
+/** One token, from sign-in to sign-out. */
+interface Visit {
+  token: string;
+  api: Api;
+  vault?: Vault;
+}
+
+/** What a patient's store and sync need of the sign-in. It goes dead at sign-out. */
+export interface PatientLink {
+  api: Api;
+  vault: Vault;
+  account(): Account;
+  setAccount(account: Account): Promise<void>;
+  subscribe(listener: () => void): () => void;
+  isSignedIn(): boolean;
+}
+
+/** Who is signed in on this device. */
+export class AuthSession extends Observable {
+  state: AuthState = { status: 'starting', account: null };
+  private visit?: Visit;
+  private readonly publicApi: Api;
+
+  constructor(
+    readonly device: Device,
+    private readonly transport: Transport,
+  ) {
+    super();
+    this.publicApi = createApi(transport);
+  }
+
+  get api(): Api {
+    return this.visit?.api ?? this.publicApi;
+  }
+
+  readonly start = async (): Promise<void> => {
+    this.show('starting');
+    try {
+      const kept = await findToken(this.device);
+      if (kept) await this.resume(kept);
+      else this.show('signedOut');
+    } catch {
+      if (this.state.status === 'starting') this.markUnavailable();
+    }
+  };
+
+  readonly markUnavailable = (): void => this.show('unavailable');
+
+  readonly completeSignIn = async ({ token, account }: SignedIn): Promise<void> => {
+    const visit = this.begin(token);
+    // The code is spent by now, so a keychain that fails costs the next launch and not this one.
+    await keepToken(this.device, token, account).catch(() => undefined);
+    await this.adopt(visit, account).catch(this.markUnavailable);
+  };
+
+  readonly setAccount = async (account: Account): Promise<void> => {
+    const { visit, state } = this;
+    if (!visit || account.user.id !== state.account?.user.id) return;
+    if (account.user.role !== state.account.user.role) await keepToken(this.device, visit.token, account);
+    await this.adopt(visit, account);
+  };
+
+  /** Works offline too. A patient's data stays on the device for their next sign-in. */
+  readonly signOut = async (): Promise<void> => {
+    const { visit } = this;
+    if (!visit) return;
+    visit.api('signOut').catch(() => undefined);
+    await this.end(visit);
+  };
+
+  /** Erases this patient's data from the device and signs out. The token goes last, so a crash cannot hide a deletion. */
+  readonly wipeDevice = async (): Promise<void> => {
+    await this.visit?.vault?.wipe();
+    await this.signOut();
+  };
+
+  patientLink(): PatientLink {
+    const { visit, state } = this;
+    if (!visit?.vault || !state.account) throw new Error('No patient is signed in.');
+    let account = state.account;
+    const isSignedIn = () => this.visit === visit;
+    return {
+      api: visit.api,
+      vault: visit.vault,
+      account: () => (account = (isSignedIn() ? this.state.account : null) ?? account),
+      setAccount: (next) => this.adopt(visit, next),
+      subscribe: this.subscribe,
+      isSignedIn,
+    };
+  }
+
+  private begin(token: string): Visit {
+    const visit: Visit = { token, api: createApi(this.transport, token, (error) => this.refused(visit, error)) };
+    return (this.visit = visit);
+  }
+
+  private async resume({ token, patientId }: KeptToken): Promise<void> {
+    const visit = this.begin(token);
+    if (patientId) visit.vault = await this.openVault(patientId);
+    const cached = await visit.vault?.read<Account>(ACCOUNT);
+    // Before consent no sync runs to bring the account up to date, so the server is asked.
+    if (cached?.firstConsentAt && !cached.consentNeeded) return this.show('signedIn', cached);
+    const account = await visit.api('getAccount');
+    await keepToken(this.device, token, account);
+    await this.adopt(visit, account);
+  }
+
+  private async adopt(visit: Visit, account: Account): Promise<void> {
+    if (this.visit !== visit || replaceEqualDeep(this.state.account, account) === this.state.account) return;
+    if (account.user.role === 'patient') {
+      const vault = (visit.vault ??= await this.openVault(account.user.id));
+      // On a full disk the account in memory still has to change, since it may say that sharing is off.
+      await vault.exclusive(ACCOUNT, () => vault.write(ACCOUNT, account)).catch(() => undefined);
+    }
+    if (this.visit === visit) this.show('signedIn', account);
+  }
+
+  private async openVault(patientId: string): Promise<Vault> {
+    const vault = await Vault.open(this.device, patientId);
+    await migrate(vault);
+    return vault;
+  }
+
+  private async refused(visit: Visit, { code }: ApiError): Promise<void> {
+    if (code === 'accountDeleted') await visit.vault?.wipe();
+    await this.end(visit);
+  }
+
+  private async end(visit: Visit): Promise<void> {
+    if (this.visit !== visit) return;
+    this.visit = undefined;
+    try {
+      await dropToken(this.device, visit.token);
+    } finally {
+      if (!this.visit) this.show('signedOut');
+    }
+  }
+
+  private show(status: AuthState['status'], account: Account | null = null): void {
+    this.state = replaceEqualDeep(this.state, { status, account });
+    this.notify();
+  }
+}

@@ -1,0 +1,85 @@
+import { CONSENT_VERSION, type ConsentChoices } from '@ms-monitoring/core/api/account';
+import { withoutDelivery } from '../../data/localSession';
+import type { PatientStore, Purpose } from '../../data/patientStore';
+import { notSharedRecord, pendingRecord } from '../../data/sessionRecord';
+import type { PatientLink } from '../auth/authSession';
+
+export const PURPOSES: readonly Purpose[] = ['monitoring', 'sharing', 'reminders'];
+
+const choicesWhere = (isOn: (purpose: Purpose) => boolean): ConsentChoices => ({
+  monitoring: isOn('monitoring'),
+  sharing: isOn('monitoring') && isOn('sharing'),
+  reminders: isOn('monitoring') && isOn('reminders'),
+});
+
+/** Consent as it holds on this phone: what the server last said, less what has been withdrawn here since. */
+export class ConsentKeeper {
+  constructor(
+    private readonly link: PatientLink,
+    private readonly store: PatientStore,
+  ) {}
+
+  inForce(): ConsentChoices {
+    const { consent, consentNeeded, facility } = this.link.account();
+    const choices = choicesWhere((purpose) => !!consent?.[purpose] && !this.store.withdrawn.value.includes(purpose));
+    return { ...choices, sharing: choices.sharing && !consentNeeded && facility !== null };
+  }
+
+  /** The facility that results may go to now. */
+  recipientId(): string | undefined {
+    return this.inForce().sharing ? this.link.account().facility?.id : undefined;
+  }
+
+  /** Needs no connection. */
+  async withdraw(purposes: Purpose[]): Promise<void> {
+    await this.store.withdrawn.update((earlier) => [...new Set([...earlier, ...purposes])]);
+    await this.holdBack();
+  }
+
+  /** Tells the server of any withdrawal, then learns what other phones and the facility have changed. */
+  async reconcile(): Promise<void> {
+    const { link, store } = this;
+    await store.withdrawn.reload();
+    const withdrawn = store.withdrawn.value;
+    if (withdrawn.length > 0) {
+      const choices = choicesWhere((purpose) => !withdrawn.includes(purpose));
+      const body = { ...choices, version: CONSENT_VERSION, withdrawOnly: true };
+      await link.setAccount(await link.api('putConsent', { body }));
+      await store.withdrawn.update((current) => current.filter((purpose) => !withdrawn.includes(purpose)));
+    } else {
+      const before = link.account();
+      const account = await link.api('getAccount');
+      // A screen that changed the account meanwhile may hold the newer one.
+      if (link.account() !== before) return this.reconcile();
+      await link.setAccount(account);
+    }
+    await this.holdBack();
+  }
+
+  /** Starts from the server's current record, so that it switches on only what was asked for. */
+  async grant(purposes: Purpose[]): Promise<void> {
+    await this.reconcile();
+    const current = this.inForce();
+    const choices = choicesWhere((purpose) => current[purpose] || purposes.includes(purpose));
+    await this.link.setAccount(await this.link.api('putConsent', { body: { ...choices, version: CONSENT_VERSION } }));
+  }
+
+  /** Takes out of the queue whatever may no longer go where it was going. */
+  holdBack(): Promise<void> {
+    return this.store.sessions.change(() => {
+      const recipientId = this.recipientId();
+      const barred = this.store.sessions.on('pending').filter(({ ticket }) => ticket?.facilityId !== recipientId);
+      return barred.map(({ session }) => notSharedRecord(session));
+    });
+  }
+
+  async queueNotShared(nowMs: number): Promise<void> {
+    const { sessions } = this.store;
+    await sessions.loadAll();
+    await sessions.change(() => {
+      const recipientId = this.recipientId();
+      if (!recipientId) return [];
+      return sessions.on('notShared').map(({ session }) => pendingRecord(withoutDelivery(session), recipientId, nowMs));
+    });
+  }
+}
