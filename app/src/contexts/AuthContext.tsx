@@ -21,7 +21,7 @@ export function AuthProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     routeApiThrough(auth);
     void auth.start();
-    clearSharedFiles();
+    clearSharedFiles().catch(() => undefined);
   }, [auth]);
   useWakeUps(retry, retry);
 

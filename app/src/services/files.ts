@@ -10,7 +10,7 @@ export interface TextFile {
 const outgoing = () => new Directory(Paths.cache, 'outgoing');
 
 /** Removes a file that was left behind because the app was closed with the share sheet open. */
-export function clearSharedFiles(): void {
+export async function clearSharedFiles(): Promise<void> {
   if (outgoing().exists) outgoing().delete();
 }
 
@@ -22,6 +22,6 @@ export async function shareFile({ name, mimeType, text }: TextFile): Promise<voi
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   } finally {
-    clearSharedFiles();
+    await clearSharedFiles();
   }
 }
