@@ -133,7 +133,10 @@ export function applyTouches({ trials }: RoundPlan, previous: Round, { atMs, tou
   if (!trial || atMs >= previous.deadlineMs) return previous;
 
   const before = roundAt(previous, atMs);
-  if (cancelled) return { ...before, fingers: [], attempts: before.attempts - (isAttempting(before) ? 1 : 0) };
+  // On web a cancel also follows the last lift, when there is nothing left to take away.
+  if (cancelled && before.fingers.some(({ liftedMs }) => liftedMs === null)) {
+    return { ...before, fingers: [], attempts: before.attempts - (isAttempting(before) ? 1 : 0) };
+  }
 
   const moved = {
     ...before,

@@ -43,6 +43,12 @@ describe('a pinch', () => {
     expect(score(...GRIPPED, at(300), pair(300 + liftMs, 6), pair(600, 6, 35))).toMatchObject(expected);
   });
 
+  test('that the system cancels is neither an attempt nor a drop, unless the fingers had already lifted', () => {
+    const cancel = { ...at(300), cancelled: true };
+    expect(score(...GRIPPED, cancel)).toMatchObject({ attempts: 0, drops: 0 });
+    expect(score(...GRIPPED, at(300), cancel)).toMatchObject({ attempts: 1, drops: 1 });
+  });
+
   test('may start again at once from further out', () => {
     expect(score(pair(50, 12), at(80), ...GRIPPED, pair(300, 6, 35)).pinches).toBe(1);
   });
