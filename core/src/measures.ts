@@ -1,7 +1,7 @@
 import { HANDS } from './dexterity/schema';
 import { isSessionOf, type Session, type SessionOf } from './session/schema';
 import type { TaskType } from './tasks';
-import { EYES, type Contrast } from './vision/schema';
+import { EYES, LETTERS_PER_LINE, LINE_COUNT, type Contrast } from './vision/schema';
 
 export type MeasureId =
   | 'steps'
@@ -33,19 +33,36 @@ export interface Measure {
   better: 'higher' | 'lower';
   /** The published size of a real change. Measures without one show a usual range only. */
   realChange?: { points: number } | { fraction: number };
+  /** The top of the scale, where it has one. */
+  highest?: number;
+  /** A chart's y axis covers at least this much, so that a trivial change looks trivial. */
+  minChartSpan: number;
+  /** So many first results are marked as learning. */
+  learningResults: number;
+  /** Practice lifts these scores for dozens of repeats, so a gain is never confirmed as a change. */
+  risesWithPractice: boolean;
   series: Series[];
 }
+
+const PRACTICE: Record<TaskType, Pick<Measure, 'learningResults' | 'risesWithPractice'>> = {
+  walk: { learningResults: 1, risesWithPractice: false },
+  dexterity: { learningResults: 4, risesWithPractice: true },
+  cognition: { learningResults: 4, risesWithPractice: true },
+  vision: { learningResults: 1, risesWithPractice: false },
+  fatigueQ: { learningResults: 0, risesWithPractice: false },
+  moodQ: { learningResults: 0, risesWithPractice: false },
+};
 
 function seriesOf<Task extends TaskType, Id extends SeriesId>(
   taskType: Task,
   ids: readonly Id[],
   read: (session: SessionOf<Task>, id: Id) => number | null | undefined,
-): Pick<Measure, 'taskType' | 'series'> {
+): Pick<Measure, 'taskType' | 'series' | 'learningResults' | 'risesWithPractice'> {
   const series = ids.map((id) => ({
     id,
     read: (session: Session) => (isSessionOf(taskType, session) ? (read(session, id) ?? undefined) : undefined),
   }));
-  return { taskType, series };
+  return { taskType, series, ...PRACTICE[taskType] };
 }
 
 const ONE = ['all'] as const;
@@ -56,6 +73,8 @@ const letters = (id: MeasureId, contrast: Contrast): Measure => ({
   decimals: 0,
   better: 'higher',
   realChange: { points: 7 },
+  highest: LINE_COUNT * LETTERS_PER_LINE,
+  minChartSpan: 30,
   ...seriesOf(
     'vision',
     EYES,
@@ -67,6 +86,7 @@ const letters = (id: MeasureId, contrast: Contrast): Measure => ({
 export const MEASURES: readonly Measure[] = [
   {
     id: 'steps',
+    minChartSpan: 100,
     unit: 'steps',
     decimals: 0,
     better: 'higher',
@@ -75,6 +95,7 @@ export const MEASURES: readonly Measure[] = [
   },
   {
     id: 'cadence',
+    minChartSpan: 50,
     unit: 'stepsPerMin',
     decimals: 1,
     better: 'higher',
@@ -82,6 +103,7 @@ export const MEASURES: readonly Measure[] = [
   },
   {
     id: 'speed',
+    minChartSpan: 0.6,
     unit: 'metresPerS',
     decimals: 2,
     better: 'higher',
@@ -89,6 +111,7 @@ export const MEASURES: readonly Measure[] = [
   },
   {
     id: 'pinches',
+    minChartSpan: 16,
     unit: 'pinches',
     decimals: 0,
     better: 'higher',
@@ -96,6 +119,7 @@ export const MEASURES: readonly Measure[] = [
   },
   {
     id: 'pinchTime',
+    minChartSpan: 800,
     unit: 'ms',
     decimals: 0,
     better: 'lower',
@@ -103,6 +127,7 @@ export const MEASURES: readonly Measure[] = [
   },
   {
     id: 'correct',
+    minChartSpan: 30,
     unit: 'answers',
     decimals: 0,
     better: 'higher',
@@ -111,6 +136,7 @@ export const MEASURES: readonly Measure[] = [
   },
   {
     id: 'errors',
+    minChartSpan: 10,
     unit: 'answers',
     decimals: 0,
     better: 'lower',
@@ -121,6 +147,8 @@ export const MEASURES: readonly Measure[] = [
   letters('lettersFaint', 0.0125),
   {
     id: 'fatigue',
+    highest: 84,
+    minChartSpan: 40,
     unit: 'points',
     decimals: 0,
     better: 'lower',
@@ -128,6 +156,8 @@ export const MEASURES: readonly Measure[] = [
   },
   {
     id: 'mood',
+    highest: 21,
+    minChartSpan: 21,
     unit: 'points',
     decimals: 0,
     better: 'lower',

@@ -1,0 +1,112 @@
+import { ATTENTION_KINDS, type AttentionMark } from '../api/clinic';
+import { measuresOf } from '../measures';
+import { MOOD_HELP_FROM } from '../questionnaire/schema';
+import { isUnableReason } from '../session/flags';
+import { isSessionOf, type ReceivedSession, type Session } from '../session/schema';
+import { TASK_TYPES, type TaskType } from '../tasks';
+import { inTimeOrder, type Timed } from './timeline';
+import { taskTrends } from './trend';
+
+const UNABLE_IN_A_ROW = 2;
+/** An aid is new when none of so many earlier walks used it. */
+const AID_MEMORY_WALKS = 8;
+
+/** Something to tell a clinician. Two events of one subject that overlap in time are the same event. */
+export interface AttentionEvent extends AttentionMark {
+  subject: string;
+  from: number;
+  to: number;
+}
+type Found = Omit<AttentionEvent, 'taskType'>;
+
+const moment = (kind: Found['kind'], subject: string, at: number): Found => ({ kind, subject, from: at, to: at });
+
+export const wasUnable = ({ reason }: Session): boolean => isUnableReason(reason) || reason === 'tooFewSteps';
+
+function changesAndDrops(taskType: TaskType, sessions: Session[], timeZone: string): Found[] {
+  const judged = measuresOf(taskType).filter(({ realChange }) => realChange);
+  return taskTrends(taskType, sessions, timeZone, judged).flatMap(({ measure, series }) =>
+    series.flatMap(({ id, points, changes }) => {
+      const subject = `${measure.id} ${id}`;
+      const confirmed = changes.map(({ direction, startedAt, confirmedAt }): Found => {
+        return { kind: 'confirmedChange', subject: `${subject} ${direction}`, from: startedAt, to: confirmedAt };
+      });
+      const drops = points
+        .filter(({ standing, at }) => standing === 'largeDrop' && !confirmed.some((c) => c.from <= at && at <= c.to))
+        .map(({ at }) => moment('largeDrop', subject, at));
+      return [...confirmed, ...drops];
+    }),
+  );
+}
+
+function unableStreaks(timeline: Timed[]): Found[] {
+  const streaks: number[][] = [[]];
+  for (const { session, at } of timeline) {
+    if (wasUnable(session)) streaks.at(-1)?.push(at);
+    else if (session.status === 'completed') streaks.push([]);
+  }
+  return streaks
+    .filter((streak) => streak.length >= UNABLE_IN_A_ROW)
+    .map((streak) => ({ kind: 'repeatedlyUnable', subject: '', from: Math.min(...streak), to: Math.max(...streak) }));
+}
+
+function newAids(timeline: Timed[]): Found[] {
+  const walks = timeline.flatMap(({ session, at }) =>
+    isSessionOf('walk', session) && session.conditions ? [{ aid: session.conditions.aid, at }] : [],
+  );
+  return walks
+    .filter(({ aid }, index) => {
+      const earlier = walks.slice(Math.max(0, index - AID_MEMORY_WALKS), index);
+      return aid !== 'none' && earlier.length > 0 && earlier.every((walk) => walk.aid !== aid);
+    })
+    .map(({ aid, at }) => moment('newAid', aid, at));
+}
+
+function highMoods(timeline: Timed[]): Found[] {
+  const isHigh = (session: Session) =>
+    isSessionOf('moodQ', session) &&
+    session.results.some(({ subA, subB }) => Math.max(subA ?? 0, subB ?? 0) >= MOOD_HELP_FROM);
+  return timeline.filter(({ session }) => isHigh(session)).map(({ session, at }) => moment('highMood', session.id, at));
+}
+
+export function attentionEvents(taskType: TaskType, sessions: readonly Session[], timeZone: string): AttentionEvent[] {
+  const ofTask = sessions.filter((session) => session.taskType === taskType);
+  const timeline = inTimeOrder(ofTask);
+  return [
+    ...changesAndDrops(taskType, ofTask, timeZone),
+    ...unableStreaks(timeline),
+    ...newAids(timeline),
+    ...highMoods(timeline),
+  ].map((event) => ({ ...event, taskType }));
+}
+
+const isSameEvent = (a: AttentionEvent, b: AttentionEvent) =>
+  a.kind === b.kind && a.subject === b.subject && a.from <= b.to && b.from <= a.to;
+
+/**
+ * What one patient's sessions show that the first `reviewedCount` of them, in order of receipt, did not.
+ * Going by receipt means that a result which arrives late is never taken as reviewed. Most pressing first.
+ */
+export function attentionMarks(
+  sessions: readonly ReceivedSession[],
+  reviewedCount: number,
+  timeZone: string,
+): AttentionMark[] {
+  const byReceipt = sessions
+    .map((session) => ({ session, receivedAt: Date.parse(session.receivedAt) }))
+    .sort((a, b) => a.receivedAt - b.receivedAt)
+    .map(({ session }) => session);
+  const reviewed = byReceipt.slice(0, reviewedCount);
+  const tasksWithNews = new Set(byReceipt.slice(reviewedCount).map(({ taskType }) => taskType));
+
+  const fresh = TASK_TYPES.filter((taskType) => tasksWithNews.has(taskType)).flatMap((taskType) => {
+    const events = attentionEvents(taskType, byReceipt, timeZone);
+    const seen = events.length > 0 ? attentionEvents(taskType, reviewed, timeZone) : [];
+    return events.filter((event) => !seen.some((other) => isSameEvent(event, other)));
+  });
+  return ATTENTION_KINDS.flatMap((kind) =>
+    TASK_TYPES.filter((taskType) => fresh.some((event) => event.kind === kind && event.taskType === taskType)).map(
+      (taskType) => ({ kind, taskType }),
+    ),
+  );
+}
