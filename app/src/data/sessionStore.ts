@@ -36,7 +36,9 @@ export class SessionStore extends Observable {
       this.setAside = new Set(idsOn(SET_ASIDE, names));
       const leftovers = shelved.filter(([id, shelf]) => shelf !== 'synced' && this.shelfOf.get(id) === 'synced');
       await this.vault.remove(leftovers.map(([id, shelf]) => recordName(shelf, id)));
-      await this.read(this.unread().filter(([, shelf]) => this.loaded || shelf === 'pending'));
+      await this.read(
+        this.unread().filter(([id, shelf]) => this.loaded || shelf === 'pending' || this.records.has(id)),
+      );
       this.notify();
       return names;
     });

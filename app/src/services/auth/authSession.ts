@@ -20,6 +20,7 @@ export interface AuthState {
 interface Visit {
   token: string;
   api: Api;
+  account?: Account;
   vault?: Vault;
 }
 
@@ -52,6 +53,7 @@ export class AuthSession extends Observable {
   }
 
   readonly start = async (): Promise<void> => {
+    this.visit = undefined;
     this.show('starting');
     try {
       const kept = await findToken(this.device);
@@ -72,9 +74,9 @@ export class AuthSession extends Observable {
   };
 
   readonly setAccount = async (account: Account): Promise<void> => {
-    const { visit, state } = this;
-    if (!visit || account.user.id !== state.account?.user.id) return;
-    if (account.user.role !== state.account.user.role) await keepToken(this.device, visit.token, account);
+    const { visit } = this;
+    if (!visit?.account || account.user.id !== visit.account.user.id) return;
+    if (account.user.role !== visit.account.user.role) await keepToken(this.device, visit.token, account);
     await this.adopt(visit, account);
   };
 
@@ -93,17 +95,16 @@ export class AuthSession extends Observable {
   };
 
   patientLink(): PatientLink {
-    const { visit, state } = this;
-    if (!visit?.vault || !state.account) throw new Error('No patient is signed in.');
-    let account = state.account;
-    const isSignedIn = () => this.visit === visit;
+    const { visit } = this;
+    if (!visit?.vault || !visit.account) throw new Error('No patient is signed in.');
+    const first = visit.account;
     return {
       api: visit.api,
       vault: visit.vault,
-      account: () => (account = (isSignedIn() ? this.state.account : null) ?? account),
+      account: () => visit.account ?? first,
       setAccount: (next) => this.adopt(visit, next),
       subscribe: this.subscribe,
-      isSignedIn,
+      isSignedIn: () => this.visit === visit,
     };
   }
 
@@ -117,19 +118,24 @@ export class AuthSession extends Observable {
     if (patientId) visit.vault = await this.openVault(patientId);
     const cached = await visit.vault?.read<Account>(ACCOUNT);
     // Before consent no sync runs to bring the account up to date, so the server is asked.
-    if (cached?.firstConsentAt && !cached.consentNeeded) return this.show('signedIn', cached);
+    if (cached?.firstConsentAt && !cached.consentNeeded) return this.enter(visit, cached);
     const account = await visit.api('getAccount');
     await keepToken(this.device, token, account);
     await this.adopt(visit, account);
   }
 
   private async adopt(visit: Visit, account: Account): Promise<void> {
-    if (this.visit !== visit || replaceEqualDeep(this.state.account, account) === this.state.account) return;
+    if (this.visit !== visit || replaceEqualDeep(visit.account, account) === visit.account) return;
     if (account.user.role === 'patient') {
       const vault = (visit.vault ??= await this.openVault(account.user.id));
       // On a full disk the account in memory still has to change, since it may say that sharing is off.
       await vault.exclusive(ACCOUNT, () => vault.write(ACCOUNT, account)).catch(() => undefined);
     }
+    this.enter(visit, account);
+  }
+
+  private enter(visit: Visit, account: Account): void {
+    visit.account = account;
     if (this.visit === visit) this.show('signedIn', account);
   }
 

@@ -1,0 +1,58 @@
+import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { accountOf } from './fakeServer';
+import { ManualClock } from './manualClock';
+import { launch, openPatient, signInOnPhone } from './phone';
+
+async function running(auth, overrides) {
+  const data = await openPatient(auth);
+  const { clock } = overrides;
+  /** Resolves when the passes that have been asked for are over, without asking for one. */
+  async function idle() {
+    do {
+      await data.store.vault.exclusive('sync', async () => {});
+      await new Promise((resolve) => setImmediate(resolve));
+    } while (await data.store.vault.isHeld('sync'));
+  }
+  async function finish({ status, ...open }, details = {}) {
+    const session = syntheticSession(open.taskType, { ...open, endedAt: open.startedAt, ...details });
+    await data.saveSession(session);
+    return session;
+  }
+  return {
+    auth,
+    data,
+    clock,
+    idle,
+    finish,
+    async takeTest(taskType = 'cognition', details = {}) {
+      const session = await finish(await data.startSession(taskType, []), details);
+      await idle();
+      return session;
+    },
+    async wait(ms: number) {
+      clock.advance(ms);
+      await idle();
+    },
+    async stored(taskType = 'cognition') {
+      await data.store.sessions.loadAll();
+      return data.store.sessions.sessionsOf(taskType);
+    },
+    /** A new process on the same phone, with nothing carried over in memory. */
+    async restart(afterMs = 0) {
+      data.close();
+      const next = { ...overrides, clock: new ManualClock(clock.nowMs() + afterMs) };
+      return running(await launch(next), next);
+    },
+    /** A second tab shares the storage and the locks. */
+    async secondTab() {
+      const shared = { ...overrides, locks: auth.device.locks };
+      return running(await launch(shared), shared);
+    },
+  };
+}
+
+/** A signed-in patient's store and sync, with no React, on a manual clock. */
+export async function runApp(account = accountOf(), device = {}) {
+  const overrides = { clock: new ManualClock(), ...device };
+  return running(await signInOnPhone(account, overrides), overrides);
+}
