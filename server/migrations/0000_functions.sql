@@ -1,0 +1,116 @@
+-- Requests run as this role, which owns nothing, so row-level security binds it even when the server signs in as a superuser.
+DO $$
+BEGIN
+  IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = 'ms_monitoring_caller') THEN
+    CREATE ROLE ms_monitoring_caller NOLOGIN;
+  END IF;
+EXCEPTION WHEN duplicate_object OR unique_violation THEN
+  -- Roles belong to the cluster, and another of its databases was quicker.
+  NULL;
+END $$;
+--> statement-breakpoint
+DO $$
+BEGIN
+  SET LOCAL ROLE ms_monitoring_caller;
+  RESET ROLE;
+EXCEPTION WHEN insufficient_privilege THEN
+  GRANT ms_monitoring_caller TO CURRENT_USER;
+END $$;
+--> statement-breakpoint
+ALTER DEFAULT PRIVILEGES IN SCHEMA public GRANT SELECT, INSERT, UPDATE, DELETE ON TABLES TO ms_monitoring_caller;
+--> statement-breakpoint
+CREATE FUNCTION caller_id() RETURNS uuid LANGUAGE sql STABLE
+AS $$ SELECT nullif(current_setting('caller.id', true), '')::uuid $$;
+--> statement-breakpoint
+CREATE FUNCTION caller_role() RETURNS text LANGUAGE sql STABLE
+AS $$ SELECT current_setting('caller.kind', true) $$;
+--> statement-breakpoint
+CREATE FUNCTION caller_facility() RETURNS uuid LANGUAGE sql STABLE
+AS $$ SELECT nullif(current_setting('caller.facility', true), '')::uuid $$;
+--> statement-breakpoint
+-- Puts the rest of the transaction under row-level security.
+CREATE FUNCTION act_as(user_id uuid, user_role text, facility_id uuid) RETURNS text LANGUAGE sql
+AS $$
+  SELECT set_config('caller.id', user_id::text, true)
+    || set_config('caller.kind', coalesce(user_role, ''), true)
+    || set_config('caller.facility', coalesce(facility_id::text, ''), true)
+    || set_config('role', 'ms_monitoring_caller', true)
+$$;
+--> statement-breakpoint
+-- Whose token this is. `refusal` is null, or the API's error code. A sliding token is renewed at most once a day.
+CREATE FUNCTION identify(
+  token_hash text, at timestamptz,
+  OUT refusal text, OUT user_id uuid, OUT user_role text, OUT facility_id uuid
+) LANGUAGE plpgsql AS $$
+DECLARE
+  token record;
+BEGIN
+  SELECT t.expires_at, t.slides, t.deletion_id, u.id, u.role, u.facility_id INTO token
+  FROM tokens t LEFT JOIN users u ON u.id = t.user_id WHERE t.hash = token_hash;
+
+  IF token.deletion_id IS NOT NULL THEN
+    refusal := 'accountDeleted';
+  ELSIF token.id IS NULL OR token.expires_at <= at THEN
+    refusal := 'unauthenticated';
+  ELSE
+    user_id := token.id;
+    user_role := token.role;
+    facility_id := token.facility_id;
+    IF token.slides AND token.expires_at < at + interval '2136 hours' THEN -- 89 days
+      UPDATE tokens SET expires_at = at + interval '2160 hours' WHERE hash = token_hash AND slides; -- 90 days
+    END IF;
+  END IF;
+END $$;
+--> statement-breakpoint
+-- A whole upload in one round trip: token, role, consent, rate, insert. `refusal` is null, or the API's error code.
+-- The patient's row stays locked until the commit, so positions and times of receipt rise in order of commit,
+-- and no session gets past a withdrawal.
+CREATE FUNCTION store_session(
+  token_hash text, at timestamptz, daily_limit integer,
+  session_id uuid, owner_id uuid, task text, started timestamptz, content_hash text, content text,
+  OUT refusal text, OUT received_at text
+) LANGUAGE plpgsql AS $$
+DECLARE
+  caller record := identify(token_hash, at);
+  patient record;
+  acting text;
+  receipt timestamptz;
+  that_day integer;
+BEGIN
+  IF caller.refusal IS NOT NULL OR caller.user_role IS DISTINCT FROM 'patient' OR caller.user_id <> owner_id THEN
+    refusal := coalesce(caller.refusal, 'forbidden');
+    RETURN;
+  END IF;
+  acting := act_as(caller.user_id, caller.user_role, caller.facility_id);
+
+  SELECT received_count, last_received_at, received_that_day INTO patient
+  FROM patients WHERE user_id = owner_id AND sharing FOR NO KEY UPDATE;
+  IF NOT FOUND THEN
+    refusal := 'consentRequired';
+    RETURN;
+  END IF;
+
+  receipt := greatest(at, patient.last_received_at + interval '1 millisecond');
+  that_day := CASE WHEN (patient.last_received_at AT TIME ZONE 'UTC')::date = (receipt AT TIME ZONE 'UTC')::date
+    THEN patient.received_that_day + 1 ELSE 1 END;
+  IF that_day > daily_limit THEN
+    refusal := 'tooManyRequests';
+    RETURN;
+  END IF;
+
+  received_at := to_char(receipt AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+  INSERT INTO sessions (id, patient_id, position, task_type, started_at, sent_hash, document)
+  VALUES (session_id, owner_id, patient.received_count + 1, task, started, content_hash,
+    '{"receivedAt":"' || received_at || '",' || substr(content, 2))
+  ON CONFLICT (id) DO NOTHING;
+
+  IF FOUND THEN
+    UPDATE patients SET received_count = received_count + 1, last_received_at = receipt, received_that_day = that_day,
+      summary_stale = true
+    WHERE user_id = owner_id;
+  ELSIF EXISTS (SELECT FROM sessions WHERE id = session_id AND patient_id = owner_id AND sent_hash = content_hash) THEN
+    refusal := 'duplicateSession';
+  ELSE
+    refusal := 'sessionClash';
+  END IF;
+END $$;

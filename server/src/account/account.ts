@@ -1,0 +1,55 @@
+import type { Account } from '@ms-monitoring/core/api/account';
+import { eq, sql } from 'drizzle-orm';
+import { currentConsent } from '../consent/records';
+import { one, prepared, type Tx } from '../db/queries';
+import { facilities, patients, users } from '../db/schema';
+import { Refusal } from '../http/refusal';
+import { isoOrNull } from '../time';
+
+export type UserRow = typeof users.$inferSelect;
+
+const accountRow = prepared((tx) =>
+  tx
+    .select({
+      user: users,
+      facility: facilities,
+      consentedAtFacility: patients.facilityId,
+      firstConsentAt: patients.firstConsentAt,
+      reviewedAt: patients.reviewedAt,
+    })
+    .from(users)
+    .leftJoin(facilities, eq(facilities.id, users.facilityId))
+    .leftJoin(patients, eq(patients.userId, users.id))
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('account'),
+);
+
+export async function readAccount(tx: Tx, userId: string): Promise<Account> {
+  const [row] = await accountRow(tx).execute({ userId });
+  if (!row) throw new Refusal('unauthenticated');
+  const { user, facility } = row;
+  return {
+    user: { ...user, createdAt: user.createdAt.toISOString() },
+    facility,
+    consent: row.firstConsentAt && (await currentConsent(tx, userId)),
+    consentNeeded: user.role === 'patient' && facility !== null && row.consentedAtFacility !== facility.id,
+    firstConsentAt: isoOrNull(row.firstConsentAt),
+    reviewedAt: isoOrNull(row.reviewedAt),
+  };
+}
+
+export async function findOrCreateUser(tx: Tx, authSubject: string, now: Date): Promise<string> {
+  const rows = await tx
+    .insert(users)
+    .values({ authSubject, createdAt: now })
+    .onConflictDoUpdate({ target: users.authSubject, set: { authSubject } })
+    .returning({ id: users.id });
+  return one(rows).id;
+}
+
+/** Changes to one account take turns. Lock the user before their row in `patients`. */
+export async function lockUser(tx: Tx, userId: string): Promise<UserRow> {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+  if (!user) throw new Refusal('unauthenticated');
+  return user;
+}

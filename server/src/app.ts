@@ -1,0 +1,66 @@
+import etag from '@fastify/etag';
+import swagger from '@fastify/swagger';
+import { sql } from 'drizzle-orm';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { Api, OK } from './http/api';
+import { answerError, BODY_LIMIT_BYTES } from './http/errors';
+import { Refusal } from './http/refusal';
+import { webApp } from './http/web';
+import type { Services } from './services';
+import { SUBJECTS } from './subjects';
+
+function logRequests(app: FastifyInstance): void {
+  // The route's pattern stands in for the URL, which may hold an id, a code or a search.
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
+    done();
+  });
+}
+
+async function apiRoutes(app: FastifyInstance, services: Services): Promise<void> {
+  app.setSerializerCompiler(serializerCompiler);
+  app.removeContentTypeParser('text/plain');
+  await app.register(etag);
+
+  const api = new Api(app, services);
+  api.handlePublic('health', async () => {
+    await services.db.direct((tx) => tx.execute(sql`select 1`));
+    return OK;
+  });
+  for (const addRoutes of SUBJECTS) addRoutes(api);
+}
+
+/** The whole HTTP server, not yet listening. */
+export async function buildApp(
+  services: Services,
+  logStream?: { write(line: string): void },
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: services.settings.LOG_LEVEL, base: null, stream: logStream },
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 30_000,
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+  });
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('notFound', 'There is no such route. GET /openapi.json lists them.');
+  });
+  if (services.settings.LOG_LEVEL === 'info') logRequests(app);
+
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Multiple Sclerosis Monitoring', version: '1' },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+  await app.register((scope) => apiRoutes(scope, services));
+  await app.register(webApp);
+  return app;
+}

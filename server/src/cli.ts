@@ -1,0 +1,20 @@
+import { Command } from 'commander';
+import { facilityCommand } from './commands/facility';
+import { startCommand } from './commands/start';
+import { OperatorError } from './operatorError';
+
+// Whatever this program writes holds health data, so only its own user may read it.
+process.umask(0o077);
+
+const program = new Command('ms-monitoring')
+  .description('Home monitoring for multiple sclerosis. Settings come from environment variables.')
+  .addCommand(startCommand())
+  .addCommand(facilityCommand());
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

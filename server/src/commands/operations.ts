@@ -1,0 +1,5 @@
+import { createFacility, createPatientCode, inviteStaff, listFacilities } from './facilityOperations';
+import type { Operation } from './operation';
+
+/** What a running server does on behalf of the command line. */
+export const OPERATIONS: Operation[] = [createFacility, inviteStaff, createPatientCode, listFacilities];

@@ -1,0 +1,61 @@
+import type { Account, consentChangeSchema } from '@ms-monitoring/core/api/account';
+import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
+import { lockUser, readAccount } from '../account/account';
+import type { Tx } from '../db/queries';
+import { patients, users } from '../db/schema';
+import { randomCode } from '../enrolment/codes';
+import { Refusal } from '../http/refusal';
+import { nameColumns, renamePatient } from '../patients/names';
+import { recordConsent } from './records';
+
+type ConsentChange = z.output<typeof consentChangeSchema>;
+
+const REFERENCE_LENGTH = 5;
+
+async function decline(tx: Tx, { user, consent }: Account, change: ConsentChange, now: Date): Promise<void> {
+  await tx
+    .update(users)
+    .set({ facilityId: null, role: consent ? 'patient' : null })
+    .where(eq(users.id, user.id));
+  if (consent) await recordConsent(tx, { ...change, userId: user.id, facilityId: null }, now);
+}
+
+/** It may have waited offline, so it neither switches anything on nor answers a new facility's question. */
+async function withdraw(tx: Tx, account: Account, change: ConsentChange, now: Date): Promise<void> {
+  const { user, consent, consentNeeded } = account;
+  if (!consent) return;
+  const remaining = {
+    userId: user.id,
+    facilityId: consentNeeded ? null : user.facilityId,
+    version: consent.version,
+    monitoring: consent.monitoring && change.monitoring,
+    sharing: consent.sharing && change.sharing,
+    reminders: consent.reminders && change.reminders,
+  };
+  await recordConsent(tx, remaining, now);
+}
+
+async function answer(tx: Tx, { user, consent }: Account, change: ConsentChange, now: Date): Promise<void> {
+  const { displayName } = change;
+  if (!consent) {
+    if (!displayName) throw new Refusal('badRequest', 'displayName: is needed with the first consent');
+    const reference = randomCode(REFERENCE_LENGTH);
+    await tx
+      .insert(patients)
+      .values({ userId: user.id, firstConsentAt: now, reference, ...nameColumns(displayName, reference) });
+  } else if (displayName) {
+    await renamePatient(tx, user.id, displayName);
+  }
+  if (displayName) await tx.update(users).set({ displayName }).where(eq(users.id, user.id));
+  await recordConsent(tx, { ...change, userId: user.id, facilityId: user.facilityId }, now);
+}
+
+/** Needs a system transaction. */
+export async function changeConsent(tx: Tx, userId: string, change: ConsentChange, now: Date): Promise<void> {
+  await lockUser(tx, userId);
+  const account = await readAccount(tx, userId);
+  if (account.user.role !== 'patient') throw new Refusal('forbidden');
+  if (!change.monitoring && (account.consentNeeded || !account.consent)) return decline(tx, account, change, now);
+  return (change.withdrawOnly ? withdraw : answer)(tx, account, change, now);
+}

@@ -1,0 +1,12 @@
+import { readAccount } from '../account/account';
+import type { Api } from '../http/api';
+import { changeConsent } from './change';
+
+export function consentRoutes(api: Api): void {
+  api.handle('putConsent', ({ caller, data, body, now }) =>
+    data.asSystem(async (tx) => {
+      await changeConsent(tx, caller.userId, body, now);
+      return readAccount(tx, caller.userId);
+    }),
+  );
+}

@@ -1,0 +1,105 @@
+import { ROLES } from '@ms-monitoring/core/api/account';
+import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
+import { INSTRUMENT_KINDS } from '@ms-monitoring/core/questionnaire/schema';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  callerIs,
+  instant,
+  isCaller,
+  isCallersFacility,
+  isVisiblePatient,
+  mayDoAll,
+  mayRead,
+  mayUpdate,
+} from './common';
+
+export const facilities = pgTable(
+  'facilities',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    name: text('name').notNull(),
+    country: text('country').notNull(),
+    timezone: text('timezone').notNull(),
+    phone: text('phone').notNull(),
+    emergencyPhone: text('emergency_phone').notNull(),
+  },
+  () => [mayRead(isCallersFacility('id')), mayUpdate(sql`${callerIs('admin')} and ${isCallersFacility('id')}`)],
+);
+
+export const facilityRef = () => uuid('facility_id').references(() => facilities.id);
+
+const isAdministeredHere = sql`${callerIs('admin')} and ${isCallersFacility('facility_id')}`;
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    authSubject: text('auth_subject').notNull().unique(),
+    role: text('role', { enum: ROLES }),
+    facilityId: facilityRef(),
+    displayName: text('display_name').notNull().default(''),
+    createdAt: instant('created_at').notNull(),
+  },
+  (table) => [
+    index('users_by_facility').on(table.facilityId, table.role),
+    mayRead(sql`${isCaller('id')} or (${isAdministeredHere} and role <> 'patient') or ${isVisiblePatient('users.id')}`),
+  ],
+);
+
+/** Erasing the user erases the row. */
+export const ownerRef = (name: string) =>
+  uuid(name)
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const enrolmentCodes = pgTable(
+  'enrolment_codes',
+  {
+    code: text('code').primaryKey(),
+    facilityId: facilityRef().notNull(),
+    role: text('role', { enum: ROLES }).notNull(),
+    expiresAt: instant('expires_at').notNull(),
+    revoked: boolean('revoked').notNull().default(false),
+    /** Set on staff invitations, which work once. A patient code serves any number of people. */
+    invitedEmail: text('invited_email'),
+    usedAt: instant('used_at'),
+  },
+  (table) => [index('enrolment_codes_by_facility').on(table.facilityId), mayDoAll(isAdministeredHere)],
+);
+
+export const consents = pgTable(
+  'consents',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    userId: ownerRef('user_id'),
+    /** 1 for the user's first record. The highest is in force. */
+    position: integer('position').notNull(),
+    facilityId: facilityRef(),
+    monitoring: boolean('monitoring').notNull(),
+    sharing: boolean('sharing').notNull(),
+    reminders: boolean('reminders').notNull(),
+    version: text('version').notNull(),
+    givenAt: instant('given_at').notNull(),
+    /** When a later record took back something that this one gave. */
+    withdrawnAt: instant('withdrawn_at'),
+  },
+  (table) => [index('consents_in_order').on(table.userId, table.position), mayRead(isCaller('user_id'))],
+);
+
+/** Licensed questionnaires. Every version stays, since a phone may still hold answers to it. */
+export const instruments = pgTable(
+  'instruments',
+  {
+    facilityId: facilityRef().notNull(),
+    /** `id@version`, as sessions name it. */
+    instrumentId: text('instrument_id').notNull(),
+    kind: text('kind', { enum: INSTRUMENT_KINDS }).notNull(),
+    definition: jsonb('definition').$type<Instrument>().notNull(),
+    loadedAt: instant('loaded_at').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.facilityId, table.instrumentId] }),
+    mayRead(isCallersFacility('facility_id')),
+  ],
+);

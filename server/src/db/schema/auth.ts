@@ -1,0 +1,60 @@
+import { bigint, boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { ownerRef, users } from './accounts';
+import { instant, isCaller, mayDoAll } from './common';
+import { deletionRequests } from './privacy';
+
+export const serverSecrets = pgTable('server_secrets', {
+  name: text('name').primaryKey(),
+  value: text('value').notNull(),
+}).enableRLS();
+
+/** The latest one-time code of each address, both as keyed hashes. */
+export const signInCodes = pgTable('sign_in_codes', {
+  addressHash: text('address_hash').primaryKey(),
+  codeHash: text('code_hash').notNull(),
+  tries: integer('tries').notNull(),
+  expiresAt: instant('expires_at').notNull(),
+}).enableRLS();
+
+export const tokens = pgTable(
+  'tokens',
+  {
+    hash: text('hash').primaryKey(),
+    userId: uuid('user_id').references(() => users.id, { onDelete: 'set null' }),
+    expiresAt: instant('expires_at').notNull(),
+    /** Whether use puts off the expiry. Never for staff. */
+    slides: boolean('slides').notNull(),
+    /** Once set, the token is answered with `accountDeleted`, also after its user is erased. */
+    deletionId: uuid('deletion_id').references(() => deletionRequests.id),
+  },
+  (table) => [index('tokens_by_user').on(table.userId)],
+).enableRLS();
+
+export const rateLimits = pgTable('rate_limits', {
+  keyHash: text('key_hash').primaryKey(),
+  count: integer('count').notNull(),
+  expiresAt: instant('expires_at').notNull(),
+}).enableRLS();
+
+export const passkeys = pgTable(
+  'passkeys',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    userId: ownerRef('user_id'),
+    /** This and the key are base64url. */
+    credentialId: text('credential_id').notNull().unique(),
+    publicKey: text('public_key').notNull(),
+    counter: bigint('counter', { mode: 'number' }).notNull(),
+    transports: text('transports').array().notNull(),
+    createdAt: instant('created_at').notNull(),
+    lastUsedAt: instant('last_used_at'),
+  },
+  (table) => [index('passkeys_by_user').on(table.userId), mayDoAll(isCaller('user_id'))],
+);
+
+export const passkeyChallenges = pgTable('passkey_challenges', {
+  challenge: text('challenge').primaryKey(),
+  /** Null for a sign-in. */
+  userId: uuid('user_id').references(() => users.id, { onDelete: 'cascade' }),
+  expiresAt: instant('expires_at').notNull(),
+}).enableRLS();

@@ -1,0 +1,33 @@
+import { DAY_MS } from '@ms-monitoring/core/calendar';
+import { and, isNull, lt, sql } from 'drizzle-orm';
+import type { Job } from '../jobs';
+import { MINUTE_MS, plusMs } from '../time';
+import { passkeyChallenges, rateLimits, signInCodes, tokens } from './schema';
+
+/** The embedded database has no autovacuum or checkpointer of its own. */
+const whenEmbedded = (name: string, everyMs: number, statement: string): Job => ({
+  name,
+  everyMs,
+  async run({ db, settings }) {
+    if (!settings.DATABASE_URL) await db.direct((tx) => tx.execute(sql.raw(statement)));
+  },
+});
+
+export const checkpointJob = whenEmbedded('checkpoint', 5 * MINUTE_MS, 'checkpoint');
+export const vacuumJob = whenEmbedded('vacuum', 30 * MINUTE_MS, 'vacuum (analyze)');
+
+/** An expired token is kept this long, so that its phone still learns of a deletion that comes later. */
+const EXPIRED_TOKEN_KEPT_MS = 365 * DAY_MS;
+
+export const expiryJob: Job = {
+  name: 'expiry',
+  everyMs: 10 * MINUTE_MS,
+  run: ({ db, now }) =>
+    db.direct(async (tx) => {
+      for (const table of [signInCodes, passkeyChallenges, rateLimits]) {
+        await tx.delete(table).where(lt(table.expiresAt, now()));
+      }
+      const longExpired = lt(tokens.expiresAt, plusMs(now(), -EXPIRED_TOKEN_KEPT_MS));
+      await tx.delete(tokens).where(and(longExpired, isNull(tokens.deletionId)));
+    }),
+};

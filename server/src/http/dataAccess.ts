@@ -1,0 +1,21 @@
+import type { Caller } from '../auth/caller';
+import type { Database } from '../db/database';
+import type { Tx } from '../db/queries';
+
+/** A signed-in request's way to the data. Each call is one transaction; never nest them. */
+export class DataAccess {
+  constructor(
+    private readonly db: Database,
+    readonly caller: Caller,
+  ) {}
+
+  /** Row-level security shows and allows only what this caller may see and do. */
+  asCaller<Result>(work: (tx: Tx) => PromiseLike<Result>): Promise<Result> {
+    return this.db.as(this.caller, work);
+  }
+
+  /** For changes to who the caller is, which the policies rest on. The work must do its own filtering. */
+  asSystem<Result>(work: (tx: Tx) => PromiseLike<Result>): Promise<Result> {
+    return this.db.asSystem(work);
+  }
+}

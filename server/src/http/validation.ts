@@ -1,0 +1,23 @@
+import type { z } from 'zod';
+
+/** Core's fields give keys of the app's texts as their messages. */
+const FIELD_ERRORS: Record<string, string> = {
+  emailInvalid: 'must be an e-mail address',
+  signInCodeFormat: 'must be 6 digits',
+  enrolmentCodeLength: 'must have 8 characters',
+  enrolmentCodeCharacters: 'may hold only letters and digits, and never 0, O, 1, I or L',
+  tooLong: 'is too long',
+  controlCharacters: 'must hold no control characters',
+  nameRequired: 'must not be empty',
+  phoneInvalid: 'must be a phone number',
+};
+
+const ISSUES_SHOWN = 3;
+
+/** Names the first fields at fault and why, without their values. */
+export function describeIssues({ issues }: z.ZodError, whole: string): string {
+  return issues
+    .slice(0, ISSUES_SHOWN)
+    .map(({ path, message }) => `${path.join('.') || whole}: ${FIELD_ERRORS[message] ?? message}`)
+    .join('; ');
+}

@@ -1,0 +1,32 @@
+import { setTimeout as wait } from 'node:timers/promises';
+import type { FastifyBaseLogger } from 'fastify';
+import { checkpointJob, expiryJob, vacuumJob } from './db/upkeep';
+import { loggable } from './logging';
+import type { Services } from './services';
+
+/** Background work. Every server process runs every job, so each must be safe to run twice at once. */
+export interface Job {
+  name: string;
+  everyMs: number;
+  run(services: Services): Promise<unknown>;
+}
+
+const JOBS: Job[] = [checkpointJob, vacuumJob, expiryJob];
+
+/** Soon enough that a server which is restarted often still does its rare jobs. */
+const FIRST_RUN_WITHIN_MS = 60_000;
+
+/** Returns a function that stops the jobs and waits for those under way. */
+export function startJobs(services: Services, log: FastifyBaseLogger): () => Promise<void> {
+  const stopping = new AbortController();
+  const waited = (ms: number) => wait(ms, true, { signal: stopping.signal }).catch(() => false);
+  const loops = JOBS.map(async ({ name, everyMs, run }) => {
+    for (let ms = Math.min(everyMs, FIRST_RUN_WITHIN_MS); await waited(ms); ms = everyMs) {
+      await run(services).catch((error: unknown) => log.error({ job: name, fault: loggable(error) }, 'job failed'));
+    }
+  });
+  return async () => {
+    stopping.abort();
+    await Promise.all(loops);
+  };
+}
