@@ -1,0 +1,94 @@
+import type { ReceivedSession } from '@ms-monitoring/core/session/schema';
+import { stringify } from 'csv-stringify/sync';
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { conditionsOf, instrumentOf, oldestFirst, readingsOf, type PatientRecord } from './record';
+import { readingName, UCUM_UNITS } from './terms';
+
+const COLUMNS = [
+  'patient_name',
+  'patient_reference',
+  'record_number',
+  'date',
+  'task',
+  'status',
+  'measure',
+  'series',
+  'description',
+  'value',
+  'unit',
+  'attempt_reason',
+  'attempt_value',
+  'flags',
+  'context',
+  'conditions',
+  'instrument',
+  'instrument_validated',
+  'started_at',
+  'ended_at',
+  'received_at',
+  'device_model',
+  'app_version',
+  'method_version',
+  'session_id',
+] as const;
+
+type Row = Partial<Record<(typeof COLUMNS)[number], string | number | null>>;
+
+const list = (items: readonly string[]) => items.join(' | ');
+
+function rowsOf(session: ReceivedSession, { patient, facility }: PatientRecord): Row[] {
+  const local = (instant: string) => formatInTimeZone(instant, facility.timezone, "yyyy-MM-dd'T'HH:mm:ssxxx");
+  const startedAt = local(session.startedAt);
+  const instrument = instrumentOf(session);
+  const shared: Row = {
+    patient_name: patient.displayName,
+    patient_reference: patient.reference,
+    record_number: patient.recordNumber,
+    date: startedAt.slice(0, 10),
+    task: session.taskType,
+    status: session.status,
+    attempt_reason: session.reason,
+    flags: list(session.flags),
+    context: list(session.context),
+    conditions: instrument ? null : list(conditionsOf(session)),
+    instrument: instrument?.instrumentId,
+    instrument_validated: instrument && (instrument.validated ? 'yes' : 'no'),
+    started_at: startedAt,
+    ended_at: local(session.endedAt),
+    received_at: local(session.receivedAt),
+    device_model: session.deviceModel,
+    app_version: session.appVersion,
+    method_version: session.methodVersion,
+    session_id: session.id,
+  };
+  // What an invalid attempt measured has a column of its own, so that no chart or mean of `value` takes it in.
+  const valueColumn = session.status === 'completed' ? 'value' : 'attempt_value';
+  const rows = readingsOf(session).map((reading) => ({
+    ...shared,
+    measure: reading.measure.id,
+    series: reading.series,
+    description: readingName(reading, session),
+    [valueColumn]: reading.value,
+    unit: UCUM_UNITS[reading.measure.unit],
+  }));
+  return rows.length > 0 ? rows : [shared];
+}
+
+// Where the list separator is a semicolon, a spreadsheet starts a new cell at one, even inside our quotes.
+const withoutInnerFormulas = (text: string) => text.replace(/[;\t\r\n](?=[\s"]*[=+@-])/g, "$&'");
+
+/** One row for each value, and one for each attempt that measured nothing. */
+export function resultsAsCsv(record: PatientRecord): string {
+  return stringify(
+    oldestFirst(record.sessions).flatMap((session) => rowsOf(session, record)),
+    {
+      columns: [...COLUMNS],
+      header: true,
+      bom: true,
+      record_delimiter: 'windows',
+      quote_record_delimiter: true,
+      escape_formulas: true,
+      cast: { string: withoutInnerFormulas },
+    },
+  );
+}

@@ -1,0 +1,89 @@
+import { MEASURES } from '@ms-monitoring/core/measures';
+import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { resultsAsCsv } from '../../src/exports/csv';
+import { recordOf, variedSessions } from './record';
+
+const rowsOf = (sessions, patient?) => parse(resultsAsCsv(recordOf(sessions, patient)), { columns: true, bom: true });
+
+test('a walk gives its values with flags and conditions, dated in the facility zone', () => {
+  const rows = rowsOf([
+    syntheticSession('walk', {
+      score: 200,
+      startedAt: '2026-01-05T12:30:00Z',
+      flags: ['briefInterruption'],
+      context: ['heat', 'poorSleep'],
+      conditions: { aid: 'oneStick', heightCm: null },
+    }),
+  ]);
+  expect(rows.map(({ measure, value, unit }) => [measure, value, unit])).toEqual([
+    ['steps', '200', '{steps}'],
+    ['cadence', '100', '{steps}/min'],
+    ['speed', '1.17', 'm/s'],
+  ]);
+  expect(rows[0]).toMatchObject({
+    patient_name: 'Zoë Synthetic',
+    date: '2026-01-06',
+    started_at: '2026-01-06T01:30:00+13:00',
+    status: 'completed',
+    flags: 'briefInterruption',
+    context: 'heat | poorSleep',
+    conditions: 'aid=oneStick | carriedIn=frontPocket',
+  });
+});
+
+test('every series of every measure is exported, oldest first', () => {
+  const rows = rowsOf(variedSessions.toReversed());
+  expect(new Set(rows.filter((row) => row.value).map((row) => `${row.measure} ${row.series}`))).toEqual(
+    new Set(MEASURES.flatMap(({ id, series }) => series.map((one) => `${id} ${one.id}`))),
+  );
+  expect([...new Set(rows.map((row) => row.session_id))]).toEqual(variedSessions.map(({ id }) => id));
+});
+
+test('attempts are listed, and never fill the value column', () => {
+  const unable = syntheticSession('vision', { status: 'aborted', reason: 'tooTired' });
+  expect(rowsOf([unable])).toMatchObject([{ task: 'vision', attempt_reason: 'tooTired', measure: '', value: '' }]);
+  const [steps] = rowsOf([syntheticSession('walk', { score: 25 })]);
+  expect(steps).toMatchObject({ status: 'invalid', attempt_reason: 'tooFewSteps', value: '', attempt_value: '25' });
+});
+
+test('a zero is a value, and what was not measured has no row', () => {
+  const rows = rowsOf([syntheticSession('dexterity', { score: 0, results: [{}] })]);
+  expect(rows).toMatchObject([{ measure: 'pinches', series: 'dominant', value: '0' }]);
+});
+
+test("the app's own questionnaires are marked as not validated", () => {
+  const licensed = { instrumentId: 'scale@2', instrumentName: 'Scale', validated: true };
+  expect(rowsOf([syntheticSession('fatigueQ')])[0]).toMatchObject({
+    instrument_validated: 'no',
+    description: expect.stringContaining('not validated'),
+  });
+  expect(rowsOf([syntheticSession('moodQ', { conditions: licensed })])[0]).toMatchObject({
+    instrument: 'scale@2',
+    instrument_validated: 'yes',
+    description: 'Mood subtotal, anxiety (Scale)',
+  });
+});
+
+test('no sessions give a header alone', () => {
+  expect(resultsAsCsv(recordOf([]))).toMatch(/^\ufeffpatient_name,[a-z_,]+\r\n$/);
+});
+
+test.each(["O'Neil", '李', '<b>=1+1', 'Smith, "Jo"'])('the name %s stays as it is', (displayName) => {
+  expect(rowsOf([syntheticSession('fatigueQ')], { displayName })[0].patient_name).toBe(displayName);
+});
+
+test("no user's text starts a formula, whichever separator the spreadsheet expects", () => {
+  const awkward = fc.string({ unit: fc.constantFrom(...'=+-@;,"\t\r\n a1'), minLength: 1 });
+  fc.assert(
+    fc.property(awkward, (text) => {
+      const [row] = rowsOf([syntheticSession('fatigueQ', { deviceModel: text })], { displayName: text });
+      for (const cell of [row.patient_name, row.device_model]) {
+        expect(cell).not.toMatch(/(^|[;\t\r\n])[=+@-]/);
+        expect(cell.replaceAll("'", '')).toBe(text);
+      }
+    }),
+  );
+});

@@ -1,0 +1,11 @@
+import { syntheticHistory } from '@ms-monitoring/core/test/synthetic/history';
+import { SYNTHETIC_PATIENT_ID } from '@ms-monitoring/core/test/synthetic/session';
+
+export const recordOf = (sessions, patient = {}) => ({
+  patient: { id: SYNTHETIC_PATIENT_ID, displayName: 'Zoë Synthetic', reference: 'K7M2P', recordNumber: '', ...patient },
+  facility: { id: '00000000-0000-4000-8000-0000000000fa', name: 'Synthetic clinic', timezone: 'Pacific/Auckland' },
+  sessions: sessions.map((session) => ({ receivedAt: session.endedAt, ...session })),
+});
+
+/** Every task, with completed, aborted and invalid sessions. */
+export const variedSessions = syntheticHistory('cannotWalk', { now: '2026-06-01T10:00:00Z', weeks: 13 });
