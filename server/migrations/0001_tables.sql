@@ -109,6 +109,7 @@ CREATE TABLE "patients" (
 	"facility_id" uuid,
 	"monitoring" boolean DEFAULT false NOT NULL,
 	"sharing" boolean DEFAULT false NOT NULL,
+	"sharing_since" timestamp (3) with time zone,
 	"first_consent_at" timestamp (3) with time zone NOT NULL,
 	"reference" text NOT NULL,
 	"initials" text NOT NULL,

@@ -1,5 +1,6 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
+import { summaryJob } from './clinic/refresh';
 import { checkpointJob, expiryJob, vacuumJob } from './db/upkeep';
 import { loggable } from './logging';
 import type { Services } from './services';
@@ -11,7 +12,7 @@ export interface Job {
   run(services: Services): Promise<unknown>;
 }
 
-const JOBS: Job[] = [checkpointJob, vacuumJob, expiryJob];
+const JOBS: Job[] = [checkpointJob, vacuumJob, expiryJob, summaryJob];
 
 /** Soon enough that a server which is restarted often still does its rare jobs. */
 const FIRST_RUN_WITHIN_MS = 60_000;

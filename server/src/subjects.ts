@@ -1,7 +1,18 @@
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
+import { clinicRoutes } from './clinic/routes';
 import { consentRoutes } from './consent/routes';
 import { enrolmentRoutes } from './enrolment/routes';
 import type { Api } from './http/api';
+import { scheduleRoutes } from './schedule/routes';
+import { sessionRoutes } from './sessions/routes';
 
-export const SUBJECTS: ((api: Api) => void)[] = [authRoutes, accountRoutes, enrolmentRoutes, consentRoutes];
+export const SUBJECTS: ((api: Api) => void)[] = [
+  authRoutes,
+  accountRoutes,
+  enrolmentRoutes,
+  consentRoutes,
+  scheduleRoutes,
+  sessionRoutes,
+  clinicRoutes,
+];

@@ -73,6 +73,8 @@ export const accountSchema = z.object({
   /** True from joining a facility until the patient has answered its consent screen. */
   consentNeeded: z.boolean(),
   firstConsentAt: instantSchema.nullable(),
+  /** When the present, unbroken spell of sharing began. Null while sharing is off. */
+  sharingSince: instantSchema.nullable(),
   /** When a clinician last marked this patient's results as reviewed. */
   reviewedAt: instantSchema.nullable(),
 });

@@ -15,6 +15,7 @@ const accountRow = prepared((tx) =>
       facility: facilities,
       consentedAtFacility: patients.facilityId,
       firstConsentAt: patients.firstConsentAt,
+      sharingSince: patients.sharingSince,
       reviewedAt: patients.reviewedAt,
     })
     .from(users)
@@ -34,6 +35,7 @@ export async function readAccount(tx: Tx, userId: string): Promise<Account> {
     consent: row.firstConsentAt && (await currentConsent(tx, userId)),
     consentNeeded: user.role === 'patient' && facility !== null && row.consentedAtFacility !== facility.id,
     firstConsentAt: isoOrNull(row.firstConsentAt),
+    sharingSince: isoOrNull(row.sharingSince),
     reviewedAt: isoOrNull(row.reviewedAt),
   };
 }

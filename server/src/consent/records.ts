@@ -38,7 +38,8 @@ export async function recordConsent(tx: Tx, wanted: NewConsent, now: Date): Prom
   const { userId, facilityId, version, monitoring } = wanted;
   const sharing = monitoring && wanted.sharing && facilityId !== null;
   const choices = { monitoring, sharing, reminders: monitoring && wanted.reminders };
-  await tx.update(patients).set({ facilityId, monitoring, sharing }).where(eq(patients.userId, userId));
+  const sharingSince = sharing ? sql`coalesce(${patients.sharingSince}, ${now.toISOString()})` : null;
+  await tx.update(patients).set({ facilityId, monitoring, sharing, sharingSince }).where(eq(patients.userId, userId));
 
   const [last] = await latestRecord(tx).execute({ userId });
   if (last?.version === version && last.facilityId === facilityId) {

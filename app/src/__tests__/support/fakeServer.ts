@@ -32,6 +32,7 @@ export function accountOf({ id = PATIENT_ID, role = 'patient', consent = {}, ...
     consent: isPatient && consent ? { ...record, monitoring: true, sharing: true, reminders: true, ...consent } : null,
     consentNeeded: isPatient && !consent,
     firstConsentAt: isPatient && consent ? JOINED_AT : null,
+    sharingSince: null,
     reviewedAt: null,
     ...rest,
   } as Account;

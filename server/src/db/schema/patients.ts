@@ -41,6 +41,7 @@ export const patients = pgTable(
     /** These two follow the consent record in force. */
     monitoring: boolean('monitoring').notNull().default(false),
     sharing: boolean('sharing').notNull().default(false),
+    sharingSince: instant('sharing_since'),
     firstConsentAt: instant('first_consent_at').notNull(),
 
     reference: text('reference').notNull(),
