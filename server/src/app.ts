@@ -6,6 +6,8 @@ import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-z
 import { Api, OK } from './http/api';
 import { answerError, BODY_LIMIT_BYTES } from './http/errors';
 import { Refusal } from './http/refusal';
+import { secure } from './http/security';
+import { tlsOptions } from './http/tls';
 import { webApp } from './http/web';
 import type { Services } from './services';
 import { SUBJECTS } from './subjects';
@@ -44,7 +46,10 @@ export async function buildApp(
     requestTimeout: 30_000,
     return503OnClosing: false,
     frameworkErrors: answerError,
+    https: tlsOptions(services.settings),
+    trustProxy: services.settings.TRUST_PROXY.length > 0 && services.settings.TRUST_PROXY,
   });
+  secure(app, services.settings);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw new Refusal('notFound', 'There is no such route. GET /openapi.json lists them.');

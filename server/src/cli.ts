@@ -1,5 +1,7 @@
 import { Command } from 'commander';
+import { backupCommand, restoreCommand } from './commands/backup';
 import { facilityCommand } from './commands/facility';
+import { instrumentCommand } from './commands/instrument';
 import { startCommand } from './commands/start';
 import { OperatorError } from './operatorError';
 
@@ -9,7 +11,10 @@ process.umask(0o077);
 const program = new Command('ms-monitoring')
   .description('Home monitoring for multiple sclerosis. Settings come from environment variables.')
   .addCommand(startCommand())
-  .addCommand(facilityCommand());
+  .addCommand(facilityCommand())
+  .addCommand(instrumentCommand())
+  .addCommand(backupCommand())
+  .addCommand(restoreCommand());
 
 try {
   await program.parseAsync();

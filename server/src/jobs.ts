@@ -3,6 +3,8 @@ import type { FastifyBaseLogger } from 'fastify';
 import { summaryJob } from './clinic/refresh';
 import { checkpointJob, expiryJob, vacuumJob } from './db/upkeep';
 import { loggable } from './logging';
+import { erasureJob, receiptsJob } from './privacy/erasure';
+import { retentionJob } from './privacy/retention';
 import type { Services } from './services';
 
 /** Background work. Every server process runs every job, so each must be safe to run twice at once. */
@@ -12,7 +14,7 @@ export interface Job {
   run(services: Services): Promise<unknown>;
 }
 
-const JOBS: Job[] = [checkpointJob, vacuumJob, expiryJob, summaryJob];
+const JOBS: Job[] = [checkpointJob, vacuumJob, expiryJob, summaryJob, erasureJob, receiptsJob, retentionJob];
 
 /** Soon enough that a server which is restarted often still does its rare jobs. */
 const FIRST_RUN_WITHIN_MS = 60_000;

@@ -8,6 +8,7 @@ import { openDatabase } from './db/open';
 import { startJobs } from './jobs';
 import { codeOf } from './logging';
 import { OperatorError } from './operatorError';
+import { receiptsJob } from './privacy/erasure';
 import { createServices, type Services } from './services';
 import { assertSafeToServe, type Settings } from './settings';
 
@@ -27,7 +28,7 @@ export const portOf = (app: FastifyInstance): number => (app.server.address() as
 
 /** Starts listening, and completes `services.publicUrl` with the port that was taken. */
 export async function listen(app: FastifyInstance, services: Services): Promise<void> {
-  const { HOST, PORT, PUBLIC_URL } = services.settings;
+  const { HOST, PORT, PUBLIC_URL, TLS_CERT_FILE } = services.settings;
   await app.ready();
   await app.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
     const code = codeOf(error);
@@ -37,7 +38,7 @@ export async function listen(app: FastifyInstance, services: Services): Promise<
         : `Cannot listen on HOST ${HOST} and PORT ${PORT}: ${code}.`,
     );
   });
-  services.publicUrl = PUBLIC_URL ?? `http://localhost:${portOf(app)}`;
+  services.publicUrl = PUBLIC_URL ?? `${TLS_CERT_FILE ? 'https' : 'http'}://localhost:${portOf(app)}`;
 }
 
 /** `extend` may add routes and hooks before the server listens. */
@@ -56,6 +57,8 @@ export async function startServer(
     const db = await openDatabase(settings);
     undo.push(() => db.close());
     const services = await createServices(settings, db);
+    // Before the first request, in case the database has been put back to an earlier time.
+    await receiptsJob.run(services);
     const app = await buildApp(services);
     undo.push(() => app.close());
     await extend?.(app, services);

@@ -3,7 +3,12 @@ import { authRoutes } from './auth/routes';
 import { clinicRoutes } from './clinic/routes';
 import { consentRoutes } from './consent/routes';
 import { enrolmentRoutes } from './enrolment/routes';
+import { exportRoutes } from './exports/routes';
+import { facilityRoutes } from './facility/routes';
 import type { Api } from './http/api';
+import { instrumentRoutes } from './instruments/routes';
+import { passkeyRoutes } from './passkeys/routes';
+import { privacyRoutes } from './privacy/routes';
 import { scheduleRoutes } from './schedule/routes';
 import { sessionRoutes } from './sessions/routes';
 
@@ -15,4 +20,9 @@ export const SUBJECTS: ((api: Api) => void)[] = [
   scheduleRoutes,
   sessionRoutes,
   clinicRoutes,
+  exportRoutes,
+  facilityRoutes,
+  instrumentRoutes,
+  passkeyRoutes,
+  privacyRoutes,
 ];

@@ -1,5 +1,14 @@
+import { backUp } from '../backup/backUp';
+import { loadInstrument } from '../instruments/load';
 import { createFacility, createPatientCode, inviteStaff, listFacilities } from './facilityOperations';
 import type { Operation } from './operation';
 
 /** What a running server does on behalf of the command line. */
-export const OPERATIONS: Operation[] = [createFacility, inviteStaff, createPatientCode, listFacilities];
+export const OPERATIONS: Operation[] = [
+  createFacility,
+  inviteStaff,
+  createPatientCode,
+  listFacilities,
+  loadInstrument,
+  backUp,
+];

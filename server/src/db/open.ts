@@ -7,7 +7,10 @@ import { migrateDatabase } from './migrate';
 
 export const CONNECTION_WAIT_MS = 10_000;
 
-async function openPostgres({ DATABASE_URL, DATABASE_POOL_SIZE }: Settings): Promise<Database> {
+async function openPostgres(
+  { DATABASE_URL, DATABASE_POOL_SIZE }: Settings,
+  migrationsFolder?: string,
+): Promise<Database> {
   const db = new Database(
     new pg.Pool({
       connectionString: DATABASE_URL,
@@ -21,7 +24,7 @@ async function openPostgres({ DATABASE_URL, DATABASE_POOL_SIZE }: Settings): Pro
     }),
   );
   try {
-    await migrateDatabase(db);
+    await migrateDatabase(db, migrationsFolder);
     return db;
   } catch (error) {
     await db.close();
@@ -32,8 +35,8 @@ async function openPostgres({ DATABASE_URL, DATABASE_POOL_SIZE }: Settings): Pro
 }
 
 /** The migrated database. Without DATABASE_URL, the caller must hold the lock on DATA_DIR. */
-export async function openDatabase(settings: Settings): Promise<Database> {
-  if (settings.DATABASE_URL) return openPostgres(settings);
+export async function openDatabase(settings: Settings, migrationsFolder?: string): Promise<Database> {
+  if (settings.DATABASE_URL) return openPostgres(settings, migrationsFolder);
   const { openEmbedded } = await import('./embedded');
-  return openEmbedded(settings.DATA_DIR);
+  return openEmbedded(settings.DATA_DIR, migrationsFolder);
 }

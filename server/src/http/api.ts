@@ -110,8 +110,7 @@ export class Api {
       schema: describe(name),
       // `parseInput` validates, once the caller is known.
       validatorCompiler: () => () => true,
-      onRequest: (request, reply, done) => {
-        reply.header('cache-control', 'no-store');
+      onRequest: (request, _reply, done) => {
         done(access === 'public' || request.headers.authorization ? undefined : new Refusal('unauthenticated'));
       },
       handler: async (request, reply) => {

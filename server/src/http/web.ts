@@ -1,20 +1,21 @@
 import { existsSync } from 'node:fs';
-import { sep } from 'node:path';
-import compress from '@fastify/compress';
 import serveStatic from '@fastify/static';
 import { WEB_PREFIX } from '@ms-monitoring/core/api/web';
 import type { FastifyInstance } from 'fastify';
 import { WEB_DIR } from '../paths';
 
 /** Expo names these files by their content. */
-const isImmutable = (path: string) => /[.-][0-9a-f]{32}(@\dx)?\.\w+$/.test(path.slice(path.lastIndexOf(sep)));
+const isImmutable = (path: string) => /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/.test(path);
 
 /** Serves the app's web build. Its pages are all index.html, which routes in the browser. */
 export async function webApp(app: FastifyInstance): Promise<void> {
   if (!existsSync(WEB_DIR)) return;
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.removeHeader('cache-control').header('vary', 'accept-encoding');
+  });
   await app.register(serveStatic, {
     root: WEB_DIR,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (response, path) =>
       response.setHeader('cache-control', isImmutable(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),

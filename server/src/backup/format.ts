@@ -1,0 +1,55 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip, createGzip } from 'node:zlib';
+import { z } from 'zod';
+import { codeOf } from '../logging';
+import { OperatorError } from '../operatorError';
+
+// A backup is gzipped lines of JSON: a header, then batches of rows, each table after those that it refers to.
+// It is the same from either database. Gzip's checksum shows a file that was damaged or cut short.
+
+export const FORMAT = 'ms-monitoring backup 1';
+
+const headerSchema = z.object({
+  format: z.literal(FORMAT),
+  createdAt: z.string(),
+  /** How many migrations the database had been through. */
+  migrations: z.int().positive(),
+  databaseMark: z.string().regex(/^[\w-]+$/),
+});
+export type Header = z.infer<typeof headerSchema>;
+
+const batchSchema = z.object({ table: z.string(), rows: z.array(z.unknown()) });
+export type Batch = z.infer<typeof batchSchema>;
+
+export function writeBackup(path: string, header: Header, batches: AsyncIterable<Batch>): Promise<void> {
+  async function* lines() {
+    yield `${JSON.stringify(header)}\n`;
+    for await (const batch of batches) yield `${JSON.stringify(batch)}\n`;
+  }
+  return pipeline(lines, createGzip(), createWriteStream(path, { mode: 0o600, flush: true }));
+}
+
+async function* linesOf<Line>(path: string, schema: z.ZodType<Line>, skipped: number): AsyncGenerator<Line> {
+  const file = createReadStream(path);
+  const input = createGunzip();
+  file.on('error', (error) => input.destroy(error)).pipe(input);
+  try {
+    let count = 0;
+    for await (const line of createInterface({ input })) if (count++ >= skipped) yield schema.parse(JSON.parse(line));
+  } catch (error) {
+    const code = codeOf(error);
+    const reason = code?.startsWith('E') ? `cannot be read: ${code}` : 'is damaged, or is not a backup of this program';
+    throw new OperatorError(`${path} ${reason}. Nothing was restored.`);
+  } finally {
+    file.destroy();
+  }
+}
+
+export async function readHeader(path: string): Promise<Header> {
+  for await (const header of linesOf(path, headerSchema, 0)) return header;
+  throw new OperatorError(`${path} is empty. Nothing was restored.`);
+}
+
+export const readBatches = (path: string): AsyncIterable<Batch> => linesOf(path, batchSchema, 1);

@@ -1,0 +1,37 @@
+import type { Member } from '@ms-monitoring/core/api/facility';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Tx } from '../db/queries';
+import { enrolmentCodes, facilities, users } from '../db/schema';
+import { Refusal } from '../http/refusal';
+
+export async function listStaff(tx: Tx, facilityId: string): Promise<Member[]> {
+  const rows = await tx
+    .select()
+    .from(users)
+    .where(and(eq(users.facilityId, facilityId), inArray(users.role, ['clinician', 'admin'])));
+  return rows
+    .flatMap(({ id, displayName, authSubject, role }) => (role ? [{ id, displayName, email: authSubject, role }] : []))
+    .sort((a, b) => a.displayName.localeCompare(b.displayName, 'en') || a.email.localeCompare(b.email, 'en'));
+}
+
+export async function revokeInvitations(tx: Tx, facilityId: string, email: string): Promise<void> {
+  await tx
+    .update(enrolmentCodes)
+    .set({ revoked: true })
+    .where(and(eq(enrolmentCodes.facilityId, facilityId), eq(enrolmentCodes.invitedEmail, email)));
+}
+
+/** Needs a system transaction. */
+export async function removeStaff(tx: Tx, facilityId: string, userId: string): Promise<void> {
+  // Removals take turns, or two administrators could remove each other and leave none.
+  await tx.select().from(facilities).where(eq(facilities.id, facilityId)).for('no key update');
+  const staff = await listStaff(tx, facilityId);
+  const leaver = staff.find(({ id }) => id === userId.toLowerCase());
+  if (!leaver) throw new Refusal('notFound');
+  if (leaver.role === 'admin' && !staff.some((other) => other !== leaver && other.role === 'admin')) {
+    throw new Refusal('lastAdministrator');
+  }
+  await tx.update(users).set({ facilityId: null }).where(eq(users.id, leaver.id));
+  // A spare invitation would let them back in.
+  await revokeInvitations(tx, facilityId, leaver.email);
+}

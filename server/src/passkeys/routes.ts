@@ -1,0 +1,46 @@
+import { eq } from 'drizzle-orm';
+import { passkeys } from '../db/schema';
+import { OK, type Api } from '../http/api';
+import { spend } from '../http/rateLimit';
+import { Refusal } from '../http/refusal';
+import { HOUR_MS } from '../time';
+import { serveDomainAssociation } from './domainAssociation';
+import { passkeysOf, toPasskey } from './stored';
+
+const STARTS_PER_USER = { name: 'passkeyStartsPerUser', max: 60, windowMs: HOUR_MS };
+const STARTS_PER_NETWORK = { name: 'passkeyStartsPerNetwork', max: 3000, windowMs: HOUR_MS };
+
+// The WebAuthn library is slow to load, so it waits for its first use.
+const registering = () => import('./register');
+const signingIn = () => import('./signIn');
+
+export function passkeyRoutes(api: Api): void {
+  const { services } = api;
+  serveDomainAssociation(api.app, services.settings);
+
+  api.handlePublic('passkeySignInOptions', async ({ request }) => {
+    await spend(services, STARTS_PER_NETWORK, request.ip);
+    return { options: { ...(await (await signingIn()).signInOptions(services)) } };
+  });
+
+  api.handlePublic('passkeySignIn', async ({ body }) => (await signingIn()).signInWithPasskey(services, body.response));
+
+  api.handle('newPasskeyOptions', async ({ caller, data }) => {
+    await spend(services, STARTS_PER_USER, caller.userId);
+    return { options: { ...(await (await registering()).registrationOptions(services, data)) } };
+  });
+
+  api.handle('addPasskey', async ({ data, body }) =>
+    toPasskey(await (await registering()).addPasskey(services, data, body.response)),
+  );
+
+  api.handle('listPasskeys', async ({ caller, data }) => ({
+    passkeys: (await data.asCaller((tx) => passkeysOf(tx, caller.userId))).map(toPasskey),
+  }));
+
+  api.handle('removePasskey', async ({ data, params }) => {
+    const [removed] = await data.asCaller((tx) => tx.delete(passkeys).where(eq(passkeys.id, params.id)).returning());
+    if (!removed) throw new Refusal('notFound');
+    return OK;
+  });
+}

@@ -1,0 +1,41 @@
+import { DAY_MS } from '@ms-monitoring/core/calendar';
+import { and, eq, inArray, isNull, lt, notExists, or } from 'drizzle-orm';
+import type { Tx } from '../db/queries';
+import { enrolmentCodes, patients, tokens, users } from '../db/schema';
+import type { Job } from '../jobs';
+import { HOUR_MS, plusMs } from '../time';
+
+/** Also how long an expired code is still answered as expired rather than unknown. */
+const KEPT_MS = 30 * DAY_MS;
+const BATCH_SIZE = 500;
+
+async function eraseSomeWhoNeverConsented(tx: Tx, createdBefore: Date): Promise<boolean> {
+  const neverConsented = and(
+    lt(users.createdAt, createdBefore),
+    or(isNull(users.role), eq(users.role, 'patient')),
+    notExists(tx.select().from(patients).where(eq(patients.userId, users.id))),
+  );
+  const locked = await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(neverConsented)
+    .limit(BATCH_SIZE)
+    .for('update', { skipLocked: true });
+  // Asked again under the lock, since someone may have consented while the search ran.
+  const ids = locked.map(({ id }) => id);
+  const leaving = and(inArray(users.id, ids), neverConsented);
+  const theirs = inArray(tokens.userId, tx.select({ id: users.id }).from(users).where(leaving));
+  await tx.delete(tokens).where(and(theirs, isNull(tokens.deletionId)));
+  await tx.delete(users).where(leaving);
+  return locked.length === BATCH_SIZE;
+}
+
+export const retentionJob: Job = {
+  name: 'retention',
+  everyMs: 6 * HOUR_MS,
+  async run({ db, now }) {
+    const cutOff = plusMs(now(), -KEPT_MS);
+    while (await db.asSystem((tx) => eraseSomeWhoNeverConsented(tx, cutOff)));
+    await db.direct((tx) => tx.delete(enrolmentCodes).where(lt(enrolmentCodes.expiresAt, cutOff)));
+  },
+};
