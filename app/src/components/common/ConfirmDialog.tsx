@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/metrics';
+import { themedStyles } from '../../contexts/AppearanceContext';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { SwitcherCover } from './SwitcherCover';
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+export function ConfirmDialog({ question, onAnswer }: { question: Question; onAnswer: (confirmed: boolean) => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive } = question;
+  return (
+    <Modal transparent aria-label={title} onRequestClose={() => onAnswer(false)}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+        <View style={styles.dialog}>
+          <AppText variant="heading" level={2}>
+            {title}
+          </AppText>
+          <AppText>{message}</AppText>
+          <ActionButton kind="secondary" label={cancelLabel} onPress={() => onAnswer(false)} />
+          <ActionButton kind={destructive ? 'destructive' : 'main'} label={confirmLabel} onPress={() => onAnswer(true)} />
+        </View>
+      </ScrollView>
+      <SwitcherCover />
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.page },
+  dialog: {
+    width: '100%',
+    maxWidth: 440,
+    gap: SPACE.gap,
+    padding: SPACE.large,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/metrics';
+import { useTextScale } from '../../hooks/useTextScale';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Column, Row } from './Layout';
+
+interface StatProps {
+  value: string;
+  unit?: string;
+  label?: string;
+  large?: boolean;
+  /** A note below the number. */
+  children?: ReactNode;
+}
+
+function useCellStyle() {
+  return { flexGrow: 1, flexShrink: 1, flexBasis: 120 * useTextScale() };
+}
+
+export function Stat({ value, unit, label, large, children }: StatProps) {
+  return (
+    <Column gap="hair">
+      {label && <AppText tone="muted">{label}</AppText>}
+      <Row gap="small" wrap style={styles.figure}>
+        <AppText variant={large ? 'hero' : 'number'}>{value}</AppText>
+        {unit && <AppText tone="muted">{unit}</AppText>}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+/** Lays out cells side by side while they fit. */
+export function StatGrid({ children }: { children: ReactNode }) {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+export function StatCell(props: StatProps) {
+  return (
+    <View style={useCellStyle()}>
+      <Stat {...props} />
+    </View>
+  );
+}
+
+export function StatTile({ label, ...rest }: StatProps) {
+  return (
+    <Card title={label} style={[useCellStyle(), styles.tile]}>
+      <Stat {...rest} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { alignItems: 'baseline', rowGap: 0 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.gap },
+  tile: { gap: SPACE.tight },
+});

@@ -1,0 +1,46 @@
+import type { AbortReason, ContextTag, Flag } from '@ms-monitoring/core/session/flags';
+
+// Patients and clinicians both read these, so they address neither.
+export const flags = {
+  briefInterruption: 'The app was left for a moment.',
+  timedPartInterrupted: 'The app was out of view for 2 seconds or more of a timed part.',
+  datedInFuture: "The phone's clock was ahead, so the date may be wrong.",
+
+  noMotionData: 'The phone reported no movement data.',
+  lowSampleRate: 'The phone reported movement too rarely to count steps.',
+  motionGap: 'The phone stopped reporting movement for 2 seconds or more.',
+  tooFewSteps: 'Fewer than 40 steps were counted.',
+  longRest: 'The walk included 15 seconds or more of rest.',
+
+  handSkipped: 'One hand was not tested.',
+
+  scoreTooHigh: 'The score was above 110, which this test cannot accept.',
+  lowAccuracy: 'Fewer than half of the answers were correct.',
+  longPause: 'There was a pause of more than 10 seconds.',
+
+  brightnessNotForced: 'The app could not set the screen to full brightness.',
+  screenLimitReached: 'The smallest letters that this screen can draw were reached, so the true score may be higher.',
+  eyeSkipped: 'One eye was not tested.',
+} as const satisfies Record<Flag, string>;
+
+export const reasons = {
+  leftScreen: 'The test screen was left.',
+  inBackground: 'The app was out of view for more than 10 seconds.',
+  appClosed: 'The app was closed during the test.',
+  stopped: 'The test was stopped early.',
+  tooTired: 'Too tired',
+  unsafe: 'Not safe today',
+  unwell: 'Unwell, or symptoms are worse',
+  inPain: 'In pain',
+  noSuitablePlace: 'No suitable place',
+  otherReason: 'Another reason',
+} as const satisfies Record<AbortReason, string>;
+
+export const contextTags = {
+  heat: 'Heat',
+  infection: 'Infection',
+  poorSleep: 'Poor sleep',
+  steroids: 'Steroids',
+  newMedication: 'New medication',
+  helped: 'Someone helping',
+} as const satisfies Record<ContextTag, string>;

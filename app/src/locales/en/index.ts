@@ -1,0 +1,5 @@
+export * from './common';
+export * from './errors';
+export * from './flags';
+export * from './measures';
+export * from './task';

@@ -1,0 +1,59 @@
+import type { MeasureId, SeriesId } from '@ms-monitoring/core/measures';
+import type { TaskType } from '@ms-monitoring/core/tasks';
+
+export const tasks = {
+  walk: 'Walking',
+  dexterity: 'Dexterity',
+  cognition: 'Cognition',
+  vision: 'Vision',
+  fatigueQ: 'Fatigue',
+  moodQ: 'Mood',
+} as const satisfies Record<TaskType, string>;
+
+export const measures = {
+  steps: 'Steps in 2 minutes',
+  cadence: 'Cadence',
+  speed: 'Speed estimate',
+  pinches: 'Successful pinches',
+  pinchTime: 'Mean time per pinch',
+  correct: 'Correct answers',
+  errors: 'Errors',
+  lettersFull: 'Letters at 100% contrast',
+  lettersLow: 'Letters at 2.5% contrast',
+  lettersFaint: 'Letters at 1.25% contrast',
+  fatigue: 'Fatigue total',
+  mood: 'Mood subtotals',
+} as const satisfies Record<MeasureId, string>;
+
+export const series = {
+  all: 'Result',
+  dominant: 'Dominant hand',
+  nonDominant: 'Other hand',
+  right: 'Right eye',
+  left: 'Left eye',
+  subA: 'Worry',
+  subB: 'Low mood',
+} as const satisfies Record<SeriesId, string>;
+
+export const units = {
+  steps_one: 'step',
+  steps_other: 'steps',
+  stepsPerMin: 'steps/min',
+  metresPerS: 'm/s',
+  pinches_one: 'pinch',
+  pinches_other: 'pinches',
+  ms: 'ms',
+  answers_one: 'answer',
+  answers_other: 'answers',
+  letters_one: 'letter',
+  letters_other: 'letters',
+  points_one: 'point',
+  points_other: 'points',
+} as const;
+
+export const sharing = {
+  synced: 'Synced',
+  pending: 'Waiting to send',
+  notShared: 'not shared',
+  refused: 'Not accepted by the server',
+} as const;

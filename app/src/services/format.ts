@@ -1,0 +1,43 @@
+import type { Day } from '@ms-monitoring/core/calendar';
+import { getCalendars, getLocales } from 'expo-localization';
+
+const LOCALE = getLocales()[0].languageTag;
+
+const DATE_STYLES = {
+  short: { day: 'numeric', month: 'short' },
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekday: { weekday: 'long', day: 'numeric', month: 'long' },
+  month: { month: 'short' },
+  time: { hour: 'numeric', minute: '2-digit' },
+  dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+export type DateStyle = keyof typeof DATE_STYLES;
+
+// Making a formatter costs far more than using one.
+const numberFormats: Intl.NumberFormat[] = [];
+const dateFormats: Record<string, Intl.DateTimeFormat> = {};
+
+/** Asked each time, because Hermes can keep a stale default zone. */
+export const deviceTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
+
+export function formatNumber(value: number, decimals = 0): string {
+  const format = (numberFormats[decimals] ??= new Intl.NumberFormat(LOCALE, {
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  }));
+  return format.format(value);
+}
+
+export function formatInstant(instant: string | number | Date, style: DateStyle, timeZone = deviceTimeZone()): string {
+  const format = (dateFormats[`${style} ${timeZone}`] ??= new Intl.DateTimeFormat(LOCALE, {
+    ...DATE_STYLES[style],
+    timeZone,
+  }));
+  return format.format(new Date(instant));
+}
+
+export const formatDay = (day: Day, style: DateStyle = 'medium'): string => formatInstant(day, style, 'UTC');
+
+/** Minutes and seconds, as on a stopwatch. */
+export const formatClock = (seconds: number): string =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
