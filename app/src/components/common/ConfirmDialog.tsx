@@ -27,7 +27,11 @@ export function ConfirmDialog({ question, onAnswer }: { question: Question; onAn
           </AppText>
           <AppText>{message}</AppText>
           <ActionButton kind="secondary" label={cancelLabel} onPress={() => onAnswer(false)} />
-          <ActionButton kind={destructive ? 'destructive' : 'main'} label={confirmLabel} onPress={() => onAnswer(true)} />
+          <ActionButton
+            kind={destructive ? 'destructive' : 'main'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
         </View>
       </ScrollView>
       <SwitcherCover />

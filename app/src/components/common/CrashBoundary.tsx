@@ -16,7 +16,12 @@ export class CrashBoundary extends Component<{ children: ReactNode; onBack?: () 
     const { onBack } = this.props;
     return (
       <Page>
-        <EmptyState icon="construct-outline" level={1} title={t('common.crashTitle')} message={t('common.crashMessage')}>
+        <EmptyState
+          icon="construct-outline"
+          level={1}
+          title={t('common.crashTitle')}
+          message={t('common.crashMessage')}
+        >
           <ActionButton label={t('common.tryAgain')} onPress={() => this.setState({ crashed: false })} />
           {onBack && <ActionButton kind="quiet" label={t('common.back')} onPress={onBack} />}
         </EmptyState>

@@ -1,17 +1,19 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { fieldErrorText } from '../../services/wording';
+import { errorText, fieldErrorText } from '../../services/wording';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormFieldProps<Values extends FieldValues, Parsed> extends TextFieldProps {
+interface FormFieldProps<Values extends FieldValues, Parsed> extends Omit<TextFieldProps, 'error'> {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
+  /** What was thrown when the form was sent. */
+  failure?: unknown;
 }
 
-/** A text field in a react-hook-form form. `error` is for the server's refusal of it. */
+/** A text field in a react-hook-form form. */
 export function FormField<Values extends FieldValues, Parsed>({
   control,
   name,
-  error,
+  failure,
   ...rest
 }: FormFieldProps<Values, Parsed>) {
   const { field, fieldState } = useController({ control, name });
@@ -22,7 +24,7 @@ export function FormField<Values extends FieldValues, Parsed>({
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      error={fieldState.error ? fieldErrorText(fieldState.error.message) : error}
+      error={fieldState.error ? fieldErrorText(fieldState.error.message) : failure ? errorText(failure) : undefined}
     />
   );
 }

@@ -13,5 +13,10 @@ export function IconDisc({ name, size = 48 }: { name: IconName; size?: number })
 }
 
 const useStyles = themedStyles((colors) => ({
-  disc: { borderRadius: RADIUS.round, backgroundColor: colors.accentWash, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.accentWash,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

@@ -16,7 +16,14 @@ export function Row({ gap = 'gap', grow, centred, wrap, style, ...rest }: Layout
   return (
     <View
       {...rest}
-      style={[styles.row, { gap: SPACE[gap] }, grow && styles.grow, centred && styles.centredRow, wrap && styles.wrap, style]}
+      style={[
+        styles.row,
+        { gap: SPACE[gap] },
+        grow && styles.grow,
+        centred && styles.centredRow,
+        wrap && styles.wrap,
+        style,
+      ]}
     />
   );
 }

@@ -14,7 +14,11 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
-const ICONS = { accent: 'information-circle-outline', good: 'checkmark-circle-outline', bad: 'warning-outline' } as const;
+const ICONS = {
+  accent: 'information-circle-outline',
+  good: 'checkmark-circle-outline',
+  bad: 'warning-outline',
+} as const;
 
 export function Notice({ message, title, tone = 'accent', icon = ICONS[tone], children }: NoticeProps) {
   const styles = useStyles();

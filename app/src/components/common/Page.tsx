@@ -18,7 +18,16 @@ interface PageProps extends Partial<PageHeaderProps> {
   maxWidth?: number;
 }
 
-export function Page({ title, onBack, action, children, footer, onRefresh, fixed, maxWidth = COLUMN_WIDTH }: PageProps) {
+export function Page({
+  title,
+  onBack,
+  action,
+  children,
+  footer,
+  onRefresh,
+  fixed,
+  maxWidth = COLUMN_WIDTH,
+}: PageProps) {
   const styles = useStyles();
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();

@@ -11,6 +11,8 @@ interface StatProps {
   unit?: string;
   label?: string;
   large?: boolean;
+  /** The value is words, such as "Not tested". */
+  absent?: boolean;
   /** A note below the number. */
   children?: ReactNode;
 }
@@ -19,12 +21,12 @@ function useCellStyle() {
   return { flexGrow: 1, flexShrink: 1, flexBasis: 120 * useTextScale() };
 }
 
-export function Stat({ value, unit, label, large, children }: StatProps) {
+export function Stat({ value, unit, label, large, absent, children }: StatProps) {
   return (
     <Column gap="hair">
       {label && <AppText tone="muted">{label}</AppText>}
       <Row gap="small" wrap style={styles.figure}>
-        <AppText variant={large ? 'hero' : 'number'}>{value}</AppText>
+        <AppText variant={absent ? 'heading' : large ? 'hero' : 'number'}>{value}</AppText>
         {unit && <AppText tone="muted">{unit}</AppText>}
       </Row>
       {children}

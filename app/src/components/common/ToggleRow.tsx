@@ -25,9 +25,7 @@ export function ToggleRow({ label, hint, value, onChange, disabled }: ToggleRowP
             {label}
           </AppText>
           <View style={[styles.track, value && styles.trackOn]}>
-            <View style={[styles.thumb, value && styles.thumbOn]}>
-              {value && <Icon name="checkmark" size={18} />}
-            </View>
+            <View style={[styles.thumb, value && styles.thumbOn]}>{value && <Icon name="checkmark" size={18} />}</View>
           </View>
         </Row>
       </Tappable>

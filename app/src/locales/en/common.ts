@@ -20,6 +20,9 @@ export const common = {
   labelled: '{{label}}: {{value}}',
   stepOf: 'Step {{step, number}} of {{total, number}}',
   secondsRange: '{{from, number}}–{{to, number}} s',
+  discardTitle: 'Leave without saving?',
+  discardMessage: 'Your changes would be lost.',
+  discard: 'Leave without saving',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your saved results are safe.',
 } as const;

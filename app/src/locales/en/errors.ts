@@ -3,6 +3,7 @@ export const errors = {
   unreachable: 'The server could not be reached. Check your connection and try again.',
   badRequest: 'The server could not accept that. Check what you entered.',
   wrongCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  passkeyUnavailable: 'No passkey was used: it was cancelled, or this device has none. The one-time code always works.',
   passkeyRefused: 'That passkey was not accepted. You can always sign in with a code.',
   unauthenticated: 'You have been signed out. Please sign in again.',
   accountDeleted: 'This account has been deleted.',

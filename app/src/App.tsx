@@ -1,0 +1,56 @@
+import { AtkinsonHyperlegibleNext_400Regular } from '@expo-google-fonts/atkinson-hyperlegible-next/400Regular';
+import { AtkinsonHyperlegibleNext_700Bold } from '@expo-google-fonts/atkinson-hyperlegible-next/700Bold';
+import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './components/common/CrashBoundary';
+import { SwitcherCover } from './components/common/SwitcherCover';
+import { ToastHost } from './components/common/ToastHost';
+import { AppearanceProvider, useAppearance } from './contexts/AppearanceContext';
+import { AuthProvider, useAuth } from './contexts/AuthContext';
+import { QueryProvider } from './contexts/QueryProvider';
+import { Entrance } from './navigation/Entrance';
+import './services/i18n';
+
+void preventAutoHideAsync();
+
+/** Nothing fetched or typed for one account is kept for the next. */
+function PerAccount() {
+  return (
+    <QueryProvider key={useAuth().account?.user.id}>
+      <Entrance />
+    </QueryProvider>
+  );
+}
+
+function Shell() {
+  const { scheme, colors } = useAppearance();
+  useEffect(() => hide(), []);
+  return (
+    <View role="main" style={{ flex: 1, backgroundColor: colors.page }}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <CrashBoundary>
+        <AuthProvider>
+          <PerAccount />
+        </AuthProvider>
+      </CrashBoundary>
+      <ToastHost />
+      <SwitcherCover />
+    </View>
+  );
+}
+
+export function App() {
+  const [fontsLoaded, fontError] = useFonts({
+    AtkinsonRegular: AtkinsonHyperlegibleNext_400Regular,
+    AtkinsonBold: AtkinsonHyperlegibleNext_700Bold,
+  });
+  return (
+    <SafeAreaProvider>
+      <AppearanceProvider>{(fontsLoaded || fontError) && <Shell />}</AppearanceProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,6 @@
+import { errorText } from '../../services/wording';
+import { ProblemText } from './ProblemText';
+
+export function FailureText({ error }: { error: unknown }) {
+  return error ? <ProblemText>{errorText(error)}</ProblemText> : null;
+}

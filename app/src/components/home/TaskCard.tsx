@@ -1,0 +1,74 @@
+import { daysBetween, type Day } from '@ms-monitoring/core/calendar';
+import type { TaskDue } from '@ms-monitoring/core/schedule';
+import { TASKS } from '@ms-monitoring/core/tasks';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TASK_ICONS } from '../../config/tasks';
+import { SPACE } from '../../constants/metrics';
+import { useTextScale } from '../../hooks/useTextScale';
+import { formatDay } from '../../services/format';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { IconDisc } from '../common/IconDisc';
+import { IconLine } from '../common/IconLine';
+import { Column, Row } from '../common/Layout';
+import { SettingsLink } from '../common/SettingsLink';
+import { Tappable } from '../common/Tappable';
+
+const BADGES = {
+  due: { icon: 'ellipse-outline', tone: 'accent' },
+  overdue: { icon: 'alert-circle', tone: 'bad' },
+  done: { icon: 'checkmark-circle', tone: 'good' },
+  paused: { icon: 'pause-circle-outline', tone: 'muted' },
+} as const;
+
+interface TaskCardProps {
+  task: TaskDue;
+  today: Day;
+  motionDenied: boolean;
+  onOpen: () => void;
+}
+
+export function TaskCard({ task: { taskType, status, dueDay }, today, motionDenied, onOpen }: TaskCardProps) {
+  const { t } = useTranslation();
+  const roomForIcon = useTextScale() < 1.5;
+  const needsMotion = motionDenied && taskType === 'walk' && status !== 'paused';
+  return (
+    <Card testID={`task-${taskType}`} style={styles.card}>
+      <Tappable onPress={onOpen} style={styles.padded}>
+        <Row>
+          {roomForIcon && <IconDisc name={TASK_ICONS[taskType]} />}
+          <Column gap="hair" grow>
+            <Row gap="tight" wrap style={styles.spread}>
+              <AppText variant="heading">{t(`tasks.${taskType}`)}</AppText>
+              {status !== 'upcoming' && <Badge label={t(`home.status.${status}`)} {...BADGES[status]} />}
+              {status === 'upcoming' && dueDay && (
+                <Badge label={t('home.inDays', { count: daysBetween(today, dueDay) })} />
+              )}
+            </Row>
+            <AppText tone="muted">
+              {dueDay ? t('home.minutes', { count: TASKS[taskType].minutes }) : t('home.paused')}
+            </AppText>
+            {dueDay && dueDay > today && (
+              <AppText tone="muted">{t('home.nextOn', { date: formatDay(dueDay, 'weekday') })}</AppText>
+            )}
+          </Column>
+        </Row>
+      </Tappable>
+      {needsMotion && (
+        <Column style={[styles.padded, styles.below]}>
+          <IconLine icon="warning-outline" tone="bad" text={t('walk.motion.deniedTitle')} />
+          <SettingsLink directions={t('walk.motion.directions')} />
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  padded: { padding: SPACE.page },
+  below: { paddingTop: 0 },
+  spread: { justifyContent: 'space-between' },
+});

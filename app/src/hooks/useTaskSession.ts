@@ -1,0 +1,69 @@
+import type { ContextTag, UnableReason } from '@ms-monitoring/core/session/flags';
+import type { Session } from '@ms-monitoring/core/session/schema';
+import type { TaskType } from '@ms-monitoring/core/tasks';
+import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { usePatient } from '../contexts/PatientContext';
+import { t } from '../services/i18n';
+import { notify } from '../services/notify';
+import { beginRun, type WatchedRun } from '../services/taskRun';
+
+export type SessionPhase<Task extends TaskType> =
+  | { name: 'idle' | 'starting' | 'startFailed' }
+  | { name: 'running'; run: WatchedRun<Task> }
+  | { name: 'saving' | 'saveFailed' | 'saved'; session: Session };
+
+/** One session, from Start until it is on disk. */
+export function useTaskSession<Task extends TaskType>(taskType: Task) {
+  const { startSession, saveSession } = usePatient();
+  const [phase, setPhase] = useState<SessionPhase<Task>>({ name: 'idle' });
+  const onScreen = useRef(true);
+  const starting = useRef(false);
+
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
+
+  const run = phase.name === 'running' ? phase.run : undefined;
+  useEffect(() => {
+    if (!run) return;
+    const subscription = AppState.addEventListener('change', (state) => run.setForeground(state === 'active'));
+    return () => {
+      subscription.remove();
+      run.abort('leftScreen');
+    };
+  }, [run]);
+
+  async function save(session: Session) {
+    setPhase({ name: 'saving', session });
+    try {
+      await saveSession(session);
+      setPhase({ name: 'saved', session });
+    } catch {
+      setPhase({ name: 'saveFailed', session });
+      if (!onScreen.current) notify(t('task.saveFailedAfterLeaving'), 'error');
+    }
+  }
+
+  /** With a reason, the session ends at once as an attempt. */
+  async function start(context: ContextTag[], unable?: UnableReason) {
+    // A trembling finger presses twice before the button can redraw.
+    if (starting.current) return;
+    starting.current = true;
+    setPhase({ name: 'starting' });
+    try {
+      const open = await startSession(taskType, context);
+      const begun = beginRun({ ...open, taskType }, (session) => void save(session));
+      if (unable) begun.abort(unable);
+      else if (!onScreen.current) begun.abort('leftScreen');
+      else setPhase({ name: 'running', run: begun });
+    } catch {
+      setPhase({ name: 'startFailed' });
+    } finally {
+      starting.current = false;
+    }
+  }
+
+  return { phase, start, save, reset: () => setPhase({ name: 'idle' }) };
+}

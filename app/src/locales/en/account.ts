@@ -1,0 +1,55 @@
+export const signIn = {
+  title: 'Welcome',
+  subtitle: 'Short tests at home, so that you and your care team can follow your MS between visits.',
+  email: 'E-mail address',
+  emailHint: 'We send you a one-time code. There is no password.',
+  sendCode: 'Send me a code',
+  withPasskey: 'Sign in with a passkey',
+  codeTitle: 'Check your e-mail',
+  codeSubtitle: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  code: 'One-time code',
+  submit: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  otherAddress: 'Use another address',
+  unavailableTitle: 'The app could not open',
+  unavailable: 'Unlock your phone and check your connection, then try again. Nothing is lost.',
+} as const;
+
+export const enrolment = {
+  title: 'Join your facility',
+  subtitle: 'Enter the 8-character code from your care team, or from your invitation.',
+  code: 'Facility code',
+  find: 'Continue',
+  joiningAs: {
+    patient: 'You are joining as a patient. Nobody there sees you until you give your consent.',
+    clinician: 'You are joining as a clinician.',
+    admin: 'You are joining as an administrator.',
+  },
+  name: 'Your name',
+  join: 'Join',
+  otherCode: 'Use another code',
+  signedInAs: 'Signed in as {{email}}',
+  alreadyJoined: 'You have already joined {{facility}}.',
+} as const;
+
+export const consent = {
+  title: 'Your consent',
+  subtitle:
+    'You decide what happens to your data. You can change this, or have your data deleted, at any time in My data.',
+  monitoring: 'Monitoring (required)',
+  monitoringPurpose:
+    'The app measures your walking, hand movement, thinking speed and sight, and asks about fatigue and mood, so that you can follow changes. Results are kept on this phone. {{facility}} learns your name and that you have joined.',
+  sharing: 'Sharing with the care team',
+  sharingPurpose:
+    'Your results are sent, encrypted, to the clinicians at {{facility}} for use in your care. Their dashboard needs this.',
+  noBackup: 'Without sharing, results stay on this phone only and have no backup.',
+  reminders: 'Reminders (optional)',
+  remindersPurpose: 'This phone tells you when something is due. Reminders say nothing about your health.',
+  accept: 'Agree and continue',
+  decline: 'I do not agree',
+  cannotContinueTitle: 'You cannot continue',
+  cannotContinue:
+    'The app cannot work without your consent to monitoring. Your link to the facility has been removed, and your usual care is not affected.',
+  startAgain: 'Start again',
+} as const;

@@ -1,0 +1,31 @@
+export const home = {
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  progress: '{{done, number}} of {{total, number}}',
+  progressCaption: 'done today',
+  today: 'Today',
+  comingUp: 'Coming up',
+  nothingDue: 'Nothing due today',
+  nextOn: 'Next: {{date}}',
+  minutes: 'About {{count, number}} min',
+  status: { due: 'Due', overdue: 'Overdue', done: 'Done', paused: 'Paused' },
+  inDays_one: 'Tomorrow',
+  inDays_other: 'In {{count, number}} days',
+  paused: 'Paused by your care team',
+  unsentTitle: 'Not sent for over 7 days',
+  unsent_one:
+    '{{count, number}} result has not reached your care team. It is safe on this phone. Connect to the internet to send it.',
+  unsent_other:
+    '{{count, number}} results have not reached your care team. They are safe on this phone. Connect to the internet to send them.',
+  sendNow: 'Send now',
+  refused_one: 'The server did not accept {{count, number}} result. It is kept in History; please tell your care team.',
+  refused_other:
+    'The server did not accept {{count, number}} results. They are kept in History; please tell your care team.',
+  unreadable_one: '{{count, number}} stored record could not be read and was set aside. The rest are safe.',
+  unreadable_other: '{{count, number}} stored records could not be read and were set aside. The rest are safe.',
+  notSharing: 'Sharing is off. Results stay on this phone and have no backup.',
+  unlinked: 'You are not linked to a facility. Your history is kept, and new results stay on this phone.',
+} as const;

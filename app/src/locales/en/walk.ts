@@ -1,0 +1,85 @@
+export const walk = {
+  how: {
+    title: 'Walk for 2 minutes',
+    subtitle: 'Your phone counts your steps from your pocket.',
+    picture: 'A person walking on a flat, clear route with a phone in a trouser pocket',
+    route: 'Choose a flat, clear route, with no stairs or traffic.',
+    pace: 'Walk as briskly as is safe, with your usual aid. You may rest.',
+    safe: 'Is it safe for you to walk today?',
+    yes: 'Yes, it is safe',
+  },
+  setUp: {
+    title: 'How you walk today',
+    subtitle: 'Results compare best when these stay the same.',
+    aid: 'Walking aid',
+    carriedIn: 'Where the phone goes',
+  },
+  aids: {
+    none: 'No aid',
+    oneStick: 'One stick or crutch',
+    twoSticks: 'Two sticks or crutches',
+    frame: 'Frame or rollator',
+    footSupport: 'Foot brace or stimulator',
+    otherAid: 'Another aid',
+  },
+  places: {
+    frontPocket: 'Front trouser pocket',
+    backPocket: 'Back trouser pocket',
+    belt: 'Belt or waist bag',
+    jacketOrBag: 'Jacket or bag',
+  },
+  conditions: {
+    pocket: 'After Start, put the phone in your pocket and stand still until the start signal.',
+    unlocked: 'Do not lock the phone. It ignores touches while you walk.',
+    sound: 'Turn the volume up. Sound and vibration mark the start, halfway and the end.',
+  },
+  moreTime: 'Give me more time',
+  moreTimeHint: '{{count, number}} extra seconds to put the phone away, before the countdown.',
+  practice: {
+    title: 'Learn the signals',
+    subtitle: 'You will not see the screen while you walk. Try each signal now.',
+    done: 'I know the signals',
+  },
+  cues: {
+    start: 'Start walking',
+    startHint: 'One long tone',
+    halfway: 'Halfway: keep going',
+    halfwayHint: 'Two short tones',
+    end: 'Stop walking',
+    endHint: 'Three falling tones',
+  },
+  phases: {
+    pocketing: 'Put the phone in your pocket',
+    pocketingHint: 'Take your time. The countdown comes next.',
+    countdown: 'Get ready',
+    countdownHint: 'Phone in your pocket. Start at the long tone.',
+    walking: 'Keep walking',
+    walkingHint: 'As briskly as is safe. You may rest.',
+  },
+  lock: {
+    locked: 'Touches are ignored',
+    hold: 'Hold to stop',
+    confirm: 'Stop the test',
+  },
+  motion: {
+    deniedTitle: 'Motion access needed',
+    denied: 'The walking test counts steps with the motion sensor. Allow it in settings. The other tests still work.',
+    directions: "Open this site's or app's settings, allow motion sensors, then come back.",
+    noSensorTitle: 'No motion sensor',
+    noSensor: 'This device has no motion sensor, so it cannot count steps. Take this test on a phone.',
+    silentTitle: 'The motion sensor is silent',
+    silent: 'No movement data has arrived. Use a phone, turn off any battery saver, and try again.',
+  },
+  result: {
+    perPeriod: 'Steps per 30 seconds',
+    rest: 'Rest time',
+    seconds: 's',
+    speedNote: 'Speed is estimated from your steps and a typical step length, so it may read high.',
+    tooFew_one:
+      'The phone counted {{count, number}} step. If that was your best today, that matters too: tell your care team.',
+    tooFew_other:
+      'The phone counted {{count, number}} steps. If that was your best today, that matters too: tell your care team.',
+    technical:
+      "This was the phone's doing, not yours. Keep it unlocked with the app open, and turn off any battery saver.",
+  },
+} as const;

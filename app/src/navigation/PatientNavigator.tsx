@@ -1,0 +1,27 @@
+import { PatientProvider } from '../contexts/PatientContext';
+import { JoinScreen } from '../screens/account/JoinScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { TaskScreen } from '../screens/home/TaskScreen';
+import { HelpScreen } from '../screens/profile/HelpScreen';
+import { LoadingPage, RoleStack, RoleTabs, Stack, Tab } from './navigators';
+
+function PatientTabs() {
+  return (
+    <RoleTabs>
+      <Tab.Screen name="Home" component={HomeScreen} />
+    </RoleTabs>
+  );
+}
+
+export function PatientNavigator() {
+  return (
+    <PatientProvider fallback={<LoadingPage />}>
+      <RoleStack>
+        <Stack.Screen name="Tabs" component={PatientTabs} />
+        <Stack.Screen name="Task" component={TaskScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Join" component={JoinScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
+      </RoleStack>
+    </PatientProvider>
+  );
+}

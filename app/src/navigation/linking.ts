@@ -1,0 +1,36 @@
+import { WEB_PREFIX } from '@ms-monitoring/core/api/web';
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import type { StackParams } from './routes';
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: [createURL('/'), 'https://*'],
+  config: {
+    path: WEB_PREFIX,
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: 'home',
+          History: 'history',
+
+          Patients: 'patients',
+          Facility: 'facility',
+
+          Profile: 'profile',
+        },
+      },
+      Task: 'task/:taskType',
+      Join: 'join/:code?',
+
+      MyData: 'my-data',
+
+      Reminders: 'reminders',
+
+      Details: 'details',
+      Passkeys: 'passkeys',
+      Help: 'help',
+      About: 'about',
+    },
+  },
+};

@@ -1,0 +1,65 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CrashBoundary } from '../components/common/CrashBoundary';
+import { Page } from '../components/common/Page';
+import { LoadingCards } from '../components/common/States';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { AboutScreen } from '../screens/profile/AboutScreen';
+import { DetailsScreen } from '../screens/profile/DetailsScreen';
+import { PasskeysScreen } from '../screens/profile/PasskeysScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import type { StackParams, TabParams } from './routes';
+import { TabBar } from './TabBar';
+
+export const Stack = createNativeStackNavigator<StackParams>();
+export const Tab = createBottomTabNavigator<TabParams>();
+
+export function LoadingPage() {
+  return (
+    <Page>
+      <LoadingCards count={5} />
+    </Page>
+  );
+}
+
+interface ScreenLayoutProps {
+  children: ReactNode;
+  navigation: { canGoBack: () => boolean; goBack: () => void };
+}
+
+function screenLayout({ children, navigation }: ScreenLayoutProps) {
+  return (
+    <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+      <Suspense fallback={<LoadingPage />}>{children}</Suspense>
+    </CrashBoundary>
+  );
+}
+
+/** A role's own screens, and those that every role has. */
+export function RoleStack({ children }: { children: ReactNode }) {
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false, animation }}>
+      {children}
+      <Stack.Screen name="Details" component={DetailsScreen} />
+      <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function RoleTabs({ children }: { children?: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={screenLayout}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
+    >
+      {children}
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,38 @@
+import type { TaskType } from '@ms-monitoring/core/tasks';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  History: undefined;
+
+  Patients: undefined;
+  Facility: undefined;
+
+  Profile: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Task: { taskType: TaskType };
+  Join: { code?: string } | undefined;
+
+  MyData: undefined;
+
+  Reminders: undefined;
+
+  Details: undefined;
+  Passkeys: undefined;
+  Help: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,47 @@
+import { TASK_TYPES } from '@ms-monitoring/core/tasks';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Column } from '../../components/common/Layout';
+import { Page } from '../../components/common/Page';
+import { Agenda } from '../../components/home/Agenda';
+import { HomeNotices } from '../../components/home/HomeNotices';
+import { MonitoringOff } from '../../components/task/MonitoringOff';
+import { taskScriptQuery } from '../../config/tasks';
+import { SPACE } from '../../constants/metrics';
+import { usePatient } from '../../contexts/PatientContext';
+import { useNow } from '../../hooks/useNow';
+import { formatInstant } from '../../services/format';
+
+const partOfDay = (hour: number) => (hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening');
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const { account, consent, scheduleFacts, refresh } = usePatient();
+  const now = useNow();
+  const client = useQueryClient();
+
+  // A browser fetches the tests now, so that they still open if the connection drops.
+  useEffect(() => {
+    if (Platform.OS === 'web') TASK_TYPES.forEach((taskType) => void client.prefetchQuery(taskScriptQuery(taskType)));
+  }, [client]);
+
+  return (
+    <Page onRefresh={refresh}>
+      <Column gap="tight" centred style={styles.greeting}>
+        <AppText variant="title" level={1} centred>
+          {t(`home.greeting.${partOfDay(now.getHours())}`, { name: account.user.displayName })}
+        </AppText>
+        <AppText tone="muted" centred>
+          {formatInstant(now, 'weekday', scheduleFacts.timeZone)}
+        </AppText>
+      </Column>
+      <HomeNotices />
+      {consent.monitoring ? <Agenda now={now} /> : <MonitoringOff />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ greeting: { paddingTop: SPACE.page, paddingBottom: SPACE.tight } });

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SignOutButton } from '../../components/account/SignOutButton';
+import { AppText } from '../../components/common/AppText';
+import { Overline } from '../../components/common/Card';
+import { Column } from '../../components/common/Layout';
+import { MenuRow } from '../../components/common/MenuRow';
+import { Page } from '../../components/common/Page';
+import { PickOne } from '../../components/common/Pills';
+import { PROFILE_MENU } from '../../config/profileMenu';
+import { RADIUS, SPACE } from '../../constants/metrics';
+import { THEME_CHOICES, themedStyles, useAppearance } from '../../contexts/AppearanceContext';
+import { useAuth } from '../../contexts/AuthContext';
+import { notify } from '../../services/notify';
+import { errorText } from '../../services/wording';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { choice, choose } = useAppearance();
+  const { account } = useAuth();
+  if (!account?.user.role) return null;
+  const { displayName, authSubject, role } = account.user;
+
+  return (
+    <Page>
+      <Column gap="tight" centred style={styles.header}>
+        <View aria-hidden style={styles.avatar}>
+          <AppText variant="number" tone="onGold">
+            {[...displayName][0]?.toLocaleUpperCase()}
+          </AppText>
+        </View>
+        <AppText variant="heading" level={1} centred>
+          {displayName}
+        </AppText>
+        {account.facility && (
+          <AppText tone="muted" centred>
+            {t('profile.roleAt', { role: t(`roles.${role}`), facility: account.facility.name })}
+          </AppText>
+        )}
+        <AppText tone="muted" centred>
+          {authSubject}
+        </AppText>
+      </Column>
+      {PROFILE_MENU.map(({ group, entries }) => (
+        <Column key={group} gap="small" style={styles.group}>
+          <Overline>{t(`profile.groups.${group}`)}</Overline>
+          {entries
+            .filter(({ patientsOnly }) => role === 'patient' || !patientsOnly)
+            .map(({ screen, icon }) => (
+              <MenuRow
+                key={screen}
+                icon={icon}
+                label={t(`profile.rows.${screen}`)}
+                onPress={() => navigation.navigate(screen)}
+              />
+            ))}
+        </Column>
+      ))}
+      <Column gap="small" style={styles.group}>
+        <Overline>{t('profile.theme')}</Overline>
+        <PickOne
+          label={t('profile.theme')}
+          options={THEME_CHOICES}
+          labelOf={(option) => t(`profile.themes.${option}`)}
+          value={choice}
+          onChange={(option) => choose(option).catch((error: unknown) => notify(errorText(error), 'error'))}
+        />
+      </Column>
+      <SignOutButton kind="quiet" />
+    </Page>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  header: { paddingVertical: SPACE.page },
+  group: { paddingBottom: SPACE.small },
+  avatar: {
+    width: 80,
+    height: 80,
+    marginBottom: SPACE.small,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.gold,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

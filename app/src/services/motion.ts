@@ -1,0 +1,35 @@
+import type { MotionSample } from '@ms-monitoring/core/walk/motion';
+import { Accelerometer, DeviceMotion, Gyroscope } from 'expo-sensors';
+
+export type MotionAccess = 'granted' | 'undecided' | 'denied' | 'noSensor';
+
+const INTERVAL_MS = 10;
+
+// Accelerometer always reports permission granted. Only DeviceMotion really asks.
+async function accessFrom(
+  permission: () => ReturnType<typeof DeviceMotion.getPermissionsAsync>,
+): Promise<MotionAccess> {
+  if (!(await Accelerometer.isAvailableAsync())) return 'noSensor';
+  const { granted, status } = await permission();
+  if (granted) return 'granted';
+  return status === 'undetermined' ? 'undecided' : 'denied';
+}
+
+export const motionAccess = (): Promise<MotionAccess> => accessFrom(() => DeviceMotion.getPermissionsAsync());
+
+export const requestMotionAccess = (): Promise<MotionAccess> =>
+  accessFrom(() => DeviceMotion.requestPermissionsAsync());
+
+/** Samples carry the sensor's own clock. Returns a function that stops listening. */
+export function listenToMotion(onSample: (sample: MotionSample) => void): () => void {
+  let rotation: Pick<MotionSample, 'gx' | 'gy' | 'gz'> = {};
+  Accelerometer.setUpdateInterval(INTERVAL_MS);
+  Gyroscope.setUpdateInterval(INTERVAL_MS);
+  const subscriptions = [
+    Gyroscope.addListener(({ x, y, z }) => (rotation = { gx: x, gy: y, gz: z })),
+    Accelerometer.addListener(({ x, y, z, timestamp }) =>
+      onSample({ tMs: timestamp * 1000, ax: x, ay: y, az: z, ...rotation }),
+    ),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}

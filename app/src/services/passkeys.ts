@@ -1,0 +1,22 @@
+import type { SignedIn } from '@ms-monitoring/core/api/account';
+import type * as Passkeys from 'react-native-passkeys';
+import { api } from './api';
+
+/** Loaded on demand: the native module is missing in Expo Go, where the rest of the app must still open. */
+async function onDevice<Answer>(ask: (passkeys: typeof Passkeys) => Promise<Answer | null>): Promise<Answer> {
+  const answer = await import('react-native-passkeys').then(ask).catch(() => null);
+  if (!answer) throw Object.assign(new Error('No passkey was used.'), { code: 'passkeyUnavailable' });
+  return answer;
+}
+
+export async function addPasskey(): Promise<void> {
+  const { options } = await api('newPasskeyOptions');
+  const response = await onDevice(({ create }) => create(options as unknown as Parameters<typeof create>[0]));
+  await api('addPasskey', { body: { response: { ...response } } });
+}
+
+export async function signInWithPasskey(): Promise<SignedIn> {
+  const { options } = await api('passkeySignInOptions');
+  const response = await onDevice(({ get }) => get(options as unknown as Parameters<typeof get>[0]));
+  return api('passkeySignIn', { body: { response: { ...response } } });
+}
