@@ -13,6 +13,7 @@ export const flags = {
   longRest: 'The walk included 15 seconds or more of rest.',
 
   handSkipped: 'One hand was not tested.',
+  noMultiTouch: 'The screen did not report two fingers at once.',
 
   scoreTooHigh: 'The score was above 110, which this test cannot accept.',
   lowAccuracy: 'Fewer than half of the answers were correct.',
