@@ -121,5 +121,5 @@ export function syntheticSession<Task extends TaskType>(
     conditions: aborted || conditions === null ? null : { ...CONDITIONS[taskType], ...conditions },
     results: aborted ? [] : rows.map((row) => ({ sessionId: id, ...row })),
   };
-  return settleSession(session as Session) as SessionOf<Task>;
+  return settleSession(session as unknown as Session) as SessionOf<Task>;
 }
