@@ -18,11 +18,12 @@ const TASK_LOADERS: Partial<Record<TaskType, () => Promise<{ default: ComponentT
 
   // dexterity
 
-  // cognition
+  cognition: () => import('../screens/tasks/CognitionScreen'),
 
   // vision
 
-  // questionnaires
+  fatigueQ: () => import('../screens/tasks/FatigueScreen'),
+  moodQ: () => import('../screens/tasks/MoodScreen'),
 };
 
 export const taskScriptQuery = (taskType: TaskType) =>

@@ -11,24 +11,18 @@ export const BASELINE_DURATION_S = 20;
 export type SymbolKey = readonly SymbolId[];
 
 export interface CognitionPlan {
-  practiceKey: SymbolKey;
   key: SymbolKey;
-  practice: RoundPlan;
   test: RoundPlan;
   baseline: RoundPlan;
-}
-
-function shuffledUntil<T>(items: readonly T[], random: Random, accept: (order: T[]) => boolean): T[] {
-  for (;;) {
-    const order = shuffled(items, random);
-    if (accept(order)) return order;
-  }
 }
 
 /** Shuffled blocks of nine, never the same digit twice running. */
 function prompts(count: number, random: Random): Digit[] {
   const digits: Digit[] = [];
-  while (digits.length < count) digits.push(...shuffledUntil(DIGITS, random, ([first]) => first !== digits.at(-1)));
+  while (digits.length < count) {
+    const block = shuffled(DIGITS, random);
+    if (block[0] !== digits.at(-1)) digits.push(...block);
+  }
   return digits.slice(0, count);
 }
 
@@ -38,14 +32,22 @@ function timedRound(durationS: number, random: Random): RoundPlan {
   return { durationMs, prompts: prompts(durationMs / ANY_KEY_GUARD_MS + 1, random), repeatsAfterError: false };
 }
 
+/** Practice always uses the key of the intro's pictures. */
+export function planPractice(seed: number): { key: SymbolKey; round: RoundPlan } {
+  const round = { durationMs: Infinity, prompts: prompts(PRACTICE_ITEMS, seededRandom(seed)), repeatsAfterError: true };
+  return { key: SYMBOL_IDS, round };
+}
+
+/** No pair is shared with the practice key, so practice teaches the method and none of the answers. */
+function testKey(random: Random): SymbolKey {
+  const key = shuffled(SYMBOL_IDS, random);
+  return key.some((symbol, index) => symbol === SYMBOL_IDS[index]) ? testKey(random) : key;
+}
+
 export function planCognition(seed: number): CognitionPlan {
   const random = seededRandom(seed);
-  const key = shuffled(SYMBOL_IDS, random);
   return {
-    key,
-    // No pair is shared, so practice teaches the method and none of the answers.
-    practiceKey: shuffledUntil(SYMBOL_IDS, random, (order) => order.every((symbol, at) => symbol !== key[at])),
-    practice: { durationMs: Infinity, prompts: prompts(PRACTICE_ITEMS, random), repeatsAfterError: true },
+    key: testKey(random),
     test: timedRound(COGNITION_DURATION_S, random),
     baseline: timedRound(BASELINE_DURATION_S, random),
   };

@@ -1,4 +1,5 @@
 import type { Digit } from './keypad';
+import type { CognitionConditions } from './schema';
 
 /** After an answer every key is ignored for this long: nobody reads and answers a new symbol sooner. */
 export const ANY_KEY_GUARD_MS = 200;
@@ -14,11 +15,16 @@ export interface RoundPlan {
   repeatsAfterError: boolean;
 }
 
-/** `atMs` is on a monotonic clock and tells when the thing happened, not when the app heard of it. */
-export type RoundEvent = { type: 'shown'; atMs: number } | { type: 'press'; digit: Digit; atMs: number };
-
-export interface Answer {
+export interface KeyPress {
   digit: Digit;
+  /** On a monotonic clock: when the key was touched, not when the app heard of it. */
+  atMs: number;
+  input: CognitionConditions['input'];
+}
+
+export type RoundEvent = { type: 'shown'; atMs: number } | ({ type: 'press' } & KeyPress);
+
+export interface Answer extends Pick<KeyPress, 'digit' | 'input'> {
   correct: boolean;
   elapsedMs: number;
   responseMs: number;
@@ -50,11 +56,11 @@ export const startRound = (plan: RoundPlan): Round => ({
 /** Undefined once the prompts are used up, which only practice reaches. */
 export const promptOf = ({ plan, promptIndex }: Round): Digit | undefined => plan.prompts[promptIndex];
 
-export const elapsedMsAt = ({ startedAtMs, stalledMs }: Round, atMs: number): number =>
+const elapsedMsAt = ({ startedAtMs, stalledMs }: Round, atMs: number): number =>
   startedAtMs === null ? 0 : atMs - startedAtMs - stalledMs;
 
-export const remainingMsAt = (round: Round, atMs: number): number =>
-  Math.max(0, round.plan.durationMs - elapsedMsAt(round, atMs));
+export const deadlineOf = ({ startedAtMs, stalledMs, plan }: Round): number | null =>
+  startedAtMs === null ? null : startedAtMs + stalledMs + plan.durationMs;
 
 function show(round: Round, atMs: number): Round {
   if (round.shownAtMs !== null) return round;
@@ -64,7 +70,7 @@ function show(round: Round, atMs: number): Round {
   return { ...round, shownAtMs: atMs, stalledMs: round.stalledMs + (waitMs > STALL_FROM_MS ? waitMs : 0) };
 }
 
-function press(round: Round, digit: Digit, atMs: number): Round {
+function press(round: Round, { digit, atMs, input }: KeyPress): Round {
   const { plan, shownAtMs, answers } = round;
   const prompt = promptOf(round);
   const elapsedMs = elapsedMsAt(round, atMs);
@@ -80,7 +86,7 @@ function press(round: Round, digit: Digit, atMs: number): Round {
   const correct = digit === prompt;
   return {
     ...round,
-    answers: [...answers, { digit, correct, elapsedMs, responseMs: atMs - shownAtMs }],
+    answers: [...answers, { digit, input, correct, elapsedMs, responseMs: atMs - shownAtMs }],
     promptIndex: round.promptIndex + (correct || !plan.repeatsAfterError ? 1 : 0),
     shownAtMs: null,
     lastTouchElapsedMs: elapsedMs,
@@ -88,4 +94,4 @@ function press(round: Round, digit: Digit, atMs: number): Round {
 }
 
 export const advanceRound = (round: Round, event: RoundEvent): Round =>
-  event.type === 'shown' ? show(round, event.atMs) : press(round, event.digit, event.atMs);
+  event.type === 'shown' ? show(round, event.atMs) : press(round, event);

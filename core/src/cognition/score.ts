@@ -2,7 +2,7 @@ import type { Flag } from '../session/flags';
 import type { Outcome } from '../session/lifecycle';
 import { median } from '../statistics';
 import type { Answer, Round } from './round';
-import { COGNITION_DURATION_S, PACE_SPAN_S, type CognitionConditions } from './schema';
+import { COGNITION_DURATION_S, PACE_SPAN_S } from './schema';
 
 const LOW_ACCURACY_UNDER = 0.5;
 const LONG_PAUSE_OVER_MS = 10_000;
@@ -24,14 +24,15 @@ function flagsOf(test: Round): Flag[] {
 }
 
 /** A baseline that was skipped or cut short is left out. It never changes the score or the flags. */
-export function scoreCognition(test: Round, conditions: CognitionConditions, baseline?: Round): Outcome<'cognition'> {
+export function scoreCognition(test: Round, baseline?: Round): Outcome<'cognition'> {
   const correct = correctOf(test);
+  const byKeyboard = test.answers.filter(({ input }) => input === 'keyboard');
   const correctPer30s = Array.from(
     { length: COGNITION_DURATION_S / PACE_SPAN_S },
     (_, span) => correct.filter(({ elapsedMs }) => Math.floor(elapsedMs / (PACE_SPAN_S * 1000)) === span).length,
   );
   return {
-    conditions,
+    conditions: { input: byKeyboard.length > test.answers.length / 2 ? 'keyboard' : 'touch' },
     flags: flagsOf(test),
     results: [
       {

@@ -61,7 +61,7 @@ const shared = {
   language: 'en',
   rightsHolder: 'The authors of this app',
   validated: false,
-  instructions: 'Think about the last two weeks. On how many days was this true for you?',
+  instructions: 'In the last two weeks, on how many days was this true for you?',
 };
 
 /** This app's own items, in the shapes of the specification. They are not validated. */

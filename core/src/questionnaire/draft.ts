@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { DAY_MS } from '../calendar';
 import type { Outcome } from '../session/lifecycle';
 import { instrumentIdOf, scoreAnswers, type Instrument } from './instrument';
+import type { QuestionnaireTask } from './schema';
 
 /** The score chosen for each item, or null while it is unanswered. */
 export type DraftAnswers = (number | null)[];
@@ -22,7 +23,7 @@ export const gapsIn = (answers: DraftAnswers): number[] =>
   answers.flatMap((answer, index) => (answer === null ? [index] : []));
 
 /** Null until every item is answered. */
-export function questionnaireOutcome(instrument: Instrument, draft: DraftAnswers): Outcome<'fatigueQ' | 'moodQ'> | null {
+export function questionnaireOutcome(instrument: Instrument, draft: DraftAnswers): Outcome<QuestionnaireTask> | null {
   const answers = draft.filter((answer) => answer !== null);
   if (answers.length !== instrument.items.length) return null;
   return {

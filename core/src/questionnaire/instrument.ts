@@ -12,7 +12,7 @@ export const instrumentSchema = z.object({
   language: z.string().min(2).max(20),
   rightsHolder: wording,
   validated: z.boolean(),
-  instructions: wording,
+  instructions: z.string().trim().min(1).max(2000),
   items: z
     .array(
       z.object({

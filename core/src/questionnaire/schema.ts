@@ -9,6 +9,7 @@ export const SHAPES = {
 } as const;
 
 export const KIND_OF_TASK = { fatigueQ: 'fatigue', moodQ: 'mood' } as const;
+export type QuestionnaireTask = keyof typeof KIND_OF_TASK;
 
 /** A mood subtotal from which the app offers help and marks the patient for the clinician. */
 export const MOOD_HELP_FROM = 11;
@@ -39,3 +40,6 @@ export function questionnaireResponseSchema<Kind extends InstrumentKind>(kind: K
   });
 }
 export type QuestionnaireResponse = z.infer<ReturnType<typeof questionnaireResponseSchema<InstrumentKind>>>;
+
+export const suggestsHelp = ({ subA, subB }: Pick<QuestionnaireResponse, 'subA' | 'subB'>): boolean =>
+  Math.max(subA ?? 0, subB ?? 0) >= MOOD_HELP_FROM;

@@ -1,6 +1,6 @@
 import { ATTENTION_KINDS, type AttentionMark } from '../api/clinic';
 import { measuresOf } from '../measures';
-import { MOOD_HELP_FROM } from '../questionnaire/schema';
+import { suggestsHelp } from '../questionnaire/schema';
 import { isUnableReason } from '../session/flags';
 import { isSessionOf, type ReceivedSession, type Session } from '../session/schema';
 import { TASK_TYPES, type TaskType } from '../tasks';
@@ -63,9 +63,7 @@ function newAids(timeline: Timed[]): Found[] {
 }
 
 function highMoods(timeline: Timed[]): Found[] {
-  const isHigh = (session: Session) =>
-    isSessionOf('moodQ', session) &&
-    session.results.some(({ subA, subB }) => Math.max(subA ?? 0, subB ?? 0) >= MOOD_HELP_FROM);
+  const isHigh = (session: Session) => isSessionOf('moodQ', session) && session.results.some(suggestsHelp);
   return timeline.filter(({ session }) => isHigh(session)).map(({ session, at }) => moment('highMood', session.id, at));
 }
 

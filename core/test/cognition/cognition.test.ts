@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { digitAt, DIGITS, type Digit } from '../../src/cognition/keypad';
-import { planCognition } from '../../src/cognition/plan';
-import { advanceRound, promptOf, remainingMsAt, startRound, type Round } from '../../src/cognition/round';
+import { planCognition, planPractice } from '../../src/cognition/plan';
+import { advanceRound, deadlineOf, promptOf, startRound, type Round } from '../../src/cognition/round';
 import { scoreCognition } from '../../src/cognition/score';
 import { SYMBOL_IDS } from '../../src/cognition/symbols';
 import { seededRandom } from '../../src/random';
@@ -12,11 +12,10 @@ import { sessionSchema } from '../../src/session/schema';
 import { eventsOf, intentsOf } from './simulatedPatient';
 
 const plan = planCognition(1);
-const TOUCH = { input: 'touch' } as const;
 const shown = (round: Round, atMs: number) => advanceRound(round, { type: 'shown', atMs });
 const begin = (roundPlan = plan.test) => shown(startRound(roundPlan), 0);
 const tap = (round: Round, digit: Digit, atMs: number) =>
-  shown(advanceRound(round, { type: 'press', digit, atMs }), atMs);
+  shown(advanceRound(round, { type: 'press', input: 'touch', digit, atMs }), atMs);
 const right = (round: Round, atMs: number) => tap(round, promptOf(round)!, atMs);
 const wrong = (round: Round, atMs: number) =>
   tap(
@@ -39,7 +38,7 @@ const sessionOf = (round: Round) =>
       deviceModel: 'Test phone',
       context: [],
     },
-    scoreCognition(round, TOUCH),
+    scoreCognition(round),
     '2026-03-02T09:02:00Z',
   );
 
@@ -59,7 +58,7 @@ test('1,000 simulated patients are scored exactly despite tremor, stray touches,
     const inTime = intents.filter(({ elapsedMs }) => elapsedMs < 90_000);
     const correctBetween = (fromS: number, toS: number) =>
       inTime.filter(({ correct, elapsedMs }) => correct && elapsedMs >= fromS * 1000 && elapsedMs < toS * 1000).length;
-    expect(scoreCognition(round, TOUCH).results[0], `seed ${seed}`).toMatchObject({
+    expect(scoreCognition(round).results[0], `seed ${seed}`).toMatchObject({
       correct: correctBetween(0, 90),
       errors: inTime.length - correctBetween(0, 90),
       correctPer30s: [correctBetween(0, 30), correctBetween(30, 60), correctBetween(60, 90)],
@@ -76,7 +75,8 @@ describe('the plan', () => {
   test('uses all nine symbols, and practice shares no pair with the test', () => {
     fc.assert(
       fc.property(fc.integer(), (seed) => {
-        const { key, practiceKey } = planCognition(seed);
+        const { key } = planCognition(seed);
+        const practiceKey = planPractice(seed).key;
         expect([new Set(key), new Set(practiceKey)]).toEqual([new Set(SYMBOL_IDS), new Set(SYMBOL_IDS)]);
         expect(key.filter((symbol, at) => symbol === practiceKey[at])).toEqual([]);
       }),
@@ -99,9 +99,9 @@ describe('a round', () => {
   const answered = right(begin(), 1000);
 
   test('starts its clock when the first symbol shows', () => {
-    const waiting = advanceRound(startRound(plan.test), { type: 'press', digit: first, atMs: 4000 });
+    const waiting = advanceRound(startRound(plan.test), { type: 'press', input: 'touch', digit: first, atMs: 4000 });
     expect(waiting.answers).toEqual([]);
-    expect(remainingMsAt(shown(waiting, 5000), 6000)).toBe(89_000);
+    expect(deadlineOf(shown(waiting, 5000))).toBe(95_000);
   });
 
   test('ignores any key for 200 ms and the same key for 350 ms', () => {
@@ -119,13 +119,13 @@ describe('a round', () => {
   });
 
   test('gives back a stall but not an ordinary frame', () => {
-    const pressed = advanceRound(begin(), { type: 'press', digit: first, atMs: 1000 });
-    expect(remainingMsAt(shown(pressed, 1016), 5000)).toBe(85_000);
-    expect(remainingMsAt(shown(pressed, 4000), 5000)).toBe(88_000);
+    const pressed = advanceRound(begin(), { type: 'press', input: 'touch', digit: first, atMs: 1000 });
+    expect(deadlineOf(shown(pressed, 1016))).toBe(90_000);
+    expect(deadlineOf(shown(pressed, 4000))).toBe(93_000);
   });
 
   test('of practice stays on a symbol until it is right, and ends after ten', () => {
-    const missed = wrong(begin(plan.practice), 500);
+    const missed = wrong(begin(planPractice(1).round), 500);
     expect(missed.promptIndex).toBe(0);
     expect(promptOf(every(60_000, 9).reduce(right, missed))).toBeDefined();
     expect(promptOf(every(60_000, 10).reduce(right, missed))).toBeUndefined();
@@ -179,13 +179,13 @@ describe('the score', () => {
 
   test('is the same with any baseline', () => {
     const round = every(1500, 59).reduce(right, begin());
-    const alone = scoreCognition(round, TOUCH);
+    const alone = scoreCognition(round);
     expect(alone.results[0]).toMatchObject({ correct: 59, correctPer30s: [19, 20, 20], medianResponseMs: 1500 });
-    expect(scoreCognition(round, TOUCH, every(600, 40).reduce(right, begin(plan.baseline)))).toEqual({
+    expect(scoreCognition(round, every(600, 40).reduce(right, begin(plan.baseline)))).toEqual({
       ...alone,
       results: [{ ...alone.results[0], baselineCorrect: 33, baselineMedianResponseMs: 600 }],
     });
-    expect(scoreCognition(round, TOUCH, every(600, 3).reduce(wrong, begin(plan.baseline))).flags).toEqual([]);
+    expect(scoreCognition(round, every(600, 3).reduce(wrong, begin(plan.baseline))).flags).toEqual([]);
   });
 });
 

@@ -41,7 +41,7 @@ export function eventsOf(intents: Intent[], random: Random): RoundEvent[] {
 
   const touch = (point: Point, atMs: number) => {
     const digit = digitAt(KEYPAD, point);
-    if (digit) events.push({ type: 'press', digit, atMs });
+    if (digit) events.push({ type: 'press', input: 'touch', digit, atMs });
   };
   const aimAt = (digit: Digit, atMs: number) => {
     const phase = (2 * Math.PI * atMs) / beatMs;

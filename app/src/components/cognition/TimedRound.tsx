@@ -1,0 +1,90 @@
+import type { SymbolKey } from '@ms-monitoring/core/cognition/plan';
+import { deadlineOf, type Round, type RoundPlan } from '@ms-monitoring/core/cognition/round';
+import type { Span } from '@ms-monitoring/core/session/interruption';
+import { memo, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_TARGET } from '../../constants/metrics';
+import { useDeadline } from '../../hooks/useDeadline';
+import { AppText } from '../common/AppText';
+import { CountdownRing } from '../task/CountdownRing';
+import { Board } from './Board';
+import { KeyStrip } from './KeyStrip';
+import { Prompt } from './Prompt';
+import { RoundEnd } from './RoundEnd';
+import { useRound } from './useRound';
+
+const LEAD_IN_S = 3;
+// An answer must not redraw the ring.
+const Clock = memo(CountdownRing);
+
+interface TimedRoundProps {
+  plan: RoundPlan;
+  /** Absent in the baseline, which shows digits. */
+  symbols?: SymbolKey;
+  exit: ReactNode;
+  /** Told of the timed span, and then of any time added to it for a stall. */
+  onTimed?: (span: Span) => void;
+  /** Called at the deadline, and again if an earlier touch arrives late. */
+  onTimeUp?: (round: Round) => void;
+  onOver: (round: Round) => void;
+}
+
+export function TimedRound({ plan, symbols, exit, onTimed, onTimeUp, onOver }: TimedRoundProps) {
+  const { t } = useTranslation();
+  const [leadInEndsMs] = useState(() => performance.now() + LEAD_IN_S * 1000);
+  const [started, setStarted] = useState(false);
+  useDeadline(leadInEndsMs, () => setStarted(true));
+
+  const { round, prompt, pressed, onPress } = useRound(plan, started);
+  const deadlineMs = deadlineOf(round);
+  const [reachedMs, setReachedMs] = useState<number>();
+  useDeadline(deadlineMs, () => setReachedMs(deadlineMs ?? undefined));
+  const timeUp = reachedMs === deadlineMs;
+
+  const timedUntilMs = useRef<number>(undefined);
+  useEffect(() => {
+    if (deadlineMs === null) return;
+    onTimed?.({ startMs: timedUntilMs.current ?? deadlineMs - plan.durationMs, endMs: deadlineMs });
+    timedUntilMs.current = deadlineMs;
+  }, [deadlineMs, plan, onTimed]);
+
+  const reportTimeUp = useEffectEvent((final: Round) => onTimeUp?.(final));
+  useEffect(() => {
+    if (timeUp) reportTimeUp(round);
+  }, [timeUp, round]);
+
+  return (
+    <Board
+      title={t('tasks.cognition')}
+      action={!timeUp && exit}
+      pressed={pressed}
+      onPress={onPress}
+      top={
+        symbols ? (
+          <KeyStrip symbols={symbols} blank={!started} />
+        ) : (
+          <AppText tone="muted" centred>
+            {t('cognition.baselineHint')}
+          </AppText>
+        )
+      }
+    >
+      {!started && (
+        <>
+          <Clock deadlineMs={leadInEndsMs} totalS={LEAD_IN_S} size={96} />
+          <AppText variant="heading">{t('cognition.getReady')}</AppText>
+        </>
+      )}
+      {started && !timeUp && prompt && <Prompt digit={prompt} symbols={symbols} />}
+      {deadlineMs !== null && !timeUp && (
+        <View style={styles.clock}>
+          <Clock deadlineMs={deadlineMs} totalS={plan.durationMs / 1000} size={TOUCH_TARGET} />
+        </View>
+      )}
+      {timeUp && <RoundEnd title={t('cognition.timeUp')} onOver={() => onOver(round)} />}
+    </Board>
+  );
+}
+
+const styles = StyleSheet.create({ clock: { position: 'absolute', top: 0, right: 0 } });

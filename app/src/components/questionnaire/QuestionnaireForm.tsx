@@ -1,0 +1,121 @@
+import { gapsIn, questionnaireOutcome, type DraftAnswers } from '@ms-monitoring/core/questionnaire/draft';
+import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
+import type { QuestionnaireTask } from '@ms-monitoring/core/questionnaire/schema';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Run } from '../../services/taskRun';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { Column, Row } from '../common/Layout';
+import { Notice } from '../common/Notice';
+import { Page } from '../common/Page';
+import { ProgressTrack } from '../common/ProgressTrack';
+import { Options } from './Options';
+import { SourceNote } from './SourceNote';
+import type { DraftHandle } from './useDraft';
+
+/** Longer instructions would push the answers off a small screen, so they stand in the intro only. */
+const LONGEST_REPEATED_INSTRUCTIONS = 120;
+
+interface QuestionnaireFormProps {
+  title: string;
+  instrument: Instrument;
+  draft: DraftHandle;
+  run: Run<QuestionnaireTask>;
+}
+
+export function QuestionnaireForm({ title, instrument, draft, run }: QuestionnaireFormProps) {
+  const { t } = useTranslation();
+  const { items, instructions } = instrument;
+  const lastIndex = items.length - 1;
+  const { control, setValue, getValues } = useForm<{ answers: DraftAnswers }>({
+    defaultValues: { answers: draft.answers ?? items.map(() => null) },
+  });
+  const answers = useWatch({ control, name: 'answers' });
+  const gaps = gapsIn(answers);
+  const [index, setIndex] = useState(gaps[0] ?? lastIndex);
+  const [fillingGaps, setFillingGaps] = useState(false);
+  const [draftFailed, setDraftFailed] = useState(false);
+  const item = items[index];
+  if (!item) return null;
+
+  const outcome = questionnaireOutcome(instrument, answers);
+  const skipped = gaps.filter((gap) => gap < lastIndex);
+  const position = { number: index + 1, total: items.length };
+
+  function choose(score: number) {
+    setValue(`answers.${index}`, score);
+    draft.save(getValues('answers')).then(
+      () => setDraftFailed(false),
+      () => setDraftFailed(true),
+    );
+  }
+  function goTo(target: number, toFillGaps: boolean) {
+    setIndex(target);
+    setFillingGaps(toFillGaps);
+  }
+  const next = () => setIndex(fillingGaps ? (gaps.find((gap) => gap > index) ?? lastIndex) : index + 1);
+
+  return (
+    <Page
+      key={index}
+      title={t('common.labelled', { label: title, value: t('questionnaire.position', position) })}
+      action={<IconButton icon="close" label={t('questionnaire.finishLater')} onPress={() => run.abort('stopped')} />}
+      footer={
+        <Row wrap>
+          <ActionButton
+            kind="secondary"
+            label={t('common.back')}
+            disabled={index === 0}
+            onPress={() => goTo(index - 1, false)}
+            style={styles.half}
+          />
+          {index < lastIndex ? (
+            <ActionButton label={t('common.next')} onPress={next} style={styles.half} />
+          ) : (
+            <ActionButton
+              label={t('questionnaire.submit')}
+              disabled={!outcome}
+              onPress={() => outcome && run.finish(outcome)}
+              style={styles.half}
+            />
+          )}
+        </Row>
+      }
+    >
+      <ProgressTrack value={position.number} total={position.total} label={t('questionnaire.progress', position)} />
+      {draftFailed && <Notice tone="bad" message={t('questionnaire.draftFailed')} />}
+      {index === lastIndex && skipped.length > 0 && (
+        <Notice message={t('questionnaire.gaps', { count: skipped.length })}>
+          <Row gap="small" wrap>
+            {skipped.map((gap) => (
+              <ActionButton
+                key={gap}
+                kind="secondary"
+                label={t('questionnaire.gap', { number: gap + 1 })}
+                onPress={() => goTo(gap, true)}
+              />
+            ))}
+          </Row>
+        </Notice>
+      )}
+      <Column gap="tight">
+        {instructions.length <= LONGEST_REPEATED_INSTRUCTIONS && (
+          <AppText variant="caption" tone="muted">
+            {instructions}
+          </AppText>
+        )}
+        <AppText variant="heading" tone="accent" level={2}>
+          {item.text}
+        </AppText>
+      </Column>
+      <Options item={item} score={answers[index] ?? null} onChange={choose} />
+      <SourceNote instrument={instrument} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '40%' } });
