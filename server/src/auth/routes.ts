@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { findOrCreateUser } from '../account/account';
 import { tokens } from '../db/schema';
 import { OK, type Api } from '../http/api';
-import { spend } from '../http/rateLimit';
+import { networkOf, spend } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { redeemSignInCode, sendSignInCode } from './signInCodes';
@@ -22,7 +22,7 @@ export function authRoutes(api: Api): void {
 
   api.handlePublic('requestCode', async ({ body: { email }, request }) => {
     await spend(services, CODES_IN_A_ROW, email);
-    await spend(services, CODES_PER_NETWORK, request.ip);
+    await spend(services, CODES_PER_NETWORK, networkOf(request));
     await spend(services, CODES_A_DAY, email);
     await sendSignInCode(services, email, request.log);
     return OK;
@@ -30,7 +30,7 @@ export function authRoutes(api: Api): void {
 
   api.handlePublic('verifyCode', async ({ body: { email, code }, request, now }) => {
     await spend(services, TRIES_PER_ADDRESS, email);
-    await spend(services, TRIES_PER_NETWORK, request.ip);
+    await spend(services, TRIES_PER_NETWORK, networkOf(request));
     const signedIn = await services.db.asSystem(async (tx) => {
       if (!(await redeemSignInCode(services, tx, email, code))) return null;
       return signIn(tx, await findOrCreateUser(tx, email, now), now);

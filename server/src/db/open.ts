@@ -21,6 +21,11 @@ async function openPostgres(
       keepAlive: true,
       // A process that vanishes in mid-transaction must not keep a patient's row locked.
       idle_in_transaction_session_timeout: 60_000,
+      // A phone is told that its result is stored only once it is on disk. Stricter settings are left alone.
+      onConnect: (client) =>
+        client.query(
+          "select set_config('synchronous_commit', 'on', false) where current_setting('synchronous_commit') = 'off'",
+        ),
     }),
   );
   try {

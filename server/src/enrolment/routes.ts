@@ -1,6 +1,6 @@
 import { readAccount } from '../account/account';
 import type { Api } from '../http/api';
-import { spend } from '../http/rateLimit';
+import { networkOf, spend } from '../http/rateLimit';
 import { HOUR_MS } from '../time';
 import { checkCode, enrol } from './enrol';
 
@@ -14,13 +14,13 @@ export function enrolmentRoutes(api: Api): void {
   }
 
   api.handle('previewEnrolment', async ({ caller, data, body, request, now }) => {
-    await countTry(caller.userId, request.ip);
+    await countTry(caller.userId, networkOf(request));
     const { code, facilityName } = await data.asSystem((tx) => checkCode(tx, caller.userId, body.code, now));
     return { facilityName, role: code.role };
   });
 
   api.handle('enrol', async ({ caller, data, body, request, now }) => {
-    await countTry(caller.userId, request.ip);
+    await countTry(caller.userId, networkOf(request));
     return data.asSystem(async (tx) => {
       await enrol(tx, caller.userId, body, now);
       return readAccount(tx, caller.userId);

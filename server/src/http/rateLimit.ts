@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { sql } from 'drizzle-orm';
 import { one } from '../db/queries';
 import { rateLimits } from '../db/schema';
@@ -10,6 +11,9 @@ export interface RateLimit {
   max: number;
   windowMs: number;
 }
+
+/** One IPv6 subscriber has a whole /64 of addresses, so they count as one. */
+export const networkOf = ({ ip }: { ip: string }): string => normalizeIP(ip);
 
 /**
  * Counts one use by `subject` (an address, a user, a network address), and refuses past the limit.

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { passkeys } from '../db/schema';
 import { OK, type Api } from '../http/api';
-import { spend } from '../http/rateLimit';
+import { networkOf, spend } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import { HOUR_MS } from '../time';
 import { serveDomainAssociation } from './domainAssociation';
@@ -19,7 +19,7 @@ export function passkeyRoutes(api: Api): void {
   serveDomainAssociation(api.app, services.settings);
 
   api.handlePublic('passkeySignInOptions', async ({ request }) => {
-    await spend(services, STARTS_PER_NETWORK, request.ip);
+    await spend(services, STARTS_PER_NETWORK, networkOf(request));
     return { options: { ...(await (await signingIn()).signInOptions(services)) } };
   });
 
