@@ -35,6 +35,7 @@ export const FLAGS = {
   brightnessNotForced: technicalNote,
   screenLimitReached: technicalNote,
   eyeSkipped: behaviourNote,
+  chartsCarriedOver: behaviourNote,
 } as const satisfies Record<string, FlagRule>;
 
 export type Flag = keyof typeof FLAGS;

@@ -7,8 +7,12 @@ export type Contrast = (typeof CONTRASTS)[number];
 export const LETTERS_PER_LINE = 5;
 export const LINE_COUNT = 11;
 
+export const ANSWER_MODES = ['keypad', 'speech', 'companion'] as const;
+export type AnswerMode = (typeof ANSWER_MODES)[number];
+
 export const visionConditionsSchema = z.object({
-  answeredBy: z.enum(['keypad', 'speech', 'companion']),
+  /** The way in which most answers were given. */
+  answeredBy: z.enum(ANSWER_MODES),
   pointsPerMm: z.number().positive().max(30),
   /** Lines that this screen can draw, from the largest. */
   linesShown: z.int().min(1).max(LINE_COUNT),
@@ -26,3 +30,16 @@ export const visionResultSchema = z.object({
     .max(LINE_COUNT * LETTERS_PER_LINE),
 });
 export type VisionResult = z.infer<typeof visionResultSchema>;
+
+/** A chart that was read to its end. The phone keeps these for a retry. */
+export const finishedChartSchema = visionResultSchema
+  .omit({ sessionId: true })
+  .extend({ ...visionConditionsSchema.shape, ranOutOfLines: z.boolean(), brightnessForced: z.boolean() });
+export type FinishedChart = z.infer<typeof finishedChartSchema>;
+
+export type ChartId = Pick<VisionResult, 'eye' | 'contrast'>;
+
+/** In the order in which they are read. */
+export const CHARTS: readonly ChartId[] = EYES.flatMap((eye) => CONTRASTS.map((contrast) => ({ eye, contrast })));
+
+export const isSameChart = (a: ChartId, b: ChartId): boolean => a.eye === b.eye && a.contrast === b.contrast;

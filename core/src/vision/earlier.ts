@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { isSessionOf, type Session } from '../session/schema';
+import type { VisionPlan } from './run';
+import { CHARTS, finishedChartSchema, isSameChart, type FinishedChart } from './schema';
+
+const CARRY_OVER_MS = 60 * 60 * 1000;
+
+export const keptChartSchema = finishedChartSchema.extend({ finishedAtMs: z.number() });
+export type KeptChart = z.infer<typeof keptChartSchema>;
+
+const completedTests = (sessions: readonly Session[]) =>
+  sessions.filter((session) => isSessionOf('vision', session)).filter((session) => session.status === 'completed');
+
+/** Each chart's latest score, from sessions given oldest first. An eye skipped last time keeps its older score. */
+export function lastScores(sessions: readonly Session[]): VisionPlan['lastScores'] {
+  const newestFirst = completedTests(sessions)
+    .flatMap((session) => session.results)
+    .reverse();
+  return CHARTS.flatMap((chart) => newestFirst.find((row) => isSameChart(row, chart)) ?? []);
+}
+
+/** Stamps newly finished charts. A carried chart keeps its first time, so that retries cannot stretch the hour. */
+export const keepCharts = (finished: readonly FinishedChart[], kept: readonly KeptChart[], nowMs: number) =>
+  finished.map((chart, index): KeptChart => kept[index] ?? { ...chart, finishedAtMs: nowMs });
+
+/** Charts read within the hour, at today's screen scale, that no completed test has used yet. */
+export function chartsToCarry(
+  kept: readonly KeptChart[],
+  sessions: readonly Session[],
+  screen: Pick<VisionPlan, 'pointsPerMm' | 'linesShown'>,
+  nowMs: number,
+): KeptChart[] {
+  const endsMs = completedTests(sessions).map((session) => Date.parse(session.endedAt));
+  return kept.filter(
+    ({ finishedAtMs, pointsPerMm, linesShown }) =>
+      finishedAtMs <= nowMs &&
+      nowMs - finishedAtMs <= CARRY_OVER_MS &&
+      !endsMs.some((endMs) => endMs >= finishedAtMs && endMs <= nowMs) &&
+      pointsPerMm === screen.pointsPerMm &&
+      linesShown === screen.linesShown,
+  );
+}

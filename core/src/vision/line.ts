@@ -1,0 +1,43 @@
+import { seededRandom, shuffled } from '../random';
+import { LETTERS, type Letter } from './letters';
+import { LETTERS_PER_LINE, type AnswerMode } from './schema';
+
+/** A second touch this soon is tremor. The letters of a line differ, so the same key may wait longer. */
+const ANY_KEY_GUARD_MS = 200;
+const SAME_KEY_GUARD_MS = 350;
+
+export type Answer = Letter | 'cannotSee';
+/** `next` hands in a full line. Until then every answer can be undone, and nothing tells right from wrong. */
+export type Key = Answer | 'undo' | 'next';
+
+export interface KeyPress {
+  key: Key;
+  by: AnswerMode;
+  atMs: number;
+}
+
+export interface LineEntry {
+  answers: readonly { answer: Answer; by: AnswerMode }[];
+  handedIn: boolean;
+  lastPress: KeyPress | null;
+}
+
+export const EMPTY_ENTRY: LineEntry = { answers: [], handedIn: false, lastPress: null };
+
+export const drawLetters = (seed: number): Letter[] => shuffled(LETTERS, seededRandom(seed)).slice(0, LETTERS_PER_LINE);
+
+export const isFull = (entry: LineEntry): boolean => entry.answers.length === LETTERS_PER_LINE;
+
+export const countCorrect = (entry: LineEntry, letters: readonly Letter[]): number =>
+  entry.answers.filter(({ answer }, index) => answer === letters[index]).length;
+
+const isTremor = (press: KeyPress, last: KeyPress | null) =>
+  last !== null && press.atMs - last.atMs < (press.key === last.key ? SAME_KEY_GUARD_MS : ANY_KEY_GUARD_MS);
+
+export function pressKey(entry: LineEntry, press: KeyPress): LineEntry {
+  const { key, by } = press;
+  if (entry.handedIn || isTremor(press, entry.lastPress)) return entry;
+  if (key === 'undo') return { ...entry, answers: entry.answers.slice(0, -1), lastPress: press };
+  if (key === 'next') return isFull(entry) ? { ...entry, handedIn: true, lastPress: press } : entry;
+  return isFull(entry) ? entry : { ...entry, answers: [...entry.answers, { answer: key, by }], lastPress: press };
+}
