@@ -3,20 +3,24 @@ import { clamp, mean, sum } from '../statistics';
 
 /** The numbers behind "usual" and "changed". docs/reading-change.md gives their effect in simulation. */
 export const RULE = {
-  /** Results that set the usual level, and the person's own noise. */
-  levelWindow: 16,
+  /** Results that set the usual level: fewer while practice still lifts it, or it would lag behind. */
+  levelWindow: 24,
+  climbingWindow: 8,
+  climbingStandardErrors: 3,
   noiseWindow: 32,
   /** The usual range spans this many noise SDs each way. */
   rangeSds: 2,
-  /** A change must be this many standard errors large. */
-  standardErrors: 3.1,
-  /** A run of n results must also move by this times the published size, over the root of n. */
-  sizeFactor: 1.55,
+  /** A change must be this many standard errors large, by the person's own noise. */
+  standardErrors: 2.7,
+  /** However steady the person, results are not confirmed as a change on a noise below this share of the published size. */
+  leastNoiseShare: 0.61,
   /** Until a person's own noise is known, it is taken as this share of the published size, worth so many results. */
   assumedNoiseShare: 0.4,
-  assumedNoiseWeight: 12,
-  /** A stray result enters the reference no further out than this many noise SDs. */
+  assumedNoiseWeight: 3,
+  /** A result so many noise SDs out is stray: it can be a large drop, and enters the reference no further out. */
   straySds: 3,
+  /** Without its furthest result, a run must still reach this share of the threshold. */
+  agreementShare: 0.7,
 };
 
 export interface Reference {
@@ -37,17 +41,30 @@ export function publishedSize({ realChange }: Measure, level: number): number | 
   return 'points' in realChange ? realChange.points : realChange.fraction * level;
 }
 
-/** Null while there are too few results. Noise comes from successive differences, which a slow trend hardly widens. */
-export function referenceOf(measure: Measure, values: readonly number[]): Reference | null {
-  if (values.length < (measure.realChange ? 3 : 4)) return null;
-  const recent = values.slice(-RULE.levelWindow);
-  const level = mean(recent);
-  const noisy = values.slice(-RULE.noiseWindow);
-  const variances = noisy.slice(1).map((value, index) => (value - (noisy[index] ?? value)) ** 2 / 2);
-  const assumedNoise = RULE.assumedNoiseShare * (publishedSize(measure, level) ?? 0);
+/** From successive differences, which a slow trend hardly widens. */
+function noiseOf(measure: Measure, values: readonly number[]): number {
+  const variances = values.slice(1).map((value, index) => (value - (values[index] ?? value)) ** 2 / 2);
+  const assumedNoise = RULE.assumedNoiseShare * (publishedSize(measure, mean(values)) ?? 0);
   const weight = measure.realChange ? RULE.assumedNoiseWeight : 0;
   const noise = Math.sqrt((sum(variances) + weight * assumedNoise ** 2) / (variances.length + weight));
-  return { level, noise: Math.max(noise, 0.5 / 10 ** measure.decimals), count: recent.length };
+  return Math.max(noise, 0.5 / 10 ** measure.decimals);
+}
+
+function isClimbing(measure: Measure, values: readonly number[], noise: number): boolean {
+  if (!measure.risesWithPractice || values.length <= RULE.climbingWindow) return false;
+  const half = Math.floor(values.length / 2);
+  const shift = mean(values.slice(-half)) - mean(values.slice(0, half));
+  const standardError = noise * Math.sqrt(2 / half);
+  return directionOf(measure, shift) === 'better' && Math.abs(shift) > RULE.climbingStandardErrors * standardError;
+}
+
+/** Null while there are too few results. */
+export function referenceOf(measure: Measure, values: readonly number[]): Reference | null {
+  if (values.length < (measure.realChange ? 3 : 4)) return null;
+  const noise = noiseOf(measure, values.slice(-RULE.noiseWindow));
+  const recent = values.slice(-RULE.levelWindow);
+  const level = mean(isClimbing(measure, recent, noise) ? recent.slice(-RULE.climbingWindow) : recent);
+  return { level, noise, count: recent.length };
 }
 
 /** Rounded to the measure's precision, so that the numbers shown are the numbers compared. */
@@ -67,9 +84,10 @@ export const reinedIn = (value: number, { level, noise }: Reference): number =>
 /** How far the mean of `count` results must lie from the reference. Infinite for a measure with no published size. */
 export function changeThreshold(measure: Measure, reference: Reference, count: number): number {
   const size = publishedSize(measure, reference.level) ?? Infinity;
-  const standardError = reference.noise * Math.sqrt(1 / count + 1 / reference.count);
-  const sizeShare = count === 1 ? 1 : RULE.sizeFactor / Math.sqrt(Math.min(count, 4));
-  return Math.max(size * sizeShare, RULE.standardErrors * standardError);
+  const errorPerSd = Math.sqrt(1 / count + 1 / reference.count);
+  return count === 1
+    ? Math.max(size, RULE.straySds * errorPerSd * reference.noise)
+    : RULE.standardErrors * errorPerSd * Math.max(reference.noise, RULE.leastNoiseShare * size);
 }
 
 /** True when a run has moved beyond the threshold and does not owe that to its one furthest result. */
@@ -78,7 +96,7 @@ export function hasMoved(measure: Measure, reference: Reference, run: readonly n
   const shift = mean(run) - reference.level;
   if (Math.abs(shift) < threshold) return false;
   const distances = run.map((value) => (value - reference.level) * Math.sign(shift)).sort((a, b) => a - b);
-  return mean(distances.slice(0, -1)) >= threshold * 0.7;
+  return mean(distances.slice(0, -1)) >= threshold * RULE.agreementShare;
 }
 
 export type Direction = 'worse' | 'better';
