@@ -22,6 +22,7 @@ export const flags = {
   brightnessNotForced: 'The app could not set the screen to full brightness.',
   screenLimitReached: 'The smallest letters that this screen can draw were reached, so the true score may be higher.',
   eyeSkipped: 'One eye was not tested.',
+  chartsCarriedOver: 'Some charts were read in an earlier attempt, within the same hour.',
 } as const satisfies Record<Flag, string>;
 
 export const reasons = {
