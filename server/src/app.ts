@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import { Api, OK } from './http/api';
+import { drainOnClose } from './http/drain';
 import { answerError, BODY_LIMIT_BYTES } from './http/errors';
 import { Refusal } from './http/refusal';
 import { secure } from './http/security';
@@ -50,6 +51,7 @@ export async function buildApp(
     trustProxy: services.settings.TRUST_PROXY.length > 0 && services.settings.TRUST_PROXY,
   });
   secure(app, services.settings);
+  drainOnClose(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw new Refusal('notFound', 'There is no such route. GET /openapi.json lists them.');

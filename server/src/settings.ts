@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import pg from 'pg';
 import { z } from 'zod';
 import { OperatorError } from './operatorError';
 
@@ -89,10 +90,10 @@ export const isLocalOnly = ({ HOST, PUBLIC_URL, TRUST_PROXY }: Settings): boolea
 
 /** The driver connects in clear unless it is told otherwise. */
 function leavesEncryptionOpen(databaseUrl: string): boolean {
-  const url = URL.parse(databaseUrl);
-  const host = url?.searchParams.get('host') ?? decodeURIComponent(url?.hostname ?? '');
-  const isOnThisMachine = host === '' || host.startsWith('/') || isLoopback(host);
-  return !isOnThisMachine && !url?.searchParams.has('sslmode');
+  if (/[?&]sslmode=/.test(databaseUrl)) return false;
+  // The driver's own reading of the URL. No connection is made.
+  const { host } = new pg.Client(databaseUrl);
+  return !host.startsWith('/') && !isLoopback(host);
 }
 
 export function assertSafeToServe(settings: Settings): void {

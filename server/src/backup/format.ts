@@ -1,7 +1,7 @@
 import { createReadStream, createWriteStream } from 'node:fs';
-import { createInterface } from 'node:readline';
-import { pipeline } from 'node:stream/promises';
+import { pipeline, promises as streams } from 'node:stream';
 import { createGunzip, createGzip } from 'node:zlib';
+import splitLines from 'split2';
 import { z } from 'zod';
 import { codeOf } from '../logging';
 import { OperatorError } from '../operatorError';
@@ -28,22 +28,19 @@ export function writeBackup(path: string, header: Header, batches: AsyncIterable
     yield `${JSON.stringify(header)}\n`;
     for await (const batch of batches) yield `${JSON.stringify(batch)}\n`;
   }
-  return pipeline(lines, createGzip(), createWriteStream(path, { mode: 0o600, flush: true }));
+  return streams.pipeline(lines, createGzip(), createWriteStream(path, { mode: 0o600, flush: true }));
 }
 
 async function* linesOf<Line>(path: string, schema: z.ZodType<Line>, skipped: number): AsyncGenerator<Line> {
-  const file = createReadStream(path);
-  const input = createGunzip();
-  file.on('error', (error) => input.destroy(error)).pipe(input);
+  // A failure at any stage reaches the loop below.
+  const lines = pipeline(createReadStream(path), createGunzip(), splitLines(), () => {});
   try {
     let count = 0;
-    for await (const line of createInterface({ input })) if (count++ >= skipped) yield schema.parse(JSON.parse(line));
+    for await (const line of lines) if (count++ >= skipped) yield schema.parse(JSON.parse(line));
   } catch (error) {
     const code = codeOf(error);
     const reason = code?.startsWith('E') ? `cannot be read: ${code}` : 'is damaged, or is not a backup of this program';
     throw new OperatorError(`${path} ${reason}. Nothing was restored.`);
-  } finally {
-    file.destroy();
   }
 }
 

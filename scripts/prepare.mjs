@@ -1,0 +1,13 @@
+// npm runs this to make the package: for `npm pack`, and for an install from a git URL. It also runs it after
+// every install inside a checkout, which needs no build.
+import { realpathSync } from 'node:fs';
+
+const { npm_command: command, npm_config_local_prefix: project = '.' } = process.env;
+const isOwnInstall = realpathSync(project) === realpathSync('.') && !['pack', 'publish'].includes(command);
+
+if (!isOwnInstall) {
+  // The build's own npm commands must not inherit the outer one's --global, --prefix or --dry-run.
+  for (const option of ['global', 'location', 'prefix', 'dry_run']) delete process.env[`npm_config_${option}`];
+  process.argv.push('--build');
+  await import('./ready.mjs');
+}
