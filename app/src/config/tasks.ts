@@ -14,7 +14,7 @@ export const TASK_ICONS: Record<TaskType, IconName> = {
 
 /** On web each is a script of its own, which staff never download. */
 const TASK_LOADERS: Partial<Record<TaskType, () => Promise<{ default: ComponentType }>>> = {
-  // walk
+  walk: () => import('../screens/tasks/WalkScreen'),
 
   // dexterity
 

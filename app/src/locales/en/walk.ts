@@ -14,6 +14,7 @@ export const walk = {
     aid: 'Walking aid',
     carriedIn: 'Where the phone goes',
   },
+  heightTitle: 'How tall are you?',
   aids: {
     none: 'No aid',
     oneStick: 'One stick or crutch',
@@ -59,6 +60,7 @@ export const walk = {
   lock: {
     locked: 'Touches are ignored',
     hold: 'Hold to stop',
+    explanation: 'To stop early, hold the button at the bottom of the screen, then confirm at the top.',
     confirm: 'Stop the test',
   },
   motion: {
@@ -72,8 +74,7 @@ export const walk = {
   },
   result: {
     perPeriod: 'Steps per 30 seconds',
-    rest: 'Rest time',
-    seconds: 's',
+    rest: 'Rest time: {{seconds}} s',
     speedNote: 'Speed is estimated from your steps and a typical step length, so it may read high.',
     tooFew_one:
       'The phone counted {{count, number}} step. If that was your best today, that matters too: tell your care team.',

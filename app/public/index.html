@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark light" />
+    <title>%WEB_TITLE%</title>
+    <style id="expo-reset">
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #0d0f1a;
+        color: #fff;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-color: #7c819b transparent;
+      }
+      :focus-visible {
+        outline: 3px solid #a8801f;
+        outline-offset: 2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

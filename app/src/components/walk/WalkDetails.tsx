@@ -1,0 +1,22 @@
+import type { WalkResult } from '@ms-monitoring/core/walk/schema';
+import { useTranslation } from 'react-i18next';
+import { formatNumber } from '../../services/format';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { IconLine } from '../common/IconLine';
+import { PaceBars } from '../common/PaceBars';
+
+export function WalkDetails({ result }: { result: WalkResult }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AppText variant="caption" tone="muted">
+        {t('walk.result.speedNote')}
+      </AppText>
+      <Card title={t('walk.result.perPeriod')}>
+        <PaceBars counts={result.stepsPer30s} />
+        <IconLine icon="pause-circle-outline" text={t('walk.result.rest', { seconds: formatNumber(result.restS) })} />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { WalkTest as default } from '../../components/walk/WalkTest';

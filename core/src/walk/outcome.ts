@@ -1,0 +1,32 @@
+import type { Outcome } from '../session/lifecycle';
+import { median } from '../statistics';
+import { analyseWalk } from './analyse';
+import type { MotionSample } from './motion';
+import { walkPace } from './rules';
+import { WALK_DURATION_S, type WalkConditions } from './schema';
+
+/** A sample, and when it reached the app. The sensor's clock and the app's start from different zeros. */
+export interface ArrivedSample extends MotionSample {
+  arrivedMs: number;
+}
+
+/** Scores the two minutes from `startMs` on the app's clock. */
+export function walkOutcome(
+  samples: readonly ArrivedSample[],
+  startMs: number,
+  conditions: WalkConditions,
+): Outcome<'walk'> {
+  // The median ignores samples that a stall held up.
+  const clockOffsetMs = median(samples.map(({ arrivedMs, tMs }) => arrivedMs - tMs).filter(Number.isFinite));
+  const sensorStartMs = startMs - clockOffsetMs;
+  const analysis = analyseWalk(samples, { startMs: sensorStartMs, endMs: sensorStartMs + WALK_DURATION_S * 1000 });
+  if (!analysis.valid) return { conditions, results: [], flags: [analysis.reason] };
+
+  const { steps, stepsPer30s, restS, regularity } = analysis;
+  const pace = walkPace(steps, conditions.heightCm);
+  return {
+    conditions,
+    results: [{ steps, ...pace, durationS: WALK_DURATION_S, stepsPer30s, restS, regularity }],
+    flags: [],
+  };
+}
