@@ -114,3 +114,39 @@ BEGIN
     refusal := 'sessionClash';
   END IF;
 END $$;
+--> statement-breakpoint
+-- Opens a patient's record to the calling clinician for the rest of the transaction, and logs the visit.
+-- False if the patient does not share with the caller's facility. It runs under row-level security.
+CREATE FUNCTION open_record(patient uuid, doing text, instant timestamptz) RETURNS boolean LANGUAGE plpgsql AS $$
+DECLARE
+  -- A visit ends after this long without a look at the record.
+  since timestamptz := instant - interval '30 minutes';
+  visit record;
+BEGIN
+  PERFORM set_config('caller.record', user_id::text, true)
+  FROM patients WHERE user_id = patient AND sharing AND facility_id = caller_facility();
+  IF NOT FOUND THEN
+    RETURN false;
+  END IF;
+
+  -- A screen opens with several requests at once. Those that find no visit take turns and look again.
+  FOR look IN 1..2 LOOP
+    SELECT id, last_seen_at INTO visit FROM access_log
+    WHERE patient_id = patient AND viewer_id = caller_id() AND action = doing AND last_seen_at > since;
+    EXIT WHEN FOUND;
+    PERFORM pg_advisory_xact_lock(hashtext(patient::text), hashtext(caller_id()::text));
+  END LOOP;
+
+  IF visit.id IS NULL THEN
+    INSERT INTO access_log (patient_id, viewer_id, viewer_name, facility_name, action, at, last_seen_at)
+    SELECT patient, u.id, u.display_name, f.name, doing, instant, instant
+    FROM users u JOIN facilities f ON f.id = u.facility_id WHERE u.id = caller_id();
+    -- Nothing is inserted for a viewer who was removed a moment ago.
+    RETURN FOUND;
+  END IF;
+  -- Most polls write nothing.
+  IF visit.last_seen_at <= instant - interval '2 minutes' THEN
+    UPDATE access_log SET last_seen_at = instant WHERE id = visit.id;
+  END IF;
+  RETURN true;
+END $$;

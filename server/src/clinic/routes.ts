@@ -19,7 +19,7 @@ interface PatientRequest {
 export function clinicRoutes(api: Api): void {
   const inRecord = <Result>({ data, params, now }: PatientRequest, work: (tx: Tx) => PromiseLike<Result>) =>
     data.asCaller(async (tx) => {
-      await openRecord(tx, data.caller, params.id, now);
+      await openRecord(tx, params.id, now);
       return work(tx);
     });
 

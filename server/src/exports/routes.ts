@@ -22,7 +22,7 @@ export function exportRoutes(api: Api): void {
   api.handle('downloadResults', async ({ caller, data, params: { id }, query: { format }, reply, now }) => {
     await spend(api.services, DOWNLOADS_PER_USER, caller.userId);
     const record = await data.asCaller(async (tx): Promise<PatientRecord> => {
-      await openRecord(tx, caller, id, now, 'exported');
+      await openRecord(tx, id, now, 'exported');
       const { reference, recordNumber } = patients;
       const patient = await tx
         .select({ id: users.id, displayName: users.displayName, reference, recordNumber })

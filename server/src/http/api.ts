@@ -118,7 +118,8 @@ export class Api {
         reply.status(status);
         if (!(result instanceof RawJson)) return result;
         reply.type('application/json; charset=utf-8');
-        return result.text;
+        // As bytes, it is encoded once and not again for its length, its ETag and the socket.
+        return Buffer.from(result.text);
       },
     });
   }

@@ -9,7 +9,7 @@ export function scheduleRoutes(api: Api): void {
 
   api.handle('putSchedule', ({ caller, data, body, now }) =>
     data.asCaller(async (tx) => {
-      await openRecord(tx, caller, body.patientId, now);
+      await openRecord(tx, body.patientId, now);
       await editSchedule(tx, body, caller.userId, now);
       return readSchedule(tx, body.patientId);
     }),

@@ -117,6 +117,9 @@ export const schedules = pgTable(
   ],
 );
 
+// `open_record` names the patient. The policy of `patients` still decides, but once for the whole query.
+const isOfOpenedRecord = sql`patient_id = (select user_id from patients where user_id = nullif(current_setting('caller.record', true), '')::uuid)`;
+
 /** Rows are written by `store_session` and never change. */
 export const sessions = pgTable(
   'sessions',
@@ -134,7 +137,7 @@ export const sessions = pgTable(
   },
   (table) => [
     uniqueIndex('sessions_in_order').on(table.patientId, table.position),
-    mayRead(sql`${isCaller('patient_id')} or ${isVisiblePatient('sessions.patient_id')}`),
+    mayRead(sql`${isCaller('patient_id')} or ${isOfOpenedRecord}`),
     mayInsert(sql`${isCaller('patient_id')} and (select sharing from patients where ${isCaller('user_id')})`),
   ],
 );
