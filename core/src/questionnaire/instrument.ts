@@ -2,14 +2,22 @@ import { z } from 'zod';
 import { sum } from '../statistics';
 import { INSTRUMENT_KINDS, type QuestionnaireResponse } from './schema';
 
-const wording = z.string().trim().min(1).max(500);
+const text = (maxLength: number) =>
+  z
+    .string()
+    .trim()
+    .normalize()
+    .min(1)
+    .max(maxLength)
+    .regex(/^(?:[^\p{Cc}\p{Cs}]|[\t\r\n])*$/u, 'must hold no control characters');
+const wording = text(500);
 
 export const instrumentSchema = z.object({
   id: z.string().regex(/^[a-z0-9-]{1,50}$/, 'use 1 to 50 lower-case letters, digits or hyphens'),
   version: z.string().regex(/^[\w.-]{1,20}$/, 'use 1 to 20 letters, digits, dots or hyphens'),
   kind: z.enum(INSTRUMENT_KINDS),
-  name: z.string().trim().min(1).max(120),
-  language: z.string().min(2).max(20),
+  name: text(120),
+  language: text(20).min(2),
   rightsHolder: wording,
   validated: z.boolean(),
   instructions: z.string().trim().min(1).max(2000),

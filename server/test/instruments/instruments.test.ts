@@ -44,6 +44,8 @@ test('a file saved on Windows reads the same, and one in another encoding is ref
   const instrument = { ...licensedFile('fatigue'), name: 'Échelle synthétique' };
   const text = JSON.stringify(instrument, null, 2).replaceAll('\n', '\r\n');
   expect(await read(`\ufeff${text}`)).toEqual(instrument);
+  expect(await read(text.normalize('NFD'))).toEqual(instrument);
+  await expect(read(text.replace('statement 3', '\\u0000'))).rejects.toThrow('Item 3, text: must hold no control');
   await expect(read(Buffer.from(text, 'latin1'))).rejects.toThrow('Save it as UTF-8');
   await expect(read(text.slice(0, 200))).rejects.toThrow('not valid JSON');
   await expect(readInstrumentFile(`${path}.missing`)).rejects.toThrow('no such file');
