@@ -1,6 +1,7 @@
 import { PATIENT_PAGE_SIZE, PATIENT_SORTS } from '@ms-monitoring/core/api/clinic';
 import { DAY_MS } from '@ms-monitoring/core/calendar';
 import { DEFAULT_SCHEDULE } from '@ms-monitoring/core/schedule';
+import { TASK_TYPES } from '@ms-monitoring/core/tasks';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { summaryJob } from '../src/clinic/refresh';
@@ -94,6 +95,15 @@ describe('the patient list', () => {
     };
     expect(await overdueAt('2026-03-10T22:59:00Z')).toBe(false);
     expect(await overdueAt('2026-03-10T23:00:00Z')).toBe(true);
+  });
+
+  test("a phone's wildly wrong clock cannot break the facility's list", async () => {
+    const { patient, list } = await newClinic();
+    for (const endedAt of ['1900-01-02T00:00:00Z', '1970-01-01T00:00:00-23:59', '8999-12-31T23:59:59.999999999Z']) {
+      for (const task of TASK_TYPES) await upload(patient, task, { endedAt });
+      expect(await list()).toHaveLength(1);
+    }
+    expect((await list())[0].lastSessionAt).toMatch(/^2026-03-02/);
   });
 
   test('an upload leaves a durable mark that the background job clears', async () => {

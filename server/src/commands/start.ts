@@ -13,8 +13,9 @@ async function nextSteps({ db, settings, publicUrl }: Services): Promise<string[
   if (existing.length > 0) {
     return [`Open ${publicUrl} to sign in. For a new patient code, run: ${invocation()} facility code`, ...codes];
   }
+  const shared = ['DATABASE_URL', 'DATA_DIR'].find((name) => process.env[name]);
   return [
-    'There is no facility yet. In another terminal, create one with your own details:',
+    `There is no facility yet. In another terminal${shared ? `, with the same ${shared}` : ''}, create one with your own details:`,
     `\n  ${invocation()} facility create --name "My clinic" --country GB --timezone Europe/London --phone "020 7946 0000" --emergency-phone 999 --admin admin@example.org --clinician clinician@example.org\n`,
     'Then open the links that it prints.',
     ...codes,

@@ -1,8 +1,8 @@
 import type { RequestOf } from '@ms-monitoring/core/api/routes';
 import type { ReceivedSession } from '@ms-monitoring/core/session/schema';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
-import { and, count, eq, gt, max, sql } from 'drizzle-orm';
-import { one, prepared, type Tx } from '../db/queries';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { prepared, type Tx } from '../db/queries';
 import { facilities, patients, sessions } from '../db/schema';
 import { RawJson } from '../http/api';
 import { Refusal } from '../http/refusal';
@@ -27,8 +27,8 @@ const progress = prepared((tx) =>
     .prepare('sessionProgress'),
 );
 
-const page = prepared((tx) => {
-  const rows = tx
+const page = prepared((tx) =>
+  tx
     .select({ position: sessions.position, document: sessions.document })
     .from(sessions)
     .where(
@@ -40,17 +40,9 @@ const page = prepared((tx) => {
       ),
     )
     .orderBy(sessions.position)
-    .limit(SESSION_PAGE_SIZE)
-    .as('page');
-  return tx
-    .select({
-      documents: sql<string | null>`string_agg(${rows.document}, ',' order by ${rows.position})`,
-      last: max(rows.position),
-      size: count(),
-    })
-    .from(rows)
-    .prepare('sessionPage');
-});
+    .limit(SESSION_PAGE_SIZE + 1)
+    .prepare('sessionPage'),
+);
 
 /** A date without a time starts at midnight in the facility's zone. */
 function startOf(from: string | undefined, timeZone: string): string {
@@ -66,10 +58,11 @@ export async function sessionPage(tx: Tx, patientId: string, query: RequestOf<'l
   // A cursor from beyond the end is from before a restore, so the caller starts afresh.
   const after = asked > (patient?.receivedCount ?? 0) ? 0 : asked;
   const from = startOf(query.from, patient?.timezone ?? 'UTC');
-  const { documents, last, size } = one(await page(tx).execute({ patientId, after, from, type: query.type ?? null }));
-  return new RawJson(
-    `{"sessions":[${documents ?? ''}],"cursor":"${last ?? after}","more":${size === SESSION_PAGE_SIZE}}`,
-  );
+  const found = await page(tx).execute({ patientId, after, from, type: query.type ?? null });
+  const rows = found.slice(0, SESSION_PAGE_SIZE);
+  const documents = rows.map(({ document }) => document).join();
+  const cursor = rows.at(-1)?.position ?? after;
+  return new RawJson(`{"sessions":[${documents}],"cursor":"${cursor}","more":${found.length > rows.length}}`);
 }
 
 const everySession = prepared((tx) =>
