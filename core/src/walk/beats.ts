@@ -6,15 +6,18 @@
  * 3. Measure each beat, for the stage that decides which of them were steps.
  */
 import type { BodyMotion } from './bodyMotion';
+import type { Posture } from './posture';
 import type { Rhythm } from './rhythm';
-import { type Axes, highPass, lowPass, mapTriple, movingMean, power, scaled, type Series, type Triple } from './series';
+import { type Axes, highPass, lowPass, mapTriple, movingMean, power, scaled, type Series } from './series';
 
 /** The filter's widths, in steps. */
 const BAND = { narrow: 0.3, wide: 1.2 };
 const PEAK_FLOOR_G = 0.005;
-/** A step a third longer than expected costs about half a clear peak. */
-const TIMING_COST = 8;
+/** A step a third longer than expected costs a little over half a clear peak. */
+const TIMING_COST = 10;
 const MATCH_SLACK_TICKS = 2;
+/** This filter all but removes waves of 4 Hz and faster. */
+const TREMOR_WIDTH = 5;
 
 export interface Beat {
   tick: number;
@@ -24,11 +27,15 @@ export interface Beat {
   peakG: number;
   /** The root mean square of the whole bounce over this step. */
   bounceG: number;
+  /** The same without the frequencies of tremor. */
+  slowBounceG: number;
+  /** The root mean square of the movement in all directions. */
+  movementG: number;
   periodicity: number;
   /** How like the same foot's previous or next step the movement is, up to 1. */
   likeness: number;
   /** Gravity as the phone feels it over this stride. */
-  posture: Triple<number>;
+  posture: Posture;
 }
 
 function chainOfBeats(wave: Series, stepTicks: Series): number[] {
@@ -85,8 +92,14 @@ export function findBeats({ acceleration, movement, bounce }: BodyMotion, { step
 
   const strideTicks = scaled(stepTicks, 2);
   const gravity = mapTriple(acceleration, (axis) => movingMean(axis, strideTicks));
-  const bouncePower = movingMean(power([bounce]), stepTicks);
   const energy = power(movement);
+  const rootMeanOverStep = (squares: Series) => {
+    const means = movingMean(squares, stepTicks);
+    return ticks.map((tick) => Math.sqrt(Math.max(0, means[tick]!)));
+  };
+  const bounceG = rootMeanOverStep(power([bounce]));
+  const slowBounceG = rootMeanOverStep(power([lowPass(bounce, TREMOR_WIDTH)]));
+  const movementG = rootMeanOverStep(energy);
   const likeNext = ticks
     .slice(2)
     .map((sameFoot, i) => likeness(movement, energy, ticks[i]!, sameFoot, Math.round(stepTicks[ticks[i]!]!)));
@@ -95,7 +108,9 @@ export function findBeats({ acceleration, movement, bounce }: BodyMotion, { step
     tick,
     stepTicks: stepTicks[tick]!,
     peakG: wave[tick]!,
-    bounceG: Math.sqrt(Math.abs(bouncePower[tick]!)),
+    bounceG: bounceG[i]!,
+    slowBounceG: slowBounceG[i]!,
+    movementG: movementG[i]!,
     periodicity: periodicity[tick]!,
     likeness: Math.max(likeNext[i] ?? 0, likeNext[i - 2] ?? 0),
     posture: mapTriple(gravity, (axis) => axis[tick]!),

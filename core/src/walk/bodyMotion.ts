@@ -10,7 +10,7 @@ import { type Axes, highPass, lowPass, mapTriple, power, type Series, TICK_MS, T
 
 const GRAVITY_WIDTH = 2 * TICKS_PER_S;
 /** Softens heel strikes enough for strides to match when they are a fraction of a tick apart. */
-const IMPACT_WIDTH = 1.5;
+const IMPACT_WIDTH = 2;
 
 export interface BodyMotion {
   /** With gravity, in g. */

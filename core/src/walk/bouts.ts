@@ -1,33 +1,33 @@
 /**
  * Decides which beats were steps.
  * 1. Find the steady walking. It shows how hard this person steps and how the phone lies when they do.
- * 2. Keep the beats that are strong for this walker, or weak but like the same foot's last or next step.
+ * 2. Keep the beats that are strong for this walker, or weak but like the same foot's last or next step, or missing
+ *    from an otherwise even rhythm.
  * 3. Group them into bouts between pauses.
  * 4. Count a bout's beats while the phone lies as it did in steady walking. Without that evidence a bout must stand
  *    on its own: long enough, firm enough, and much longer if the phone was turned over around that time.
  */
 import { median } from '../statistics';
 import type { Beat } from './beats';
+import { liesAlike, usualPosture, wasTurnedOver } from './posture';
 import { STEADY } from './rhythm';
-import { mapTriple, TICKS_PER_S, type Triple } from './series';
+import { TICKS_PER_S } from './series';
 
 /** Below these, a beat cannot be told from a person standing. */
 const MIN_PEAK_G = 0.005;
 const MIN_BOUNCE_G = 0.01;
 const STRONG_SHARE_OF_USUAL = 0.2;
 const WEAK_SHARE_OF_USUAL = 0.1;
-const MIN_LIKENESS = 0.55;
+/** Tremor and clonus are rhythmic too, but have almost nothing at walking's frequencies. */
+const MIN_SLOW_SHARE = 0.2;
+/** Rocking from side to side barely changes the acceleration's length. */
+const MIN_BOUNCE_SHARE = 0.08;
+const MIN_LIKENESS = 0.6;
 const PAUSE_TICKS = 3 * TICKS_PER_S;
-const SAME_POSTURE_DEGREES = 35;
-const UNSTEADY_BOUT = { steps: 8, stepsIfHandled: 25, peakG: 0.015 };
+/** A hand goes on settling the phone for about this long after it has turned it upright. */
+const POCKETING_TICKS = 3 * TICKS_PER_S;
+const UNSTEADY_BOUT = { steps: 8, stepsIfHandled: 40, peakG: 0.013 };
 const HANDLING_REACH_TICKS = 10 * TICKS_PER_S;
-
-type Posture = Triple<number>;
-
-function liesAlike(a: Posture, b: Posture): boolean {
-  const cosine = (a[0] * b[0] + a[1] * b[1] + a[2] * b[2]) / (Math.hypot(...a) * Math.hypot(...b));
-  return cosine > Math.cos((SAME_POSTURE_DEGREES * Math.PI) / 180);
-}
 
 function splitAtGaps(beats: Beat[], longestGapTicks: (beat: Beat) => number): Beat[][] {
   const runs: Beat[][] = [];
@@ -49,9 +49,18 @@ function indexFrom(beats: Beat[], tick: number): number {
   return low;
 }
 
+const between = (beats: Beat[], fromTick: number, toTick: number) =>
+  beats.slice(indexFrom(beats, fromTick), indexFrom(beats, toTick));
+
+const couldBeStep = ({ slowBounceG, bounceG, movementG }: Beat) =>
+  slowBounceG > MIN_SLOW_SHARE * bounceG && bounceG > MIN_BOUNCE_SHARE * movementG;
+
+const isPeriodic = (beat: Beat) =>
+  beat.periodicity > STEADY.periodicity && beat.bounceG > MIN_BOUNCE_G && couldBeStep(beat);
+
 function steadyBeats(beats: Beat[]): Beat[] {
-  const periodic = beats.filter((beat) => beat.periodicity > STEADY.periodicity && beat.bounceG > MIN_BOUNCE_G);
-  return splitAtGaps(periodic, (beat) => 2.5 * beat.stepTicks)
+  // One beat may be missing from a run.
+  return splitAtGaps(beats.filter(isPeriodic), (beat) => 2.5 * beat.stepTicks)
     .filter((run) => run.length >= STEADY.steps)
     .flat();
 }
@@ -62,13 +71,14 @@ function liesAsInSteadyWalking(beat: Beat, steady: Beat[]): boolean {
 }
 
 function stepsOfUnsteadyBout(bout: Beat[], beats: Beat[]): Beat[] {
-  const usualPosture = mapTriple([0, 1, 2], (axis) => median(bout.map(({ posture }) => posture[axis]!)));
-  const steps = bout.filter(({ posture }) => liesAlike(posture, usualPosture));
-  const around = beats.slice(
-    indexFrom(beats, bout[0]!.tick - HANDLING_REACH_TICKS),
-    indexFrom(beats, bout[bout.length - 1]!.tick + HANDLING_REACH_TICKS),
+  const usual = usualPosture(bout.map(({ posture }) => posture));
+  const steps = bout.filter(({ posture }) => liesAlike(posture, usual));
+  const around = between(
+    beats,
+    bout[0]!.tick - HANDLING_REACH_TICKS,
+    bout[bout.length - 1]!.tick + HANDLING_REACH_TICKS,
   );
-  const handled = around.filter(({ posture }) => !liesAlike(posture, usualPosture)).length > 1;
+  const handled = wasTurnedOver(around.map(({ posture }) => posture));
   const longEnough = steps.length >= (handled ? UNSTEADY_BOUT.stepsIfHandled : UNSTEADY_BOUT.steps);
   return longEnough && median(steps.map(({ peakG }) => peakG)) > UNSTEADY_BOUT.peakG ? steps : [];
 }
@@ -76,11 +86,16 @@ function stepsOfUnsteadyBout(bout: Beat[], beats: Beat[]): Beat[] {
 export function selectSteps(beats: Beat[]): Beat[] {
   const steady = steadyBeats(beats);
   const usualPeakG = steady.length > 0 ? median(steady.map(({ peakG }) => peakG)) : 0;
+  const misplaced = steady.length > 0 ? beats.filter((beat) => !liesAsInSteadyWalking(beat, steady)) : [];
+
   const isStrong = ({ peakG }: Beat) => peakG > Math.max(MIN_PEAK_G, STRONG_SHARE_OF_USUAL * usualPeakG);
   const isRepeated = ({ likeness, bounceG }: Beat) =>
     likeness > MIN_LIKENESS && bounceG > Math.max(MIN_BOUNCE_G, WEAK_SHARE_OF_USUAL * usualPeakG);
+  const isPocketing = (beat: Beat) =>
+    !isPeriodic(beat) && between(misplaced, beat.tick - POCKETING_TICKS, beat.tick).length > 0;
+  const clear = beats.map((beat) => couldBeStep(beat) && (isRepeated(beat) || (isStrong(beat) && !isPocketing(beat))));
+  const candidates = beats.filter((beat, i) => clear[i] || (isPeriodic(beat) && clear[i - 1] && clear[i + 1]));
 
-  const candidates = beats.filter((beat) => isStrong(beat) || isRepeated(beat));
   return splitAtGaps(candidates, () => PAUSE_TICKS).flatMap((bout) => {
     const steps = bout.filter((beat) => liesAsInSteadyWalking(beat, steady));
     return steps.length > 0 ? steps : stepsOfUnsteadyBout(bout, beats);

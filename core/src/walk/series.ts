@@ -30,21 +30,31 @@ export function power(channels: readonly Series[]): Series {
   return result;
 }
 
-/** A centred mean whose cost does not depend on its width, which may be fractional. It narrows at the ends. */
+/** Reused between calls, since allocating it costs as much as filling it. */
+let runningTotals = new Float64Array(0);
+
+/** A centred mean whose cost does not depend on its width, which is at least 1 and may be fractional. It narrows at the ends. */
 export function movingMean(series: Series, width: Width): Series {
   const { length } = series;
-  const totals = new Float64Array(length + 1);
-  for (let i = 0; i < length; i++) totals[i + 1] = totals[i]! + series[i]!;
+  if (runningTotals.length <= length) runningTotals = new Float64Array(length + 1);
+  const totals = runningTotals;
+  for (let i = 0, total = 0; i < length; i++) totals[i + 1] = total += series[i]!;
 
   const result = new Float64Array(length);
+  const fixedWidth = typeof width === 'number';
   for (let i = 0; i < length; i++) {
-    const half = (typeof width === 'number' ? width : width[i]!) / 2;
-    const from = i + 0.5 > half ? i + 0.5 - half : 0;
-    const to = i + 0.5 + half < length ? i + 0.5 + half : length;
-    const first = from | 0;
-    const last = to < length ? to | 0 : length - 1;
-    const total = totals[last]! + (to - last) * series[last]! - totals[first]! - (from - first) * series[first]!;
-    result[i] = total / (to - from);
+    const ticks = fixedWidth ? width : width[i]!;
+    const reach = (ticks - 1) / 2;
+    const whole = reach | 0;
+    const from = i - whole;
+    const to = i + whole + 1;
+    if (from > 0 && to < length) {
+      result[i] = (totals[to]! - totals[from]! + (reach - whole) * (series[from - 1]! + series[to]!)) / ticks;
+    } else {
+      const first = Math.max(0, from);
+      const end = Math.min(length, to);
+      result[i] = (totals[end]! - totals[first]!) / (end - first);
+    }
   }
   return result;
 }
