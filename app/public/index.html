@@ -27,6 +27,9 @@
         outline: 3px solid #a8801f;
         outline-offset: 2px;
       }
+      input:focus-visible {
+        outline-offset: -1px;
+      }
     </style>
   </head>
   <body>

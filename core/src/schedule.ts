@@ -12,6 +12,19 @@ export const scheduleEntrySchema = z.object({
 });
 export type ScheduleEntry = z.infer<typeof scheduleEntrySchema>;
 
+/** A number of days as it is typed. */
+export const everyDaysField = z
+  .string()
+  .overwrite((typed) =>
+    typed
+      .normalize('NFKC')
+      .trim()
+      .replace(/\s*d(ays?)?$/i, ''),
+  )
+  .regex(/^\d+$/, 'everyDaysRange')
+  .transform(Number)
+  .refine((days) => scheduleEntrySchema.shape.everyDays.safeParse(days).success, 'everyDaysRange');
+
 export const DEFAULT_SCHEDULE: ScheduleEntry[] = TASK_TYPES.map((taskType) => ({
   taskType,
   everyDays: TASKS[taskType].defaultEveryDays,

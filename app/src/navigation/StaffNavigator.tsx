@@ -1,11 +1,21 @@
-import { RoleStack, RoleTabs, Stack } from './navigators';
+import { FacilityScreen } from '../screens/staff/FacilityScreen';
+import { PatientsScreen } from '../screens/staff/PatientsScreen';
+import { RoleStack, RoleTabs, Stack, Tab } from './navigators';
 
 function ClinicianTabs() {
-  return <RoleTabs></RoleTabs>;
+  return (
+    <RoleTabs>
+      <Tab.Screen name="Patients" component={PatientsScreen} />
+    </RoleTabs>
+  );
 }
 
 function AdminTabs() {
-  return <RoleTabs></RoleTabs>;
+  return (
+    <RoleTabs>
+      <Tab.Screen name="Facility" component={FacilityScreen} />
+    </RoleTabs>
+  );
 }
 
 export function StaffNavigator({ role }: { role: 'clinician' | 'admin' }) {

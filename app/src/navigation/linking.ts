@@ -14,7 +14,7 @@ export const linking: LinkingOptions<StackParams> = {
           Home: 'home',
           History: 'history',
 
-          Patients: 'patients',
+          Patients: 'patients/:id?',
           Facility: 'facility',
 
           Profile: 'profile',

@@ -1,12 +1,13 @@
 import type { TaskType } from '@ms-monitoring/core/tasks';
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParams = {
   Home: undefined;
   History: undefined;
 
-  Patients: undefined;
+  Patients: { id?: string } | undefined;
   Facility: undefined;
 
   Profile: undefined;
@@ -28,6 +29,11 @@ export type StackParams = {
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  ScreenProps<'Tabs'>
+>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace

@@ -9,6 +9,7 @@ const DATE_STYLES = {
   weekday: { weekday: 'long', day: 'numeric', month: 'long' },
   month: { month: 'short' },
   time: { hour: 'numeric', minute: '2-digit' },
+  timeExact: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
   dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 export type DateStyle = keyof typeof DATE_STYLES;

@@ -18,7 +18,7 @@ export function Row({ gap = 'gap', grow, centred, wrap, style, ...rest }: Layout
       {...rest}
       style={[
         styles.row,
-        { gap: SPACE[gap] },
+        { columnGap: SPACE[gap], rowGap: SPACE[gap] },
         grow && styles.grow,
         centred && styles.centredRow,
         wrap && styles.wrap,

@@ -10,6 +10,8 @@ import { PageHeader, type PageHeaderProps } from './PageHeader';
 
 interface PageProps extends Partial<PageHeaderProps> {
   children: ReactNode;
+  /** A status line that stays below the header. */
+  pinned?: ReactNode;
   /** The main actions, kept in reach below the scrolling content. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
@@ -23,6 +25,7 @@ export function Page({
   onBack,
   action,
   children,
+  pinned,
   footer,
   onRefresh,
   fixed,
@@ -50,6 +53,7 @@ export function Page({
       {title && (
         <View style={column}>
           <PageHeader title={title} onBack={onBack} action={action} />
+          {pinned}
         </View>
       )}
       {fixed ? (
@@ -68,7 +72,7 @@ export function Page({
           {footer && footerScrolls && <View style={styles.actions}>{footer}</View>}
         </ScrollView>
       )}
-      {footer && !footerScrolls && <View style={[column, styles.actions, styles.pinned]}>{footer}</View>}
+      {footer && !footerScrolls && <View style={[column, styles.actions, styles.footer]}>{footer}</View>}
       {!aboveTabs && <View style={{ height: insets.bottom }} />}
     </KeyboardAvoidingView>
   );
@@ -80,5 +84,5 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   content: { flexGrow: 1, padding: SPACE.page, paddingTop: SPACE.small, gap: SPACE.gap },
   actions: { gap: SPACE.small },
-  pinned: { paddingHorizontal: SPACE.page, paddingVertical: SPACE.gap },
+  footer: { paddingHorizontal: SPACE.page, paddingVertical: SPACE.gap },
 }));

@@ -17,8 +17,8 @@ interface StatProps {
   children?: ReactNode;
 }
 
-function useCellStyle() {
-  return { flexGrow: 1, flexShrink: 1, flexBasis: 120 * useTextScale() };
+export function useCellStyle(minWidth = 120) {
+  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * useTextScale() };
 }
 
 export function Stat({ value, unit, label, large, absent, children }: StatProps) {

@@ -55,6 +55,7 @@ export function ResultPage({ session, lead, details, onDone }: ResultPageProps) 
       ) : (
         <LoadingCards />
       )}
+      <Notice icon="people-outline" message={t('result.discuss')} />
       {details}
       {session.flags.length > 0 && (
         <Card title={t('result.notes')}>
@@ -63,7 +64,6 @@ export function ResultPage({ session, lead, details, onDone }: ResultPageProps) 
           ))}
         </Card>
       )}
-      <Notice icon="people-outline" message={t('result.discuss')} />
       {sharing && <DeliveryLine sharing={sharing} />}
     </Page>
   );

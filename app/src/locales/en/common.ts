@@ -12,6 +12,7 @@ export const common = {
   openSettings: 'Open settings',
   loading: 'Loading',
   loadFailed: 'This could not be loaded',
+  showMore: 'Show more',
   offline: 'You are offline',
   on: 'On',
   off: 'Off',

@@ -34,6 +34,7 @@ export const fieldErrors = {
   tooLong: 'That is too long.',
   controlCharacters: 'Remove the hidden characters, or type it again.',
   phoneInvalid: 'Enter a phone number, in digits.',
+  everyDaysRange: 'Enter a whole number of days, from 1 to 90.',
   heightUnreadable: 'Enter a height such as 172 cm, 1.72 m or 5 ft 8 in.',
   heightAmbiguous: 'Add the unit, such as 172 cm, 5 ft 8 in or 68 in.',
   heightOutOfRange: 'Enter a height between 90 and 230 cm (3 ft to 7 ft 6 in).',

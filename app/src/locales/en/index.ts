@@ -1,5 +1,6 @@
 export * from './account';
 export * from './cognition';
+export * from './clinic';
 export * from './common';
 export * from './errors';
 export * from './flags';

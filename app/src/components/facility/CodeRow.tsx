@@ -1,0 +1,35 @@
+import type { EnrolmentCode } from '@ms-monitoring/core/api/facility';
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../services/api';
+import { formatInstant } from '../../services/format';
+import { notify } from '../../services/notify';
+import { ActionButton } from '../common/ActionButton';
+import { Row } from '../common/Layout';
+import { EntryRow } from './EntryRow';
+
+export function CodeRow({ code: { code, link, role, invitedEmail, expiresAt } }: { code: EnrolmentCode }) {
+  const { t } = useTranslation();
+  const copy = async (text: string) =>
+    (await setStringAsync(text).catch(() => false))
+      ? notify(t('facility.copied'))
+      : notify(t('errors.unexpected'), 'error');
+  const invitee = invitedEmail ? [t('facility.invited', { email: invitedEmail, role: t(`roles.${role}`) })] : [];
+  return (
+    <EntryRow
+      name={code}
+      notes={[...invitee, t('facility.expires', { date: formatInstant(expiresAt, 'medium') })]}
+      question={{
+        title: t('facility.revokeTitle', { code }),
+        message: t('facility.revokeMessage'),
+        confirmLabel: t('facility.revoke'),
+      }}
+      onRemove={() => api('revokeCode', { params: { code } })}
+    >
+      <Row gap="hair" wrap>
+        <ActionButton kind="quiet" icon="copy-outline" label={t('facility.copyCode')} onPress={() => copy(code)} />
+        <ActionButton kind="quiet" icon="link-outline" label={t('facility.copyLink')} onPress={() => copy(link)} />
+      </Row>
+    </EntryRow>
+  );
+}
