@@ -15,15 +15,16 @@ import { CodeRow } from './CodeRow';
 import { EntryRow } from './EntryRow';
 
 const invitationForm = ROUTES.inviteStaff.body;
+type Invitation = RequestOf<'inviteStaff'>['body'];
 
 export function StaffCard({ staff, invitations }: { staff: Member[]; invitations: EnrolmentCode[] }) {
   const { t } = useTranslation();
   const { account, signOut } = useAuth();
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset } = useForm<Invitation, unknown, Invitation>({
     resolver: zodResolver(invitationForm),
     defaultValues: { email: '', role: 'clinician' },
   });
-  const invite = useFacilityChange(async (body: RequestOf<'inviteStaff'>['body']) => {
+  const invite = useFacilityChange(async (body: Invitation) => {
     await api('inviteStaff', { body });
     reset();
     notify(t('facility.invitationSent'));
