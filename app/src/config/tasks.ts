@@ -16,7 +16,7 @@ export const TASK_ICONS: Record<TaskType, IconName> = {
 const TASK_LOADERS: Partial<Record<TaskType, () => Promise<{ default: ComponentType }>>> = {
   walk: () => import('../screens/tasks/WalkScreen'),
 
-  // dexterity
+  dexterity: () => import('../screens/tasks/DexterityScreen'),
 
   cognition: () => import('../screens/tasks/CognitionScreen'),
 

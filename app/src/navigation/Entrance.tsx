@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useAuth } from '../contexts/AuthContext';
 import { clearInvitation, useInvitation } from '../hooks/useInvitation';
+import { useReminderCleanup } from '../hooks/useReminders';
 import { CannotContinueScreen } from '../screens/account/CannotContinueScreen';
 import { ConsentScreen } from '../screens/account/ConsentScreen';
 import { EnrolmentScreen } from '../screens/account/EnrolmentScreen';
@@ -13,6 +14,7 @@ import { SignedInNavigation } from './SignedInNavigation';
 export function Entrance() {
   const { status, account } = useAuth();
   const invitation = useInvitation();
+  useReminderCleanup();
   // Enrolment asks for the name, but it stays on the device until it goes with the consent.
   const [name, setName] = useState('');
   const [declined, setDeclined] = useState(false);

@@ -1,11 +1,15 @@
 import { PatientProvider } from '../contexts/PatientContext';
+import { useReminderPlan, useReminderTaps } from '../hooks/useReminders';
 import { JoinScreen } from '../screens/account/JoinScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { TaskScreen } from '../screens/home/TaskScreen';
 import { HelpScreen } from '../screens/profile/HelpScreen';
+import { RemindersScreen } from '../screens/profile/RemindersScreen';
 import { LoadingPage, RoleStack, RoleTabs, Stack, Tab } from './navigators';
 
 function PatientTabs() {
+  useReminderPlan();
+  useReminderTaps();
   return (
     <RoleTabs>
       <Tab.Screen name="Home" component={HomeScreen} />
@@ -20,6 +24,7 @@ export function PatientNavigator() {
         <Stack.Screen name="Tabs" component={PatientTabs} />
         <Stack.Screen name="Task" component={TaskScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Join" component={JoinScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
         <Stack.Screen name="Help" component={HelpScreen} />
       </RoleStack>
     </PatientProvider>

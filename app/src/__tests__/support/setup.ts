@@ -5,3 +5,5 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Europe/London' }],
 }));
 require('../../services/i18n');
+jest.mock('expo-notifications', () => require('./fakeNotifications').notificationsModule);
+beforeEach(() => void require('./fakeNotifications').resetNotifications());

@@ -1,0 +1,72 @@
+import type { Round } from '@ms-monitoring/core/dexterity/round';
+import type { Scene } from '@ms-monitoring/core/dexterity/scene';
+import { HAND_DURATION_S, type Side } from '@ms-monitoring/core/dexterity/schema';
+import { timedPlan } from '@ms-monitoring/core/dexterity/scoring';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TOUCH_TARGET } from '../../constants/metrics';
+import { useDeadline } from '../../hooks/useDeadline';
+import type { Run } from '../../services/taskRun';
+import { AppText } from '../common/AppText';
+import { Column } from '../common/Layout';
+import { CountdownRing } from '../task/CountdownRing';
+import { StopButton } from '../task/StopButton';
+import { PinchSurface } from './PinchSurface';
+import { RoundEnd } from './RoundEnd';
+import { RoundPage } from './RoundPage';
+
+const LEAD_IN_S = 3;
+
+interface TimedRoundProps {
+  run: Run<'dexterity'>;
+  seed: number;
+  side: Side;
+  pointsPerMm: number;
+  onDone: (round: Round) => void;
+}
+
+export function TimedRound({ run, seed, side, pointsPerMm, onDone }: TimedRoundProps) {
+  const { t } = useTranslation();
+  const [plan] = useState(() => timedPlan(seed));
+  const [leadInEndMs, setLeadInEndMs] = useState<number | null>(() => performance.now() + LEAD_IN_S * 1000);
+  const [deadlineMs, setDeadlineMs] = useState<number>();
+  const [ended, setEnded] = useState<Round>();
+  useDeadline(leadInEndMs, () => setLeadInEndMs(null));
+
+  function follow({ secondsLeft, over }: Scene, round: Round) {
+    // The round keeps its own deadline on the UI thread's clock. This copy is for the ring and for interruptions.
+    if (deadlineMs === undefined) {
+      const endMs = performance.now() + secondsLeft * 1000;
+      run.timePart({ startMs: endMs - plan.durationMs, endMs });
+      setDeadlineMs(endMs);
+    }
+    if (over) setEnded(round);
+  }
+
+  function body() {
+    if (ended) return <RoundEnd title={t('dexterity.timeUp')} onDone={() => onDone(ended)} />;
+    if (leadInEndMs === null) {
+      return <PinchSurface plan={plan} pointsPerMm={pointsPerMm} cues={['startWider']} onProgress={follow} />;
+    }
+    return (
+      <Column grow centred gap="large">
+        <CountdownRing deadlineMs={leadInEndMs} totalS={LEAD_IN_S} size={160} />
+        <AppText variant="heading">{t('dexterity.getReady')}</AppText>
+      </Column>
+    );
+  }
+
+  return (
+    <RoundPage
+      title={t(`dexterity.hand.${side}`)}
+      exit={<StopButton onStop={() => run.abort('stopped')} />}
+      gauge={
+        deadlineMs !== undefined && (
+          <CountdownRing deadlineMs={deadlineMs} totalS={HAND_DURATION_S} size={TOUCH_TARGET} />
+        )
+      }
+    >
+      {body()}
+    </RoundPage>
+  );
+}

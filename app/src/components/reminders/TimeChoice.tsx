@@ -1,0 +1,52 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { getCalendars } from 'expo-localization';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useAppearance } from '../../contexts/AppearanceContext';
+import { formatInstant } from '../../services/format';
+import { ActionButton } from '../common/ActionButton';
+
+/** A time of day has no zone. It travels through the picker in UTC, where no clock change can shift it. */
+const asMoment = (timeLocal: string) => new Date(`2000-01-01T${timeLocal}:00Z`);
+const asTimeLocal = (moment: Date) => moment.toISOString().slice(11, 16);
+
+interface TimeChoiceProps {
+  task: string;
+  timeLocal: string;
+  onChange: (timeLocal: string) => void;
+}
+
+/** Android has a dialog for this. On iOS the wheels open in place. */
+export function TimeChoice({ task, timeLocal, onChange }: TimeChoiceProps) {
+  const { t } = useTranslation();
+  const { scheme } = useAppearance();
+  const [wheelsOpen, setWheelsOpen] = useState(false);
+  const time = formatInstant(asMoment(timeLocal), 'time', 'UTC');
+  const picker = {
+    mode: 'time',
+    display: 'spinner',
+    timeZoneName: 'UTC',
+    value: asMoment(timeLocal),
+    onValueChange: (_: unknown, moment: Date) => onChange(asTimeLocal(moment)),
+  } as const;
+
+  const open = () => {
+    if (Platform.OS !== 'android') return setWheelsOpen(!wheelsOpen);
+    DateTimePickerAndroid.open({ ...picker, is24Hour: getCalendars()[0].uses24hourClock ?? undefined });
+  };
+
+  return (
+    <>
+      <ActionButton
+        kind="secondary"
+        icon={wheelsOpen ? 'chevron-up' : 'time-outline'}
+        label={time}
+        aria-label={t('reminders.changeTime', { task, time })}
+        aria-expanded={wheelsOpen}
+        onPress={open}
+      />
+      {wheelsOpen && <DateTimePicker {...picker} testID="time-wheels" themeVariant={scheme} />}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { DEFAULT_REMINDERS, planReminders, reminderSettingSchema } from '@ms-monitoring/core/reminders';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { z } from 'zod';
+import { useAuth } from '../contexts/AuthContext';
+import { usePatient } from '../contexts/PatientContext';
+import { defineSetting } from '../data/settings';
+import { deviceTimeZone } from '../services/format';
+import { notifier, planKeeper } from '../services/reminders';
+import { useSetting } from './useSetting';
+import { useWakeUps } from './useWakeUps';
+
+export const REMINDERS = defineSetting('reminders', z.array(reminderSettingSchema), DEFAULT_REMINDERS);
+const ASKED_TO_NOTIFY = defineSetting('askedToNotify', z.boolean(), false);
+
+export const useReminderStatus = () => useSyncExternalStore(planKeeper.subscribe, () => planKeeper.status);
+
+/** Shows the system's question, then schedules what its answer allows. */
+export async function askToNotify(): Promise<void> {
+  // If asking fails, the permission stays as it was, and the Reminders screen shows that.
+  await notifier.askPermission().catch(() => undefined);
+  await planKeeper.retry();
+}
+
+/** Keeps the phone's reminders in step with the patient's tasks. */
+export function useReminderPlan(): void {
+  const { consent, scheduleFacts } = usePatient();
+  const [settings] = useSetting(REMINDERS);
+  const [asked, saveAsked] = useSetting(ASKED_TO_NOTIFY);
+  const { permission } = useReminderStatus();
+  const wanted = consent.monitoring && consent.reminders;
+
+  const plan = useCallback(
+    () => void planKeeper.replace(wanted ? planReminders(scheduleFacts, settings, deviceTimeZone(), new Date()) : []),
+    [wanted, scheduleFacts, settings],
+  );
+  useEffect(plan, [plan]);
+  useWakeUps(plan, undefined);
+
+  useEffect(() => {
+    if (!wanted || asked || permission !== 'askable') return;
+    saveAsked(true).catch(() => undefined);
+    void askToNotify();
+  }, [wanted, asked, permission, saveAsked]);
+}
+
+/** Opens the intro of a tapped reminder's task. Use it in the patient's first screen, where navigation is ready. */
+export function useReminderTaps(): void {
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      notifier.watchTaps((taskType) => {
+        // Opening a task would end the test that is running.
+        if (navigation.getState()?.routes.some(({ name }) => name === 'Task')) return;
+        navigation.navigate('Task', { taskType });
+      }),
+    [navigation],
+  );
+}
+
+/** Not tied to unmounting, which on Android also happens when the app is merely closed. */
+export function useReminderCleanup(): void {
+  const { status, account } = useAuth();
+  const nobodyToRemind = status === 'signedOut' || account?.consentNeeded === true;
+  useEffect(() => {
+    if (nobodyToRemind) void planKeeper.replace([]);
+  }, [nobodyToRemind]);
+}

@@ -1,0 +1,23 @@
+export const calibration = {
+  title: 'Measure your screen',
+  subtitle: 'Screens differ in size. A bank card tells the app how large to draw. You do this only once.',
+  picture: 'A card lies across a phone, with its long edges on two lines',
+  layCard: 'Lay any card of bank-card size across the screen. It will stick out at the sides.',
+  match: 'Move the lower line until the card just fits between the two lines.',
+  privacy: 'Nothing on the card is read.',
+  scaleChanged: 'The display size has changed since you measured it, so please measure it again.',
+  measured: 'This screen is measured.',
+  measure: 'Measure with a card',
+  measureAgain: 'Measure the screen again',
+  topEdge: "Put the card's long edge against this line",
+  bottomEdge: 'Move this line to its other long edge',
+  gap: 'Gap between the lines',
+  smaller: 'Smaller gap',
+  larger: 'Larger gap',
+  problem: {
+    tooSmall: 'This gap is too small for a bank card on any screen like this one. Make it larger.',
+    tooLarge: "This gap is too large for a bank card on this screen. Match the card's short side, not its long side.",
+    outOfView: 'The lower line is out of view. Make the gap smaller, or hold the screen upright.',
+    saveFailed: 'The phone could not store this. Free some storage and try again.',
+  },
+} as const;

@@ -1,0 +1,25 @@
+export const reminders = {
+  title: 'Reminders',
+  master: 'Remind me',
+  masterHint: 'A reminder comes each day from when a task is due until you have done it.',
+  needsMonitoring: 'Reminders need your consent to monitoring. You can give it again in My data.',
+  paused: 'Paused by your care team, so no reminder will come.',
+  changeTime: '{{task}}: change the time from {{time}}',
+  directions: "Open the phone's Settings, choose this app, and allow notifications.",
+  deniedTitle: 'Notifications are turned off',
+  denied: 'This phone does not allow reminders from the app. Home still shows what is due.',
+  allow: 'Allow notifications',
+  failed: 'The phone did not accept your reminders, so some may not come.',
+  phoneOnlyTitle: 'Reminders need the phone app',
+  phoneOnly: 'A browser cannot remind you. Home always shows what is due.',
+  // These show on the lock screen, so they say nothing of health.
+  noticeTitle: 'A task is ready',
+  notice: {
+    walk: 'Your short walk is due. Tap to start.',
+    dexterity: 'Your pinch and drag is due. Tap to start.',
+    cognition: 'Your symbol matching is due. Tap to start.',
+    vision: 'Your letter reading is due. Tap to start.',
+    fatigueQ: 'Your longer set of questions is due. Tap to start.',
+    moodQ: 'Your shorter set of questions is due. Tap to start.',
+  },
+} as const;

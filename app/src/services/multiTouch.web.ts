@@ -1,0 +1,1 @@
+export const mayHaveMultiTouch = (): boolean => navigator.maxTouchPoints >= 2;
