@@ -7,7 +7,7 @@ import { useAppearance } from '../../contexts/AppearanceContext';
 import { formatInstant } from '../../services/format';
 import { ActionButton } from '../common/ActionButton';
 
-/** A time of day has no zone. It travels through the picker in UTC, where no clock change can shift it. */
+/** A time of day has no zone. It travels through the picker in GMT, where no clock change can shift it. */
 const asMoment = (timeLocal: string) => new Date(`2000-01-01T${timeLocal}:00Z`);
 const asTimeLocal = (moment: Date) => moment.toISOString().slice(11, 16);
 
@@ -26,7 +26,7 @@ export function TimeChoice({ task, timeLocal, onChange }: TimeChoiceProps) {
   const picker = {
     mode: 'time',
     display: 'spinner',
-    timeZoneName: 'UTC',
+    timeZoneName: 'GMT',
     value: asMoment(timeLocal),
     onValueChange: (_: unknown, moment: Date) => onChange(asTimeLocal(moment)),
   } as const;
