@@ -8,6 +8,10 @@ export class OpenSessions {
 
   constructor(private readonly vault: Vault) {}
 
+  get anyRunning(): boolean {
+    return this.releases.size > 0;
+  }
+
   async begin(open: OpenSession): Promise<void> {
     const name = recordName(OPEN, open.id);
     await new Promise<void>((held, failed) => {

@@ -3,8 +3,8 @@ import type { LocalSession, Sharing } from './localSession';
 
 /** A pending session's place in the upload queue. */
 export interface Ticket {
-  /** Whom the patient had agreed to share it with. */
-  facilityId: string;
+  /** The spell of sharing that it was queued in. It is not sent in any other. */
+  spell: string;
   queuedAtMs: number;
   failures: number;
   nextTryAtMs: number;
@@ -30,9 +30,9 @@ export const recordName = (shelf: Sharing | typeof OPEN | typeof SET_ASIDE, id: 
 export const idsOn = (shelf: string, names: readonly string[]): string[] =>
   names.filter((name) => name.startsWith(`${shelf}/`)).map((name) => name.slice(shelf.length + 1));
 
-export const pendingRecord = (session: Session, facilityId: string, queuedAtMs: number): SessionRecord => ({
+export const pendingRecord = (session: Session, spell: string, queuedAtMs: number): SessionRecord => ({
   session: { ...session, syncState: 'pending', sharing: 'pending' },
-  ticket: { facilityId, queuedAtMs, failures: 0, nextTryAtMs: 0, wasOffline: false },
+  ticket: { spell, queuedAtMs, failures: 0, nextTryAtMs: 0, wasOffline: false },
 });
 
 export const notSharedRecord = (session: Session): SessionRecord => ({

@@ -39,6 +39,12 @@ test('a file comes back as text, even when it is JSON', async () => {
   expect(await api('downloadResults', { params: { id: PATIENT_ID }, query: { format: 'fhir' } })).toBe('{"a":1}');
 });
 
+test('a CSV file keeps its byte order mark', async () => {
+  const { api } = await signInOnPhone();
+  server.on.downloadResults = () => rawReply(200, 'Zoë', { 'content-type': 'text/csv; charset=utf-8' });
+  expect(await api('downloadResults', { params: { id: PATIENT_ID }, query: { format: 'csv' } })).toBe('\ufeffZoë');
+});
+
 describe('the address of the API', () => {
   const usual = process.env.EXPO_PUBLIC_API_URL;
   afterEach(() => {

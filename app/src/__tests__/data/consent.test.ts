@@ -105,6 +105,7 @@ test('switching on needs the server, and changes nothing without it', async () =
 
 test.each([
   ['another phone withdrew', (account) => fromAnotherPhone(account, NOT_SHARING)],
+  ['another phone withdrew and shared again', (account) => (account.sharingSince = '2026-03-02T11:00:00.000Z')],
   ['the patient was unlinked', (account) => (account.facility = null)],
   ['the patient moved facility', (account) => (account.facility = { ...FACILITY, id: account.user.id })],
 ])('nothing leaves the phone after %s', async (_, change) => {

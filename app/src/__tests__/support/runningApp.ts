@@ -2,17 +2,12 @@ import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
 import { accountOf } from './fakeServer';
 import { ManualClock } from './manualClock';
 import { launch, openPatient, signInOnPhone } from './phone';
+import { untilIdle } from './untilIdle';
 
 async function running(auth, overrides) {
   const data = await openPatient(auth);
   const { clock } = overrides;
-  /** Resolves when the passes that have been asked for are over, without asking for one. */
-  async function idle() {
-    do {
-      await data.store.vault.exclusive('sync', async () => {});
-      await new Promise((resolve) => setImmediate(resolve));
-    } while (await data.store.vault.isHeld('sync'));
-  }
+  const idle = () => untilIdle(data);
   async function finish({ status, ...open }, details = {}) {
     const session = syntheticSession(open.taskType, { ...open, endedAt: open.startedAt, ...details });
     await data.saveSession(session);

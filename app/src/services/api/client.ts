@@ -58,8 +58,10 @@ async function send({ baseUrl, clock, adapter }: Transport, request: AxiosReques
 /** Anything that fits neither the route's reply nor the API's errors came from someone else, such as a captive portal. */
 function readReply(route: RouteSchemas, { status, data, headers }: AxiosResponse<string>): unknown {
   if (status === (route.status ?? 200)) {
-    const isFile = route.reply.def.type === 'string' && /csv|json/.test(String(headers['content-type']));
-    const reply = route.reply.safeParse(isFile ? data : parseJson(data));
+    const fileType = route.reply.def.type === 'string' && /csv|json/.exec(String(headers['content-type']))?.[0];
+    // Decoding drops the byte order mark, without which Excel misreads accents.
+    if (fileType === 'csv') return data.replace(/^\ufeff?/, '\ufeff');
+    const reply = route.reply.safeParse(fileType ? data : parseJson(data));
     if (reply.success) return reply.data;
   }
   const refusal = errorSchema.safeParse(parseJson(data)).data;

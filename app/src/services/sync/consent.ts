@@ -25,9 +25,10 @@ export class ConsentKeeper {
     return { ...choices, sharing: choices.sharing && !consentNeeded && facility !== null };
   }
 
-  /** The facility that results may go to now. */
-  recipientId(): string | undefined {
-    return this.inForce().sharing ? this.link.account().facility?.id : undefined;
+  /** Names the current unbroken spell of sharing with one facility, so that a phone can tell if it missed a break. */
+  spell(): string | undefined {
+    const { facility, sharingSince } = this.link.account();
+    return this.inForce().sharing ? `${facility?.id} ${sharingSince}` : undefined;
   }
 
   /** Needs no connection. */
@@ -64,11 +65,11 @@ export class ConsentKeeper {
     await this.link.setAccount(await this.link.api('putConsent', { body: { ...choices, version: CONSENT_VERSION } }));
   }
 
-  /** Takes out of the queue whatever may no longer go where it was going. */
+  /** Takes out of the queue whatever was queued under a consent that has ended. */
   holdBack(): Promise<void> {
     return this.store.sessions.change(() => {
-      const recipientId = this.recipientId();
-      const barred = this.store.sessions.on('pending').filter(({ ticket }) => ticket?.facilityId !== recipientId);
+      const spell = this.spell();
+      const barred = this.store.sessions.on('pending').filter(({ ticket }) => ticket?.spell !== spell);
       return barred.map(({ session }) => notSharedRecord(session));
     });
   }
@@ -77,9 +78,9 @@ export class ConsentKeeper {
     const { sessions } = this.store;
     await sessions.loadAll();
     await sessions.change(() => {
-      const recipientId = this.recipientId();
-      if (!recipientId) return [];
-      return sessions.on('notShared').map(({ session }) => pendingRecord(withoutDelivery(session), recipientId, nowMs));
+      const spell = this.spell();
+      if (!spell) return [];
+      return sessions.on('notShared').map(({ session }) => pendingRecord(withoutDelivery(session), spell, nowMs));
     });
   }
 }

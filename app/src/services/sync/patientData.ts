@@ -132,8 +132,8 @@ export class PatientData extends Observable {
     const ended = endsEarly ? { ...session, endedAt: session.startedAt } : session;
     return sessions.change(() => {
       if (sessions.has(session.id)) return [];
-      const recipientId = this.consent.recipientId();
-      return [recipientId ? pendingRecord(ended, recipientId, this.device.clock.nowMs()) : notSharedRecord(ended)];
+      const spell = this.consent.spell();
+      return [spell ? pendingRecord(ended, spell, this.device.clock.nowMs()) : notSharedRecord(ended)];
     });
   }
 

@@ -57,7 +57,7 @@ async function uploadOne(parts: SyncParts, id: string): Promise<boolean> {
   await store.withdrawn.reload();
   if (store.withdrawn.value.length > 0) await consent.reconcile();
   const record = store.sessions.get(id);
-  if (!record?.ticket || record.ticket.facilityId !== consent.recipientId() || !link.isSignedIn()) return false;
+  if (!record?.ticket || record.ticket.spell !== consent.spell() || !link.isSignedIn()) return false;
   try {
     const outcome = await deliver(link, record.session);
     await store.sessions.change(() => [outcome]);
