@@ -44,7 +44,7 @@ test('a clinician opens a patient by keyboard, reviews, numbers and downloads th
   for (const name of ['Synthetic Alpha', 'Synthetic Beta']) await server.addPatient(facility, { name });
   const history = syntheticHistory('relapse', { patientId: patient.id, seed: 1, now: new Date(), weeks: 40 });
   for (const body of history) await patient.ok('uploadSession', { body });
-  await upload(patient, 'moodQ', { scores: [14, 6] });
+  await upload(patient, 'moodQ', { score: [14, 6] });
   await enter(page, server, clinician);
   await expect(rowsOf(page).first()).toContainText('High mood score');
   await inspect(page, 'patients-desk');
@@ -108,7 +108,7 @@ test('a poll updates rows where they stand, and sorts only when asked', async ({
   await poll(page);
   await unchanged;
 
-  await upload(second, 'moodQ', { scores: [3, 11] });
+  await upload(second, 'moodQ', { score: [3, 11] });
   await expect(async () => {
     await poll(page);
     await expect(rowsOf(page).nth(1)).toContainText('High mood score', { timeout: 3000 });

@@ -33,7 +33,7 @@ test.each([
   ['cognition', 110, 'completed'],
   ['cognition', 111, 'invalid'],
 ])('a %s score of %i is %s, whatever the sender claims', (task, score, status) => {
-  const claimed = { ...syntheticSession(task, { scores: [score] }), status: 'completed', reason: null, flags: [] };
+  const claimed = { ...syntheticSession(task, { score: [score] }), status: 'completed', reason: null, flags: [] };
   expect(settleSession(claimed).status).toBe(status);
 });
 
@@ -41,7 +41,7 @@ test('a result is compared with the previous completed session of its own type o
   const on = (day, task, overrides) =>
     syntheticSession(task, { endedAt: `2026-03-0${day}T10:00:00.000Z`, ...overrides });
   const [wanted, current] = [on(2, 'walk'), on(6, 'walk')];
-  const others = [on(1, 'walk'), on(3, 'walk', { scores: [20] }), on(4, 'cognition'), on(7, 'walk')];
+  const others = [on(1, 'walk'), on(3, 'walk', { score: [20] }), on(4, 'cognition'), on(7, 'walk')];
   expect(previousCompleted([wanted, current, ...others], current)).toBe(wanted);
 
   const own = on(1, 'fatigueQ');

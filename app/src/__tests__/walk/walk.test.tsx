@@ -45,7 +45,7 @@ afterEach(() => jest.useRealTimers());
 
 async function startWalk({ moreTime = false } = {}) {
   const earlier = syntheticSession('walk', {
-    scores: [200],
+    score: [200],
     endedAt: new Date(Date.now() - 7 * 86_400_000).toISOString(),
   });
   const view = await renderScreen(WalkTest, { sessions: [earlier], settings: [[HEIGHT, { cm: 180 }]] });

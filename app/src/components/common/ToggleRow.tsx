@@ -18,7 +18,7 @@ interface ToggleRowProps {
 export function ToggleRow({ label, hint, value, onChange, disabled }: ToggleRowProps) {
   const styles = useStyles();
   return (
-    <Column gap="hair">
+    <Column gap="tight">
       <Tappable role="switch" aria-checked={value} disabled={disabled} onPress={() => onChange(!value)}>
         <Row>
           <AppText variant="strong" style={styles.label}>
