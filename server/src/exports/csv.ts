@@ -1,6 +1,6 @@
 import type { ReceivedSession } from '@ms-monitoring/core/session/schema';
 import { stringify } from 'csv-stringify/sync';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { isoIn } from './localTime';
 import { conditionsOf, instrumentOf, oldestFirst, readingsOf, type PatientRecord } from './record';
 import { readingName, UCUM_UNITS } from './terms';
 
@@ -36,8 +36,7 @@ type Row = Partial<Record<(typeof COLUMNS)[number], string | number | null>>;
 
 const list = (items: readonly string[]) => items.join(' | ');
 
-function rowsOf(session: ReceivedSession, { patient, facility }: PatientRecord): Row[] {
-  const local = (instant: string) => formatInTimeZone(instant, facility.timezone, "yyyy-MM-dd'T'HH:mm:ssxxx");
+function rowsOf(session: ReceivedSession, { patient }: PatientRecord, local: (instant: string) => string): Row[] {
   const startedAt = local(session.startedAt);
   const instrument = instrumentOf(session);
   const shared: Row = {
@@ -79,8 +78,9 @@ const withoutInnerFormulas = (text: string) => text.replace(/[;\t\r\n](?=[\s"]*[
 
 /** One row for each value, and one for each attempt that measured nothing. */
 export function resultsAsCsv(record: PatientRecord): string {
+  const local = isoIn(record.facility.timezone);
   return stringify(
-    oldestFirst(record.sessions).flatMap((session) => rowsOf(session, record)),
+    oldestFirst(record.sessions).flatMap((session) => rowsOf(session, record, local)),
     {
       columns: [...COLUMNS],
       header: true,

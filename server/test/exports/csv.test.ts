@@ -4,6 +4,7 @@ import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { resultsAsCsv } from '../../src/exports/csv';
+import { isoIn } from '../../src/exports/localTime';
 import { recordOf, variedSessions } from './record';
 
 const rowsOf = (sessions, patient?) => parse(resultsAsCsv(recordOf(sessions, patient)), { columns: true, bom: true });
@@ -65,6 +66,15 @@ test("the app's own questionnaires are marked as not validated", () => {
     instrument_validated: 'yes',
     description: 'Mood subtotal, anxiety (Scale)',
   });
+});
+
+test.each([
+  ['UTC', '2026-01-05T00:00:00.999Z', '2026-01-05T00:00:00+00:00'],
+  ['America/St_Johns', '2026-01-05T02:00:00+01:00', '2026-01-04T21:30:00-03:30'],
+  ['Europe/Paris', '2026-10-25T00:30:00Z', '2026-10-25T02:30:00+02:00'],
+  ['Europe/Paris', '2026-10-25T01:30:00Z', '2026-10-25T02:30:00+01:00'],
+])('in %s, %s is written as %s', (timeZone, instant, written) => {
+  expect(isoIn(timeZone)(instant)).toBe(written);
 });
 
 test('no sessions give a header alone', () => {

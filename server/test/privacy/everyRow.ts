@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
+import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
 import { softwarePasskey } from '../passkeys/authenticator';
-import { upload } from '../support/suite';
 
 /** Each row of each table as `table {json}`, sorted. */
 export function everyRow(db): Promise<string[]> {
@@ -22,7 +22,9 @@ export function everyRow(db): Promise<string[]> {
 /** A patient who has used every feature that stores something. */
 export async function addBusyPatient(server, facility, clinician, name = 'Zoë Synthetic') {
   const patient = await server.addPatient(facility, { name });
-  for (const task of TASK_TYPES) await upload(patient, task);
+  for (const task of TASK_TYPES) {
+    await patient.ok('uploadSession', { body: syntheticSession(task, { patientId: patient.id }) });
+  }
   await patient.ok('registerDevice', { body: { installationId: randomUUID(), platform: 'ios' } });
   const { options } = await patient.ok('newPasskeyOptions');
   await patient.ok('addPasskey', { body: { response: softwarePasskey(server.services.publicUrl).create(options) } });
