@@ -1,5 +1,6 @@
 import { BUILT_IN_INSTRUMENTS } from '@ms-monitoring/core/questionnaire/builtIn';
 import { gapsIn } from '@ms-monitoring/core/questionnaire/draft';
+import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import { KIND_OF_TASK, type QuestionnaireTask } from '@ms-monitoring/core/questionnaire/schema';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,8 +21,10 @@ export function Questionnaire({ taskType }: { taskType: QuestionnaireTask }) {
   const { t } = useTranslation();
   const kind = KIND_OF_TASK[taskType];
   const { instruments } = usePatient();
-  // Fixed while the screen is open, so that a download cannot change the questions halfway.
-  const [instrument] = useState(() => instruments.find((each) => each.kind === kind) ?? BUILT_IN_INSTRUMENTS[kind]);
+  const current = instruments.find((each) => each.kind === kind) ?? BUILT_IN_INSTRUMENTS[kind];
+  // Fixed from Start, so that a download cannot change the questions halfway.
+  const [started, setStarted] = useState<Instrument>();
+  const instrument = started ?? current;
   const draft = useDraft(instrument);
   const total = instrument.items.length;
 
@@ -59,7 +62,9 @@ export function Questionnaire({ taskType }: { taskType: QuestionnaireTask }) {
           </Notice>
         )
       }
-      test={(run) => <QuestionnaireForm title={t(`tasks.${taskType}`)} {...{ instrument, draft, run }} />}
+      test={(run) => (
+        <QuestionnaireForm title={t(`tasks.${taskType}`)} onStart={setStarted} {...{ instrument, draft, run }} />
+      )}
       attemptAdvice={() => draft.answers && t('questionnaire.stoppedAdvice')}
       resultLead={({ results: [response] }) => kind === 'mood' && response && <MoodSupport response={response} />}
       resultDetails={() => <ScaleNote instrument={instrument} onShown={draft.clear} />}

@@ -1,7 +1,7 @@
 import { gapsIn, questionnaireOutcome, type DraftAnswers } from '@ms-monitoring/core/questionnaire/draft';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import type { QuestionnaireTask } from '@ms-monitoring/core/questionnaire/schema';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -25,9 +25,10 @@ interface QuestionnaireFormProps {
   instrument: Instrument;
   draft: DraftHandle;
   run: Run<QuestionnaireTask>;
+  onStart: (instrument: Instrument) => void;
 }
 
-export function QuestionnaireForm({ title, instrument, draft, run }: QuestionnaireFormProps) {
+export function QuestionnaireForm({ title, instrument, draft, run, onStart }: QuestionnaireFormProps) {
   const { t } = useTranslation();
   const { items, instructions } = instrument;
   const lastIndex = items.length - 1;
@@ -39,6 +40,7 @@ export function QuestionnaireForm({ title, instrument, draft, run }: Questionnai
   const [index, setIndex] = useState(gaps[0] ?? lastIndex);
   const [fillingGaps, setFillingGaps] = useState(false);
   const [draftFailed, setDraftFailed] = useState(false);
+  useLayoutEffect(() => onStart(instrument), [onStart, instrument]);
   const item = items[index];
   if (!item) return null;
 
