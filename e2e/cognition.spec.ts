@@ -70,7 +70,7 @@ test('a first test goes from Home through practice and baseline to the clinician
   await page.clock.resume();
   await inspect(page, 'cognition-test');
   await runOut(page);
-  await expect(text(page, 'One last, easy part')).toBeVisible();
+  await expect(text(page, 'One last, short part')).toBeVisible();
   await inspect(page, 'cognition-baseline-intro');
   await startRound(page);
   await answer(page, 5);
@@ -251,7 +251,7 @@ for (const [name, interrupt] of [
     await begin(page, server, patient);
     await answer(page, 3);
     await runOut(page);
-    await expect(text(page, 'One last, easy part')).toBeVisible();
+    await expect(text(page, 'One last, short part')).toBeVisible();
     await startRound(page);
     await answer(page, 2);
     await page.clock.resume();

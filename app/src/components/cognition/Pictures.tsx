@@ -29,7 +29,7 @@ export function TapPicture({ withDigit }: { withDigit?: boolean }) {
   const { t } = useTranslation();
   const label = withDigit ? t('cognition.baselinePicture') : t('cognition.tapPicture');
   return (
-    <Row accessible role="img" aria-label={label} centred gap="small" style={styles.picture}>
+    <Row accessible role="img" aria-label={label} gap="small" style={styles.picture}>
       <Prompt digit={EXAMPLE} symbols={withDigit ? undefined : SYMBOL_IDS} size={PROMPT_SIZE} />
       <Icon name="arrow-forward" size={28} />
       <Keypad pressed={EXAMPLE} />
@@ -37,4 +37,4 @@ export function TapPicture({ withDigit }: { withDigit?: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ picture: { paddingVertical: SPACE.small } });
+const styles = StyleSheet.create({ picture: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.small } });

@@ -21,7 +21,7 @@ export const cognition = {
   practiceWrong: 'Look: it is {{digit, number}}',
   practiceOver: 'Practice done',
   practiceNext: 'The test has a new key',
-  baselineTitle: 'One last, easy part',
+  baselineTitle: 'One last, short part',
   baselineSubtitle: 'For 20 seconds, tap the number that you see, as fast as you can.',
   baselineWhy: 'This shows how fast your hand is. Your score is already final, and this part does not change it.',
   baselinePicture: 'A large number 5, and a keypad with the number 5 pressed.',
