@@ -7,9 +7,8 @@ export const keypad = (page: Page) => page.getByRole('group', { name: 'Keypad' }
 /** Reads the prompt and looks it up in the key, as a patient does. */
 export const rightDigit = (page: Page) =>
   page.evaluate(() => {
-    const labelled = (start: string) => document.querySelector(`[aria-label^="${start}: "]`)?.ariaLabel?.split(': ')[1];
-    const name = labelled('Match') ?? '';
-    return Number(name) || Number(labelled(name));
+    const name = document.querySelector('[aria-label^="Match: "]')?.ariaLabel?.replace('Match: ', '');
+    return Number(name) || Number(document.querySelector(`[aria-label^="${name}: "]`)?.ariaLabel?.at(-1));
   });
 
 export const wrongDigit = async (page: Page) => ((await rightDigit(page)) % 9) + 1;

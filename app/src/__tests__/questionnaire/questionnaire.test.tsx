@@ -96,6 +96,7 @@ describe('an interrupted questionnaire', () => {
   test('can be cleared by the patient', async () => {
     const { draft } = await returnAfter(HOUR_MS);
     await pressButton('Clear my answers');
+    await pressButton('Clear them');
     await until(() => draft('mood') === null);
     await start();
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();

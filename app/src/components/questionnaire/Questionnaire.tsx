@@ -1,18 +1,15 @@
 import { BUILT_IN_INSTRUMENTS } from '@ms-monitoring/core/questionnaire/builtIn';
-import { gapsIn } from '@ms-monitoring/core/questionnaire/draft';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import { KIND_OF_TASK, type QuestionnaireTask } from '@ms-monitoring/core/questionnaire/schema';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePatient } from '../../contexts/PatientContext';
-import { notify } from '../../services/notify';
-import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Notice } from '../common/Notice';
 import { TaskFrame } from '../task/TaskFrame';
 import { MoodSupport } from './MoodSupport';
 import { QuestionnaireForm } from './QuestionnaireForm';
+import { ResumeNotice } from './ResumeNotice';
 import { ScaleNote } from './ScaleNote';
 import { SourceNote } from './SourceNote';
 import { useDraft } from './useDraft';
@@ -26,7 +23,6 @@ export function Questionnaire({ taskType }: { taskType: QuestionnaireTask }) {
   const [started, setStarted] = useState<Instrument>();
   const instrument = started ?? current;
   const draft = useDraft(instrument);
-  const total = instrument.items.length;
 
   return (
     <TaskFrame
@@ -34,7 +30,7 @@ export function Questionnaire({ taskType }: { taskType: QuestionnaireTask }) {
       steps={[
         {
           title: t(`questionnaire.about.${kind}`),
-          subtitle: t('questionnaire.count', { count: total }),
+          subtitle: t('questionnaire.count', { count: instrument.items.length }),
           content: (
             <Card title={instrument.name}>
               <AppText>{instrument.instructions}</AppText>
@@ -48,20 +44,7 @@ export function Questionnaire({ taskType }: { taskType: QuestionnaireTask }) {
         { icon: 'time-outline', text: t('questionnaire.noLimit') },
         { icon: 'bookmark-outline', text: t('questionnaire.draftKept') },
       ]}
-      readyExtra={
-        draft.answers && (
-          <Notice
-            icon="bookmark-outline"
-            message={t('questionnaire.resume', { answered: total - gapsIn(draft.answers).length, total })}
-          >
-            <ActionButton
-              kind="secondary"
-              label={t('questionnaire.startAfresh')}
-              onPress={() => draft.clear().catch(() => notify(t('questionnaire.clearFailed'), 'error'))}
-            />
-          </Notice>
-        )
-      }
+      readyExtra={draft.answers && <ResumeNotice answers={draft.answers} onClear={draft.clear} />}
       test={(run) => (
         <QuestionnaireForm title={t(`tasks.${taskType}`)} onStart={setStarted} {...{ instrument, draft, run }} />
       )}
