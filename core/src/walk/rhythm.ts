@@ -78,25 +78,25 @@ function bestPath(scores: Series[]): Uint8Array {
   const frames = scores[0]!.length;
   const count = STRIDES.length;
   const totals = new Float64Array(count);
-  const unchanged = Uint8Array.from(STRIDES.keys());
-  const origins = Array.from({ length: frames }, (_, frame) => {
-    const origin = unchanged.slice();
-    const arrive = (to: number, from: number, cost: number) => {
-      if (totals[from]! - cost <= totals[to]!) return;
-      totals[to] = totals[from]! - cost;
-      origin[to] = origin[from]!;
-    };
+  // For each frame in turn, the stride that each stride is best reached from.
+  const origins = new Uint8Array(frames * count);
+  const arrive = (row: number, to: number, from: number, cost: number) => {
+    if (totals[from]! - cost <= totals[to]!) return;
+    totals[to] = totals[from]! - cost;
+    origins[row + to] = origins[row + from]!;
+  };
+  for (let frame = 0, row = 0; frame < frames; frame++, row += count) {
+    for (let i = 0; i < count; i++) origins[row + i] = i;
     // Costs add up between neighbouring strides, so one sweep each way finds the best origin of all.
-    for (let i = 1; i < count; i++) arrive(i, i - 1, CHANGE_COSTS[i - 1]!);
-    for (let i = count - 2; i >= 0; i--) arrive(i, i + 1, CHANGE_COSTS[i]!);
+    for (let i = 1; i < count; i++) arrive(row, i, i - 1, CHANGE_COSTS[i - 1]!);
+    for (let i = count - 2; i >= 0; i--) arrive(row, i, i + 1, CHANGE_COSTS[i]!);
     for (let i = 0; i < count; i++) totals[i]! += scores[i]![frame]!;
-    return origin;
-  });
+  }
 
   const path = new Uint8Array(frames);
   for (let frame = frames - 1, i = totals.indexOf(Math.max(...totals)); frame >= 0; frame--) {
     path[frame] = i;
-    i = origins[frame]![i]!;
+    i = origins[frame * count + i]!;
   }
   return path;
 }

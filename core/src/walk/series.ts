@@ -33,14 +33,16 @@ export function power(channels: readonly Series[]): Series {
 /** Reused between calls, since allocating it costs as much as filling it. */
 let runningTotals = new Float64Array(0);
 
-/** A centred mean whose cost does not depend on its width, which is at least 1 and may be fractional. It narrows at the ends. */
-export function movingMean(series: Series, width: Width): Series {
+/**
+ * A centred mean that narrows at the ends. Its cost does not depend on its width, which is at least 1 and may be
+ * fractional. `result` may be the series itself.
+ */
+export function movingMean(series: Series, width: Width, result: Series = new Float64Array(series.length)): Series {
   const { length } = series;
   if (runningTotals.length <= length) runningTotals = new Float64Array(length + 1);
   const totals = runningTotals;
   for (let i = 0, total = 0; i < length; i++) totals[i + 1] = total += series[i]!;
 
-  const result = new Float64Array(length);
   const fixedWidth = typeof width === 'number';
   for (let i = 0; i < length; i++) {
     const ticks = fixedWidth ? width : width[i]!;
@@ -49,7 +51,8 @@ export function movingMean(series: Series, width: Width): Series {
     const from = i - whole;
     const to = i + whole + 1;
     if (from > 0 && to < length) {
-      result[i] = (totals[to]! - totals[from]! + (reach - whole) * (series[from - 1]! + series[to]!)) / ticks;
+      const inner = totals[to]! - totals[from]!;
+      result[i] = (inner + (reach - whole) * (totals[to + 1]! - totals[from - 1]! - inner)) / ticks;
     } else {
       const first = Math.max(0, from);
       const end = Math.min(length, to);
@@ -60,7 +63,10 @@ export function movingMean(series: Series, width: Width): Series {
 }
 
 /** A triangular low-pass filter without delay. It removes a wave whose period is `width`. */
-export const lowPass = (series: Series, width: Width): Series => movingMean(movingMean(series, width), width);
+export function lowPass(series: Series, width: Width): Series {
+  const once = movingMean(series, width);
+  return movingMean(once, width, once);
+}
 
 export function highPass(series: Series, width: Width): Series {
   const result = lowPass(series, width);
