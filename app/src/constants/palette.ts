@@ -11,6 +11,8 @@ const dark = {
   muted: '#B8B8B8',
   accent: '#E8C468',
   accentWash: 'rgba(212, 168, 67, 0.14)',
+  /** A chart's second series. */
+  second: '#8FBAF5',
   good: '#66BB6A',
   bad: '#FF9C9C',
   hairline: 'rgba(255, 255, 255, 0.08)',
@@ -35,6 +37,7 @@ const light: Palette = {
   muted: '#666666',
   accent: '#7A5C12',
   accentWash: 'rgba(212, 168, 67, 0.16)',
+  second: '#2457A6',
   good: '#256B29',
   bad: '#C62828',
   hairline: 'rgba(0, 0, 0, 0.08)',

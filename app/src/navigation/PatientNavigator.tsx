@@ -1,6 +1,7 @@
 import { PatientProvider } from '../contexts/PatientContext';
 import { useReminderPlan, useReminderTaps } from '../hooks/useReminders';
 import { JoinScreen } from '../screens/account/JoinScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { TaskScreen } from '../screens/home/TaskScreen';
 import { HelpScreen } from '../screens/profile/HelpScreen';
@@ -13,6 +14,7 @@ function PatientTabs() {
   return (
     <RoleTabs>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
     </RoleTabs>
   );
 }

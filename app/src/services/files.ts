@@ -14,14 +14,17 @@ export async function clearSharedFiles(): Promise<void> {
   if (outgoing().exists) outgoing().delete();
 }
 
-/** Opens the share sheet, and removes the temporary file when it closes. */
-export async function shareFile({ name, mimeType, text }: TextFile): Promise<void> {
+/** Opens the share sheet on a temporary file that `fill` writes, and removes the file when the sheet closes. */
+export async function shareTemporary(name: string, mimeType: string, fill: (file: File) => unknown): Promise<void> {
   try {
     outgoing().create({ idempotent: true });
     const file = new File(outgoing(), name);
-    file.write(text);
+    await fill(file);
     await shareAsync(file.uri, { mimeType });
   } finally {
     await clearSharedFiles();
   }
 }
+
+export const shareFile = ({ name, mimeType, text }: TextFile): Promise<void> =>
+  shareTemporary(name, mimeType, (file) => file.write(text));

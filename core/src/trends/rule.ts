@@ -32,7 +32,6 @@ export interface Reference {
 
 export interface UsualRange {
   low: number;
-  centre: number;
   high: number;
 }
 
@@ -67,15 +66,15 @@ export function referenceOf(measure: Measure, values: readonly number[]): Refere
   return { level, noise, count: recent.length };
 }
 
-/** Rounded to the measure's precision, so that the numbers shown are the numbers compared. */
-export function usualRange({ decimals, highest = Infinity }: Measure, { level, noise, count }: Reference): UsualRange {
+export function usualRange({ highest = Infinity }: Measure, { level, noise, count }: Reference): UsualRange {
   const reach = RULE.rangeSds * noise * Math.sqrt(1 + 1 / count);
+  return { low: Math.max(0, level - reach), high: Math.min(highest, level + reach) };
+}
+
+/** The lowest and highest scores inside a range, so that the numbers shown agree with the verdict. */
+export function scoresWithin({ decimals }: Measure, { low, high }: UsualRange): UsualRange {
   const scale = 10 ** decimals;
-  return {
-    low: Math.max(0, Math.round((level - reach) * scale) / scale),
-    centre: level,
-    high: Math.min(highest, Math.round((level + reach) * scale) / scale),
-  };
+  return { low: Math.ceil(low * scale) / scale, high: Math.floor(high * scale) / scale };
 }
 
 export const reinedIn = (value: number, { level, noise }: Reference): number =>

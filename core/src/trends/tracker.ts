@@ -47,7 +47,9 @@ export interface Verdict {
   change?: Change;
 }
 
-type Kept = Reading & { reined: number; learning: boolean };
+/** `reference` is the one that stood before the result. */
+type Kept = Reading & { reined: number; learning: boolean; reference: Reference | null };
+const reinedOf = (results: readonly Kept[]) => results.map(({ reined }) => reined);
 const valuesOf = (readings: readonly Reading[]) => readings.map(({ value }) => value);
 
 /** Follows one series under one setup, result by result. A verdict never depends on later results. */
@@ -62,13 +64,14 @@ export class Tracker {
 
   add(reading: Reading, learning: boolean): Verdict {
     const { measure } = this;
-    const reference = this.referenceBefore(0);
-    this.kept.push({ ...reading, learning, reined: reference ? reinedIn(reading.value, reference) : reading.value });
-    if (this.kept.length > RULE.noiseWindow + BASELINE_RESULTS) this.kept.shift();
+    const reference = this.reference();
+    const { value, at } = reading;
+    this.kept.push({ value, at, learning, reference, reined: reference ? reinedIn(value, reference) : value });
+    if (this.kept.length > RULE.noiseWindow) this.kept.shift();
     if (learning) return { standing: 'learning', range: null };
 
-    const confirmed = this.confirmSudden() || this.confirmGradual();
-    const shift = reference ? reading.value - reference.level : 0;
+    const confirmed = measure.realChange && (this.confirmSudden() || this.confirmGradual());
+    const shift = reference ? value - reference.level : 0;
     const largeDrop =
       !confirmed &&
       reference !== null &&
@@ -79,19 +82,18 @@ export class Tracker {
     if (ongoing) return largeDrop ? { ...ongoing, standing: 'largeDrop' } : ongoing;
     if (!reference) return { standing: 'building', range: null };
     const range = usualRange(measure, reference);
-    if (reading.value >= range.low && reading.value <= range.high) return { standing: 'usual', range };
+    if (value >= range.low && value <= range.high) return { standing: 'usual', range };
     return { standing: largeDrop ? 'largeDrop' : directionOf(measure, shift), range };
   }
 
-  /** The reference without the newest results. Learning results serve only until there are enough others. */
+  /** Learning results serve only until there are enough others. */
+  private reference(): Reference | null {
+    const from = (results: Kept[]) => referenceOf(this.measure, reinedOf(results));
+    return from(this.kept.filter(({ learning }) => !learning)) ?? from(this.kept);
+  }
+
   private referenceBefore(newest: number): Reference | null {
-    const earlier = this.kept.slice(0, Math.max(0, this.kept.length - newest));
-    const from = (results: Kept[]) =>
-      referenceOf(
-        this.measure,
-        results.map(({ reined }) => reined),
-      );
-    return from(earlier.filter(({ learning }) => !learning)) ?? from(earlier);
+    return this.kept.at(-newest)?.reference ?? null;
   }
 
   private confirmSudden(): boolean {
@@ -101,7 +103,7 @@ export class Tracker {
   private confirmGradual(): boolean {
     const settled = this.kept.filter(({ learning }) => !learning);
     if (settled.length < BASELINE_RESULTS || this.open) return false;
-    this.anchor ??= mean(settled.slice(-BASELINE_RESULTS).map(({ reined }) => reined));
+    this.anchor ??= mean(reinedOf(settled.slice(-BASELINE_RESULTS)));
     const earlier = settled.length >= 2 * BASELINE_RESULTS ? this.referenceBefore(BASELINE_RESULTS) : null;
     const baseline = earlier && { level: this.anchor, noise: earlier.noise, count: BASELINE_RESULTS };
     return this.confirm('gradual', BASELINE_RESULTS, baseline);
@@ -124,7 +126,7 @@ export class Tracker {
     const former = this.open?.change.direction === direction ? this.open : null;
     const before = former?.before ?? this.kept.slice(0, -length);
     this.open = { change, reference: former?.reference ?? reference, before, results: length - 1 };
-    this.kept = run.map((result) => ({ ...result, reined: result.value }));
+    this.kept = run.map((result) => ({ ...result, reined: result.value, reference: null }));
     return true;
   }
 
@@ -143,7 +145,10 @@ export class Tracker {
 
     if (isBack) {
       change.recoveredAt = recent.at(-1)?.at;
-      this.kept = [...before, ...recent.map((result) => ({ ...result, reined: reinedIn(result.value, reference) }))];
+      this.kept = [
+        ...before,
+        ...recent.map((back) => ({ ...back, reference, reined: reinedIn(back.value, reference) })),
+      ];
       this.open = null;
       return { standing: 'recovered', range, change };
     }

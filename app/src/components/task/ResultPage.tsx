@@ -14,6 +14,7 @@ import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
 import { LoadingCards } from '../common/States';
 import { StepHeading } from '../common/StepHeading';
+import { ChangeNote } from '../history/ChangeNote';
 import { DeliveryLine } from './DeliveryLine';
 import { Scores } from './Scores';
 
@@ -51,6 +52,7 @@ export function ResultPage({ session, lead, details, onDone }: ResultPageProps) 
           />
           {lead}
           <Scores session={session} previous={previous} />
+          <ChangeNote session={session} sessions={sessions} timeZone={timeZone} />
         </>
       ) : (
         <LoadingCards />

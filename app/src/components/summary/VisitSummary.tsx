@@ -1,0 +1,56 @@
+import type { PeriodMonths } from '@ms-monitoring/core/trends/period';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { printPage } from '../../services/print';
+import { ActionButton } from '../common/ActionButton';
+import { Notice } from '../common/Notice';
+import { PeriodPicker } from '../history/PeriodPicker';
+import { Sheet } from '../history/Sheet';
+import { usePeriod } from '../history/usePeriod';
+import { summaryOf, type SummarySource } from './summaryOf';
+import { summaryPage } from './summaryPage';
+import { SummaryPreview } from './SummaryPreview';
+
+const ACTION =
+  Platform.OS === 'web'
+    ? ({ label: 'summary.print', icon: 'print-outline' } as const)
+    : ({ label: 'summary.sharePdf', icon: 'share-outline' } as const);
+
+/** The visit summary, as a sheet over the present screen. It is the same for patient and clinician. */
+export function VisitSummary({ onClose, ...source }: SummarySource & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { name, details, sessions, schedule, consentedAt, timeZone } = source;
+  const [months, setMonths] = useState<PeriodMonths>(6);
+  const period = usePeriod(months, timeZone);
+  const summary = useMemo(
+    () => summaryOf({ name, details, sessions, schedule, consentedAt, timeZone }, period),
+    [name, details, sessions, schedule, consentedAt, timeZone, period],
+  );
+  const printing = useMutation({
+    mutationFn: () => printPage(summaryPage(summary), `visit-summary-${period.lastDay}`),
+    networkMode: 'always',
+  });
+
+  return (
+    <Sheet
+      title={t('summary.title')}
+      onBack={onClose}
+      footer={
+        <>
+          {printing.isError && <Notice tone="bad" message={t('summary.failed')} />}
+          <ActionButton
+            icon={ACTION.icon}
+            label={t(ACTION.label)}
+            busy={printing.isPending}
+            onPress={() => printing.mutate()}
+          />
+        </>
+      }
+    >
+      <PeriodPicker value={months} onChange={setMonths} />
+      <SummaryPreview summary={summary} />
+    </Sheet>
+  );
+}

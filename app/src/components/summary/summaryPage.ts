@@ -1,0 +1,87 @@
+import { PALETTES } from '../../constants/palette';
+import { t } from '../../services/i18n';
+import { drawChart } from '../charts/drawChart';
+import { drawKeySwatch, drawSeriesSwatch } from '../charts/drawKey';
+import type { Drawing } from '../charts/shapes';
+import { markup, Markup, svgOf } from './markup';
+import type { Summary, SummaryChart } from './summaryOf';
+
+const colors = PALETTES.light;
+const CHART = { width: 216, height: 92, fontSize: 8.5, colors };
+const MOST_FINDINGS = 10;
+
+// Every block has a bounded height, so that any history fits one A4 or Letter page.
+const STYLE = new Markup(`
+  @page { margin: 10mm; }
+  * { box-sizing: border-box; margin: 0; padding: 0; }
+  body { max-width: 700px; margin: 0 auto; font: 10px/13px system-ui, sans-serif; color: ${colors.text}; }
+  header { display: flex; gap: 16px; align-items: baseline; justify-content: space-between; }
+  h1 { font-size: 18px; line-height: 24px; }
+  header p { flex: none; }
+  h2, header p { font-size: 10px; font-weight: bold; letter-spacing: 0.6px; text-transform: uppercase; color: ${colors.accent}; }
+  h2 { margin: 9px 0 3px; }
+  h3 { font-size: 11px; line-height: 14px; }
+  .details { padding-bottom: 5px; border-bottom: 1.5px solid ${colors.gold}; }
+  .charts { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 7px 14px; margin-top: 8px; font-size: 9px; line-height: 12px; }
+  .plot { display: flex; align-items: center; justify-content: center; height: ${CHART.height}px; }
+  .plot svg { width: 100%; height: 100%; }
+  .keyed { display: flex; gap: 3px; }
+  .keyed svg { flex: none; width: 16px; height: 12px; }
+  .muted, th { color: ${colors.muted}; }
+  .line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
+  table { width: 100%; table-layout: fixed; border-collapse: collapse; }
+  th, td { width: 9%; padding: 1px 6px 1px 0; text-align: left; font-weight: normal; }
+  th:last-child { width: 64%; }
+  td { border-top: 1px solid ${colors.track}; }
+  footer { margin-top: 8px; font-size: 8.5px; line-height: 11px; }
+`);
+
+const keyed = (swatch: Drawing, text: string) => markup`<p class="keyed">${svgOf(swatch)}<span>${text}</span></p>`;
+
+function chartBlock({ trend, title, axis, figures, caveats }: SummaryChart, { period }: Summary): Markup {
+  const plot = figures.length > 0 ? svgOf(drawChart(trend, period, CHART)) : t('history.nothingInPeriod');
+  return markup`<section>
+    <h3>${t('common.labelled', { label: t(`tasks.${trend.measure.taskType}`), value: title.toLowerCase() })}</h3>
+    <p class="muted">${axis}</p>
+    <div class="plot muted">${plot}</div>
+    ${figures.map((text, index) => keyed(drawSeriesSwatch(colors, index), text))}
+    ${caveats.slice(0, 2).map((text) => markup`<p class="muted caveat">${text}</p>`)}
+  </section>`;
+}
+
+function findingsBlock({ findings }: Summary): Markup[] {
+  if (findings.length === 0) return [markup`<p>${t('summary.noFindings')}</p>`];
+  const fits = findings.length <= MOST_FINDINGS;
+  const shown = fits ? findings : findings.slice(0, MOST_FINDINGS - 1);
+  return [
+    ...shown.map(({ subject, text }) => markup`<p class="line"><b>${subject}.</b> ${text}</p>`),
+    ...(fits ? [] : [markup`<p>${t('summary.more', { count: findings.length - shown.length })}</p>`]),
+  ];
+}
+
+function adherenceBlock({ adherence: { columns, rows } }: Summary): Markup {
+  const head = [...columns, t('summary.quality')].map((column) => markup`<th>${column}</th>`);
+  const body = rows.map(
+    ({ cells, quality }) =>
+      markup`<tr>${[...cells, quality].map((cell) => markup`<td class="line">${cell}</td>`)}</tr>`,
+  );
+  return markup`<table><tr>${head}</tr>${body}</table>`;
+}
+
+/** A page that needs no script, font or image. Its title, which printers and files show, names nobody. */
+export function summaryPage(summary: Summary): string {
+  const key = summary.key.map((entry) => keyed(drawKeySwatch(entry, colors), t(`chart.key.${entry}`)));
+  return markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>${t('summary.title')}</title><style>${STYLE}</style></head><body>
+    <header><h1 class="line">${summary.name}</h1><p>${t('summary.title')} · ${t('common.appName')}</p></header>
+    <p class="details line">${summary.details}</p>
+    <h2>${t('summary.findings')}</h2>${findingsBlock(summary)}
+    <div class="charts">
+      ${summary.charts.map((chart) => chartBlock(chart, summary))}
+      <section><h3>${t('summary.key')}</h3>${key}<p class="muted">${t('summary.figures')}</p></section>
+    </div>
+    <h2>${t('summary.adherence')}</h2>${adherenceBlock(summary)}
+    <footer class="muted">${t('summary.method')}</footer>
+  </body></html>`.source;
+}
