@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidStyles, withEntitlementsPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
 // The name, the icon and the permission texts are seen by whoever holds the phone, so they name no disease.
@@ -105,7 +105,18 @@ const config: ExpoConfig = {
 };
 
 // Reminders are local, but expo-notifications always asks Apple for push.
-export default withEntitlementsPlist(config, (step) => {
+const withoutPush = withEntitlementsPlist(config, (step) => {
   delete step.modResults['aps-environment'];
+  return step;
+});
+
+// Some Android phones darken apps by force, which would change the vision chart's contrast.
+export default withAndroidStyles(withoutPush, (step) => {
+  step.modResults = AndroidConfig.Styles.assignStylesValue(step.modResults, {
+    add: true,
+    parent: AndroidConfig.Styles.getAppThemeGroup(),
+    name: 'android:forceDarkAllowed',
+    value: 'false',
+  });
   return step;
 });

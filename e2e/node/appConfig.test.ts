@@ -110,6 +110,11 @@ describe('a release build', () => {
     expect([config.ios.bundleIdentifier, config.android.package]).toEqual(['org.example.clinic', 'org.example.clinic']);
   });
 
+  test('does not let Android darken the vision chart by force', () => {
+    const theme = config._internal.modResults.android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+    expect(theme.item).toContainEqual({ $: { name: 'android:forceDarkAllowed' }, _: 'false' });
+  });
+
   test('allows no plain HTTP and no updates from outside', () => {
     expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false });
     expect(manifest.application[0].$['android:usesCleartextTraffic']).toBeUndefined();

@@ -20,7 +20,7 @@ const TASK_LOADERS: Partial<Record<TaskType, () => Promise<{ default: ComponentT
 
   cognition: () => import('../screens/tasks/CognitionScreen'),
 
-  // vision
+  vision: () => import('../screens/tasks/VisionScreen'),
 
   fatigueQ: () => import('../screens/tasks/FatigueScreen'),
   moodQ: () => import('../screens/tasks/MoodScreen'),

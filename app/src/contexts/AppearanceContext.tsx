@@ -48,11 +48,20 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
 
 export const useAppearance = (): Appearance => useContext(AppearanceContext);
 
+/** Draws its children in one palette, whatever the theme. */
+export function FixedPalette({ colors, children }: { colors: Palette; children: ReactNode }) {
+  const outer = useAppearance();
+  const appearance = useMemo(() => ({ ...outer, colors }), [outer, colors]);
+  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+}
+
 /** Makes a hook that returns the style sheet of the current theme. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Palette) => Styles) {
-  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheets = new Map<Palette, Styles>();
   return function useStyles(): Styles {
-    const { scheme, colors } = useAppearance();
-    return (sheets[scheme] ??= StyleSheet.create(build(colors)));
+    const { colors } = useAppearance();
+    const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
+    sheets.set(colors, sheet);
+    return sheet;
   };
 }

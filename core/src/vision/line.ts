@@ -19,10 +19,15 @@ export interface KeyPress {
 export interface LineEntry {
   answers: readonly { answer: Answer; by: AnswerMode }[];
   handedIn: boolean;
-  lastPress: KeyPress | null;
+  lastPress: Pick<KeyPress, 'key' | 'atMs'>;
 }
 
-export const EMPTY_ENTRY: LineEntry = { answers: [], handedIn: false, lastPress: null };
+/** A new line, brought up by a touch at `atMs`. */
+export const emptyEntry = (atMs: number): LineEntry => ({
+  answers: [],
+  handedIn: false,
+  lastPress: { key: 'next', atMs },
+});
 
 export const drawLetters = (seed: number): Letter[] => shuffled(LETTERS, seededRandom(seed)).slice(0, LETTERS_PER_LINE);
 
@@ -31,8 +36,11 @@ export const isFull = (entry: LineEntry): boolean => entry.answers.length === LE
 export const countCorrect = (entry: LineEntry, letters: readonly Letter[]): number =>
   entry.answers.filter(({ answer }, index) => answer === letters[index]).length;
 
-const isTremor = (press: KeyPress, last: KeyPress | null) =>
-  last !== null && press.atMs - last.atMs < (press.key === last.key ? SAME_KEY_GUARD_MS : ANY_KEY_GUARD_MS);
+function isTremor(press: KeyPress, last: LineEntry['lastPress']): boolean {
+  // `next` takes turns with other keys on one spot of the screen.
+  const sameSpot = press.key === last.key || press.key === 'next' || last.key === 'next';
+  return press.atMs - last.atMs < (sameSpot ? SAME_KEY_GUARD_MS : ANY_KEY_GUARD_MS);
+}
 
 export function pressKey(entry: LineEntry, press: KeyPress): LineEntry {
   const { key, by } = press;

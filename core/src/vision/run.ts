@@ -2,7 +2,7 @@ import type { Flag } from '../session/flags';
 import type { Outcome } from '../session/lifecycle';
 import { chartStep, startLine, type LineScores } from './chart';
 import type { Letter } from './letters';
-import { countCorrect, drawLetters, EMPTY_ENTRY, pressKey, type KeyPress, type LineEntry } from './line';
+import { countCorrect, drawLetters, emptyEntry, pressKey, type KeyPress, type LineEntry } from './line';
 import {
   ANSWER_MODES,
   CHARTS,
@@ -42,9 +42,7 @@ export interface VisionRun {
 }
 
 export type VisionEvent =
-  | { type: 'showChart' }
-  | { type: 'skipEye' }
-  | ({ type: 'key'; brightnessForced: boolean } & KeyPress);
+  { type: 'showChart'; atMs: number } | { type: 'skipEye' } | ({ type: 'key'; brightnessForced: boolean } & KeyPress);
 
 export const beginRun = (plan: VisionPlan): VisionRun => ({ plan, finished: plan.carried, skipped: [], reading: null });
 
@@ -82,7 +80,7 @@ function afterKey(run: VisionRun, reading: Reading, press: KeyPress, forcedNow: 
   if (!entry.handedIn) return { ...run, reading: { ...reading, entry, brightnessForced } };
   return moveOn(run, {
     chart: reading.chart,
-    entry: { ...EMPTY_ENTRY, lastPress: entry.lastPress },
+    entry: emptyEntry(press.atMs),
     scores: { ...reading.scores, [reading.line]: countCorrect(entry, reading.letters) },
     modes: [...reading.modes, ...entry.answers.map(({ by }) => by)],
     brightnessForced,
@@ -90,11 +88,11 @@ function afterKey(run: VisionRun, reading: Reading, press: KeyPress, forcedNow: 
 }
 
 export function stepRun(run: VisionRun, event: VisionEvent): VisionRun {
+  if (run.reading) return event.type === 'key' ? afterKey(run, run.reading, event, event.brightnessForced) : run;
   const chart = currentChart(run);
   if (!chart) return run;
-  if (run.reading) return event.type === 'key' ? afterKey(run, run.reading, event, event.brightnessForced) : run;
   if (event.type === 'showChart') {
-    return moveOn(run, { chart, entry: EMPTY_ENTRY, scores: {}, modes: [], brightnessForced: true });
+    return moveOn(run, { chart, entry: emptyEntry(event.atMs), scores: {}, modes: [], brightnessForced: true });
   }
   return event.type === 'skipEye' && canSkipEye(run) ? { ...run, skipped: [...run.skipped, chart.eye] } : run;
 }

@@ -10,9 +10,9 @@ export const CLEAR_MARGIN_MM = 10;
 export const GROUND_GREY = 179;
 export const letterGrey = (contrast: Contrast): number => ({ 1: 0, 0.025: 175, 0.0125: 177 })[contrast];
 
-export interface Display {
+export interface ScreenScale {
   pointsPerMm: number;
-  pixelsPerPoint: number;
+  pixelRatio: number;
 }
 
 /** Line 0 is the largest. */
@@ -24,15 +24,13 @@ export function letterHeightMm(line: number): number {
 }
 
 /** How many lines, from the largest, have strokes that this display can draw. */
-export function drawableLines({ pointsPerMm, pixelsPerPoint }: Display): number {
-  const strokePx = (line: number) => (letterHeightMm(line) / GRID_UNITS) * pointsPerMm * pixelsPerPoint;
+export function drawableLines({ pointsPerMm, pixelRatio }: ScreenScale): number {
+  const strokePx = (line: number) => (letterHeightMm(line) / GRID_UNITS) * pointsPerMm * pixelRatio;
   return Array.from({ length: LINE_COUNT }, (_, line) => strokePx(line)).filter((px) => px >= MIN_STROKE_PX).length;
 }
 
-/** In points. `x` and `y` are measured from the window's corner, where the pixel grid starts. */
+/** In points. Phones and browsers put its corner on a whole pixel. */
 export interface Area {
-  x: number;
-  y: number;
   width: number;
   height: number;
 }
@@ -61,19 +59,19 @@ export function chartHeight(pointsPerMm: number, width: number): number {
  * Centres a line at its true size. Letters never shrink or crowd: a line too wide for the area takes two rows, and
  * null means that even those do not fit. Each letter starts on a whole pixel, so it is drawn the same wherever it stands.
  */
-export function layOutLine(line: number, display: Display, area: Area): LineLayout | null {
-  const letterSize = letterHeightMm(line) * display.pointsPerMm;
+export function layOutLine(line: number, scale: ScreenScale, area: Area): LineLayout | null {
+  const letterSize = letterHeightMm(line) * scale.pointsPerMm;
   const rows = rowsThatFit(letterSize, area.width);
   if (!rows) return null;
 
-  const place = (index: number, count: number, start: number, length: number) => {
-    const inWindow = start + length / 2 + (2 * index - count + 0.5) * letterSize;
-    return Math.round(inWindow * display.pixelsPerPoint) / display.pixelsPerPoint - start;
+  const place = (index: number, count: number, length: number) => {
+    const points = length / 2 + (2 * index - count + 0.5) * letterSize;
+    return Math.round(points * scale.pixelRatio) / scale.pixelRatio;
   };
   const corners = rows.flatMap((count, row) =>
     Array.from({ length: count }, (_, column) => ({
-      x: place(column, count, area.x, area.width),
-      y: place(row, rows.length, area.y, area.height),
+      x: place(column, count, area.width),
+      y: place(row, rows.length, area.height),
     })),
   );
   return { letterSize, corners, rowCount: rows.length };

@@ -35,7 +35,7 @@ export function takeTest(start: VisionRun, readsLetter: (chart: ChartId, line: n
     (run = stepRun(run, { type: 'key', key, by: 'keypad', atMs: (atMs += 1000), brightnessForced: true }));
 
   while (currentChart(run)) {
-    run = stepRun(run, { type: 'showChart' });
+    run = stepRun(run, { type: 'showChart', atMs });
     const { chart, line, letters } = run.reading!;
     letters.forEach((letter, position) =>
       press(readsLetter(chart, line, position) ? letter : LETTERS.find((other) => other !== letter)!),
@@ -67,7 +67,10 @@ export function simulateObservers(seed: number, count: number, linesShown = LINE
       repeatAgain: sit(observer, repeat.run),
       fullAfterLoss: sit(worse),
       repeatAfterLoss: sit(worse, repeat.run),
-      guessing: sit(CHARTS.map(() => Infinity), repeat.run),
+      guessing: sit(
+        CHARTS.map(() => Infinity),
+        repeat.run,
+      ),
     };
   });
 
@@ -78,7 +81,13 @@ export function simulateObservers(seed: number, count: number, linesShown = LINE
       charts.map((chart) => person[a].scores[CHARTS.indexOf(chart)]! - person[b].scores[CHARTS.indexOf(chart)]!),
     );
   const biasAt = (contrast: number) =>
-    mean(differences('repeat', 'fullAgain', CHARTS.filter((chart) => chart.contrast === contrast)));
+    mean(
+      differences(
+        'repeat',
+        'fullAgain',
+        CHARTS.filter((chart) => chart.contrast === contrast),
+      ),
+    );
 
   return {
     answerRatio: answers('repeat') / answers('fullAgain'),

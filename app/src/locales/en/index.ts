@@ -14,4 +14,5 @@ export * from './questionnaire';
 export * from './reminders';
 export * from './summary';
 export * from './task';
+export * from './vision';
 export * from './walk';

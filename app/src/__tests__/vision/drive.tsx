@@ -1,0 +1,64 @@
+import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { LETTER_PATHS, LETTERS } from '@ms-monitoring/core/vision/letters';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
+import { Path } from 'react-native-svg';
+import { CALIBRATION } from '../../hooks/useCalibration';
+import VisionScreen from '../../screens/tasks/VisionScreen';
+import { renderScreen } from '../support/renderScreen';
+import { pass, stopClockInEachTest, until, untilText } from '../support/stillClock';
+import { resetFakes } from './fakes';
+
+stopClockInEachTest();
+beforeEach(() => {
+  resetFakes();
+  AppState.currentState = 'active';
+  AccessibilityInfo.isInvertColorsEnabled = async () => false;
+});
+
+export async function tap(name, role = 'button') {
+  await pass(1000);
+  await until(() => screen.queryByRole(role, { name, disabled: false }));
+  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+/** Opens the intro of a patient who scored 0 last time, so no practice is due, as far as the choice of how to answer. */
+export async function openIntro(Screen = VisionScreen) {
+  const { width, height, scale } = Dimensions.get('screen');
+  const calibration = { pointsPerMm: 6.2, display: { pixelRatio: scale, shortSidePt: Math.min(width, height) } };
+  const sessions = [syntheticSession('vision', { score: [0, 0, 0, 0, 0, 0] })];
+  const view = await renderScreen(Screen, { sessions, settings: [[CALIBRATION, calibration]] });
+  for (let step = 0; step < 3; step++) await tap('Next');
+  await pass(1000);
+  return view;
+}
+
+export async function startTest({ answers = 'I tap the letters', Screen = VisionScreen } = {}) {
+  const view = await openIntro(Screen);
+  await tap(new RegExp(answers), 'radio');
+  await tap('Next');
+  await tap('Start');
+  await untilText('Cover your left eye');
+  return view;
+}
+
+export async function showLetters() {
+  await tap('Show the letters');
+  fireEvent(screen.getByTestId('chart-area'), 'layout', { nativeEvent: { layout: { width: 390, height: 400 } } });
+}
+
+export const lettersShown = () =>
+  within(screen.getByTestId('letter-line'))
+    .UNSAFE_getAllByType(Path)
+    .map(({ props }) => LETTERS.find((letter) => LETTER_PATHS[letter] === props.d));
+
+export async function seeNothing() {
+  await showLetters();
+  for (let letter = 0; letter < 5; letter++) await tap('Can’t see');
+  await tap('Next line');
+}
+
+export async function skipEye() {
+  await tap('Skip this eye');
+  await tap('Skip it');
+}

@@ -1,0 +1,55 @@
+import { CHARTS, isSameChart, type ChartId } from '@ms-monitoring/core/vision/schema';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../../hooks/useConfirm';
+import { ActionButton } from '../common/ActionButton';
+import { IconLine } from '../common/IconLine';
+import { Notice } from '../common/Notice';
+import { Page } from '../common/Page';
+import { ProgressTrack } from '../common/ProgressTrack';
+import { StepHeading } from '../common/StepHeading';
+import { CoverPicture } from './Pictures';
+
+const CONTRAST_NAMES = { 1: 'full', 0.025: 'low', 0.0125: 'faint' } as const;
+
+interface RestPageProps {
+  chart: ChartId;
+  action: ReactNode;
+  brightnessForced: boolean;
+  onShow: () => void;
+  onSkipEye?: () => void;
+}
+
+/** Comes before every chart, for as long as the patient likes. */
+export function RestPage({ chart, action, brightnessForced, onShow, onSkipEye }: RestPageProps) {
+  const { t } = useTranslation();
+  const { confirm, dialog } = useConfirm();
+  const place = { step: CHARTS.findIndex((each) => isSameChart(each, chart)) + 1, total: CHARTS.length };
+  const contrast = CONTRAST_NAMES[chart.contrast];
+
+  async function askToSkip() {
+    const question = { title: t(`vision.skipTitle.${chart.eye}`), message: t('vision.skipMessage') };
+    if (await confirm({ ...question, confirmLabel: t('vision.skipConfirm') })) onSkipEye?.();
+  }
+
+  return (
+    <Page
+      title={t('vision.chartOf', place)}
+      action={action}
+      footer={
+        <>
+          <ActionButton label={t('vision.showLetters')} onPress={onShow} />
+          {onSkipEye && <ActionButton kind="quiet" label={t('vision.skipEye')} onPress={askToSkip} />}
+        </>
+      }
+    >
+      <ProgressTrack value={place.step} total={place.total} label={t('vision.chartOf', place)} />
+      <StepHeading title={t(`vision.cover.${chart.eye}`)} subtitle={t(`vision.coming.${contrast}`)} />
+      {!brightnessForced && <Notice icon="sunny-outline" message={t('vision.setBrightness')} />}
+      <CoverPicture reading={chart.eye} />
+      <IconLine icon="resize-outline" text={t('vision.keepDistance')} />
+      <IconLine icon="cafe-outline" text={t('vision.rest')} />
+      {dialog}
+    </Page>
+  );
+}

@@ -1,0 +1,53 @@
+import { ANSWER_MODES, type AnswerMode } from '@ms-monitoring/core/vision/schema';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSetting } from '../../hooks/useSetting';
+import { askForMicrophone, canRecogniseSpeech } from '../../services/speech';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Notice } from '../common/Notice';
+import { PickOne } from '../common/Pills';
+import { SettingsLink } from '../common/SettingsLink';
+import type { IntroStep } from '../task/TaskIntro';
+import { ANSWER_MODE } from './settings';
+
+/** The intro step that chooses how to answer. The microphone is asked for only on leaving it with speech chosen. */
+export function useAnswerStep(): { mode: AnswerMode; step: IntroStep } {
+  const { t } = useTranslation();
+  const [remembered, remember] = useSetting(ANSWER_MODE);
+  const [chosen, choose] = useState(remembered);
+  const [refused, setRefused] = useState(false);
+  const { data: canSpeak } = useQuery({ queryKey: ['speech'], queryFn: canRecogniseSpeech, networkMode: 'always' });
+  const mode = chosen === 'speech' && canSpeak === false ? 'companion' : chosen;
+
+  async function onNext() {
+    const allowed = mode !== 'speech' || (await askForMicrophone());
+    setRefused(!allowed);
+    // If this is not stored, the only cost is choosing again next time.
+    if (allowed) remember(mode).catch(() => undefined);
+    return allowed;
+  }
+
+  const content = (
+    <>
+      <PickOne
+        label={t('vision.answerTitle')}
+        options={ANSWER_MODES.filter((option) => option !== 'speech' || canSpeak)}
+        labelOf={(option) => t(`vision.modes.${option}`)}
+        value={mode}
+        onChange={choose}
+      />
+      <Card>
+        <AppText>{t(`vision.modeHelp.${mode}`)}</AppText>
+      </Card>
+      {refused && mode === 'speech' && (
+        <Notice tone="bad" title={t('vision.microphoneTitle')} message={t('vision.microphoneMessage')}>
+          <SettingsLink directions={t('vision.microphoneDirections')} />
+        </Notice>
+      )}
+      {canSpeak === false && <AppText tone="muted">{t('vision.noSpeech')}</AppText>}
+    </>
+  );
+  return { mode, step: { title: t('vision.answerTitle'), content, ready: canSpeak !== undefined, onNext } };
+}

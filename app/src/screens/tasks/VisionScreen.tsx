@@ -1,0 +1,109 @@
+import { chartsToCarry } from '@ms-monitoring/core/vision/earlier';
+import { drawableLines } from '@ms-monitoring/core/vision/stimulus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { MeasureAgain, useCalibrationSteps } from '../../components/calibration/CalibrationStep';
+import { Card } from '../../components/common/Card';
+import { IconLine } from '../../components/common/IconLine';
+import { Notice } from '../../components/common/Notice';
+import { ToggleRow } from '../../components/common/ToggleRow';
+import { CallButton } from '../../components/profile/CallButton';
+import { TaskFrame } from '../../components/task/TaskFrame';
+import { ChartPicture, CoverPicture, DistancePicture } from '../../components/vision/Pictures';
+import { KEPT_CHARTS } from '../../components/vision/settings';
+import { useAnswerStep } from '../../components/vision/useAnswerStep';
+import { useScreenScale } from '../../components/vision/useScreenScale';
+import { VisionPractice } from '../../components/vision/VisionPractice';
+import { VisionTest } from '../../components/vision/VisionTest';
+import { useSessions } from '../../hooks/useSessions';
+import { useSetting } from '../../hooks/useSetting';
+
+export default function VisionScreen() {
+  const { t } = useTranslation();
+  const calibrationSteps = useCalibrationSteps();
+  const { mode, step: answerStep } = useAnswerStep();
+  const { scale, holds } = useScreenScale();
+  const sessions = useSessions('vision');
+  const [kept] = useSetting(KEPT_CHARTS);
+  const [carryOn, setCarryOn] = useState(true);
+
+  // Asked afresh at Start, since the hour may have run out while the intro was open.
+  const carriable = () =>
+    chartsToCarry(
+      kept,
+      sessions ?? [],
+      { pointsPerMm: scale.pointsPerMm, linesShown: drawableLines(scale) },
+      Date.now(),
+    );
+  const carriableCount = carriable().length;
+
+  return (
+    <TaskFrame
+      taskType="vision"
+      steps={[
+        {
+          title: t('vision.introTitle'),
+          subtitle: t('vision.introSubtitle'),
+          content: (
+            <>
+              <Notice icon="warning-outline" title={t('vision.urgentTitle')} message={t('vision.urgentMessage')}>
+                <CallButton to="team" />
+              </Notice>
+              <ChartPicture />
+            </>
+          ),
+        },
+        ...calibrationSteps,
+        {
+          title: t('vision.distanceTitle'),
+          subtitle: t('vision.distanceSubtitle'),
+          content: (
+            <Card>
+              <DistancePicture />
+              <IconLine icon="resize-outline" text={t('vision.distanceTip')} />
+              <IconLine icon="phone-portrait-outline" text={t('vision.propTip')} />
+            </Card>
+          ),
+        },
+        {
+          title: t('vision.coverTitle'),
+          subtitle: t('vision.coverSubtitle'),
+          content: (
+            <Card>
+              <CoverPicture reading="right" />
+              <IconLine icon="eye-outline" text={t('vision.coverTip')} />
+              <IconLine icon="help-circle-outline" text={t('vision.guessTip')} />
+            </Card>
+          ),
+        },
+        answerStep,
+      ]}
+      conditions={[
+        { icon: 'sunny-outline', text: t(Platform.OS === 'web' ? 'vision.brightnessByHand' : 'vision.brightnessAuto') },
+        { icon: 'moon-outline', text: t('vision.filters') },
+        { icon: 'glasses-outline', text: t('vision.glasses') },
+        { icon: 'home-outline', text: t('vision.indoors') },
+        { icon: 'resize-outline', text: t('vision.measured') },
+      ]}
+      readyExtra={
+        <>
+          {carriableCount > 0 && (
+            <Card>
+              <ToggleRow
+                label={t('vision.carryOn', { count: carriableCount })}
+                hint={t('vision.carryOnHint')}
+                value={carryOn}
+                onChange={setCarryOn}
+              />
+            </Card>
+          )}
+          <MeasureAgain />
+        </>
+      }
+      canStart={holds && sessions !== undefined}
+      practice={(practice) => <VisionPractice {...practice} scale={scale} mode={mode} />}
+      test={(run) => <VisionTest run={run} scale={scale} mode={mode} carried={carryOn ? carriable() : []} />}
+    />
+  );
+}

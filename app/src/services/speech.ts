@@ -1,0 +1,91 @@
+import type { Guess } from '@ms-monitoring/core/vision/spoken';
+import { getLocales } from 'expo-localization';
+import { ExpoSpeechRecognitionModule as recogniser } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
+
+const SILENCE_ERRORS = ['no-speech', 'speech-timeout', 'aborted'];
+
+export interface Listener {
+  expectedWords: readonly string[];
+  /** No guesses means speech that was not understood. `spokenAtMs` is on the clock of `performance.now()`. */
+  onHeard: (guesses: Guess[], spokenAtMs: number) => void;
+  onFailed: () => void;
+}
+
+/**
+ * The English that this phone recognises by itself, or null. Where on-device recognition is missing, the library drops
+ * the request for it and sends the sound to a server, so this is checked before the microphone opens.
+ */
+async function onDeviceLanguage(): Promise<string | null> {
+  try {
+    if (!recogniser.supportsOnDeviceRecognition()) return null;
+    // Empty up to Android 12, where the library cannot insist on the on-device recogniser.
+    const { installedLocales } = await recogniser.getSupportedLocales({});
+    const english = installedLocales.filter((locale) => locale.startsWith('en-'));
+    const own = english.find((locale) => locale === getLocales()[0]?.languageTag);
+    // iOS answers the first question only for the phone's own language.
+    return own ?? (Platform.OS === 'android' ? english[0] : null) ?? null;
+  } catch {
+    return null;
+  }
+}
+
+export const canRecogniseSpeech = async (): Promise<boolean> => (await onDeviceLanguage()) !== null;
+
+/** Only the microphone: iOS's separate speech permission is for recognition on Apple's servers. */
+export const askForMicrophone = async (): Promise<boolean> =>
+  (await recogniser.requestMicrophonePermissionsAsync()).granted;
+
+/** Reports one short utterance after another, until the returned function is called. */
+export function listen({ expectedWords, onHeard, onFailed }: Listener): () => void {
+  let stopped = false;
+  let opened = false;
+  let spokenAtMs: number | null = null;
+
+  function stop() {
+    if (stopped) return;
+    stopped = true;
+    subscriptions.forEach((subscription) => subscription.remove());
+    if (opened) recogniser.abort();
+  }
+
+  function fail() {
+    if (stopped) return;
+    stop();
+    onFailed();
+  }
+
+  async function open() {
+    const lang = await onDeviceLanguage();
+    if (stopped) return;
+    if (!lang) return fail();
+    opened = true;
+    spokenAtMs = performance.now();
+    recogniser.start({
+      lang,
+      requiresOnDeviceRecognition: true,
+      continuous: false,
+      interimResults: false,
+      maxAlternatives: 3,
+      contextualStrings: [...expectedWords],
+      iosTaskHint: 'confirmation',
+    });
+  }
+
+  // iOS 18 can report one utterance as final twice.
+  function reportOnce(guesses: Guess[]) {
+    const atMs = spokenAtMs;
+    spokenAtMs = null;
+    if (atMs !== null) onHeard(guesses, atMs);
+  }
+
+  const subscriptions = [
+    recogniser.addListener('speechstart', () => (spokenAtMs &&= performance.now())),
+    recogniser.addListener('result', ({ isFinal, results }) => isFinal && reportOnce(results)),
+    recogniser.addListener('nomatch', () => reportOnce([])),
+    recogniser.addListener('error', ({ error }) => SILENCE_ERRORS.includes(error) || fail()),
+    recogniser.addListener('end', () => opened && open().catch(fail)),
+  ];
+  open().catch(fail);
+  return stop;
+}
