@@ -49,7 +49,8 @@ test('a clinician opens a patient by keyboard, reviews, numbers and downloads th
   await expect(rowsOf(page).first()).toContainText('High mood score');
   await inspect(page, 'patients-desk');
 
-  await rowsOf(page).first().press('Enter');
+  await rowsOf(page).nth(1).press('ArrowUp');
+  await page.keyboard.press('Enter');
   await expect(page).toHaveURL(new RegExp(`/app/patients/${patient.id}$`));
   await expect(page.getByRole('heading', { name: 'Synthetic Patient' })).toBeVisible();
   await inspect(page, 'patient-desk');

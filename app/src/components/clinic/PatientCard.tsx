@@ -1,6 +1,7 @@
 import type { PatientRow } from '@ms-monitoring/core/api/clinic';
-import { memo } from 'react';
+import { memo, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
 import { formatInstant } from '../../services/format';
@@ -14,10 +15,26 @@ interface PatientCardProps {
   patient: PatientRow;
   timeZone: string;
   selected: boolean;
+  /** False while another row is open, so that Tab goes straight on to its record. */
+  tabStop: boolean;
   onOpen: (id: string) => void;
 }
 
-export const PatientCard = memo(function PatientCard({ patient, timeZone, selected, onOpen }: PatientCardProps) {
+function moveWithArrows(event: KeyboardEvent<HTMLElement>) {
+  const { nextElementSibling, previousElementSibling } = event.currentTarget;
+  const neighbour = { ArrowDown: nextElementSibling, ArrowUp: previousElementSibling }[event.key];
+  if (!(neighbour instanceof HTMLElement)) return;
+  event.preventDefault();
+  neighbour.focus();
+}
+
+export const PatientCard = memo(function PatientCard({
+  patient,
+  timeZone,
+  selected,
+  tabStop,
+  onOpen,
+}: PatientCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { id, initials, reference, lastSessionAt } = patient;
@@ -25,6 +42,7 @@ export const PatientCard = memo(function PatientCard({ patient, timeZone, select
     <TappableCard
       testID="patient-row"
       aria-current={selected}
+      {...(Platform.OS === 'web' && { tabIndex: tabStop ? 0 : -1, onKeyDown: moveWithArrows })}
       onPress={() => onOpen(id)}
       style={[styles.card, selected && styles.selected]}
     >

@@ -21,6 +21,7 @@ export function PatientList({ timeZone, selectedId, onOpen }: PatientListProps) 
   const [view, setView] = useState<ListView>('priority');
   const { field, query } = useSearch();
   const { list, rows, outOfOrder, refreshAndSort } = usePatientList(view, query);
+  const noneSelected = !rows.some(({ id }) => id === selectedId);
 
   function withoutRows() {
     if (!list.data) return list.isError ? <LoadFailure error={list.error} onRetry={list.refetch} /> : <LoadingCards />;
@@ -51,6 +52,7 @@ export function PatientList({ timeZone, selectedId, onOpen }: PatientListProps) 
           patient={patient}
           timeZone={timeZone}
           selected={patient.id === selectedId}
+          tabStop={patient.id === selectedId || noneSelected}
           onOpen={onOpen}
         />
       ))}

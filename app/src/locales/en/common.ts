@@ -18,6 +18,7 @@ export const common = {
   off: 'Off',
   notTested: 'Not tested',
   valueWithUnit: '{{value}} {{unit}}',
+  listSeparator: ', ',
   labelled: '{{label}}: {{value}}',
   stepOf: 'Step {{step, number}} of {{total, number}}',
   secondsRange: '{{from, number}}–{{to, number}} s',
