@@ -1,15 +1,14 @@
+import type { Facility } from '@ms-monitoring/core/api/account';
 import { useTranslation } from 'react-i18next';
 import { usePatientRecord } from '../../hooks/usePatientRecord';
 import { Page } from '../common/Page';
 import { EmptyState, LoadFailure, LoadingCards } from '../common/States';
-import { DownloadCard } from './DownloadCard';
 import { Freshness } from './Freshness';
-import { RecordSummary } from './RecordSummary';
-import { ScheduleCard } from './ScheduleCard';
+import { RecordContent } from './RecordContent';
 
-const RECORD_WIDTH = 1000;
+const RECORD_WIDTH = 1200;
 
-export function PatientRecordPage({ id, timeZone, onBack }: { id: string; timeZone: string; onBack?: () => void }) {
+export function PatientRecordPage({ id, facility, onBack }: { id: string; facility: Facility; onBack?: () => void }) {
   const { t } = useTranslation();
   const { record, reload } = usePatientRecord(id);
   const { data } = record;
@@ -35,15 +34,7 @@ export function PatientRecordPage({ id, timeZone, onBack }: { id: string; timeZo
       maxWidth={RECORD_WIDTH}
       pinned={<Freshness query={record} onRefresh={reload} />}
     >
-      {data ? (
-        <>
-          <RecordSummary record={data} timeZone={timeZone} reload={reload} />
-          <ScheduleCard schedule={data.detail.schedule} reload={reload} />
-          <DownloadCard detail={data.detail} />
-        </>
-      ) : (
-        withoutRecord()
-      )}
+      {data ? <RecordContent record={data} facility={facility} reload={reload} /> : withoutRecord()}
     </Page>
   );
 }

@@ -16,7 +16,7 @@ const LIST_WIDTH = 380;
 export function PatientsScreen({ route, navigation }: TabProps<'Patients'>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const timeZone = useAuth().account?.facility?.timezone ?? 'UTC';
+  const facility = useAuth().account?.facility;
   const textScale = useTextScale();
   const atDesk = useWindowDimensions().width >= DESK_WIDTH * textScale;
   const id = route.params?.id;
@@ -30,16 +30,17 @@ export function PatientsScreen({ route, navigation }: TabProps<'Patients'>) {
   );
   const back = () => (navigation.canGoBack() ? navigation.goBack() : navigation.setParams({ id: undefined }));
 
+  if (!facility) return null;
   return (
     <View style={styles.panes}>
       {(atDesk || !id) && (
         <View style={atDesk ? [styles.side, { width: LIST_WIDTH * textScale }] : styles.main}>
-          <PatientList timeZone={timeZone} selectedId={id} onOpen={open} />
+          <PatientList timeZone={facility.timezone} selectedId={id} onOpen={open} />
         </View>
       )}
       {id && (
         <View style={styles.main}>
-          <PatientRecordPage key={id} id={id} timeZone={timeZone} onBack={atDesk ? undefined : back} />
+          <PatientRecordPage key={id} id={id} facility={facility} onBack={atDesk ? undefined : back} />
         </View>
       )}
       {atDesk && !id && (
