@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS, TOUCH_TARGET } from '../../constants/metrics';
+import { TOUCH_TARGET } from '../../constants/metrics';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { feelTap } from '../../services/haptics';
 
@@ -43,7 +43,7 @@ export function Tappable({ onPress, style, role = 'button', disabled, ...rest }:
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, borderRadius: RADIUS.button, justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   pressed: { opacity: 0.8 },
   shrunk: { transform: [{ scale: 0.97 }] },
   disabled: { opacity: 0.45 },
