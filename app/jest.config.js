@@ -3,6 +3,7 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/__tests__/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     '/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|d3-|internmap))',
     '/node_modules/react-native-reanimated/plugin/',

@@ -13,15 +13,11 @@ export const TASK_ICONS: Record<TaskType, IconName> = {
 };
 
 /** On web each is a script of its own, which staff never download. */
-const TASK_LOADERS: Partial<Record<TaskType, () => Promise<{ default: ComponentType }>>> = {
+const TASK_LOADERS: Record<TaskType, () => Promise<{ default: ComponentType }>> = {
   walk: () => import('../screens/tasks/WalkScreen'),
-
   dexterity: () => import('../screens/tasks/DexterityScreen'),
-
   cognition: () => import('../screens/tasks/CognitionScreen'),
-
   vision: () => import('../screens/tasks/VisionScreen'),
-
   fatigueQ: () => import('../screens/tasks/FatigueScreen'),
   moodQ: () => import('../screens/tasks/MoodScreen'),
 };
@@ -29,7 +25,7 @@ const TASK_LOADERS: Partial<Record<TaskType, () => Promise<{ default: ComponentT
 export const taskScriptQuery = (taskType: TaskType) =>
   queryOptions({
     queryKey: ['taskScript', taskType],
-    queryFn: async () => (await TASK_LOADERS[taskType]?.())?.default ?? null,
+    queryFn: async () => (await TASK_LOADERS[taskType]()).default,
     staleTime: Infinity,
     gcTime: Infinity,
   });

@@ -1,4 +1,4 @@
-import type { ConsentChoices } from '@ms-monitoring/core/api/account';
+import type { Purpose } from '@ms-monitoring/core/api/account';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import { DEFAULT_SCHEDULE, type ScheduleEntry } from '@ms-monitoring/core/schedule';
 import { DueSummary } from './dueSummary';
@@ -7,8 +7,6 @@ import { SessionStore } from './sessionStore';
 import { SettingStore } from './settings';
 import { StoredValue } from './storedValue';
 import type { Vault } from './vault';
-
-export type Purpose = keyof ConsentChoices;
 
 interface DownloadMark {
   cursor?: string;

@@ -4,7 +4,9 @@ import { JoinScreen } from '../screens/account/JoinScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { TaskScreen } from '../screens/home/TaskScreen';
+import { DeletionScreen } from '../screens/profile/DeletionScreen';
 import { HelpScreen } from '../screens/profile/HelpScreen';
+import { MyDataScreen } from '../screens/profile/MyDataScreen';
 import { RemindersScreen } from '../screens/profile/RemindersScreen';
 import { LoadingPage, RoleStack, RoleTabs, Stack, Tab } from './navigators';
 
@@ -27,6 +29,8 @@ export function PatientNavigator() {
         <Stack.Screen name="Task" component={TaskScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Join" component={JoinScreen} />
         <Stack.Screen name="Reminders" component={RemindersScreen} />
+        <Stack.Screen name="MyData" component={MyDataScreen} />
+        <Stack.Screen name="Deletion" component={DeletionScreen} />
         <Stack.Screen name="Help" component={HelpScreen} />
       </RoleStack>
     </PatientProvider>

@@ -33,7 +33,9 @@ export const facilitySchema = z.object({
 export type Facility = z.infer<typeof facilitySchema>;
 
 const choices = { monitoring: z.boolean(), sharing: z.boolean(), reminders: z.boolean() };
-export type ConsentChoices = Record<keyof typeof choices, boolean>;
+export type Purpose = keyof typeof choices;
+export const PURPOSES = Object.keys(choices) as Purpose[];
+export type ConsentChoices = Record<Purpose, boolean>;
 
 export const consentSchema = z.object({
   id: z.uuid(),

@@ -19,9 +19,7 @@ export function DownloadCard({ detail: { id, reference } }: { detail: PatientDet
   const download = useMutation({
     async mutationFn({ format, extension, mimeType }: (typeof FILES)[number]) {
       const text = await api('downloadResults', { params: { id }, query: { format } });
-      // Decoding the reply drops the byte-order mark by which spreadsheets know UTF-8.
-      const mark = format === 'csv' && !text.startsWith('\ufeff') ? '\ufeff' : '';
-      await shareFile({ name: `results-${reference}.${extension}`, mimeType, text: mark + text });
+      await shareFile({ name: `results-${reference}.${extension}`, mimeType, text });
     },
   });
   return (

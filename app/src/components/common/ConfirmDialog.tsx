@@ -12,12 +12,15 @@ export interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** Makes declining the main button. */
+  defaultsToNo?: boolean;
 }
 
 export function ConfirmDialog({ question, onAnswer }: { question: Question; onAnswer: (confirmed: boolean) => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive } = question;
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive, defaultsToNo } = question;
+  const confirmKind = destructive ? 'destructive' : defaultsToNo ? 'secondary' : 'main';
   return (
     <Modal transparent aria-label={title} onRequestClose={() => onAnswer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
@@ -26,12 +29,12 @@ export function ConfirmDialog({ question, onAnswer }: { question: Question; onAn
             {title}
           </AppText>
           <AppText>{message}</AppText>
-          <ActionButton kind="secondary" label={cancelLabel} onPress={() => onAnswer(false)} />
           <ActionButton
-            kind={destructive ? 'destructive' : 'main'}
-            label={confirmLabel}
-            onPress={() => onAnswer(true)}
+            kind={defaultsToNo ? 'main' : 'secondary'}
+            label={cancelLabel}
+            onPress={() => onAnswer(false)}
           />
+          <ActionButton kind={confirmKind} label={confirmLabel} onPress={() => onAnswer(true)} />
         </View>
       </ScrollView>
       <SwitcherCover />

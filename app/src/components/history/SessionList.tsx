@@ -47,7 +47,7 @@ const SessionRow = memo(function SessionRow({ session, at, timeZone, onOpen }: S
     sharing !== 'synced' && <Badge key="sharing" icon={SHARING_ICONS[sharing]} label={t(`sharing.${sharing}`)} />,
   ].filter(Boolean);
   return (
-    <Tappable onPress={() => onOpen(session.id)} style={styles.row}>
+    <Tappable testID="session-row" onPress={() => onOpen(session.id)} style={styles.row}>
       <Column gap="hair" grow>
         <AppText variant={reason ? 'body' : 'strong'}>{reason ? t('history.attempt') : leadScoreText(session)}</AppText>
         {reason && <AppText variant="caption">{reasonText(reason)}</AppText>}

@@ -43,6 +43,7 @@ export const consent = {
   sharing: 'Sharing with the care team',
   sharingPurpose:
     'Your results are sent, encrypted, to the clinicians at {{facility}} for use in your care. Their dashboard needs this.',
+  yourFacility: 'Any facility that you join',
   noBackup: 'Without sharing, results stay on this phone only and have no backup.',
   reminders: 'Reminders (optional)',
   remindersPurpose: 'This phone tells you when something is due. Reminders say nothing about your health.',

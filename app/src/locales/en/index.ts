@@ -9,6 +9,7 @@ export * from './flags';
 export * from './history';
 export * from './home';
 export * from './measures';
+export * from './privacy';
 export * from './profile';
 export * from './questionnaire';
 export * from './reminders';

@@ -18,6 +18,11 @@ export const profile = {
   heightValue: '{{cm}} cm',
   saveHeight: 'Save height',
   saveName: 'Save name',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'You can sign in again with a one-time code or a passkey.',
+  signOutUnsent_one: '{{count, number}} result has not been sent. It stays on this phone for your next sign-in here.',
+  signOutUnsent_other:
+    '{{count, number}} results have not been sent. They stay on this phone for your next sign-in here.',
   detailsNote: 'Earlier results keep the hand and height that they used.',
 } as const;
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { CONSENT_VERSION, type Account, type ConsentChoices } from '@ms-monitoring/core/api/account';
+import { CONSENT_VERSION, PURPOSES, type Account, type ConsentChoices } from '@ms-monitoring/core/api/account';
 import { ROUTES } from '@ms-monitoring/core/api/routes';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -16,7 +16,6 @@ import { ToggleRow } from '../../components/common/ToggleRow';
 import { useAuth } from '../../contexts/AuthContext';
 import { api } from '../../services/api';
 
-const PURPOSES = ['monitoring', 'sharing', 'reminders'] as const;
 const NOTHING: ConsentChoices = { monitoring: false, sharing: false, reminders: false };
 
 interface ConsentScreenProps {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SignOutButton } from '../../components/account/SignOutButton';
 import { AppText } from '../../components/common/AppText';
 import { Overline } from '../../components/common/Card';
 import { Column } from '../../components/common/Layout';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
 import { PickOne } from '../../components/common/Pills';
+import { SignOutRow } from '../../components/profile/SignOutRow';
 import { PROFILE_MENU } from '../../config/profileMenu';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { THEME_CHOICES, themedStyles, useAppearance } from '../../contexts/AppearanceContext';
@@ -69,7 +69,7 @@ export function ProfileScreen() {
           onChange={(option) => choose(option).catch((error: unknown) => notify(errorText(error), 'error'))}
         />
       </Column>
-      <SignOutButton kind="quiet" />
+      <SignOutRow />
     </Page>
   );
 }

@@ -18,3 +18,6 @@ export class ApiError extends Error {
 
 export const isApiError = (error: unknown, ...codes: ApiErrorCode[]): error is ApiError =>
   error instanceof ApiError && (codes.length === 0 || codes.includes(error.code));
+
+/** The request was fine, and may work later. */
+export const isOutage = (error: unknown): boolean => isApiError(error, 'unreachable', 'unavailable', 'serverError');

@@ -1,10 +1,8 @@
-import { CONSENT_VERSION, type ConsentChoices } from '@ms-monitoring/core/api/account';
+import { CONSENT_VERSION, type ConsentChoices, type Purpose } from '@ms-monitoring/core/api/account';
 import { withoutDelivery } from '../../data/localSession';
-import type { PatientStore, Purpose } from '../../data/patientStore';
+import type { PatientStore } from '../../data/patientStore';
 import { notSharedRecord, pendingRecord } from '../../data/sessionRecord';
 import type { PatientLink } from '../auth/authSession';
-
-export const PURPOSES: readonly Purpose[] = ['monitoring', 'sharing', 'reminders'];
 
 const choicesWhere = (isOn: (purpose: Purpose) => boolean): ConsentChoices => ({
   monitoring: isOn('monitoring'),

@@ -1,4 +1,4 @@
-import type { Account, ConsentChoices } from '@ms-monitoring/core/api/account';
+import { PURPOSES, type Account, type ConsentChoices } from '@ms-monitoring/core/api/account';
 import { DAY_MS } from '@ms-monitoring/core/calendar';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import type { ScheduleFacts } from '@ms-monitoring/core/schedule';
@@ -12,7 +12,7 @@ import { Observable } from '../../data/observable';
 import { patientStoreIn, type PatientStore } from '../../data/patientStore';
 import { notSharedRecord, pendingRecord } from '../../data/sessionRecord';
 import type { PatientLink } from '../auth/authSession';
-import { ConsentKeeper, PURPOSES } from './consent';
+import { ConsentKeeper } from './consent';
 import { SyncLoop } from './syncLoop';
 
 const UNSENT_TOO_LONG_MS = 7 * DAY_MS;

@@ -1,0 +1,72 @@
+export const myData = {
+  consent: 'Consent',
+  purposes: { monitoring: 'Monitoring', sharing: 'Sharing with the care team', reminders: 'Reminders' },
+  lastChanged: 'Last changed {{date}}',
+  withdrawalPending: 'Your withdrawal holds on this phone. The server is told as soon as there is a connection.',
+  notShared_one: '{{count, number}} result is not shared. It is only on this phone and has no backup.',
+  notShared_other: '{{count, number}} results are not shared. They are only on this phone and have no backup.',
+  sendNow: 'Send to my care team',
+  switchOn: {
+    monitoring: { title: 'Start monitoring again?', confirm: 'I agree' },
+    sharing: { title: 'Share with your care team?', confirm: 'Share my results' },
+  },
+  reappear: 'Any results that you shared before will reappear for them.',
+  switchOff: {
+    monitoring: {
+      title: 'Withdraw your consent?',
+      message:
+        'Tests, reminders and sharing stop, and your care team no longer sees your results. You keep your history, and can still export or delete it.',
+      confirm: 'Withdraw consent',
+    },
+    sharing: {
+      title: 'Stop sharing?',
+      message:
+        'Your care team no longer sees your results, earlier ones included. New results stay on this phone and have no backup.',
+      confirm: 'Stop sharing',
+    },
+  },
+  sendTitle_one: 'Send {{count, number}} result that is not shared?',
+  sendTitle_other: 'Send {{count, number}} results that are not shared?',
+  sendMessage: 'What you took while sharing was off stays on this phone unless you send it.',
+  send: 'Yes, send',
+  keep: 'No, keep on this phone',
+
+  accessLog: 'Who has opened my record',
+  nobody: 'Nobody has opened it yet.',
+  accessed: { viewed: 'Opened {{date}}', exported: 'Downloaded {{date}}' },
+
+  export: 'Export',
+  exportHint: 'Everything held about you, as a JSON file',
+  exporting: 'Preparing your file',
+  exportOfflineTitle: 'The server could not be reached',
+  exportOffline: 'You can export what is on this phone. Your consent records and access log would be missing.',
+  exportPhoneOnly: 'Export this phone only',
+} as const;
+
+export const deletion = {
+  title: 'Request deletion',
+  heading: 'Delete your account and data',
+  access: 'Your care team loses access at once, and you are signed out everywhere.',
+  phone: 'This phone is wiped now, and your other devices when they next connect.',
+  server: 'The server erases your data within 30 days.',
+  care: 'Your usual care is not affected. Copies that your facility has put in its own records stay there.',
+  exportFirst: 'This cannot be undone, so you may want a copy first.',
+  everything: {
+    action: 'Delete my data',
+    title: 'Delete everything?',
+    message: 'Your account and all your results will be erased for good.',
+    confirm: 'Delete everything',
+    done: 'Your deletion request was received, and this device has been wiped.',
+  },
+  offlineTitle: 'The server has not confirmed your request',
+  offline:
+    'Try again with a connection. Meanwhile you can wipe this phone only: the server would keep your data, and your care team their access.',
+  thisPhone: {
+    action: 'Wipe this phone only',
+    title: 'Wipe this phone?',
+    message:
+      'You will be signed out. Results and withdrawals of consent that have not reached the server will be lost.',
+    confirm: 'Wipe it',
+    done: 'This device has been wiped. Sign in again to have the rest deleted.',
+  },
+} as const;

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '../../components/common/MenuRow';
+import { Page } from '../../components/common/Page';
+import { AccessLogCard } from '../../components/privacy/AccessLogCard';
+import { ConsentCard } from '../../components/privacy/ConsentCard';
+import { ExportRow } from '../../components/privacy/ExportRow';
+import { useConsentChange } from '../../components/privacy/useConsentChange';
+import { usePatient } from '../../contexts/PatientContext';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function MyDataScreen({ navigation }: ScreenProps<'MyData'>) {
+  const { t } = useTranslation();
+  const { consent } = usePatient();
+  const change = useConsentChange();
+
+  return (
+    <Page title={t('profile.rows.MyData')} onBack={navigation.goBack}>
+      <ConsentCard change={change} />
+      <AccessLogCard />
+      <ExportRow />
+      {consent.monitoring && (
+        <MenuRow
+          destructive
+          icon="hand-left-outline"
+          label={t('myData.switchOff.monitoring.confirm')}
+          onPress={() => change.switchTo('monitoring', false)}
+        />
+      )}
+      <MenuRow
+        destructive
+        icon="trash-outline"
+        label={t('deletion.title')}
+        onPress={() => navigation.navigate('Deletion')}
+      />
+      {change.dialog}
+    </Page>
+  );
+}
