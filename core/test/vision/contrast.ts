@@ -1,4 +1,4 @@
-function linearLight(level: number): number {
+export function linearLight(level: number): number {
   const encoded = level / 255;
   return encoded <= 0.04045 ? encoded / 12.92 : ((encoded + 0.055) / 1.055) ** 2.4;
 }

@@ -1,8 +1,7 @@
 import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
-import { LETTER_PATHS, LETTERS } from '@ms-monitoring/core/vision/letters';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
-import { Path } from 'react-native-svg';
+import { G } from 'react-native-svg';
 import { CALIBRATION } from '../../hooks/useCalibration';
 import VisionScreen from '../../screens/tasks/VisionScreen';
 import { renderScreen } from '../support/renderScreen';
@@ -49,8 +48,8 @@ export async function showLetters() {
 
 export const lettersShown = () =>
   within(screen.getByTestId('letter-line'))
-    .UNSAFE_getAllByType(Path)
-    .map(({ props }) => LETTERS.find((letter) => LETTER_PATHS[letter] === props.d));
+    .UNSAFE_getAllByType(G)
+    .flatMap(({ props }) => props.testID?.at(-1) ?? []);
 
 export async function seeNothing() {
   await showLetters();

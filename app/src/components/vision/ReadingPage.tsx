@@ -67,7 +67,7 @@ export function ReadingPage({ title, action, line, letters, entry, contrast, sca
         style={[styles.chart, { minHeight: chartHeight(scale.pointsPerMm, width) }]}
         onLayout={({ nativeEvent }) => setHeight(Math.floor(nativeEvent.layout.height))}
       >
-        {height > 0 && <LetterLine letters={letters} contrast={contrast} layout={layout} area={area} />}
+        {height > 0 && <LetterLine {...{ letters, contrast, layout, area }} pixelRatio={scale.pixelRatio} />}
       </View>
       <ScrollView style={styles.controls} contentContainerStyle={styles.controlsContent}>
         <AppText role="status" variant="strong" centred>
