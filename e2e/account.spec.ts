@@ -3,7 +3,7 @@ import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
 import { addDays, dayIn } from '@ms-monitoring/core/calendar';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
 import { newEmail } from '../server/test/support/people';
-import { button, enter, originOf, press, text } from './support/browser';
+import { answerDialog, button, enter, originOf, press, text } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
 
@@ -160,7 +160,7 @@ test('a passkey is added, signs in, and is removed', async ({ page, context, ser
   await page.goto(`${originOf(server)}/app/passkeys`);
   await press(page, 'Remove');
   await inspect(page, 'confirm');
-  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await answerDialog(page, 'Remove');
   await expect(text(page, 'No passkeys yet')).toBeVisible();
 });
 
@@ -191,6 +191,10 @@ test('Profile changes name, hand, height and theme, and leads to Help and About'
   await press(page, 'Help');
   await expect(page.getByRole('link', { name: facility.phone })).toBeVisible();
   await inspect(page, 'help');
+  await press(page, 'Back');
+  await press(page, 'Reminders');
+  await expect(text(page, 'Reminders need the phone app')).toBeVisible();
+  await inspect(page, 'reminders');
   await press(page, 'Back');
   await press(page, 'About');
   await expect(text(page, 'does not replace it')).toBeVisible();

@@ -1,5 +1,5 @@
 import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
-import { button, enter, press, setForeground, text } from './support/browser';
+import { awayFor, button, enter, press, text } from './support/browser';
 import {
   answer,
   centreOfKey,
@@ -35,12 +35,6 @@ async function finishWithoutBaseline(page) {
   await runOut(page);
   await press(page, 'Skip this part');
   await expect(text(page, 'All done')).toBeVisible();
-}
-
-async function awayFor(page, ms) {
-  await setForeground(page, false);
-  await page.clock.fastForward(ms);
-  await setForeground(page, true);
 }
 
 test('a first test goes from Home through practice and baseline to the clinician', async ({

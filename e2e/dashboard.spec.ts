@@ -1,23 +1,16 @@
 import { readFile } from 'node:fs/promises';
-import { syntheticHistory } from '@ms-monitoring/core/test/synthetic/history';
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
 import { ALL_ON } from '../server/test/support/people';
 import { button, DESK, enter, PHONE, press, text } from './support/browser';
+import { poll, rowsOf } from './support/dashboard';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
+import { upload, uploadStory } from './support/sessions';
 
 test.use(DESK);
 test.beforeEach(async ({ page }) => {
   await followSystemTheme(page);
   await page.clock.install();
 });
-
-const rowsOf = (page) => page.getByTestId('patient-row').filter({ visible: true });
-const poll = (page) => page.clock.fastForward(30_000);
-const upload = (patient, task, overrides = {}) =>
-  patient.ok('uploadSession', {
-    body: syntheticSession(task, { patientId: patient.id, endedAt: new Date().toISOString(), ...overrides }),
-  });
 
 test('check 8: a clinician finds no patient of another facility', async ({ page, server, facility, clinician }) => {
   await server.addPatient(facility, { name: "Zoë O'Neil" });
@@ -42,8 +35,7 @@ test('a clinician opens a patient by keyboard, reviews, numbers and downloads th
   clinician,
 }) => {
   for (const name of ['Synthetic Alpha', 'Synthetic Beta']) await server.addPatient(facility, { name });
-  const history = syntheticHistory('relapse', { patientId: patient.id, seed: 1, now: new Date(), weeks: 40 });
-  for (const body of history) await patient.ok('uploadSession', { body });
+  await uploadStory(patient, 'relapse', 40);
   await upload(patient, 'moodQ', { score: [14, 6] });
   await enter(page, server, clinician);
   await expect(rowsOf(page).first()).toContainText('High mood score');

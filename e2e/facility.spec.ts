@@ -1,11 +1,11 @@
 import { newEmail } from '../server/test/support/people';
-import { enter, press, text } from './support/browser';
+import { answerDialog, enter, press, text } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
 
 async function confirm(page, action, name) {
   await press(page, `${action}: ${name}`);
-  await page.getByRole('dialog').getByRole('button', { name: action }).click();
+  await answerDialog(page, action);
 }
 
 test('an administrator manages codes, staff, numbers and patients', async ({

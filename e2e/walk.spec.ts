@@ -2,9 +2,8 @@ import { syntheticWalk } from '@ms-monitoring/core/test/walk/syntheticWalk';
 import { button, enter, press, text } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
+import { sessionsOf } from './support/sessions';
 import { feedMotion, reachWalkStart, startWalk } from './support/walk';
-
-const sessionsOf = async (patient) => (await patient.ok('listSessions')).sessions;
 
 test.beforeEach(async ({ page }) => {
   await followSystemTheme(page);

@@ -33,7 +33,7 @@ export const press = (page: Page, name: string | RegExp) => button(page, name).c
 /** Text that is on show: screens below the top one stay in the page. */
 export const text = (page: Page, wanted: string | RegExp) => page.getByText(wanted).filter({ visible: true });
 
-export async function setForeground(page: Page, inForeground: boolean) {
+async function setForeground(page: Page, inForeground: boolean) {
   await page.evaluate(
     (value) => {
       Object.defineProperty(document, 'visibilityState', { value, configurable: true });
@@ -42,3 +42,15 @@ export async function setForeground(page: Page, inForeground: boolean) {
     inForeground ? 'visible' : 'hidden',
   );
 }
+
+/** Hides the page for a time on its clock, which must be installed. */
+export async function awayFor(page: Page, ms: number) {
+  await setForeground(page, false);
+  await page.clock.fastForward(ms);
+  await setForeground(page, true);
+}
+
+export const answerDialog = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();

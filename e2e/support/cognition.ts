@@ -15,9 +15,8 @@ export const wrongDigit = async (page: Page) => ((await rightDigit(page)) % 9) +
 
 export const centreOfKey = (page: Page, digit: number) =>
   page.evaluate((index) => {
-    const { x, y, width, height } = document
-      .querySelectorAll('[aria-label=Keypad] button')
-      [index]!.getBoundingClientRect();
+    const keys = document.querySelectorAll('[aria-label=Keypad] button');
+    const { x, y, width, height } = keys[index]!.getBoundingClientRect();
     return { x: x + width / 2, y: y + height / 2 };
   }, digit - 1);
 

@@ -31,6 +31,12 @@ async function resize(page: Page, size: { width: number; height: number }, textS
   await page.setViewportSize(size);
 }
 
+/** A new viewport also gives the page a new screen, which the app would rightly want measured again. */
+const keepScreenSize = (page: Page) =>
+  page.evaluate(() => {
+    for (const side of ['width', 'height'] as const) Object.defineProperty(screen, side, { value: screen[side] });
+  });
+
 /**
  * Checks the screen on show: axe in both themes, then 320 wide at 200% text. With SCREENSHOTS set to a folder, it
  * saves a picture of each. The page's clock must be running. `exclude` selects stimuli that are exempt.
@@ -47,6 +53,7 @@ export async function inspect(page: Page, name: string, { exclude }: { exclude?:
     }).toPass({ timeout: 15_000 });
     await snap(page, `${name}-${colorScheme}`);
   }
+  await keepScreenSize(page);
   await resize(page, NARROW, '200%');
   await expect.poll(() => page.evaluate(clippedText), `${name} at 320 wide and 200% text`).toEqual([]);
   await snap(page, `${name}-large`);

@@ -8,10 +8,15 @@ import { SwitcherCover } from '../common/SwitcherCover';
 
 const DIALOG_WIDTH = 820;
 
-type SheetProps = ComponentProps<typeof Page> & { title: string; onBack: () => void };
+type SheetProps = ComponentProps<typeof Page> & {
+  title: string;
+  onBack: () => void;
+  /** A change shows the content as a new page, from its top. */
+  pageKey?: string;
+};
 
 /** A page over the present one, which keeps its place: the whole screen on a phone, a dialog on a desk. */
-export function Sheet(props: SheetProps) {
+export function Sheet({ pageKey, ...props }: SheetProps) {
   const styles = useStyles();
   const onDesk = useWindowDimensions().width >= DESK_WIDTH;
   return (
@@ -26,7 +31,7 @@ export function Sheet(props: SheetProps) {
         <View style={[styles.fill, onDesk && styles.dialog]}>
           {/* It covers the tab bar, so it must keep clear of the home bar itself. */}
           <BottomTabBarHeightContext.Provider value={undefined}>
-            <Page maxWidth={DIALOG_WIDTH} {...props} />
+            <Page key={pageKey} maxWidth={DIALOG_WIDTH} {...props} />
           </BottomTabBarHeightContext.Provider>
         </View>
       </View>

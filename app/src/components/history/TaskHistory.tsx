@@ -52,11 +52,6 @@ export function TaskHistory({
   const charted = lead && headline && headline.at >= period.from;
   const openedTrend = others.find(({ measure }) => measure.id === measureId);
   const opened = timeline.find(({ session }) => session.id === sessionId)?.session;
-  const sessionSheet = opened && (
-    <Sheet title={t(`tasks.${taskType}`)} onBack={() => openSession(undefined)}>
-      <SessionDetails session={opened} previous={previousCompleted(sessions, opened)} timeZone={timeZone} />
-    </Sheet>
-  );
 
   return (
     <View role="tabpanel" aria-label={t(`tasks.${taskType}`)} style={[styles.panel, twoColumns && styles.columns]}>
@@ -91,15 +86,22 @@ export function TaskHistory({
           <SessionList key={period.from} timeline={timeline} period={period} onOpen={openSession} />
         </Column>
       )}
-      {openedTrend ? (
-        <Sheet title={t(`tasks.${taskType}`)} onBack={() => openMeasure(undefined)}>
-          {periodPicker}
-          <MeasureView trend={openedTrend} period={period} onOpenSession={openSession} />
-          {/* iOS shows a second sheet only from within the first. */}
-          {sessionSheet}
+      {(opened ?? openedTrend) && (
+        <Sheet
+          pageKey={opened?.id}
+          title={t(`tasks.${taskType}`)}
+          onBack={() => (opened ? openSession : openMeasure)(undefined)}
+        >
+          {opened && (
+            <SessionDetails session={opened} previous={previousCompleted(sessions, opened)} timeZone={timeZone} />
+          )}
+          {!opened && openedTrend && (
+            <>
+              {periodPicker}
+              <MeasureView trend={openedTrend} period={period} onOpenSession={openSession} />
+            </>
+          )}
         </Sheet>
-      ) : (
-        sessionSheet
       )}
     </View>
   );
