@@ -34,7 +34,7 @@ describe('uploading', () => {
     );
     expect(answers.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409]);
     expect(answers.map((answer) => answer.body.id)).toEqual(Array(4).fill(body.id));
-    expect(await patient.ok('listSessions')).toMatchObject({ sessions: [{ id: body.id }], cursor: '1' });
+    expect(await patient.ok('listSessions')).toMatchObject({ sessions: [{ id: body.id }], countToCursor: 1 });
   });
 
   test('the same id with other content or another owner is a 422, and changes nothing', async () => {

@@ -21,6 +21,8 @@ async function fetchRecord(id: string, known?: PatientRecord | null): Promise<Pa
     do {
       page = await api('listSessions', { query: { patientId: id, after: cursor } });
       cursor = page.cursor;
+      // The server starts afresh after a restore.
+      if (page.countToCursor < sessions.length + page.sessions.length) sessions = [];
       if (page.sessions.length > 0) {
         sessions = [...sessions, ...page.sessions].sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt));
       }

@@ -99,7 +99,13 @@ export const ROUTES = {
       /** The `cursor` of an earlier reply: only what arrived since is returned. */
       after: z.string().max(100).optional(),
     }),
-    reply: z.object({ sessions: z.array(receivedSessionSchema), cursor: z.string(), more: z.boolean() }),
+    reply: z.object({
+      sessions: z.array(receivedSessionSchema),
+      cursor: z.string(),
+      /** The patient's sessions of every kind, up to the cursor. */
+      countToCursor: z.int(),
+      more: z.boolean(),
+    }),
   }),
   listInstruments: route('GET', '/instruments', ['patient'], "The facility's licensed questionnaires", {
     reply: z.object({ instruments: z.array(instrumentSchema) }),

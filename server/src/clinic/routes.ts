@@ -45,7 +45,7 @@ export function clinicRoutes(api: Api): void {
   });
 
   api.handle('markReviewed', async (request) => {
-    const seenCount = parseSessionCursor('cursor', request.body.cursor);
+    const seenCount = parseSessionCursor('cursor', request.body.cursor).position;
     await inRecord(request, (tx) => markReviewed(tx, request.params.id, seenCount, request.now));
     return currentDetail(request);
   });

@@ -12,24 +12,38 @@ export const SESSION_PAGE_SIZE = 500;
 
 const { placeholder } = sql;
 
-/** A cursor counts the patient's sessions received so far. They are numbered in order of commit, so none is skipped. */
-export function parseSessionCursor(field: string, cursor: string): number {
-  if (!/^\d{0,9}$/.test(cursor)) throw new Refusal('badRequest', `${field}: must be the cursor of an earlier reply`);
-  return Number(cursor);
+const ID_START_LENGTH = 8;
+
+/**
+ * A cursor counts the patient's sessions received so far. They are numbered in order of commit, so none is skipped.
+ * It ends with the start of the last one's id, since a restored database gives the same numbers to other sessions.
+ */
+export function parseSessionCursor(field: string, cursor: string): { position: number; idStart: string } {
+  const match = /^(\d{0,9})(?:\.([\da-f]+))?$/.exec(cursor);
+  if (!match) throw new Refusal('badRequest', `${field}: must be the cursor of an earlier reply`);
+  return { position: Number(match[1]), idStart: match[2] ?? '' };
 }
 
-const progress = prepared((tx) =>
+const sessionAt = prepared((tx) =>
   tx
-    .select({ receivedCount: patients.receivedCount, timezone: facilities.timezone })
+    .select({ id: sessions.id, position: sessions.position })
+    .from(sessions)
+    .where(and(eq(sessions.patientId, placeholder('patientId')), eq(sessions.position, placeholder('position'))))
+    .prepare('sessionAt'),
+);
+
+const zoneOfPatient = prepared((tx) =>
+  tx
+    .select({ timezone: facilities.timezone })
     .from(patients)
-    .leftJoin(facilities, eq(facilities.id, patients.facilityId))
+    .innerJoin(facilities, eq(facilities.id, patients.facilityId))
     .where(eq(patients.userId, placeholder('patientId')))
-    .prepare('sessionProgress'),
+    .prepare('zoneOfPatient'),
 );
 
 const page = prepared((tx) =>
   tx
-    .select({ position: sessions.position, document: sessions.document })
+    .select({ id: sessions.id, position: sessions.position, document: sessions.document })
     .from(sessions)
     .where(
       and(
@@ -53,16 +67,21 @@ function startOf(from: string | undefined, timeZone: string): string {
 
 /** The reply of GET /sessions. Stored sessions were checked on their way in, and go out as the text that they are. */
 export async function sessionPage(tx: Tx, patientId: string, query: RequestOf<'listSessions'>['query']) {
-  const asked = parseSessionCursor('after', query.after ?? '');
-  const [patient] = asked > 0 || query.from ? await progress(tx).execute({ patientId }) : [];
-  // A cursor from beyond the end is from before a restore, so the caller starts afresh.
-  const after = asked > (patient?.receivedCount ?? 0) ? 0 : asked;
-  const from = startOf(query.from, patient?.timezone ?? 'UTC');
-  const found = await page(tx).execute({ patientId, after, from, type: query.type ?? null });
+  const { position, idStart } = parseSessionCursor('after', query.after ?? '');
+  const [marked] = position > 0 ? await sessionAt(tx).execute({ patientId, position }) : [];
+  // A cursor that marks no session is from before a restore, so the caller starts afresh.
+  const seen = marked?.id.startsWith(idStart) ? marked : undefined;
+  const [zone] = query.from ? await zoneOfPatient(tx).execute({ patientId }) : [];
+  const from = startOf(query.from, zone?.timezone ?? 'UTC');
+  const found = await page(tx).execute({ patientId, after: seen?.position ?? 0, from, type: query.type ?? null });
   const rows = found.slice(0, SESSION_PAGE_SIZE);
-  const documents = rows.map(({ document }) => document).join();
-  const cursor = rows.at(-1)?.position ?? after;
-  return new RawJson(`{"sessions":[${documents}],"cursor":"${cursor}","more":${found.length > rows.length}}`);
+  const last = rows.at(-1) ?? seen;
+  const place = JSON.stringify({
+    cursor: last ? `${last.position}.${last.id.slice(0, ID_START_LENGTH)}` : '0',
+    countToCursor: last?.position ?? 0,
+    more: found.length > rows.length,
+  });
+  return new RawJson(`{"sessions":[${rows.map(({ document }) => document).join()}],${place.slice(1)}`);
 }
 
 const everySession = prepared((tx) =>

@@ -82,7 +82,7 @@ const usualHandlers = {
     const own = server.sessions.filter((session) => session.patientId === patientId);
     const sessions = own.slice(Number(query.after ?? 0)).slice(0, 500);
     const end = Number(query.after ?? 0) + sessions.length;
-    return { sessions, cursor: String(end), more: end < own.length };
+    return { sessions, cursor: String(end), countToCursor: end, more: end < own.length };
   },
 };
 

@@ -1,7 +1,14 @@
-import { CONSENT_VERSION, type ConsentChoices, type Purpose } from '@ms-monitoring/core/api/account';
-import { withoutDelivery } from '../../data/localSession';
+import {
+  CONSENT_VERSION,
+  PURPOSES,
+  type Account,
+  type ConsentChoices,
+  type Purpose,
+} from '@ms-monitoring/core/api/account';
+import type { Session } from '@ms-monitoring/core/session/schema';
+import { withoutDelivery, type Sharing } from '../../data/localSession';
 import type { PatientStore } from '../../data/patientStore';
-import { notSharedRecord, pendingRecord } from '../../data/sessionRecord';
+import { notSharedRecord, pendingRecord, type SessionRecord } from '../../data/sessionRecord';
 import type { PatientLink } from '../auth/authSession';
 
 const choicesWhere = (isOn: (purpose: Purpose) => boolean): ConsentChoices => ({
@@ -9,6 +16,12 @@ const choicesWhere = (isOn: (purpose: Purpose) => boolean): ConsentChoices => ({
   sharing: isOn('monitoring') && isOn('sharing'),
   reminders: isOn('monitoring') && isOn('reminders'),
 });
+
+/** A server that was restored from a backup answers with an older record than the one that this phone has seen. */
+function forgottenWithdrawals({ consent: seen }: Account, { consent: answered }: Account): Purpose[] {
+  if (!seen || !answered || Date.parse(answered.givenAt) >= Date.parse(seen.givenAt)) return [];
+  return PURPOSES.filter((purpose) => answered[purpose] && !seen[purpose]);
+}
 
 /** Consent as it holds on this phone: what the server last said, less what has been withdrawn here since. */
 export class ConsentKeeper {
@@ -50,6 +63,8 @@ export class ConsentKeeper {
       const account = await link.api('getAccount');
       // A screen that changed the account meanwhile may hold the newer one.
       if (link.account() !== before) return this.reconcile();
+      const forgotten = forgottenWithdrawals(before, account);
+      if (forgotten.length > 0) return this.withdraw(forgotten).then(() => this.reconcile());
       await link.setAccount(account);
     }
     await this.holdBack();
@@ -72,13 +87,20 @@ export class ConsentKeeper {
     });
   }
 
-  async queueNotShared(nowMs: number): Promise<void> {
+  /** A session's record in the queue if it may be sent now, and otherwise as not shared. */
+  place(session: Session, nowMs: number): SessionRecord {
+    const spell = this.spell();
+    return spell ? pendingRecord(session, spell, nowMs) : notSharedRecord(session);
+  }
+
+  async requeue(shelf: Sharing, nowMs: number, isWanted: (id: string) => boolean = () => true): Promise<void> {
     const { sessions } = this.store;
     await sessions.loadAll();
-    await sessions.change(() => {
-      const spell = this.spell();
-      if (!spell) return [];
-      return sessions.on('notShared').map(({ session }) => pendingRecord(withoutDelivery(session), spell, nowMs));
-    });
+    await sessions.change(() =>
+      sessions
+        .on(shelf)
+        .filter(({ session }) => isWanted(session.id))
+        .map(({ session }) => this.place(withoutDelivery(session), nowMs)),
+    );
   }
 }

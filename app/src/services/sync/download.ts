@@ -10,26 +10,37 @@ function isNews(sessions: SessionStore, { id, flags }: ReceivedSession): boolean
   return !local?.receivedAt || local.flags.length !== flags.length;
 }
 
-/** Merges by id what the server has received since the last download, from this phone or another. */
-export async function downloadSessions({ link, store: { sessions, downloaded } }: SyncParts): Promise<void> {
-  await downloaded.reload();
-  // The server may still hold what has become unreadable here, so the download starts over.
-  const hasLostRecords = sessions.unreadableCount() > downloaded.value.unreadableCount;
-  let after = hasLostRecords ? undefined : downloaded.value.cursor;
-  for (let more = true; more;) {
-    const page = await link.api('listSessions', { query: { after } });
-    if (page.sessions.length > 0) await sessions.loadAll();
+/** Merges by id what the server received after the cursor. Returns those ids, and how many it holds in all. */
+async function mergeAfter({ link, store: { sessions, downloaded } }: SyncParts, cursor: string | undefined) {
+  const ids = new Set<string>();
+  let page;
+  do {
+    page = await link.api('listSessions', { query: { after: cursor } });
+    const arrived = page.sessions;
+    if (arrived.length > 0) await sessions.loadAll();
     await sessions.change(() =>
-      page.sessions.filter((one) => isNews(sessions, one)).map((one) => syncedRecord(one, one.receivedAt)),
+      arrived.filter((one) => isNews(sessions, one)).map((one) => syncedRecord(one, one.receivedAt)),
     );
-    const cursor = page.cursor;
-    const searchedAll = !page.more && hasLostRecords;
-    await downloaded.update(({ unreadableCount }) => ({
-      cursor,
-      unreadableCount: searchedAll ? sessions.unreadableCount() : unreadableCount,
-    }));
-    ({ more, cursor: after } = page);
-  }
+    for (const { id } of arrived) ids.add(id);
+    cursor = page.cursor;
+    await downloaded.update((mark) => ({ ...mark, cursor }));
+  } while (page.more);
+  return { ids, total: page.countToCursor };
+}
+
+/** Fetches what is new, from this phone or another. Each side makes good what the other has lost. */
+export async function downloadSessions(parts: SyncParts): Promise<void> {
+  const { sessions, downloaded } = parts.store;
+  await downloaded.reload();
+  const { total } = await mergeAfter(parts, downloaded.value.cursor);
+  const phoneHasLostSome = sessions.unreadableCount() > downloaded.value.unreadableCount;
+  // As after a restore from a backup.
+  const serverHasLostSome = sessions.count('synced') > total;
+  if (!phoneHasLostSome && !serverHasLostSome) return;
+
+  const { ids } = await mergeAfter(parts, undefined);
+  await downloaded.update((mark) => ({ ...mark, unreadableCount: sessions.unreadableCount() }));
+  await parts.consent.requeue('synced', parts.clock.nowMs(), (id) => !ids.has(id));
 }
 
 export async function downloadSchedule({ link, store }: SyncParts): Promise<void> {

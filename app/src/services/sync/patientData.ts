@@ -10,7 +10,6 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Device } from '../../data/device';
 import { Observable } from '../../data/observable';
 import { patientStoreIn, type PatientStore } from '../../data/patientStore';
-import { notSharedRecord, pendingRecord } from '../../data/sessionRecord';
 import type { PatientLink } from '../auth/authSession';
 import { ConsentKeeper } from './consent';
 import { SyncLoop } from './syncLoop';
@@ -113,7 +112,7 @@ export class PatientData extends Observable {
     try {
       if (withdrawn.length > 0) await this.consent.withdraw(withdrawn);
       if (granted.length > 0) await this.loop.between(() => this.consent.grant(granted));
-      if (sendNotShared) await this.consent.queueNotShared(this.device.clock.nowMs());
+      if (sendNotShared) await this.consent.requeue('notShared', this.device.clock.nowMs());
     } finally {
       void this.sync();
     }
@@ -130,11 +129,9 @@ export class PatientData extends Observable {
     // The clock may have been put back during the test, and the server refuses an end before the start.
     const endsEarly = Date.parse(session.endedAt) < Date.parse(session.startedAt);
     const ended = endsEarly ? { ...session, endedAt: session.startedAt } : session;
-    return sessions.change(() => {
-      if (sessions.has(session.id)) return [];
-      const spell = this.consent.spell();
-      return [spell ? pendingRecord(ended, spell, this.device.clock.nowMs()) : notSharedRecord(ended)];
-    });
+    return sessions.change(() =>
+      sessions.has(ended.id) ? [] : [this.consent.place(ended, this.device.clock.nowMs())],
+    );
   }
 
   private async tidyUp(names: readonly string[]): Promise<void> {
