@@ -6,6 +6,7 @@ export const FINDINGS = [
   'largeDrop',
   'changedWorse',
   'changedBetter',
+  'returning',
   'recovered',
   'worse',
   'better',

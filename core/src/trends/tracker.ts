@@ -20,7 +20,8 @@ const RECOVERY_RESULTS = 3;
 /** After so many results without recovery, the new level becomes the usual one. */
 const SETTLING_RESULTS = 12;
 
-export type Standing = 'learning' | 'building' | 'usual' | Direction | 'largeDrop' | 'changed' | 'recovered';
+export type Standing =
+  'learning' | 'building' | 'usual' | Direction | 'largeDrop' | 'changed' | 'returning' | 'recovered';
 
 export interface Reading {
   value: number;
@@ -157,6 +158,10 @@ export class Tracker {
       this.anchor = null;
       this.open = null;
     }
-    return { standing: 'changed', range, change };
+    const latest = remaining.at(-1) ?? Infinity;
+    const isReturning =
+      recent.at(-1)?.at !== change.confirmedAt &&
+      latest <= Math.min(RULE.rangeSds * reference.noise, Math.abs(change.to - reference.level) / 2);
+    return { standing: isReturning ? 'returning' : 'changed', range, change };
   }
 }

@@ -16,7 +16,7 @@ test('letters run from 5.82 mm to 0.58 mm in steps of 0.1 logMAR', () => {
   expect([0, 3, 5, 10].map((line) => letterHeightMm(line).toFixed(2))).toEqual(['5.82', '2.92', '1.84', '0.58']);
 });
 
-test.each(CONTRASTS)('the greys for a contrast of %f are within 1%% of it in linear light', (contrast) => {
+test.each(CONTRASTS)('the greys for a contrast of %f are within a hundredth of it in linear light', (contrast) => {
   expect(Math.abs(michelson(GROUND_GREY, letterGrey(contrast)) / contrast - 1)).toBeLessThan(0.01);
 });
 

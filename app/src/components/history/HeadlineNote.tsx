@@ -12,6 +12,7 @@ const ICONS: Record<Finding, IconName> = {
   largeDrop: 'repeat-outline',
   changedWorse: 'chatbubbles-outline',
   changedBetter: 'trending-up-outline',
+  returning: 'hourglass-outline',
   recovered: 'return-up-forward-outline',
   worse: 'swap-vertical-outline',
   better: 'swap-vertical-outline',
