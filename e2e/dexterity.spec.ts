@@ -1,20 +1,15 @@
 import { answerDialog, awayFor, button, enter, openTab, press, text } from './support/browser';
 import { calibrate } from './support/calibration';
 import { poll, sessionRowsOf, watchRecord } from './support/dashboard';
-import { handOn, reachFirstHand, runOutHand, target, untilTarget } from './support/dexterity';
+import { feelSeveralFingers, handOn, reachFirstHand, runOutHand, target, untilTarget } from './support/dexterity';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
 import { sessionsOf, upload } from './support/sessions';
 
-async function feelFingers(page, maxTouchPoints) {
-  const cdp = await page.context().newCDPSession(page);
-  await cdp.send('Emulation.setTouchEmulationEnabled', { enabled: true, maxTouchPoints });
-}
-
 test.beforeEach(async ({ page }) => {
   await followSystemTheme(page);
   await page.clock.install();
-  await feelFingers(page, 5);
+  await feelSeveralFingers(page);
 });
 
 async function skipHand(page) {

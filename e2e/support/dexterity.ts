@@ -1,6 +1,6 @@
 import type { Point } from '@ms-monitoring/core/dexterity/geometry';
 import { expect, type Page } from '@playwright/test';
-import { button, press, text } from './browser';
+import { button, press } from './browser';
 import { calibrate } from './calibration';
 
 const OPEN_MM = 19;
@@ -8,6 +8,12 @@ const CLOSED_MM = 7;
 
 export const target = (page: Page) => page.getByTestId('pinch-target');
 export const untilTarget = (page: Page) => expect(target(page)).toHaveCSS('opacity', '1');
+
+/** Playwright's own touch screen reports a single touch point. */
+export async function feelSeveralFingers(page: Page) {
+  const cdp = await page.context().newCDPSession(page);
+  await cdp.send('Emulation.setTouchEmulationEnabled', { enabled: true, maxTouchPoints: 5 });
+}
 
 async function centreOf(page: Page, testId: string): Promise<Point> {
   const { x, y, width, height } = (await page.getByTestId(testId).boundingBox())!;
