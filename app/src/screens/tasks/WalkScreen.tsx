@@ -1,1 +1,0 @@
-export { WalkTest as default } from '../../components/walk/WalkTest';
