@@ -1,4 +1,4 @@
-import { PatientProvider } from '../contexts/PatientContext';
+import { PatientProvider } from '../contexts/PatientProvider';
 import { useReminderPlan, useReminderTaps } from '../hooks/useReminders';
 import { JoinScreen } from '../screens/account/JoinScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';

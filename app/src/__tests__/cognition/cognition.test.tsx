@@ -1,7 +1,7 @@
 import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
-import CognitionScreen from '../../screens/tasks/CognitionScreen';
+import { CognitionScreen } from '../../screens/tasks/CognitionScreen';
 import { renderScreen, setAppState } from '../support/renderScreen';
 import { pass, pressButton, stopClockInEachTest, untilText } from '../support/stillClock';
 

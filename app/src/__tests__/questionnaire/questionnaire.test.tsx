@@ -2,11 +2,13 @@ import { BUILT_IN_INSTRUMENTS } from '@ms-monitoring/core/questionnaire/builtIn'
 import { licensedFile } from '@ms-monitoring/core/test/questionnaire/licensedFile';
 import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
 import { fireEvent, screen } from '@testing-library/react-native';
-import FatigueScreen from '../../screens/tasks/FatigueScreen';
-import MoodScreen from '../../screens/tasks/MoodScreen';
+import { Questionnaire } from '../../components/questionnaire/Questionnaire';
 import { storage } from '../support/fakeDevice';
 import { renderScreen, setAppState } from '../support/renderScreen';
 import { pressButton, stopClockInEachTest, until, untilText } from '../support/stillClock';
+
+const FatigueScreen = () => <Questionnaire taskType="fatigueQ" />;
+const MoodScreen = () => <Questionnaire taskType="moodQ" />;
 
 const HOUR_MS = 3_600_000;
 const OWN_NOTE = "These questions are this app's own, and are not validated.";

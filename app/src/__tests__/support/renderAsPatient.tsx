@@ -1,7 +1,8 @@
 import { render, waitFor } from '@testing-library/react-native';
 import { Fragment, type ReactElement } from 'react';
 import { AuthProvider, useAuth } from '../../contexts/AuthContext';
-import { PatientProvider, usePatientData } from '../../contexts/PatientContext';
+import { usePatientData } from '../../contexts/PatientContext';
+import { PatientProvider } from '../../contexts/PatientProvider';
 import { syncedRecord } from '../../data/sessionRecord';
 import type { PatientData } from '../../services/sync/patientData';
 import { accountOf, server } from './fakeServer';

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
 import { G } from 'react-native-svg';
 import { CALIBRATION } from '../../hooks/useCalibration';
-import VisionScreen from '../../screens/tasks/VisionScreen';
+import { VisionScreen } from '../../screens/tasks/VisionScreen';
 import { renderScreen } from '../support/renderScreen';
 import { pass, stopClockInEachTest, until, untilText } from '../support/stillClock';
 import { resetFakes } from './fakes';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { CrashBoundary } from '../../components/common/CrashBoundary';
-import VisionScreen from '../../screens/tasks/VisionScreen';
+import { VisionScreen } from '../../screens/tasks/VisionScreen';
 import { holdFullBrightness } from '../../services/brightness';
 import { notify } from '../../services/notify';
 import { setAppState } from '../support/renderScreen';

@@ -2,7 +2,7 @@ import type { Measure } from '@ms-monitoring/core/measures';
 import { clamp } from '@ms-monitoring/core/statistics';
 import type { Period } from '@ms-monitoring/core/trends/period';
 import type { TrendPoint } from '@ms-monitoring/core/trends/trend';
-import { scaleLinear } from 'd3-scale';
+import { nice, ticks } from 'd3-array';
 
 const HEADROOM = 1.1;
 
@@ -13,16 +13,16 @@ export function valueAxis(measure: Measure, points: readonly TrendPoint[], tickC
   const [least, most] = values.length > 0 ? [Math.min(...values), Math.max(...values)] : [0, 0];
   const span = Math.min(highest, Math.max(minChartSpan, (most - least) * HEADROOM));
   const low = clamp((least + most - span) / 2, 0, highest - span);
-  const [bottom = 0, top = 0] = scaleLinear()
-    .domain([low, low + span])
-    .nice(tickCount * 2)
-    .domain();
-  const scale = scaleLinear().domain([bottom, Math.min(top, highest)]);
-  return { scale, ticks: scale.ticks(tickCount) };
+  const [from, roundTop] = nice(low, low + span, tickCount * 2);
+  const to = Math.min(roundTop, highest);
+  return { from, to, ticks: ticks(from, to, tickCount) };
 }
 
-/** A point dated after today stands at the end of the axis. */
-export const timeScale = ({ from, to }: Period) => scaleLinear().domain([from, to]).clamp(true);
+/** Places an axis's values between two coordinates. One beyond it, such as a date after today, stands at its end. */
+export const placeAlong =
+  ({ from, to }: { from: number; to: number }, start: number, end: number) =>
+  (value: number): number =>
+    start + (end - start) * clamp((value - from) / (to - from), 0, 1);
 
 /** Every month start, or every second, third or sixth, ending with the newest. */
 export function monthTicks({ monthStarts }: Period, mostLabels: number): number[] {

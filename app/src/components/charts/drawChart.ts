@@ -5,7 +5,7 @@ import type { MeasureTrend, TrendPoint } from '@ms-monitoring/core/trends/trend'
 import type { Palette } from '../../constants/palette';
 import { formatInstant, formatNumber } from '../../services/format';
 import { t } from '../../services/i18n';
-import { monthTicks, timeScale, valueAxis } from './axes';
+import { monthTicks, placeAlong, valueAxis } from './axes';
 import { drawBand, drawSeries, type Plot } from './drawSeries';
 import { markStyles, polyline, triangle, type Drawing, type LabelShape, type PathShape } from './shapes';
 
@@ -62,7 +62,8 @@ export function drawChart({ measure, series }: MeasureTrend, period: Period, opt
   const { width, height, colors, fontSize = 0, focus } = options;
   const shown = series.map(({ points }) => within(period, points));
   const points = shown.flat();
-  const { scale, ticks } = valueAxis(measure, points, height > 150 ? 4 : 3);
+  const axis = valueAxis(measure, points, height > 150 ? 4 : 3);
+  const { ticks } = axis;
   const tickText = (tick: number) => formatNumber(tick, ticks.every(Number.isInteger) ? 0 : 1);
   const widthOf = (text: string) => text.length * fontSize * LETTER_WIDTH;
   const frame: Frame = {
@@ -74,8 +75,8 @@ export function drawChart({ measure, series }: MeasureTrend, period: Period, opt
     widthOf,
   };
   const { left, right, top, bottom } = frame;
-  const x = timeScale(period).range([left, right]);
-  const y = scale.range([bottom, top]);
+  const x = placeAlong(period, left, right);
+  const y = placeAlong(axis, bottom, top);
   const spacing = (right - left) / Math.max(1, ...shown.map(({ length }) => length));
   const plot = { x, y, top, bottom, colors, radius: clamp(spacing / 2.4, 1.5, height > 150 ? 4 : 2.5) };
 

@@ -1,4 +1,3 @@
-import { TASK_TYPES } from '@ms-monitoring/core/tasks';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +8,10 @@ import { Page } from '../../components/common/Page';
 import { Agenda } from '../../components/home/Agenda';
 import { HomeNotices } from '../../components/home/HomeNotices';
 import { MonitoringOff } from '../../components/task/MonitoringOff';
-import { taskScriptQuery } from '../../config/tasks';
 import { SPACE } from '../../constants/metrics';
 import { usePatient } from '../../contexts/PatientContext';
 import { useNow } from '../../hooks/useNow';
+import { tasksScript } from '../../navigation/scripts';
 import { formatInstant } from '../../services/format';
 
 const partOfDay = (hour: number) => (hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening');
@@ -25,7 +24,7 @@ export function HomeScreen() {
 
   // A browser fetches the tests now, so that they still open if the connection drops.
   useEffect(() => {
-    if (Platform.OS === 'web') TASK_TYPES.forEach((taskType) => void client.prefetchQuery(taskScriptQuery(taskType)));
+    if (Platform.OS === 'web') void client.prefetchQuery(tasksScript);
   }, [client]);
 
   return (

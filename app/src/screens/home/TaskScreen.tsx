@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/common/Page';
 import { EmptyState, LoadFailure, LoadingCards } from '../../components/common/States';
 import { MonitoringOff } from '../../components/task/MonitoringOff';
-import { taskScriptQuery } from '../../config/tasks';
 import { usePatient } from '../../contexts/PatientContext';
 import type { ScreenProps } from '../../navigation/routes';
+import { tasksScript } from '../../navigation/scripts';
 
 export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
   const { t } = useTranslation();
@@ -14,7 +14,8 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
   const { taskType } = route.params;
   // On web the task comes from the address bar.
   const known = TASK_TYPES.includes(taskType);
-  const { data: Task, error, refetch } = useQuery({ ...taskScriptQuery(taskType), enabled: known });
+  const { data, error, refetch } = useQuery(tasksScript);
+  const Task = known && data?.TASK_SCREENS[taskType];
 
   function placeholder() {
     if (!known) return <EmptyState icon="search-outline" title={t('errors.notFound')} />;

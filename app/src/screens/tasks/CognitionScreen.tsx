@@ -6,7 +6,7 @@ import { KeyPicture, TapPicture } from '../../components/cognition/Pictures';
 import { PracticeRound } from '../../components/cognition/PracticeRound';
 import { TaskFrame } from '../../components/task/TaskFrame';
 
-export default function CognitionScreen() {
+export function CognitionScreen() {
   const { t } = useTranslation();
   return (
     <TaskFrame

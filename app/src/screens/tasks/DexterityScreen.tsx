@@ -14,7 +14,7 @@ import { useCalibration } from '../../hooks/useCalibration';
 import { useSetting } from '../../hooks/useSetting';
 import { mayHaveMultiTouch } from '../../services/multiTouch';
 
-export default function DexterityScreen() {
+export function DexterityScreen() {
   const { t } = useTranslation();
   const steps = useIntroSteps(mayHaveMultiTouch());
   const { pointsPerMm } = useCalibration();

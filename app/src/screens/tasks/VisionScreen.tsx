@@ -19,7 +19,7 @@ import { VisionTest } from '../../components/vision/VisionTest';
 import { useSessions } from '../../hooks/useSessions';
 import { useSetting } from '../../hooks/useSetting';
 
-export default function VisionScreen() {
+export function VisionScreen() {
   const { t } = useTranslation();
   const calibrationSteps = useCalibrationSteps();
   const { mode, step: answerStep } = useAnswerStep();
