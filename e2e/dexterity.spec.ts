@@ -136,6 +136,19 @@ test('a half-second flicker in the middle of a hand is only noted', async ({ pag
     .toMatchObject([{ flags: ['handSkipped', 'briefInterruption'], results: [{ hand: 'nonDominant', pinches: 2 }] }]);
 });
 
+test('a frozen screen takes none of the 30 seconds', async ({ page, server, patient }) => {
+  await enter(page, server, patient);
+  const hand = await reachFirstHand(page);
+  await skipHand(page);
+  await press(page, 'Start left hand');
+  await untilTarget(page);
+  await page.clock.fastForward(40_000);
+  await hand.pinch(1);
+  await runOutHand(page);
+  await expect.poll(() => sessionsOf(patient)).toMatchObject([{ status: 'completed', results: [{ pinches: 1 }] }]);
+  expect((await sessionsOf(patient))[0].results[0].meanMs).toBeLessThan(10_000);
+});
+
 test('an implausible card size is refused with the reason', async ({ page, server, patient }) => {
   await enter(page, server, patient, '/app/task/vision');
   await press(page, 'Next');

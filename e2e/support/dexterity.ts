@@ -71,6 +71,6 @@ export async function reachFirstHand(page: Page) {
 /** Lets a hand's time run out. The page's clock must be installed. */
 export async function runOutHand(page: Page) {
   await untilTarget(page);
-  await page.clock.fastForward(30_000);
+  await page.clock.runFor(30_000);
   await expect(target(page)).toHaveCount(0);
 }

@@ -1,6 +1,7 @@
 import { seededRandom, shuffled, type Random } from '../random';
+import { ANY_KEY_GUARD_MS } from '../tremorGuard';
 import { DIGITS, type Digit } from './keypad';
-import { ANY_KEY_GUARD_MS, type RoundPlan } from './round';
+import type { RoundPlan } from './round';
 import { COGNITION_DURATION_S } from './schema';
 import { SYMBOL_IDS, type SymbolId } from './symbols';
 

@@ -1,10 +1,7 @@
+import { ANY_KEY_GUARD_MS, SAME_KEY_GUARD_MS } from '../tremorGuard';
 import type { Digit } from './keypad';
 import type { CognitionConditions } from './schema';
 
-/** After an answer every key is ignored for this long: nobody reads and answers a new symbol sooner. */
-export const ANY_KEY_GUARD_MS = 200;
-/** The answered key is ignored until it has been left alone for this long, which outlasts a beat of 3 Hz tremor. */
-export const SAME_KEY_GUARD_MS = 350;
 /** A longer wait for the next symbol is the phone's fault, and is not taken from the patient's time. */
 export const STALL_FROM_MS = 100;
 

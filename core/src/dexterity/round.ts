@@ -21,6 +21,8 @@ import {
 import type { Trial } from './trials';
 
 export const NEXT_TARGET_AFTER_MS = 250;
+/** So long with neither a frame nor a touch is a frozen screen. */
+const FROZEN_FROM_MS = 250;
 
 /** A round ends when its trials or its time run out. */
 export interface RoundPlan {
@@ -39,6 +41,9 @@ export interface TouchFrame {
 export interface Round {
   deadlineMs: number;
   targetShownMs: number;
+  /** The latest frame or touch. */
+  lastAliveMs: number;
+  stalledMs: number;
   fingers: Finger[];
   /** From target shown to success. Its length is the index of the present trial. */
   pinchTimesMs: number[];
@@ -53,12 +58,28 @@ export function startRound({ durationMs }: RoundPlan, firstTargetShownMs: number
   return {
     deadlineMs: firstTargetShownMs + durationMs,
     targetShownMs: firstTargetShownMs,
+    lastAliveMs: firstTargetShownMs,
+    stalledMs: 0,
     fingers: [],
     pinchTimesMs: [],
     fingerLagsMs: [],
     attempts: 0,
     drops: 0,
     feltTwoFingers: false,
+  };
+}
+
+/** Call it for every frame and touch. Time spent waiting for a frozen screen is given back to the patient. */
+export function noteAlive(round: Round, atMs: number): Round {
+  'worklet';
+  const waitMs = atMs - round.lastAliveMs;
+  const lostMs = waitMs > FROZEN_FROM_MS && round.lastAliveMs < round.deadlineMs ? waitMs : 0;
+  return {
+    ...round,
+    lastAliveMs: Math.max(atMs, round.lastAliveMs),
+    stalledMs: round.stalledMs + lostMs,
+    deadlineMs: round.deadlineMs + lostMs,
+    targetShownMs: round.targetShownMs + lostMs,
   };
 }
 

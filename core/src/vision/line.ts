@@ -1,10 +1,7 @@
 import { seededRandom, shuffled } from '../random';
+import { ANY_KEY_GUARD_MS, SAME_KEY_GUARD_MS } from '../tremorGuard';
 import { LETTERS, type Letter } from './letters';
 import { LETTERS_PER_LINE, type AnswerMode } from './schema';
-
-/** A second touch this soon is tremor. The letters of a line differ, so the same key may wait longer. */
-const ANY_KEY_GUARD_MS = 200;
-const SAME_KEY_GUARD_MS = 350;
 
 export type Answer = Letter | 'cannotSee';
 /** `next` hands in a full line. Until then every answer can be undone, and nothing tells right from wrong. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { BOARD_MM, distanceMm } from '../../src/dexterity/geometry';
-import { applyTouches, startRound, type TouchFrame } from '../../src/dexterity/round';
+import { applyTouches, noteAlive, startRound, type TouchFrame } from '../../src/dexterity/round';
 import { sceneAt } from '../../src/dexterity/scene';
 import { dexterityResultSchema } from '../../src/dexterity/schema';
 import { dexterityOutcome, scoreHand, timedPlan } from '../../src/dexterity/scoring';
@@ -147,4 +147,9 @@ test('any touches at all give a row that the server accepts, with an attempt beh
       expect(row.attempts).toBeGreaterThanOrEqual(row.pinches + row.drops);
     }),
   );
+});
+
+test('a stall after the deadline gives nothing back, nor does one through which the fingers kept working', () => {
+  const aliveAt = (...times) => times.reduce(noteAlive, startRound({ ...plan, durationMs: 500 }, 0)).deadlineMs;
+  expect([aliveAt(200, 400, 500, 3500), aliveAt(200, 400, 3400)]).toEqual([500, 3500]);
 });

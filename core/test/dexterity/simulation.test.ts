@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { applyTouches, startRound, type RoundPlan, type TouchFrame } from '../../src/dexterity/round';
+import { applyTouches, noteAlive, startRound, type RoundPlan, type TouchFrame } from '../../src/dexterity/round';
 import { sceneAt } from '../../src/dexterity/scene';
 import { dexterityResultSchema } from '../../src/dexterity/schema';
 import { scoreHand, timedPlan } from '../../src/dexterity/scoring';
@@ -35,6 +35,20 @@ function play(plan: RoundPlan, startMs: number, frames: TouchFrame[], stallFromM
   return scoreHand('dominant', round);
 }
 
+/** The screen freezes for 3 s while the hand is off it, and the patient waits for it to come back. */
+function playWithFreeze(plan: RoundPlan, startMs: number, frames: TouchFrame[], freezeFromMs: number) {
+  let round = startRound(plan, startMs);
+  let delayMs = 0;
+  for (const frame of frames) {
+    while (round.lastAliveMs + 100 < frame.atMs + delayMs) round = noteAlive(round, round.lastAliveMs + 100);
+    round = noteAlive(round, frame.atMs + delayMs);
+    if (frame.atMs >= freezeFromMs && round.fingers.length === 0) delayMs = 3000;
+    const atMs = frame.atMs + delayMs;
+    round = applyTouches(plan, noteAlive(round, atMs), { ...frame, atMs });
+  }
+  return scoreHand('dominant', round);
+}
+
 afterEach(() => vi.useRealTimers());
 
 test(`${RUNS} simulated patients with tremor, bounces, strays, cancels and a stall are scored exactly`, () => {
@@ -49,7 +63,7 @@ test(`${RUNS} simulated patients with tremor, bounces, strays, cancels and a sta
     const atDeadline = lastSuccess && seed % 4 < 2;
     const plan = atDeadline ? { ...fullPlan, durationMs: lastSuccess.atMs - startMs + (seed % 2) } : fullPlan;
 
-    const score = play(plan, startMs, frames, startMs + (seed % 27) * 1000);
+    const score = (seed % 3 === 0 ? playWithFreeze : play)(plan, startMs, frames, startMs + (seed % 27) * 1000);
     expect(rowSchema.parse(score), `seed ${seed}`).toEqual(trueScore(happenings, startMs + plan.durationMs));
     happenings.forEach(({ what }) => seen.add(what));
   }

@@ -6,10 +6,10 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { ProgressTrack } from '../common/ProgressTrack';
 import type { Practice } from '../task/TaskFrame';
+import { RoundEnd } from '../task/RoundEnd';
 import { Board } from './Board';
 import { KeyStrip } from './KeyStrip';
 import { Prompt } from './Prompt';
-import { RoundEnd } from './RoundEnd';
 import { useRound } from './useRound';
 
 export function PracticeRound({ onDone, onLeave }: Practice) {

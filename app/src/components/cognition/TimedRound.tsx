@@ -1,17 +1,18 @@
 import type { SymbolKey } from '@ms-monitoring/core/cognition/plan';
 import { deadlineOf, type Round, type RoundPlan } from '@ms-monitoring/core/cognition/round';
 import type { Span } from '@ms-monitoring/core/session/interruption';
-import { memo, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/metrics';
 import { useDeadline } from '../../hooks/useDeadline';
+import { useTimedPart } from '../../hooks/useTimedPart';
 import { AppText } from '../common/AppText';
 import { CountdownRing } from '../task/CountdownRing';
+import { RoundEnd } from '../task/RoundEnd';
 import { Board } from './Board';
 import { KeyStrip } from './KeyStrip';
 import { Prompt } from './Prompt';
-import { RoundEnd } from './RoundEnd';
 import { useRound } from './useRound';
 
 const LEAD_IN_S = 3;
@@ -42,12 +43,7 @@ export function TimedRound({ plan, symbols, exit, onTimed, onTimeUp, onOver }: T
   useDeadline(deadlineMs, () => setReachedMs(deadlineMs ?? undefined));
   const timeUp = reachedMs === deadlineMs;
 
-  const timedUntilMs = useRef<number>(undefined);
-  useEffect(() => {
-    if (deadlineMs === null) return;
-    onTimed?.({ startMs: timedUntilMs.current ?? deadlineMs - plan.durationMs, endMs: deadlineMs });
-    timedUntilMs.current = deadlineMs;
-  }, [deadlineMs, plan, onTimed]);
+  useTimedPart(deadlineMs, plan.durationMs, onTimed);
 
   const reportTimeUp = useEffectEvent((final: Round) => onTimeUp?.(final));
   useEffect(() => {

@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { RoundEnd } from '../task/RoundEnd';
 import { PinchSurface } from './PinchSurface';
-import { RoundEnd } from './RoundEnd';
 import { RoundPage } from './RoundPage';
 
 interface PracticeRoundProps {
@@ -36,7 +36,7 @@ export function PracticeRound({ pointsPerMm, onDone, onLeave }: PracticeRoundPro
       }
     >
       {ended ? (
-        <RoundEnd title={t('dexterity.practiceOver')} onDone={() => onDone(ended)} />
+        <RoundEnd title={t('dexterity.practiceOver')} onOver={() => onDone(ended)} />
       ) : (
         <PinchSurface
           plan={plan}

@@ -6,13 +6,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TOUCH_TARGET } from '../../constants/metrics';
 import { useDeadline } from '../../hooks/useDeadline';
+import { useTimedPart } from '../../hooks/useTimedPart';
 import type { Run } from '../../services/taskRun';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 import { CountdownRing } from '../task/CountdownRing';
 import { StopButton } from '../task/StopButton';
+import { RoundEnd } from '../task/RoundEnd';
 import { PinchSurface } from './PinchSurface';
-import { RoundEnd } from './RoundEnd';
 import { RoundPage } from './RoundPage';
 
 const LEAD_IN_S = 3;
@@ -29,22 +30,22 @@ export function TimedRound({ run, seed, side, pointsPerMm, onDone }: TimedRoundP
   const { t } = useTranslation();
   const [plan] = useState(() => timedPlan(seed));
   const [leadInEndMs, setLeadInEndMs] = useState<number | null>(() => performance.now() + LEAD_IN_S * 1000);
-  const [deadlineMs, setDeadlineMs] = useState<number>();
+  const [plannedEndMs, setPlannedEndMs] = useState<number | null>(null);
+  const [stalledMs, setStalledMs] = useState(0);
   const [ended, setEnded] = useState<Round>();
   useDeadline(leadInEndMs, () => setLeadInEndMs(null));
+  // The round keeps its own deadline on the UI thread's clock. This copy is for the ring and for interruptions.
+  const deadlineMs = plannedEndMs === null ? null : plannedEndMs + stalledMs;
+  useTimedPart(deadlineMs, plan.durationMs, run.timePart);
 
   function follow({ secondsLeft, over }: Scene, round: Round) {
-    // The round keeps its own deadline on the UI thread's clock. This copy is for the ring and for interruptions.
-    if (deadlineMs === undefined) {
-      const endMs = performance.now() + secondsLeft * 1000;
-      run.timePart({ startMs: endMs - plan.durationMs, endMs });
-      setDeadlineMs(endMs);
-    }
+    if (plannedEndMs === null) setPlannedEndMs(performance.now() + secondsLeft * 1000 - round.stalledMs);
+    setStalledMs(round.stalledMs);
     if (over) setEnded(round);
   }
 
   function body() {
-    if (ended) return <RoundEnd title={t('dexterity.timeUp')} onDone={() => onDone(ended)} />;
+    if (ended) return <RoundEnd title={t('dexterity.timeUp')} onOver={() => onDone(ended)} />;
     if (leadInEndMs === null) {
       return <PinchSurface plan={plan} pointsPerMm={pointsPerMm} cues={['startWider']} onProgress={follow} />;
     }
@@ -61,9 +62,7 @@ export function TimedRound({ run, seed, side, pointsPerMm, onDone }: TimedRoundP
       title={t(`dexterity.hand.${side}`)}
       exit={<StopButton onStop={() => run.abort('stopped')} />}
       gauge={
-        deadlineMs !== undefined && (
-          <CountdownRing deadlineMs={deadlineMs} totalS={HAND_DURATION_S} size={TOUCH_TARGET} />
-        )
+        deadlineMs !== null && <CountdownRing deadlineMs={deadlineMs} totalS={HAND_DURATION_S} size={TOUCH_TARGET} />
       }
     >
       {body()}

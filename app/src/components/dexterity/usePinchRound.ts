@@ -1,5 +1,5 @@
 import { BOARD_MM } from '@ms-monitoring/core/dexterity/geometry';
-import { applyTouches, startRound, type Round, type RoundPlan } from '@ms-monitoring/core/dexterity/round';
+import { applyTouches, noteAlive, startRound, type Round, type RoundPlan } from '@ms-monitoring/core/dexterity/round';
 import { sceneAt, type Scene } from '@ms-monitoring/core/dexterity/scene';
 import { useCallback, useMemo, useState } from 'react';
 import { Gesture, type TouchData } from 'react-native-gesture-handler';
@@ -28,7 +28,7 @@ export function usePinchRound(plan: RoundPlan, { width, height, pointsPerMm }: S
     const previous = scene.get();
     if (previous?.over) return;
     const nowMs = performance.now();
-    const latest = round.get() ?? startRound(plan, nowMs);
+    const latest = noteAlive(round.get() ?? startRound(plan, nowMs), nowMs);
     const next = sceneAt(plan, latest, nowMs);
     round.set(latest);
     scene.set(next);
@@ -46,7 +46,8 @@ export function usePinchRound(plan: RoundPlan, { width, height, pointsPerMm }: S
       const latest = round.get();
       if (!latest) return;
       const touches = down.map(({ id, x, y }) => ({ id, x: (x - left) / pointsPerMm, y: (y - top) / pointsPerMm }));
-      round.set(applyTouches(plan, latest, { atMs: touchTimeMs(), touches, cancelled }));
+      const atMs = touchTimeMs();
+      round.set(applyTouches(plan, noteAlive(latest, atMs), { atMs, touches, cancelled }));
     };
     return Gesture.Manual()
       .withTestId('pinch')

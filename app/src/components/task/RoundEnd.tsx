@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDeadline } from '../../hooks/useDeadline';
+import { feelDone } from '../../services/haptics';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 
@@ -9,8 +10,9 @@ const PAUSE_MS = 1500;
 export function RoundEnd({ title, note, onOver }: { title: string; note?: string; onOver: () => void }) {
   const [overAtMs] = useState(() => performance.now() + PAUSE_MS);
   useDeadline(overAtMs, onOver);
+  useEffect(feelDone, []);
   return (
-    <Column role="alert" gap="tight" centred>
+    <Column role="alert" gap="tight" grow centred>
       <AppText variant="title" tone="accent" centred>
         {title}
       </AppText>
