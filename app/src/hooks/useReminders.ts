@@ -44,7 +44,7 @@ export function useReminderPlan(): void {
   }, [wanted, asked, permission, saveAsked]);
 }
 
-/** Opens the intro of a tapped reminder's task. Use it in the patient's first screen, where navigation is ready. */
+/** Opens the intro of a tapped reminder's task. Use it above the stack: a screen's effects run before that is ready. */
 export function useReminderTaps(): void {
   const navigation = useNavigation();
   useEffect(

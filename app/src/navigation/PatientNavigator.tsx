@@ -11,8 +11,6 @@ import { RemindersScreen } from '../screens/profile/RemindersScreen';
 import { LoadingPage, RoleStack, RoleTabs, Stack, Tab } from './navigators';
 
 function PatientTabs() {
-  useReminderPlan();
-  useReminderTaps();
   return (
     <RoleTabs>
       <Tab.Screen name="Home" component={HomeScreen} />
@@ -21,18 +19,26 @@ function PatientTabs() {
   );
 }
 
+function PatientStack() {
+  useReminderPlan();
+  useReminderTaps();
+  return (
+    <RoleStack>
+      <Stack.Screen name="Tabs" component={PatientTabs} />
+      <Stack.Screen name="Task" component={TaskScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Join" component={JoinScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
+      <Stack.Screen name="MyData" component={MyDataScreen} />
+      <Stack.Screen name="Deletion" component={DeletionScreen} />
+      <Stack.Screen name="Help" component={HelpScreen} />
+    </RoleStack>
+  );
+}
+
 export function PatientNavigator() {
   return (
     <PatientProvider fallback={<LoadingPage />}>
-      <RoleStack>
-        <Stack.Screen name="Tabs" component={PatientTabs} />
-        <Stack.Screen name="Task" component={TaskScreen} options={{ gestureEnabled: false }} />
-        <Stack.Screen name="Join" component={JoinScreen} />
-        <Stack.Screen name="Reminders" component={RemindersScreen} />
-        <Stack.Screen name="MyData" component={MyDataScreen} />
-        <Stack.Screen name="Deletion" component={DeletionScreen} />
-        <Stack.Screen name="Help" component={HelpScreen} />
-      </RoleStack>
+      <PatientStack />
     </PatientProvider>
   );
 }

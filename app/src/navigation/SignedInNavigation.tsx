@@ -27,7 +27,7 @@ export function SignedInNavigation({ role }: { role: Role }) {
   return (
     // The browser keeps titles in its history, so they never name a patient or a test.
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
-      {patient.data ? <patient.data.PatientNavigator /> : <StaffNavigator role={role} />}
+      {role === 'patient' ? patient.data && <patient.data.PatientNavigator /> : <StaffNavigator role={role} />}
     </NavigationContainer>
   );
 }
