@@ -1,26 +1,22 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { App } from '../App';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 import { accountOf, server } from './support/fakeServer';
 import { signInOnPhone } from './support/phone';
+import { renderApp } from './support/renderApp';
 import { seedPatient } from './support/renderAsPatient';
 import { setAppState } from './support/renderScreen';
 
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
-jest.mock('expo-linking', () => ({ createURL: () => 'homechecks://', useLinkingURL: () => null }));
-
 const patiently = { timeout: 60_000 };
-beforeEach(() => setAppState('active'));
 
 test('a new phone opens on Welcome', async () => {
-  render(<App />);
+  renderApp();
   expect(await screen.findByText('Welcome', {}, patiently)).toBeTruthy();
 });
 
 test('a patient opens on Home, which is covered while the app is in the switcher', async () => {
   await seedPatient();
-  render(<App />);
+  renderApp();
   await screen.findByText('Walking', {}, patiently);
   expect(screen.queryByTestId('switcher-cover')).toBeNull();
   await setAppState('inactive');
@@ -30,7 +26,7 @@ test('a patient opens on Home, which is covered while the app is in the switcher
 test('a clinician opens on the patient list', async () => {
   server.on.listPatients = () => ({ patients: [], next: null });
   await signInOnPhone(accountOf({ role: 'clinician' }));
-  render(<App />);
+  renderApp();
   expect(await screen.findByText('No patients yet', {}, patiently)).toBeTruthy();
 });
 

@@ -6,6 +6,7 @@ jest.mock('@react-native-async-storage/async-storage', () => require('./fakeDevi
 jest.mock('@react-native-community/netinfo', () => require('./fakeDevice').netInfoModule);
 jest.mock('expo-crypto', () => require('./fakeDevice').cryptoModule);
 jest.mock('expo-file-system', () => require('./fakeDevice').fileSystemModule);
+jest.mock('expo-print', () => require('./fakeDevice').printModule);
 jest.mock('expo-secure-store', () => require('./fakeDevice').secureStoreModule);
 jest.mock('expo-sharing', () => require('./fakeDevice').sharingModule);
 

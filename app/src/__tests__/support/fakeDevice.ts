@@ -110,6 +110,10 @@ class File {
   get exists() {
     return files.onDisk.has(this.uri);
   }
+  move(destination: File) {
+    destination.write(files.onDisk.get(this.uri));
+    this.delete();
+  }
   write(text: string) {
     files.onDisk.set(this.uri, text);
   }
@@ -124,6 +128,14 @@ export const sharingModule = {
   async shareAsync(uri, { mimeType }) {
     if (files.shareFails || !files.onDisk.has(uri)) throw new Error('The file could not be shared.');
     files.shared.push({ uri, mimeType, text: files.onDisk.get(uri) });
+  },
+};
+
+export const printModule = {
+  async printToFileAsync({ html }) {
+    const uri = 'file:///cache/Print/printed.pdf';
+    files.onDisk.set(uri, html);
+    return { uri };
   },
 };
 

@@ -19,6 +19,7 @@ export async function until(condition: () => unknown) {
   while (!condition()) {
     if (jest.getRealSystemTime() > giveUpAt) throw new Error(`Never true: ${condition}`);
     await act(() => new Promise((resolve) => setImmediate(resolve)));
+    await pass(0);
   }
 }
 

@@ -1,9 +1,9 @@
 import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { G } from 'react-native-svg';
-import { CALIBRATION } from '../../hooks/useCalibration';
 import { VisionScreen } from '../../screens/tasks/VisionScreen';
+import { measuredScreen } from '../support/measuredScreen';
 import { renderScreen } from '../support/renderScreen';
 import { pass, stopClockInEachTest, until, untilText } from '../support/stillClock';
 import { resetFakes } from './fakes';
@@ -23,10 +23,8 @@ export async function tap(name, role = 'button') {
 
 /** Opens the intro of a patient who scored 0 last time, so no practice is due, as far as the choice of how to answer. */
 export async function openIntro(Screen = VisionScreen) {
-  const { width, height, scale } = Dimensions.get('screen');
-  const calibration = { pointsPerMm: 6.2, display: { pixelRatio: scale, shortSidePt: Math.min(width, height) } };
   const sessions = [syntheticSession('vision', { score: [0, 0, 0, 0, 0, 0] })];
-  const view = await renderScreen(Screen, { sessions, settings: [[CALIBRATION, calibration]] });
+  const view = await renderScreen(Screen, { sessions, settings: [measuredScreen()] });
   for (let step = 0; step < 3; step++) await tap('Next');
   await pass(1000);
   return view;

@@ -11,9 +11,6 @@ import { pass, until, untilText } from '../support/stillClock';
 import { openIntro, seeNothing, showLetters, skipEye, startTest, tap } from './drive';
 import { brightnessNow, light } from './fakes';
 
-jest.mock('expo-brightness', () => require('./fakes').brightnessModule);
-jest.mock('expo-speech-recognition', () => require('./fakes').speechModule);
-
 const expectFull = () => until(() => brightnessNow() === 1);
 const expectPutBack = (system = 0.3) => until(() => light.system === system && light.window === null);
 

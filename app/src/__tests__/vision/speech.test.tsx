@@ -6,9 +6,6 @@ import { pass, untilText } from '../support/stillClock';
 import { lettersShown, openIntro, showLetters, skipEye, startTest, tap } from './drive';
 import { emit, voice } from './fakes';
 
-jest.mock('expo-brightness', () => require('./fakes').brightnessModule);
-jest.mock('expo-speech-recognition', () => require('./fakes').speechModule);
-
 const final = (transcript, confidence = 0.9) =>
   emit('result', { isFinal: true, results: [{ transcript, confidence }] });
 

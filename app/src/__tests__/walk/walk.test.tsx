@@ -9,29 +9,6 @@ import { HEIGHT } from '../../config/profileSettings';
 import { storage } from '../support/fakeDevice';
 import { renderScreen, setAppState } from '../support/renderScreen';
 
-jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => undefined) }));
-jest.mock('expo-audio', () => ({
-  createAudioPlayer: () => ({ seekTo: async () => undefined, play: () => undefined }),
-  setAudioModeAsync: async () => undefined,
-}));
-jest.mock('expo-sensors', () => {
-  const sensor = () => {
-    const listeners = new Set();
-    return {
-      listeners,
-      isAvailableAsync: async () => true,
-      setUpdateInterval: jest.fn(),
-      addListener: (listener) => (listeners.add(listener), { remove: () => listeners.delete(listener) }),
-    };
-  };
-  const permission = jest.fn();
-  return {
-    Accelerometer: sensor(),
-    Gyroscope: sensor(),
-    DeviceMotion: { getPermissionsAsync: permission, requestPermissionsAsync: permission },
-  };
-});
-
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const UPTIME_S = 81_234;

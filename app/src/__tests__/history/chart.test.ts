@@ -1,0 +1,35 @@
+import { MEASURES } from '@ms-monitoring/core/measures';
+import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { periodUpTo } from '@ms-monitoring/core/trends/period';
+import { taskTrends } from '@ms-monitoring/core/trends/trend';
+import fc from 'fast-check';
+import { valueAxis } from '../../components/charts/axes';
+import { drawChart } from '../../components/charts/drawChart';
+import { PALETTES } from '../../constants/palette';
+
+const PERIOD = periodUpTo('2026-03-02', 12, 'UTC');
+const results = fc.array(fc.record({ at: fc.integer({ min: PERIOD.from, max: PERIOD.to + 1e9 }), score: fc.nat(300) }));
+
+test('any results are drawn inside the plot, on an axis no shorter than the least span of their measure', () => {
+  fc.assert(
+    fc.property(fc.constantFrom(...MEASURES), results, (measure, taken) => {
+      const sessions = taken.map(({ at, score }) =>
+        syntheticSession(measure.taskType, { endedAt: new Date(at).toISOString(), score }),
+      );
+      const [trend] = taskTrends(measure.taskType, sessions, 'UTC', [measure]);
+      const points = trend.series.flatMap((series) => series.points);
+      const { from, to, ticks } = valueAxis(measure, points, 4);
+      expect(to - from).toBeGreaterThan(measure.minChartSpan * 0.999);
+      expect([from >= 0, ticks.length > 1]).toEqual([true, true]);
+      expect(points.filter(({ value }) => value < from || value > to)).toEqual([]);
+      const { paths, labels } = drawChart(trend, PERIOD, {
+        width: 254,
+        height: 210,
+        fontSize: 13,
+        colors: PALETTES.dark,
+      });
+      expect(JSON.stringify([paths, labels])).not.toMatch(/NaN|Infinity|null/);
+    }),
+    { seed: 1 },
+  );
+});
