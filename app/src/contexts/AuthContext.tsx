@@ -15,14 +15,15 @@ function createAuthSession(): AuthSession {
 
 export function AuthProvider({ children }: { children: ReactNode }) {
   const [auth] = useState(createAuthSession);
-  const unavailable = useSyncExternalStore(auth.subscribe, () => auth.state.status === 'unavailable');
-  const retry = unavailable ? auth.start : undefined;
+  const status = useSyncExternalStore(auth.subscribe, () => auth.state.status);
+  const retry = status === 'unavailable' ? auth.start : undefined;
 
   useEffect(() => {
     routeApiThrough(auth);
     void auth.start();
-    clearSharedFiles().catch(() => undefined);
   }, [auth]);
+  // No exported file outlives a launch, a sign-out or a wipe.
+  useEffect(() => clearSharedFiles(), [status]);
   useWakeUps(retry, retry);
 
   return <AuthContext value={auth}>{children}</AuthContext>;

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 export interface TextFile {
   name: string;
@@ -7,22 +8,34 @@ export interface TextFile {
   text: string;
 }
 
-const outgoing = () => new Directory(Paths.cache, 'outgoing');
+/** Android closes the sheet once an app is chosen, and that app may read the file only afterwards. */
+const KEPT_AFTER_SHEET_MS = Platform.OS === 'android' ? 5 * 60_000 : 0;
 
-/** Removes a file that was left behind because the app was closed with the share sheet open. */
-export async function clearSharedFiles(): Promise<void> {
-  if (outgoing().exists) outgoing().delete();
+const outgoing = () => new Directory(Paths.cache, 'outgoing');
+let removal: ReturnType<typeof setTimeout> | undefined;
+
+/** Never throws: a file that cannot be removed now is tried again at the next launch. */
+export function clearSharedFiles(): void {
+  clearTimeout(removal);
+  try {
+    outgoing().delete();
+  } catch {
+    // Usually there is nothing to remove.
+  }
 }
 
-/** Opens the share sheet on a temporary file that `fill` writes, and removes the file when the sheet closes. */
+/** Opens the share sheet on a temporary file that `fill` writes, and removes the file afterwards. */
 export async function shareTemporary(name: string, mimeType: string, fill: (file: File) => unknown): Promise<void> {
+  clearSharedFiles();
   try {
     outgoing().create({ idempotent: true });
     const file = new File(outgoing(), name);
     await fill(file);
     await shareAsync(file.uri, { mimeType });
-  } finally {
-    await clearSharedFiles();
+    removal = setTimeout(clearSharedFiles, KEPT_AFTER_SHEET_MS);
+  } catch (error) {
+    clearSharedFiles();
+    throw error;
   }
 }
 

@@ -1,7 +1,7 @@
 import type { TextFile } from './files';
 
 /** A download leaves no temporary file. */
-export async function clearSharedFiles(): Promise<void> {}
+export function clearSharedFiles(): void {}
 
 export async function shareFile({ name, mimeType, text }: TextFile): Promise<void> {
   const link = document.createElement('a');

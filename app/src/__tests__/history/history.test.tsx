@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { HistoryScreen } from '../../screens/history/HistoryScreen';
 import { files } from '../support/fakeDevice';
 import { renderScreen } from '../support/renderScreen';
-import { pressButton, stopClockInEachTest, until } from '../support/stillClock';
+import { pass, pressButton, stopClockInEachTest, until } from '../support/stillClock';
 
 stopClockInEachTest();
 
@@ -20,7 +20,9 @@ test('the visit summary is shared as a PDF whose file names nobody and is remove
   await openHistory();
   await pressButton('Open the visit summary');
   await pressButton('Share as PDF');
-  await until(() => files.shared.length === 1 && files.onDisk.size === 0);
+  await until(() => files.shared.length === 1);
+  await pass(5 * 60_000);
+  expect(files.onDisk.size).toBe(0);
   expect(files.shared[0]).toEqual({
     uri: 'file:///cache/outgoing/visit-summary-2026-03-02.pdf',
     mimeType: 'application/pdf',

@@ -1,11 +1,13 @@
 import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { Platform } from 'react-native';
 import { HEIGHT } from '../../config/profileSettings';
 import { DeletionScreen } from '../../screens/profile/DeletionScreen';
 import { MyDataScreen } from '../../screens/profile/MyDataScreen';
+import { shareFile } from '../../services/files';
 import { files, keychain, network, storage } from '../support/fakeDevice';
 import { PATIENT_ID, rawReply, server } from '../support/fakeServer';
 import { renderScreen } from '../support/renderScreen';
-import { pressButton, stopClockInEachTest, until, untilText } from '../support/stillClock';
+import { pass, pressButton, stopClockInEachTest, until, untilText } from '../support/stillClock';
 
 stopClockInEachTest();
 
@@ -21,12 +23,17 @@ async function exportOffline() {
 
 test('an export goes to the share sheet as JSON, and its file is removed', async () => {
   await exportOffline();
-  await until(() => files.shared.length === 1 && files.onDisk.size === 0);
+  await until(() => files.shared.length === 1);
   expect(files.shared[0].mimeType).toBe('application/json');
   expect(JSON.parse(files.shared[0].text).phone).toMatchObject({
     settings: { height: { cm: 172 } },
     sessions: [{ results: [{ steps: 224 }] }],
   });
+  await pass(60_000);
+  // On Android the chosen app may still be reading it.
+  expect(files.onDisk.size).toBe(Platform.OS === 'android' ? 1 : 0);
+  await pass(4 * 60_000);
+  expect(files.onDisk.size).toBe(0);
 });
 
 test('an export that cannot be shared is reported, and leaves no file', async () => {
@@ -49,7 +56,8 @@ test("deletion wipes the records and their key only on the server's own receipt"
 
   const requestedAt = new Date().toISOString();
   server.on.requestDeletion = () => ({ id: PATIENT_ID, userId: PATIENT_ID, requestedAt, state: 'received' });
+  await shareFile({ name: 'copy.json', mimeType: 'application/json', text: '{}' });
   await requestDeletion();
-  await until(() => keychain.items.size === 0);
+  await until(() => keychain.items.size === 0 && files.onDisk.size === 0);
   expect(traces()).toEqual([]);
 });

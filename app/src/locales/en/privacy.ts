@@ -50,7 +50,7 @@ export const deletion = {
   phone: 'This phone is wiped now, and your other devices when they next connect.',
   server: 'The server erases your data within 30 days.',
   care: 'Your usual care is not affected. Copies that your facility has put in its own records stay there.',
-  exportFirst: 'This cannot be undone, so you may want a copy first.',
+  exportFirst: 'This cannot be undone, so you may want a copy first. Check that it opens before you delete.',
   everything: {
     action: 'Delete my data',
     title: 'Delete everything?',
