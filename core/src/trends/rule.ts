@@ -30,6 +30,12 @@ export interface Reference {
   count: number;
 }
 
+/** A result as it was, and as it enters the reference. */
+export interface Reined {
+  value: number;
+  reined: number;
+}
+
 export interface UsualRange {
   low: number;
   high: number;
@@ -40,10 +46,18 @@ export function publishedSize({ realChange }: Measure, level: number): number | 
   return 'points' in realChange ? realChange.points : realChange.fraction * level;
 }
 
+export const reinedOf = (results: readonly Reined[]): number[] => results.map(({ reined }) => reined);
+
+/** Two strays on one side are reined in to the same place, which would pass for no noise at all. */
+function stepBetween(a: Reined, b: Reined): number {
+  const strayTogether = (a.value - a.reined) * (b.value - b.reined) > 0;
+  return strayTogether ? b.value - a.value : b.reined - a.reined;
+}
+
 /** From successive differences, which a slow trend hardly widens. */
-function noiseOf(measure: Measure, values: readonly number[]): number {
-  const variances = values.slice(1).map((value, index) => (value - (values[index] ?? value)) ** 2 / 2);
-  const assumedNoise = RULE.assumedNoiseShare * (publishedSize(measure, mean(values)) ?? 0);
+function noiseOf(measure: Measure, results: readonly Reined[]): number {
+  const variances = results.slice(1).map((result, index) => stepBetween(results[index] ?? result, result) ** 2 / 2);
+  const assumedNoise = RULE.assumedNoiseShare * (publishedSize(measure, mean(reinedOf(results))) ?? 0);
   const weight = measure.realChange ? RULE.assumedNoiseWeight : 0;
   const noise = Math.sqrt((sum(variances) + weight * assumedNoise ** 2) / (variances.length + weight));
   return Math.max(noise, 0.5 / 10 ** measure.decimals);
@@ -58,10 +72,10 @@ function isClimbing(measure: Measure, values: readonly number[], noise: number):
 }
 
 /** Null while there are too few results. */
-export function referenceOf(measure: Measure, values: readonly number[]): Reference | null {
-  if (values.length < (measure.realChange ? 3 : 4)) return null;
-  const noise = noiseOf(measure, values.slice(-RULE.noiseWindow));
-  const recent = values.slice(-RULE.levelWindow);
+export function referenceOf(measure: Measure, results: readonly Reined[]): Reference | null {
+  if (results.length < (measure.realChange ? 3 : 4)) return null;
+  const noise = noiseOf(measure, results.slice(-RULE.noiseWindow));
+  const recent = reinedOf(results.slice(-RULE.levelWindow));
   const level = mean(isClimbing(measure, recent, noise) ? recent.slice(-RULE.climbingWindow) : recent);
   return { level, noise, count: recent.length };
 }

@@ -6,10 +6,12 @@ import {
   hasMoved,
   referenceOf,
   reinedIn,
+  reinedOf,
   RULE,
   usualRange,
   type Direction,
   type Reference,
+  type Reined,
   type UsualRange,
 } from './rule';
 
@@ -49,8 +51,7 @@ export interface Verdict {
 }
 
 /** `reference` is the one that stood before the result. */
-type Kept = Reading & { reined: number; learning: boolean; reference: Reference | null };
-const reinedOf = (results: readonly Kept[]) => results.map(({ reined }) => reined);
+type Kept = Reading & Reined & { learning: boolean; reference: Reference | null };
 const valuesOf = (readings: readonly Reading[]) => readings.map(({ value }) => value);
 
 /** Follows one series under one setup, result by result. A verdict never depends on later results. */
@@ -89,8 +90,8 @@ export class Tracker {
 
   /** Learning results serve only until there are enough others. */
   private reference(): Reference | null {
-    const from = (results: Kept[]) => referenceOf(this.measure, reinedOf(results));
-    return from(this.kept.filter(({ learning }) => !learning)) ?? from(this.kept);
+    const settled = this.kept.filter(({ learning }) => !learning);
+    return referenceOf(this.measure, settled) ?? referenceOf(this.measure, this.kept);
   }
 
   private referenceBefore(newest: number): Reference | null {

@@ -73,6 +73,16 @@ test('a measure with no published size of change shows a range, and confirms not
   expect([points[10].standing, changes]).toEqual(['worse', []]);
 });
 
+test.each([
+  ['dexterity', [24, 23, 25, 24], [8, 11, 7, 10]],
+  ['fatigueQ', [10, 10, 10, 10], [46, 52, 44, 50]],
+])('a run of stray %s results does not narrow the range, which comes to hold the new level', (task, before, after) => {
+  const { points } = seriesOf(weekly(task, [...Array(3).fill(before), ...Array(14).fill(after)].flat()));
+  const widthAt = (index) => points[index].range.high - points[index].range.low;
+  expect(widthAt(24)).toBeGreaterThan(widthAt(12));
+  expect(points.slice(-4).map(({ standing }) => standing)).toEqual(Array(4).fill('usual'));
+});
+
 test('a verdict depends neither on later results nor on the order of arrival', () => {
   const verdicts = (sessions) => seriesOf(sessions).points.map(({ standing, range }) => ({ standing, range }));
   fc.assert(
