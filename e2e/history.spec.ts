@@ -1,3 +1,4 @@
+import { CONTEXT_TAGS, UNABLE_REASONS } from '@ms-monitoring/core/session/flags';
 import { STORIES } from '@ms-monitoring/core/test/synthetic/history';
 import { button, enter, openTab, press, text } from './support/browser';
 import { sessionRowsOf } from './support/dashboard';
@@ -106,15 +107,28 @@ test('patient and clinician get the same summary, in which a name stays text', a
   await expect(desk.locator('h1')).toHaveText(name);
 });
 
-for (const story of STORIES) {
+/** Every task falls and recovers again and again, among attempts for every reason. */
+async function uploadTurbulentYear(patient) {
+  const levels = { walk: 220, dexterity: 24, cognition: 60, vision: 50, fatigueQ: 70, moodQ: 18 };
+  for (const [task, level] of Object.entries(levels)) {
+    for (let week = 0; week < 52; week++) {
+      const score = Array(6).fill(week % 12 < 9 ? level : level / 2);
+      await upload(patient, task, { score, endedAt: daysAgo(360 - 7 * week), context: [...CONTEXT_TAGS] });
+    }
+    for (const reason of UNABLE_REASONS) await upload(patient, task, { status: 'aborted', reason });
+  }
+}
+
+for (const story of [...STORIES, 'turbulent']) {
   test(`the summary of a year (${story}) prints on one page`, async ({ page, anotherPage, server, patient }) => {
-    await uploadStory(patient, story, 52);
+    await (story === 'turbulent' ? uploadTurbulentYear(patient) : uploadStory(patient, story, 52));
     await enter(page, server, patient, '/app/history');
     await press(page, 'Open the visit summary');
     await page.getByRole('dialog').getByRole('radio', { name: '12 months' }).click();
     await button(page, 'Print').click();
     const paper = await anotherPage();
     await paper.setContent(await page.locator('iframe').getAttribute('srcdoc'));
+    await expect(text(paper, /more, shown in the app/)).toHaveCount(story === 'turbulent' ? 1 : 0);
     for (const format of ['A4', 'Letter']) {
       expect((await paper.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g), format).toHaveLength(1);
     }

@@ -39,13 +39,18 @@ function changesAndDrops(taskType: TaskType, sessions: Session[], timeZone: stri
   );
 }
 
-function unableStreaks(timeline: Timed[]): Found[] {
+/** The times at which a test could not be done, split at each result. The last run is the one since the newest result. */
+export function unableRuns(timeline: readonly Timed[]): number[][] {
   const streaks: number[][] = [[]];
   for (const { session, at } of timeline) {
     if (wasUnable(session)) streaks.at(-1)?.push(at);
     else if (session.status === 'completed') streaks.push([]);
   }
-  return streaks
+  return streaks;
+}
+
+function unableStreaks(timeline: Timed[]): Found[] {
+  return unableRuns(timeline)
     .filter((streak) => streak.length >= UNABLE_IN_A_ROW)
     .map((streak) => ({ kind: 'repeatedlyUnable', subject: '', from: Math.min(...streak), to: Math.max(...streak) }));
 }

@@ -16,6 +16,14 @@ test('a screen reader hears the chart in words, and steps through its results', 
   expect(chart()).toHaveAccessibilityValue({ now: 25, text: /^21 Feb 2026, \d+ steps, In usual range/ });
 });
 
+test('an old result does not reassure someone who has not managed the test since', async () => {
+  await renderScreen(HistoryScreen, { sessions: syntheticHistory('cannotWalk', { now: new Date() }) });
+  fireEvent.press(screen.getByRole('radio', { name: '12 months' }));
+  expect(screen.getByRole('slider', { name: /^Steps in 2 minutes/ })).toBeOnTheScreen();
+  expect(screen.getByText(/could not be done or was too short \d+ times in a row/)).toBeOnTheScreen();
+  expect(screen.queryByText('In the usual range')).toBeNull();
+});
+
 test('the visit summary is shared as a PDF whose file names nobody and is removed', async () => {
   await openHistory();
   await pressButton('Open the visit summary');

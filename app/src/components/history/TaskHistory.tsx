@@ -1,6 +1,7 @@
 import type { MeasureId } from '@ms-monitoring/core/measures';
 import { previousCompleted } from '@ms-monitoring/core/session/previous';
 import type { TaskType } from '@ms-monitoring/core/tasks';
+import { unableRuns } from '@ms-monitoring/core/trends/attention';
 import { headlineOf } from '@ms-monitoring/core/trends/finding';
 import type { Period } from '@ms-monitoring/core/trends/period';
 import { inTimeOrder } from '@ms-monitoring/core/trends/timeline';
@@ -18,6 +19,7 @@ import { SessionList } from './SessionList';
 import { Sheet } from './Sheet';
 import { SparklineCard } from './SparklineCard';
 import type { Audience, ShownSession } from './types';
+import { UnableNote } from './UnableNote';
 
 interface TaskHistoryProps {
   taskType: TaskType;
@@ -52,17 +54,22 @@ export function TaskHistory({
   const charted = lead && headline && headline.at >= period.from;
   const openedTrend = others.find(({ measure }) => measure.id === measureId);
   const opened = timeline.find(({ session }) => session.id === sessionId)?.session;
+  const unableAt = unableRuns(timeline).at(-1) ?? [];
+  // An older result must not reassure someone who has not managed the test since.
+  const headlineHolds =
+    unableAt.length === 0 || headline?.finding === 'changedWorse' || headline?.finding === 'largeDrop';
 
   return (
     <View role="tabpanel" aria-label={t(`tasks.${taskType}`)} style={[styles.panel, twoColumns && styles.columns]}>
       <Column style={twoColumns && styles.main}>
         {headline && periodPicker}
+        {unableAt.length > 0 && <UnableNote times={unableAt} audience={audience} timeZone={timeZone} />}
         {charted ? (
           <MeasureView
             trend={lead}
             period={period}
             onOpenSession={openSession}
-            note={<HeadlineNote headline={headline} audience={audience} />}
+            note={headlineHolds && <HeadlineNote headline={headline} audience={audience} />}
           />
         ) : (
           <EmptyHistory

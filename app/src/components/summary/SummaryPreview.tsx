@@ -30,7 +30,6 @@ export function SummaryPreview({ summary }: { summary: Summary }) {
         <AppText tone="muted">{details}</AppText>
       </Column>
       <Card title={t('summary.findings')}>
-        {findings.length === 0 && <AppText>{t('summary.noFindings')}</AppText>}
         {findings.map(({ subject, text }) => (
           <Column key={subject + text} gap="hair">
             <AppText variant="strong">{subject}</AppText>

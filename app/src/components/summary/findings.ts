@@ -26,7 +26,7 @@ export function tally(texts: readonly string[]): string {
 
 /** Changes that have not gone back come first, then the newest. */
 export function changeLines(trends: readonly MeasureTrend[], period: Period): SummaryLine[] {
-  return trends
+  const lines = trends
     .flatMap(({ measure, series }) =>
       series.flatMap(({ id, changes }) => changesWithin(period, changes).map((change) => ({ measure, id, change }))),
     )
@@ -39,6 +39,7 @@ export function changeLines(trends: readonly MeasureTrend[], period: Period): Su
       subject: subjectText(measure, id),
       text: changeText(measure, change, period.timeZone),
     }));
+  return lines.length > 0 ? lines : [{ subject: t('history.changes'), text: t('summary.noChanges') }];
 }
 
 export function eventLines(taskType: TaskType, sessions: readonly Session[], period: Period): SummaryLine[] {

@@ -8,7 +8,7 @@ import { mainTrends } from '@ms-monitoring/core/trends/finding';
 import { within, type Period } from '@ms-monitoring/core/trends/period';
 import { inTimeOrder } from '@ms-monitoring/core/trends/timeline';
 import { baselineShift, taskTrends, type MeasureTrend, type SeriesTrend } from '@ms-monitoring/core/trends/trend';
-import { formatNumber } from '../../services/format';
+import { formatInstant, formatNumber } from '../../services/format';
 import { t } from '../../services/i18n';
 import { keyEntriesOf, type KeyEntry } from '../charts/drawKey';
 import { axisText, numberText, periodText, rangeText, shiftText, validationNotes } from '../charts/wording';
@@ -47,7 +47,10 @@ function figuresOf(measure: Measure, { id, points }: SeriesTrend, period: Period
   const isPractice = shift && measure.risesWithPractice && shift.recent > shift.baseline;
   const parts = latest
     ? [
-        numberText(measure, latest.value),
+        t('summary.latest', {
+          value: numberText(measure, latest.value),
+          date: formatInstant(latest.at, 'short', period.timeZone),
+        }),
         latest.range && t('summary.usually', { range: rangeText(measure, latest.range) }),
         shift && !isPractice && t('summary.baseline', { shift: shiftText(measure, shift) }),
       ]
