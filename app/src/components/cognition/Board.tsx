@@ -1,6 +1,6 @@
 import type { Digit } from '@ms-monitoring/core/cognition/keypad';
 import type { KeyPress } from '@ms-monitoring/core/cognition/round';
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { Page } from '../common/Page';
@@ -28,16 +28,14 @@ export function Board({ title, onBack, action, top, children, pressed, onPress }
     (digit: Digit) => onPress({ digit, atMs: performance.now(), input: 'touch' }),
     [onPress],
   );
+  // A dialog's touches bubble up through here, and must not count as the keys behind it.
+  const shieldedAction = useMemo(
+    () => <View onTouchStart={(event) => event.stopPropagation()}>{action}</View>,
+    [action],
+  );
   return (
     <View {...input} collapsable={false} style={[styles.screen, style]}>
-      <Page
-        fixed
-        title={title}
-        onBack={onBack}
-        // A dialog's touches bubble up through here, and must not count as the keys behind it.
-        action={<View onTouchStart={(event) => event.stopPropagation()}>{action}</View>}
-        maxWidth={BOARD_WIDTH}
-      >
+      <Page fixed title={title} onBack={onBack} action={shieldedAction} maxWidth={BOARD_WIDTH}>
         <View style={styles.board}>
           <View style={styles.display}>
             {top}

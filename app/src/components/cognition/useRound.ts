@@ -1,25 +1,34 @@
 import {
   advanceRound,
+  deadlineOf,
   promptOf,
   startRound,
   type KeyPress,
   type Round,
+  type RoundEvent,
   type RoundPlan,
 } from '@ms-monitoring/core/cognition/round';
-import { useCallback, useEffect, useLayoutEffect, useReducer, useState } from 'react';
+import { startTransition, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { MOTION_MS } from '../../constants/metrics';
 import { useDeadline } from '../../hooks/useDeadline';
 import { feelTap } from '../../services/haptics';
 
 /** Feeds the engine with presses, and with the moment at which each prompt was drawn. */
 export function useRound(plan: RoundPlan, showing: boolean) {
-  const [round, dispatch] = useReducer(advanceRound, plan, startRound);
-  const awaitsPrompt = showing && round.shownAtMs === null;
-  useLayoutEffect(() => {
-    if (awaitsPrompt) dispatch({ type: 'shown', atMs: performance.now() });
-  }, [awaitsPrompt]);
+  const [round, setRound] = useState(() => startRound(plan));
+  // The engine takes events in order, whenever they come to be drawn.
+  const engine = useRef(round);
+  const feed = useCallback((event: RoundEvent) => (engine.current = advanceRound(engine.current, event)), []);
 
-  const onPress = useCallback((press: KeyPress) => dispatch({ type: 'press', ...press }), []);
+  useLayoutEffect(() => {
+    if (!showing || round.shownAtMs !== null) return;
+    const shown = feed({ type: 'shown', atMs: performance.now() });
+    // Unless the deadline has moved, this render need not hold up the paint of the new prompt.
+    if (deadlineOf(shown) === deadlineOf(round)) startTransition(() => setRound(shown));
+    else setRound(shown);
+  }, [showing, round, feed]);
+
+  const onPress = useCallback((press: KeyPress) => setRound(feed({ type: 'press', ...press })), [feed]);
   return { round, prompt: promptOf(round), pressed: usePressedKey(round), onPress };
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '../../constants/metrics';
@@ -13,7 +13,7 @@ export interface PageHeaderProps {
   action?: ReactNode;
 }
 
-export function PageHeader({ title, onBack, action }: PageHeaderProps) {
+export const PageHeader = memo(function PageHeader({ title, onBack, action }: PageHeaderProps) {
   const { t } = useTranslation();
   return (
     <Row gap="tight" style={styles.header}>
@@ -26,7 +26,7 @@ export function PageHeader({ title, onBack, action }: PageHeaderProps) {
       <View style={styles.side}>{action}</View>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: SPACE.tight },
