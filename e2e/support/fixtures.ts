@@ -11,7 +11,7 @@ interface Fixtures {
   anotherPage: (options?: BrowserContextOptions) => Promise<Page>;
 }
 
-/** Every test fails if the app throws, or contacts anything but its own server. */
+/** Every test fails if the app throws, breaks its content security policy, or contacts anything but its own server. */
 function watch(context: BrowserContext): () => void {
   const faults: string[] = [];
   context.on('weberror', (error) => faults.push(error.error().stack ?? error.error().message));
@@ -19,7 +19,7 @@ function watch(context: BrowserContext): () => void {
     if (!/^(http:\/\/localhost:|blob:|data:)/.test(request.url())) faults.push(`Contacted ${request.url()}`);
   });
   context.on('console', (message) => {
-    if (/Connecting to|Refused to connect/.test(message.text())) faults.push(message.text());
+    if (/Content Security Policy|default-src|Refused to connect/.test(message.text())) faults.push(message.text());
   });
   return () => expect(faults).toEqual([]);
 }
