@@ -117,7 +117,6 @@ test('Home says "Nothing due today" with the next date, and shows when it is off
   await enter(page, server, patient);
   await expect(text(page, 'Nothing due today')).toBeVisible();
   await expect(text(page, /^Next: /).first()).toBeVisible();
-  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await expect(text(page, 'You are offline')).toBeVisible();
   await inspect(page, 'home-nothing-due');

@@ -72,7 +72,6 @@ test('a year of results can be read offline, down to one session', async ({ page
   await enter(page, server, patient, '/app/history');
   await expect(text(page, /^Confirmed change on/)).toBeVisible();
   await inspect(page, 'history');
-  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   for (const task of ['Dexterity', 'Cognition', 'Fatigue', 'Mood', 'Vision']) {
     await openTab(page, task);

@@ -4,6 +4,7 @@ import { answerDialog, enter, openTab, press, text } from './support/browser';
 import { poll, rowsOf, sessionRowsOf, watchRecord } from './support/dashboard';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
+import { HISTORY, TASKS_SCRIPT, untilFetched } from './support/network';
 import { sessionsOf, upload } from './support/sessions';
 
 test.beforeEach(({ page }) => followSystemTheme(page));
@@ -31,8 +32,7 @@ async function exported(page, act) {
 }
 
 async function goOffline(page) {
-  await expect(page.getByTestId('task-walk')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await untilFetched(page, TASKS_SCRIPT, HISTORY);
   await page.context().setOffline(true);
 }
 

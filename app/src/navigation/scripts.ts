@@ -5,4 +5,4 @@ const script = <Exports>(name: string, load: () => Promise<Exports>) =>
   queryOptions({ queryKey: ['script', name], queryFn: load, staleTime: Infinity, gcTime: Infinity });
 
 export const patientScript = script('patient', () => import('./PatientNavigator'));
-export const tasksScript = script('tasks', () => import('../screens/tasks'));
+export const tasksScript = script('tasks', () => import('../screens/tasks/taskScreens'));
