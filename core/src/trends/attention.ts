@@ -52,7 +52,13 @@ export function unableRuns(timeline: readonly Timed[]): number[][] {
 function unableStreaks(timeline: Timed[]): Found[] {
   return unableRuns(timeline)
     .filter((streak) => streak.length >= UNABLE_IN_A_ROW)
-    .map((streak) => ({ kind: 'repeatedlyUnable', subject: '', from: Math.min(...streak), to: Math.max(...streak) }));
+    .map((streak) => ({
+      kind: 'repeatedlyUnable',
+      // A streak that goes on becomes a new event, so that one review does not silence it for good.
+      subject: String(Math.floor(streak.length / UNABLE_IN_A_ROW)),
+      from: Math.min(...streak),
+      to: Math.max(...streak),
+    }));
 }
 
 function newAids(timeline: Timed[]): Found[] {

@@ -114,6 +114,14 @@ describe("a clinician's marks", () => {
     expect([marksOf(sessions, STEADY.length), marksOf(sessions, STEADY.length + 3)]).toEqual([['confirmedChange'], []]);
   });
 
+  test.each([
+    [1, []],
+    [2, ['repeatedlyUnable']],
+    [9, ['repeatedlyUnable']],
+  ])('after a reviewed streak of attempts and %i more are %j', (more, kinds) => {
+    expect(marksOf(weekly('walk', [200, ...Array(2 + more).fill(unable)]), 3)).toEqual(kinds);
+  });
+
   test('count a result that arrives after a review as new, though it was taken before', () => {
     const late = { ...onDay(0, 'moodQ', { score: [15, 3] }), receivedAt: '2026-06-01T00:00:00Z' };
     expect(marksOf([late, onDay(28, 'moodQ', { score: [3, 3] })], 1)).toEqual(['highMood']);
