@@ -1,10 +1,9 @@
-import type { Digit } from '@ms-monitoring/core/cognition/keypad';
-import type { KeyPress } from '@ms-monitoring/core/cognition/round';
-import { useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { Page } from '../common/Page';
-import { Keypad } from './Keypad';
+import { LiveKeypad } from './LiveKeypad';
+import type { LiveRound } from './liveRound';
 import { useKeypadInput } from './useKeypadInput';
 
 const BOARD_WIDTH = 560;
@@ -16,23 +15,15 @@ interface BoardProps {
   /** The key, or what stands in its place. */
   top: ReactNode;
   children: ReactNode;
-  pressed?: Digit;
-  onPress: (press: KeyPress) => void;
+  live: LiveRound;
 }
 
 /** Key, prompt and keypad, in the same places in every round. */
-export function Board({ title, onBack, action, top, children, pressed, onPress }: BoardProps) {
+export function Board({ title, onBack, action, top, children, live }: BoardProps) {
   const keypad = useRef<View>(null);
-  const { style, ...input } = useKeypadInput(keypad, onPress);
-  const activate = useCallback(
-    (digit: Digit) => onPress({ digit, atMs: performance.now(), input: 'touch' }),
-    [onPress],
-  );
+  const { style, ...input } = useKeypadInput(keypad, live.press);
   // A dialog's touches bubble up through here, and must not count as the keys behind it.
-  const shieldedAction = useMemo(
-    () => <View onTouchStart={(event) => event.stopPropagation()}>{action}</View>,
-    [action],
-  );
+  const shieldedAction = <View onTouchStart={(event) => event.stopPropagation()}>{action}</View>;
   return (
     <View {...input} collapsable={false} style={[styles.screen, style]}>
       <Page fixed title={title} onBack={onBack} action={shieldedAction} maxWidth={BOARD_WIDTH}>
@@ -41,7 +32,7 @@ export function Board({ title, onBack, action, top, children, pressed, onPress }
             {top}
             <View style={styles.stage}>{children}</View>
           </View>
-          <Keypad ref={keypad} pressed={pressed} onActivate={activate} />
+          <LiveKeypad ref={keypad} live={live} />
         </View>
       </Page>
     </View>

@@ -36,7 +36,7 @@ const Key = memo(function Key({ digit, pressed, onActivate }: KeyProps) {
 });
 
 /** Only draws. Touches are matched to keys by position, in `useKeypadInput`. */
-export const Keypad = memo(function Keypad({
+export function Keypad({
   ref,
   pressed,
   onActivate,
@@ -60,7 +60,7 @@ export const Keypad = memo(function Keypad({
       ))}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   keypad: { height: '42%', minHeight: KEYPAD_SIDE * (SMALLEST_KEY + SPACE.small), maxHeight: 330 },

@@ -1,6 +1,5 @@
 import type { Digit } from '@ms-monitoring/core/cognition/keypad';
 import type { SymbolKey } from '@ms-monitoring/core/cognition/plan';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { RADIUS } from '../../constants/metrics';
@@ -14,7 +13,7 @@ interface PromptProps {
   size?: number;
 }
 
-export const Prompt = memo(function Prompt({ digit, symbols, size }: PromptProps) {
+export function Prompt({ digit, symbols, size }: PromptProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height } = useWindowDimensions();
@@ -30,7 +29,7 @@ export const Prompt = memo(function Prompt({ digit, symbols, size }: PromptProps
       {symbol ? <SymbolGlyph symbol={symbol} size={side * 0.64} /> : <DigitGlyph digit={digit} size={side * 0.7} />}
     </View>
   );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
   tile: {

@@ -1,7 +1,7 @@
 import type { SymbolKey } from '@ms-monitoring/core/cognition/plan';
 import { deadlineOf, type Round, type RoundPlan } from '@ms-monitoring/core/cognition/round';
 import type { Span } from '@ms-monitoring/core/session/interruption';
-import { memo, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/metrics';
@@ -12,12 +12,10 @@ import { CountdownRing } from '../task/CountdownRing';
 import { RoundEnd } from '../task/RoundEnd';
 import { Board } from './Board';
 import { KeyStrip } from './KeyStrip';
-import { Prompt } from './Prompt';
-import { useRound } from './useRound';
+import { LivePrompt } from './LivePrompt';
+import { LiveRound, useRoundPart } from './liveRound';
 
 const LEAD_IN_S = 3;
-// An answer must not redraw the ring.
-const Clock = memo(CountdownRing);
 
 interface TimedRoundProps {
   plan: RoundPlan;
@@ -37,25 +35,25 @@ export function TimedRound({ plan, symbols, exit, onTimed, onTimeUp, onOver }: T
   const [started, setStarted] = useState(false);
   useDeadline(leadInEndsMs, () => setStarted(true));
 
-  const { round, prompt, pressed, onPress } = useRound(plan, started);
-  const deadlineMs = deadlineOf(round);
+  const [live] = useState(() => new LiveRound(plan));
+  const deadlineMs = useRoundPart(live, deadlineOf);
   const [reachedMs, setReachedMs] = useState<number>();
   useDeadline(deadlineMs, () => setReachedMs(deadlineMs ?? undefined));
   const timeUp = reachedMs === deadlineMs;
 
   useTimedPart(deadlineMs, plan.durationMs, onTimed);
 
-  const reportTimeUp = useEffectEvent((final: Round) => onTimeUp?.(final));
+  const ended = useRoundPart(live, (round) => (timeUp ? round : undefined));
+  const reportTimeUp = useEffectEvent((round: Round) => onTimeUp?.(round));
   useEffect(() => {
-    if (timeUp) reportTimeUp(round);
-  }, [timeUp, round]);
+    if (ended) reportTimeUp(ended);
+  }, [ended]);
 
   return (
     <Board
       title={t('tasks.cognition')}
       action={!timeUp && exit}
-      pressed={pressed}
-      onPress={onPress}
+      live={live}
       top={
         symbols ? (
           <KeyStrip symbols={symbols} blank={!started} />
@@ -68,17 +66,17 @@ export function TimedRound({ plan, symbols, exit, onTimed, onTimeUp, onOver }: T
     >
       {!started && (
         <>
-          <Clock deadlineMs={leadInEndsMs} totalS={LEAD_IN_S} size={96} />
+          <CountdownRing deadlineMs={leadInEndsMs} totalS={LEAD_IN_S} size={96} />
           <AppText variant="heading">{t('cognition.getReady')}</AppText>
         </>
       )}
-      {started && !timeUp && prompt && <Prompt digit={prompt} symbols={symbols} />}
+      {started && <LivePrompt live={live} symbols={symbols} hidden={timeUp} />}
       {deadlineMs !== null && !timeUp && (
         <View style={styles.clock}>
-          <Clock deadlineMs={deadlineMs} totalS={plan.durationMs / 1000} size={TOUCH_TARGET} />
+          <CountdownRing deadlineMs={deadlineMs} totalS={plan.durationMs / 1000} size={TOUCH_TARGET} />
         </View>
       )}
-      {timeUp && <RoundEnd title={t('cognition.timeUp')} onOver={() => onOver(round)} />}
+      {ended && <RoundEnd title={t('cognition.timeUp')} onOver={() => onOver(ended)} />}
     </Board>
   );
 }
