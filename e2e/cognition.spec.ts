@@ -26,6 +26,7 @@ test.beforeEach(async ({ page }) => {
 async function begin(page, server, patient) {
   await patient.ok('uploadSession', { body: syntheticSession('cognition', { patientId: patient.id, score: 47 }) });
   await enter(page, server, patient);
+  await expect(page.getByTestId('task-cognition')).toContainText('Overdue');
   await press(page, /^Cognition/);
   await passIntro(page);
   await startRound(page);

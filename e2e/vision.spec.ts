@@ -2,6 +2,7 @@ import { answerDialog, button, enter, openTab, press, text } from './support/bro
 import { poll, sessionRowsOf, watchRecord } from './support/dashboard';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
+import { HISTORY, untilFetched } from './support/network';
 import { sessionsOf, upload } from './support/sessions';
 import {
   letterLine,
@@ -25,6 +26,7 @@ test.beforeEach(async ({ page }) => {
 async function startAfter(page, server, patient, letters) {
   await upload(patient, 'vision', { score: Array(6).fill(letters), endedAt: LONG_AGO });
   await enter(page, server, patient, '/app/task/vision');
+  await untilFetched(page, HISTORY);
   const pointsPerMm = await passVisionIntro(page);
   await press(page, 'Start');
   return pointsPerMm;

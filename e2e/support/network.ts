@@ -5,9 +5,11 @@ export const HISTORY = /\/sessions(\?|$)/;
 
 /** Waits for whole replies by name. Playwright's `networkidle` also fires while a busy page has yet to ask for them. */
 export async function untilFetched(page: Page, ...urls: RegExp[]) {
-  const missing = async () => {
-    const finished = (await page.requests()).filter((one) => one.method() === 'GET' && one.timing().responseEnd >= 0);
-    return urls.filter((url) => !finished.some((one) => url.test(one.url())));
-  };
-  await expect.poll(missing).toEqual([]);
+  for (const url of urls) {
+    await expect(async () => {
+      const request = (await page.requests()).findLast((one) => one.method() === 'GET' && url.test(one.url()));
+      const response = await request?.response();
+      expect(await response?.body(), `the reply to ${url}`).toBeDefined();
+    }).toPass({ timeout: 30_000 });
+  }
 }
