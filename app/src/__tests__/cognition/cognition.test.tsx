@@ -138,6 +138,20 @@ test('a touch during a 3 s stall keeps its own time, and the stall is given back
   expect((await saved()).results).toMatchObject([{ correct: 2, errors: 0 }]);
 });
 
+test('a stall across the deadline reopens the test for the time that was left', async () => {
+  const saved = await startTest();
+  await pass(88_000);
+  const key = pointOf(rightDigit());
+  const timestamp = performance.now();
+  await pass(3000);
+  expect(screen.getByText('Time is up')).toBeOnTheScreen();
+  touch(key, { timestamp });
+  await answer(1);
+  await runOut();
+  await pressButton('Skip this part');
+  expect((await saved()).results).toMatchObject([{ correct: 2, errors: 0 }]);
+});
+
 test.each([
   ['leaving the app', () => setAppState('background')],
   ['skipping', () => pressButton('Skip this part')],
