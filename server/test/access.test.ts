@@ -3,8 +3,14 @@ import { ROUTES } from '@ms-monitoring/core/api/routes';
 import { expect, test } from 'vitest';
 import { buildApp } from '../src/app';
 import { passkeys } from '../src/db/schema';
-import { ALL_ON, newEmail } from './support/people';
-import { NOW, sessionOf, standInForFile, upload } from './support/suite';
+import { ACCOUNT_ACCESS } from './access/account';
+import { CLINIC_ACCESS } from './access/clinic';
+import { FACILITY_ACCESS } from './access/facility';
+import { PRIVACY_ACCESS } from './access/privacy';
+import { CALLERS, everyone } from './access/rows';
+import { SESSIONS_ACCESS } from './access/sessions';
+import { SIGN_IN_ACCESS } from './access/signIn';
+import { NOW, standInForFile, upload } from './support/suite';
 
 const server = await standInForFile();
 const OWNER_NAME = 'Wilhelmina Quist';
@@ -36,83 +42,15 @@ async function newWorld() {
   return { ...callers, callers, facility, session, passkey };
 }
 
-const CALLERS = [
-  'nobody',
-  'owner',
-  'otherPatient',
-  'clinician',
-  'otherClinician',
-  'admin',
-  'removedClinician',
-  'otherAdmin',
-  'newUser',
-];
-
-const everyone = (status) => Object.fromEntries(CALLERS.map((caller) => [caller, status]));
-const signedIn = (status, others = {}) => ({ ...everyone(status), nobody: 401, ...others });
-const only = (allowed) => signedIn(403, allowed);
-
-const PATIENTS = { owner: 200, otherPatient: 200 };
-const ADMINS = { admin: 200, otherAdmin: 200 };
-const OWN_CLINICIAN = { clinician: 200, otherClinician: 404 };
-const OWN_ADMIN = { admin: 200, otherAdmin: 404 };
-const OWNER_AND_CLINICIAN = { owner: 200, otherPatient: 404, ...OWN_CLINICIAN };
-
-const ofOwner = ({ owner }) => ({ params: { id: owner.id } });
-const namingOwner = ({ owner }) => ({ query: { patientId: owner.id } });
-const withBody = (body) => () => ({ body });
-const withCode = ({ facility }) => ({ body: { code: facility.patientCode } });
-const ENROLLING = signedIn(409, { ...PATIENTS, newUser: 200 });
-
 /** For each route: the status that each caller gets, and the request, aimed at the owner wherever it can be. */
 const MATRIX = {
   health: [everyone(200)],
-  requestCode: [everyone(200), () => ({ body: { email: newEmail() } })],
-  verifyCode: [everyone(400), ({ owner }) => ({ body: { email: owner.email, code: '000000' } })],
-  signOut: [signedIn(200)],
-  passkeySignInOptions: [everyone(200)],
-  passkeySignIn: [everyone(400), withBody({ response: {} })],
-  listPasskeys: [signedIn(200)],
-  newPasskeyOptions: [signedIn(200)],
-  addPasskey: [signedIn(400), withBody({ response: {} })],
-  removePasskey: [signedIn(404, { owner: 200 }), ({ passkey }) => ({ params: { id: passkey.id } })],
-
-  getAccount: [signedIn(200)],
-  rename: [signedIn(200, { removedClinician: 403, newUser: 403 }), withBody({ displayName: 'New Name' })],
-  previewEnrolment: [ENROLLING, withCode],
-  enrol: [ENROLLING, withCode],
-  putConsent: [only(PATIENTS), withBody(ALL_ON)],
-
-  getSchedule: [only(OWNER_AND_CLINICIAN), namingOwner],
-  putSchedule: [
-    only(OWN_CLINICIAN),
-    ({ owner }) => ({
-      body: { patientId: owner.id, revision: 0, entries: [{ taskType: 'walk', everyDays: 1, paused: true }] },
-    }),
-  ],
-  uploadSession: [only({ owner: 201 }), ({ owner }) => ({ body: sessionOf(owner, 'walk') })],
-  listSessions: [only(OWNER_AND_CLINICIAN), namingOwner],
-  listInstruments: [only(PATIENTS)],
-
-  listPatients: [only({ clinician: 200, otherClinician: 200 })],
-  getPatient: [only(OWN_CLINICIAN), ofOwner],
-  setRecordNumber: [only(OWN_CLINICIAN), (world) => ({ ...ofOwner(world), body: { recordNumber: '1' } })],
-  markReviewed: [only(OWN_CLINICIAN), (world) => ({ ...ofOwner(world), body: { cursor: '1' } })],
-  downloadResults: [only(OWN_CLINICIAN), (world) => ({ ...ofOwner(world), query: { format: 'fhir' } })],
-
-  getFacility: [only(ADMINS)],
-  setFacilityNumbers: [only(ADMINS), withBody({ phone: '0199', emergencyPhone: '15' })],
-  createCode: [only(ADMINS)],
-  revokeCode: [only(OWN_ADMIN), ({ facility }) => ({ params: { code: facility.patientCode } })],
-  inviteStaff: [only(ADMINS), () => ({ body: { email: newEmail(), role: 'clinician' } })],
-  removeStaff: [only(OWN_ADMIN), ({ clinician }) => ({ params: { id: clinician.id } })],
-  listMembers: [only(ADMINS)],
-  unlinkPatient: [only(OWN_ADMIN), ofOwner],
-
-  registerDevice: [only(PATIENTS), withBody({ installationId: randomUUID(), platform: 'ios' })],
-  accessLog: [only(PATIENTS)],
-  exportData: [only(PATIENTS)],
-  requestDeletion: [only({ owner: 202, otherPatient: 202 })],
+  ...SIGN_IN_ACCESS,
+  ...ACCOUNT_ACCESS,
+  ...SESSIONS_ACCESS,
+  ...CLINIC_ACCESS,
+  ...FACILITY_ACCESS,
+  ...PRIVACY_ACCESS,
 };
 
 /** What must be in no reply to this caller. */

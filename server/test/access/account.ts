@@ -1,0 +1,10 @@
+import { ALL_ON } from '../support/people';
+import { signedIn, only, PATIENTS, withBody, withCode, ENROLLING } from './rows';
+
+export const ACCOUNT_ACCESS = {
+  getAccount: [signedIn(200)],
+  rename: [signedIn(200, { removedClinician: 403, newUser: 403 }), withBody({ displayName: 'New Name' })],
+  previewEnrolment: [ENROLLING, withCode],
+  enrol: [ENROLLING, withCode],
+  putConsent: [only(PATIENTS), withBody(ALL_ON)],
+};
