@@ -1,5 +1,5 @@
 import { joinPath } from '@ms-monitoring/core/api/web';
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { addDays, dayIn } from '@ms-monitoring/core/calendar';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
 import { newEmail } from '../server/test/support/people';

@@ -1,4 +1,4 @@
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { awayFor, button, enter, press, text } from './support/browser';
 import {
   answer,

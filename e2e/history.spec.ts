@@ -1,5 +1,5 @@
 import { CONTEXT_TAGS, UNABLE_REASONS } from '@ms-monitoring/core/session/flags';
-import { STORIES } from '@ms-monitoring/core/test/synthetic/history';
+import { STORIES } from '@ms-monitoring/core/synthetic/history';
 import { button, enter, openTab, press, text } from './support/browser';
 import { sessionRowsOf } from './support/dashboard';
 import { expect, test } from './support/fixtures';

@@ -13,7 +13,7 @@ import { AppearanceProvider, useAppearance } from './contexts/AppearanceContext'
 import { AuthProvider, useAuth } from './contexts/AuthContext';
 import { QueryProvider } from './contexts/QueryProvider';
 import { Entrance } from './navigation/Entrance';
-import './services/i18n';
+import './locales/i18n';
 
 void preventAutoHideAsync();
 

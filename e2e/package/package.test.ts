@@ -1,6 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { softwarePasskey } from '../../server/test/passkeys/authenticator';
 import { clientOf } from '../../server/test/support/client';

@@ -1,6 +1,6 @@
 import type { TaskType } from '@ms-monitoring/core/tasks';
-import { syntheticHistory, type Story } from '@ms-monitoring/core/test/synthetic/history';
-import { syntheticSession, type SessionOverrides } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticHistory, type Story } from '@ms-monitoring/core/synthetic/history';
+import { syntheticSession, type SessionOverrides } from '@ms-monitoring/core/synthetic/session';
 import type { Person } from '../../server/test/support/people';
 
 export const sessionsOf = async (patient: Person) => (await patient.ok('listSessions')).sessions;

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { STORIES } from '@ms-monitoring/core/test/synthetic/history';
+import { STORIES } from '@ms-monitoring/core/synthetic/history';
 import { afterAll, expect, test } from 'vitest';
 import { clientOf } from './support/client';
 import { spawnServer } from './support/cliProcess';

@@ -4,7 +4,7 @@ import { routeApiThrough } from '../services/api';
 import { apiBaseUrl } from '../services/api/baseUrl';
 import { AuthSession } from '../services/auth/authSession';
 import { thisDevice } from '../services/device/thisDevice';
-import { clearSharedFiles } from '../services/files';
+import { clearSharedFiles } from '../services/device/files';
 
 const AuthContext = createContext<AuthSession | null>(null);
 

@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { motionAccess, requestMotionAccess, type MotionAccess } from '../services/motion';
+import { motionAccess, requestMotionAccess, type MotionAccess } from '../services/device/motion';
 
 const queryKey = ['motionAccess'];
 

@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../services/api';
-import { inSteadyOrder } from '../services/steadyOrder';
+import { inSteadyOrder } from '../utils/steadyOrder';
 import { usePolling } from './usePolling';
 
 const FILTERS = {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { useAuth } from '../contexts/AuthContext';
 import { usePatient } from '../contexts/PatientContext';
 import { defineSetting } from '../data/settings';
-import { deviceTimeZone } from '../services/format';
+import { deviceTimeZone } from '../utils/format';
 import { notifier, planKeeper } from '../services/reminders';
 import { useSetting } from './useSetting';
 import { useWakeUps } from './useWakeUps';

@@ -1,7 +1,7 @@
 import { patientQuerySchema } from '@ms-monitoring/core/api/clinic';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fieldErrorText } from '../services/wording';
+import { fieldErrorText } from '../utils/wording';
 
 const PAUSE_MS = 250;
 

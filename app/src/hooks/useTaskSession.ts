@@ -4,9 +4,9 @@ import type { TaskType } from '@ms-monitoring/core/tasks';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { usePatient } from '../contexts/PatientContext';
-import { t } from '../services/i18n';
-import { notify } from '../services/notify';
-import { beginRun, type WatchedRun } from '../services/taskRun';
+import { t } from '../locales/i18n';
+import { notify } from '../components/common/notify';
+import { beginRun, type WatchedRun } from '../components/task/taskRun';
 
 export type SessionPhase<Task extends TaskType> =
   | { name: 'idle' | 'starting' | 'startFailed' }

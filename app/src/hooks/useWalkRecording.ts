@@ -1,9 +1,9 @@
 import { walkOutcome, type ArrivedSample } from '@ms-monitoring/core/walk/outcome';
 import { WALK_COUNTDOWN_S, WALK_DURATION_S, type WalkConditions } from '@ms-monitoring/core/walk/schema';
 import { useEffect, useRef, useState } from 'react';
-import { listenToMotion } from '../services/motion';
-import type { Run } from '../services/taskRun';
-import { playCue } from '../services/walkCues';
+import { listenToMotion } from '../services/device/motion';
+import type { Run } from '../components/task/taskRun';
+import { playCue } from '../services/device/walkCues';
 import { useDeadline } from './useDeadline';
 
 export const EXTRA_TIME_S = 15;

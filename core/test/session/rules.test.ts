@@ -5,7 +5,7 @@ import { previousCompleted } from '../../src/session/previous';
 import { settleSession } from '../../src/session/settle';
 import { walkOutcome } from '../../src/walk/outcome';
 import { walkPace } from '../../src/walk/rules';
-import { syntheticSession } from '../synthetic/session';
+import { syntheticSession } from '../../src/synthetic/session';
 import { syntheticWalk } from '../walk/syntheticWalk';
 
 const span = (fromS, toS) => ({ startMs: fromS * 1000, endMs: toS * 1000 });

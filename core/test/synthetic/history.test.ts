@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { sessionProblem } from '../../src/session/consistency';
 import { sessionSchema } from '../../src/session/schema';
-import { STORIES, syntheticHistory } from './history';
+import { STORIES, syntheticHistory } from '../../src/synthetic/history';
 
 const now = '2026-06-01T12:00:00Z';
 

@@ -6,7 +6,7 @@ import { attentionMarks } from '../../src/trends/attention';
 import { headlineOf } from '../../src/trends/finding';
 import { periodUpTo } from '../../src/trends/period';
 import { baselineShift, taskTrends } from '../../src/trends/trend';
-import { syntheticSession } from '../synthetic/session';
+import { syntheticSession } from '../../src/synthetic/session';
 import { confirmedInYearPct, declining, dropFoundPct, practising, steady } from './simulation';
 
 const ZONE = 'Europe/Paris';

@@ -6,7 +6,7 @@ import { chartsToCarry, keepCharts, lastScores } from '../../src/vision/earlier'
 import { drawLetters, emptyEntry, pressKey } from '../../src/vision/line';
 import { beginRun, canSkipEye, currentChart, stepRun, visionOutcome } from '../../src/vision/run';
 import { CHARTS } from '../../src/vision/schema';
-import { syntheticSession } from '../synthetic/session';
+import { syntheticSession } from '../../src/synthetic/session';
 import { planOf, takeTest } from './observers';
 
 /** Reads a chart on which each line would get the given number right. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SignedIn } from '@ms-monitoring/core/api/account';
 import type { TaskType } from '@ms-monitoring/core/tasks';
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import type { AxiosAdapter } from 'axios';
 import { ManualClock } from '../../../app/src/__tests__/support/manualClock';
 import { MemoryStorage } from '../../../app/src/__tests__/support/memoryStorage';

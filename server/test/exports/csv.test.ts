@@ -1,5 +1,5 @@
 import { MEASURES } from '@ms-monitoring/core/measures';
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';

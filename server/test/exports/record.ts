@@ -1,5 +1,5 @@
-import { syntheticHistory } from '@ms-monitoring/core/test/synthetic/history';
-import { SYNTHETIC_PATIENT_ID } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticHistory } from '@ms-monitoring/core/synthetic/history';
+import { SYNTHETIC_PATIENT_ID } from '@ms-monitoring/core/synthetic/session';
 
 export const recordOf = (sessions, patient = {}) => ({
   patient: { id: SYNTHETIC_PATIENT_ID, displayName: 'Zoë Synthetic', reference: 'K7M2P', recordNumber: '', ...patient },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { softwarePasskey } from '../passkeys/authenticator';
 
 /** Each row of each table as `table {json}`, sorted. */

@@ -1,4 +1,4 @@
-import { syntheticSession, type SessionOverrides } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession, type SessionOverrides } from '@ms-monitoring/core/synthetic/session';
 import type { TaskType } from '@ms-monitoring/core/tasks';
 import { afterAll, beforeEach } from 'vitest';
 import type { Person } from './people';

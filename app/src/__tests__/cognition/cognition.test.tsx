@@ -1,4 +1,4 @@
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { CognitionScreen } from '../../screens/tasks/CognitionScreen';

@@ -1,5 +1,5 @@
 import { BUILT_IN_INSTRUMENTS } from '@ms-monitoring/core/questionnaire/builtIn';
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { Platform } from 'react-native';
 import { keychain, network, storage } from '../support/fakeDevice';
 import { accountOf, PATIENT_ID, refusal, server } from '../support/fakeServer';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@ms-monitoring/core/calendar';
 import { abortSession } from '@ms-monitoring/core/session/lifecycle';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
-import { syntheticHistory } from '@ms-monitoring/core/test/synthetic/history';
+import { syntheticHistory } from '@ms-monitoring/core/synthetic/history';
 import { z } from 'zod';
 import { withoutDelivery } from '../../data/localSession';
 import { migrate } from '../../data/migrations';

@@ -1,5 +1,5 @@
 import { BOARD_MM } from '@ms-monitoring/core/dexterity/geometry';
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { PinchSurface } from '../../components/dexterity/PinchSurface';

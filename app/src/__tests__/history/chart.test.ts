@@ -1,5 +1,5 @@
 import { MEASURES } from '@ms-monitoring/core/measures';
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { periodUpTo } from '@ms-monitoring/core/trends/period';
 import { taskTrends } from '@ms-monitoring/core/trends/trend';
 import fc from 'fast-check';

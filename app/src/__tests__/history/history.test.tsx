@@ -1,4 +1,4 @@
-import { syntheticHistory } from '@ms-monitoring/core/test/synthetic/history';
+import { syntheticHistory } from '@ms-monitoring/core/synthetic/history';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HistoryScreen } from '../../screens/history/HistoryScreen';
 import { files } from '../support/fakeDevice';

@@ -1,9 +1,9 @@
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { Platform } from 'react-native';
 import { HEIGHT } from '../../config/profileSettings';
 import { DeletionScreen } from '../../screens/profile/DeletionScreen';
 import { MyDataScreen } from '../../screens/profile/MyDataScreen';
-import { shareFile } from '../../services/files';
+import { shareFile } from '../../services/device/files';
 import { files, keychain, network, storage } from '../support/fakeDevice';
 import { PATIENT_ID, rawReply, server } from '../support/fakeServer';
 import { renderScreen } from '../support/renderScreen';

@@ -1,6 +1,6 @@
 import { BUILT_IN_INSTRUMENTS } from '@ms-monitoring/core/questionnaire/builtIn';
 import { licensedFile } from '@ms-monitoring/core/test/questionnaire/licensedFile';
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Questionnaire } from '../../components/questionnaire/Questionnaire';
 import { storage } from '../support/fakeDevice';

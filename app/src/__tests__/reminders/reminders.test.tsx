@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { DEFAULT_SCHEDULE } from '@ms-monitoring/core/schedule';
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';

@@ -1,4 +1,4 @@
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { accountOf } from './fakeServer';
 import { ManualClock } from './manualClock';
 import { launch, openPatient, signInOnPhone } from './phone';

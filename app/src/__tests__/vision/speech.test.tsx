@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { canRecogniseSpeech } from '../../services/speech';
+import { canRecogniseSpeech } from '../../services/device/speech';
 import { setAppState } from '../support/renderScreen';
 import { pass, untilText } from '../support/stillClock';
 import { lettersShown, openIntro, showLetters, skipEye, startTest, tap } from './drive';

@@ -1,4 +1,4 @@
-import { syntheticSession } from '@ms-monitoring/core/test/synthetic/session';
+import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { syntheticWalk } from '@ms-monitoring/core/test/walk/syntheticWalk';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAuth } from '../../contexts/AuthContext';
 import { api } from '../../services/api';
-import { notify } from '../../services/notify';
+import { notify } from '../common/notify';
 import { ActionButton } from '../common/ActionButton';
 import { FailureText } from '../common/FailureText';
 import { FormField } from '../common/FormField';

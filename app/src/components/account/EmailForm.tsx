@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAuth } from '../../contexts/AuthContext';
 import { api } from '../../services/api';
-import { signInWithPasskey } from '../../services/passkeys';
+import { signInWithPasskey } from '../../services/device/passkeys';
 import { ActionButton } from '../common/ActionButton';
 import { FailureText } from '../common/FailureText';
 import { FormField } from '../common/FormField';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
 import { useTextScale } from '../../hooks/useTextScale';
-import { unitText } from '../../services/wording';
+import { unitText } from '../../utils/wording';
 import { Row } from '../common/Layout';
 import { Stat } from '../common/Stat';
 import { Tappable } from '../common/Tappable';

@@ -6,9 +6,9 @@ import { within, type Period } from '@ms-monitoring/core/trends/period';
 import { scoresWithin, type UsualRange } from '@ms-monitoring/core/trends/rule';
 import type { Change } from '@ms-monitoring/core/trends/tracker';
 import type { BaselineShift, MeasureTrend, TrendPoint } from '@ms-monitoring/core/trends/trend';
-import { formatDay, formatInstant, formatNumber } from '../../services/format';
-import { t } from '../../services/i18n';
-import { unitText, valueText } from '../../services/wording';
+import { formatDay, formatInstant, formatNumber } from '../../utils/format';
+import { t } from '../../locales/i18n';
+import { unitText, valueText } from '../../utils/wording';
 import { BUILT_IN_ID_PREFIX } from '@ms-monitoring/core/questionnaire/builtIn';
 
 export const numberText = (measure: Measure, value: number): string => formatNumber(value, measure.decimals);

@@ -2,7 +2,7 @@ import type { PatientDetail } from '@ms-monitoring/core/api/clinic';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { shareFile } from '../../services/files';
+import { shareFile } from '../../services/device/files';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

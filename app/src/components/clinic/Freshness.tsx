@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { useNow } from '../../hooks/useNow';
 import { POLL_MS } from '../../hooks/usePolling';
-import { formatInstant } from '../../services/format';
+import { formatInstant } from '../../utils/format';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
-import { formatInstant } from '../../services/format';
+import { formatInstant } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { TappableCard } from '../common/Card';
 import { Icon } from '../common/Icon';

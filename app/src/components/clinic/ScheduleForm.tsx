@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { api, isApiError } from '../../services/api';
-import { notify } from '../../services/notify';
+import { notify } from '../common/notify';
 import { ActionButton } from '../common/ActionButton';
 import { FailureText } from '../common/FailureText';
 import { FormField } from '../common/FormField';

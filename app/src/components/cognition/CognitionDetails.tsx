@@ -1,6 +1,6 @@
 import type { SessionOf } from '@ms-monitoring/core/session/schema';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../services/format';
+import { formatNumber } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { PaceBars } from '../common/PaceBars';

@@ -4,7 +4,7 @@ import { scoreCognition } from '@ms-monitoring/core/cognition/score';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useForeground } from '../../hooks/useForeground';
-import type { Run } from '../../services/taskRun';
+import type { Run } from '../task/taskRun';
 import { ActionButton } from '../common/ActionButton';
 import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import type { Tone } from '../../constants/palette';
 import { FONT } from '../../constants/type';
 import { useAppearance } from '../../contexts/AppearanceContext';
-import { formatNumber } from '../../services/format';
+import { formatNumber } from '../../utils/format';
 
 interface GlyphProps {
   size: number;

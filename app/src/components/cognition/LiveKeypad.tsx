@@ -3,7 +3,7 @@ import type { Answer } from '@ms-monitoring/core/cognition/round';
 import { useCallback, useEffect, useState, type Ref } from 'react';
 import type { View } from 'react-native';
 import { MOTION_MS } from '../../constants/metrics';
-import { feelTap } from '../../services/haptics';
+import { feelTap } from '../../services/device/haptics';
 import { Keypad } from './Keypad';
 import { useLastAnswer, type LiveRound } from './liveRound';
 

@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { t } from '../../services/i18n';
+import { t } from '../../locales/i18n';
 import { ActionButton } from './ActionButton';
 import { Page } from './Page';
 import { EmptyState } from './States';

@@ -1,4 +1,4 @@
-import { errorText } from '../../services/wording';
+import { errorText } from '../../utils/wording';
 import { ProblemText } from './ProblemText';
 
 export function FailureText({ error }: { error: unknown }) {

@@ -1,5 +1,5 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { errorText, fieldErrorText } from '../../services/wording';
+import { errorText, fieldErrorText } from '../../utils/wording';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface FormFieldProps<Values extends FieldValues, Parsed> extends Omit<TextFieldProps, 'error'> {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
-import { formatNumber } from '../../services/format';
+import { formatNumber } from '../../utils/format';
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
 

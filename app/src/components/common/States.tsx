@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
-import { errorText } from '../../services/wording';
+import { errorText } from '../../utils/wording';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/metrics';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { feelTap } from '../../services/haptics';
+import { feelTap } from '../../services/device/haptics';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;

@@ -2,7 +2,7 @@ import type { Round } from '@ms-monitoring/core/dexterity/round';
 import type { DexterityConditions, Hand } from '@ms-monitoring/core/dexterity/schema';
 import { dexterityOutcome, sideOf, type HandRounds } from '@ms-monitoring/core/dexterity/scoring';
 import { useEffect, useState } from 'react';
-import type { Run } from '../../services/taskRun';
+import type { Run } from '../task/taskRun';
 import { HandPage } from './HandPage';
 import { TimedRound } from './TimedRound';
 

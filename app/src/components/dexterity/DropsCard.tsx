@@ -1,6 +1,6 @@
 import type { DexterityResult } from '@ms-monitoring/core/dexterity/schema';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../services/format';
+import { formatNumber } from '../../utils/format';
 import { Card } from '../common/Card';
 import { StatCell, StatGrid } from '../common/Stat';
 

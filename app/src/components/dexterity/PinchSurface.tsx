@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { feelTap } from '../../services/haptics';
+import { feelTap } from '../../services/device/haptics';
 import { AppText } from '../common/AppText';
 import { PinchBoard } from './PinchBoard';
 import { usePinchRound } from './usePinchRound';

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { TOUCH_TARGET } from '../../constants/metrics';
 import { useDeadline } from '../../hooks/useDeadline';
 import { useTimedPart } from '../../hooks/useTimedPart';
-import type { Run } from '../../services/taskRun';
+import type { Run } from '../task/taskRun';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 import { CountdownRing } from '../task/CountdownRing';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAuth } from '../../contexts/AuthContext';
 import { useFacilityChange } from '../../hooks/useFacilityChange';
 import { api } from '../../services/api';
-import { notify } from '../../services/notify';
+import { notify } from '../common/notify';
 import { ActionButton } from '../common/ActionButton';
 import { Card } from '../common/Card';
 import { FormField } from '../common/FormField';

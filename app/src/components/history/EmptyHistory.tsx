@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatInstant } from '../../services/format';
+import { formatInstant } from '../../utils/format';
 import { ActionButton } from '../common/ActionButton';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/States';

@@ -3,7 +3,7 @@ import { mean } from '@ms-monitoring/core/statistics';
 import { within, type Period } from '@ms-monitoring/core/trends/period';
 import { baselineShift, type TrendPoint } from '@ms-monitoring/core/trends/trend';
 import { useTranslation } from 'react-i18next';
-import { formatInstant } from '../../services/format';
+import { formatInstant } from '../../utils/format';
 import { numberText, rangeText, shiftText, spanText } from '../charts/wording';
 import { AppText } from '../common/AppText';
 import { StatGrid, StatTile } from '../common/Stat';

@@ -1,7 +1,7 @@
 import type { Session } from '@ms-monitoring/core/session/schema';
 import { useTranslation } from 'react-i18next';
-import { formatInstant } from '../../services/format';
-import { flagText, reasonText } from '../../services/wording';
+import { formatInstant } from '../../utils/format';
+import { flagText, reasonText } from '../../utils/wording';
 import { contextText, validationNotes } from '../charts/wording';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

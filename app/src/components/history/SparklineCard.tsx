@@ -3,7 +3,7 @@ import type { MeasureTrend } from '@ms-monitoring/core/trends/trend';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/metrics';
-import { valueText } from '../../services/wording';
+import { valueText } from '../../utils/wording';
 import { SeriesLabel } from '../charts/ChartKey';
 import { SmallChart } from '../charts/SmallChart';
 import { findingText } from '../charts/wording';

@@ -1,8 +1,8 @@
 import { BUILT_IN_INSTRUMENTS } from '@ms-monitoring/core/questionnaire/builtIn';
 import { instrumentIdOf } from '@ms-monitoring/core/questionnaire/instrument';
 import type { Session, SessionOf } from '@ms-monitoring/core/session/schema';
-import { formatNumber } from '../../services/format';
-import { t } from '../../services/i18n';
+import { formatNumber } from '../../utils/format';
+import { t } from '../../locales/i18n';
 import { CognitionDetails } from '../cognition/CognitionDetails';
 import { WalkDetails } from '../walk/WalkDetails';
 import { FactsCard } from './FactsCard';

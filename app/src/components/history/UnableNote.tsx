@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatInstant } from '../../services/format';
+import { formatInstant } from '../../utils/format';
 import { CalmNote } from './HeadlineNote';
 import type { Audience } from './types';
 

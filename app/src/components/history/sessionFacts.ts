@@ -1,6 +1,6 @@
 import type { Session } from '@ms-monitoring/core/session/schema';
-import { formatInstant, formatNumber } from '../../services/format';
-import { t } from '../../services/i18n';
+import { formatInstant, formatNumber } from '../../utils/format';
+import { t } from '../../locales/i18n';
 import type { ShownSession } from './types';
 
 export type Fact = readonly [label: string, value: string];

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { usePatient } from '../../contexts/PatientContext';
 import { useMotionAccess } from '../../hooks/useMotionAccess';
 import { useTextScale } from '../../hooks/useTextScale';
-import { formatDay } from '../../services/format';
+import { formatDay } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Card, Overline } from '../common/Card';
 import { Column } from '../common/Layout';

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { TASK_ICONS } from '../../config/tasks';
 import { SPACE } from '../../constants/metrics';
 import { useTextScale } from '../../hooks/useTextScale';
-import { formatDay } from '../../services/format';
+import { formatDay } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { formatInstant } from '../../services/format';
+import { formatInstant } from '../../utils/format';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import { PURPOSES } from '@ms-monitoring/core/api/account';
 import { useTranslation } from 'react-i18next';
 import { usePatient } from '../../contexts/PatientContext';
-import { formatInstant } from '../../services/format';
+import { formatInstant } from '../../utils/format';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePatientData } from '../../contexts/PatientContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { api, isOutage } from '../../services/api';
-import { shareExport } from '../../services/dataExport';
+import { shareExport } from './dataExport';
 import { FailureText } from '../common/FailureText';
 import { MenuRow } from '../common/MenuRow';
 

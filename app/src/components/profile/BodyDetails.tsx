@@ -5,7 +5,7 @@ import { DOMINANT_HAND } from '../../config/profileSettings';
 import { useHeightForm } from '../../hooks/useHeightForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSetting } from '../../hooks/useSetting';
-import { notify } from '../../services/notify';
+import { notify } from '../common/notify';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { usePatient } from '../../contexts/PatientContext';
-import { notify } from '../../services/notify';
+import { notify } from '../common/notify';
 import { ActionButton } from '../common/ActionButton';
 
 /** Shows and dials one of the facility's numbers. A patient without a facility sees nothing. */

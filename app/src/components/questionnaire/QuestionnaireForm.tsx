@@ -5,7 +5,7 @@ import { useLayoutEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Run } from '../../services/taskRun';
+import type { Run } from '../task/taskRun';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';

@@ -1,7 +1,7 @@
 import { gapsIn, type DraftAnswers } from '@ms-monitoring/core/questionnaire/draft';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../hooks/useConfirm';
-import { notify } from '../../services/notify';
+import { notify } from '../common/notify';
 import { ActionButton } from '../common/ActionButton';
 import { Notice } from '../common/Notice';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useAppearance } from '../../contexts/AppearanceContext';
-import { formatInstant } from '../../services/format';
+import { formatInstant } from '../../utils/format';
 import { ActionButton } from '../common/ActionButton';
 
 /** A time of day has no zone. It travels through the picker in GMT, where no clock change can shift it. */

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { printPage } from '../../services/print';
+import { printPage } from '../../services/device/print';
 import { ActionButton } from '../common/ActionButton';
 import { Notice } from '../common/Notice';
 import { PeriodPicker } from '../history/PeriodPicker';

@@ -4,9 +4,9 @@ import type { TaskType } from '@ms-monitoring/core/tasks';
 import { attentionEvents } from '@ms-monitoring/core/trends/attention';
 import { changesWithin, within, type Period } from '@ms-monitoring/core/trends/period';
 import type { MeasureTrend } from '@ms-monitoring/core/trends/trend';
-import { formatInstant } from '../../services/format';
-import { t } from '../../services/i18n';
-import { flagText, reasonText } from '../../services/wording';
+import { formatInstant } from '../../utils/format';
+import { t } from '../../locales/i18n';
+import { flagText, reasonText } from '../../utils/wording';
 import { changeText, subjectText } from '../charts/wording';
 
 export interface SummaryLine {

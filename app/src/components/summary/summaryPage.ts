@@ -1,6 +1,6 @@
 import { sum } from '@ms-monitoring/core/statistics';
 import { PALETTES } from '../../constants/palette';
-import { t } from '../../services/i18n';
+import { t } from '../../locales/i18n';
 import { drawChart } from '../charts/drawChart';
 import { drawKeySwatch, drawSeriesSwatch } from '../charts/drawKey';
 import type { Drawing } from '../charts/shapes';

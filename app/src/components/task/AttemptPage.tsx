@@ -3,7 +3,7 @@ import type { Session } from '@ms-monitoring/core/session/schema';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSessions } from '../../hooks/useSessions';
-import { reasonText } from '../../services/wording';
+import { reasonText } from '../../utils/wording';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { MenuRow } from '../common/MenuRow';

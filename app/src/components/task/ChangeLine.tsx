@@ -2,7 +2,7 @@ import type { Measure } from '@ms-monitoring/core/measures';
 import { roundTo } from '@ms-monitoring/core/statistics';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatNumber } from '../../services/format';
+import { formatNumber } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';

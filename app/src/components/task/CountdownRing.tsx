@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { FONT } from '../../constants/type';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useSecondsLeft } from '../../hooks/useDeadline';
-import { formatClock, formatNumber } from '../../services/format';
+import { formatClock, formatNumber } from '../../utils/format';
 import { Ring } from '../common/Ring';
 
 interface CountdownRingProps {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDeadline } from '../../hooks/useDeadline';
-import { feelDone } from '../../services/haptics';
+import { feelDone } from '../../services/device/haptics';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
 

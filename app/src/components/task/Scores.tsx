@@ -1,8 +1,8 @@
 import { measuresOf, type Measure, type Series } from '@ms-monitoring/core/measures';
 import type { Session } from '@ms-monitoring/core/session/schema';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../services/format';
-import { unitText } from '../../services/wording';
+import { formatNumber } from '../../utils/format';
+import { unitText } from '../../utils/wording';
 import { Card } from '../common/Card';
 import { Stat, StatCell, StatGrid, StatTile } from '../common/Stat';
 import { ChangeLine } from './ChangeLine';

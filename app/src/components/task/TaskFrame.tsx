@@ -10,7 +10,7 @@ import { usePatient } from '../../contexts/PatientContext';
 import { defineSetting } from '../../data/settings';
 import { useSetting } from '../../hooks/useSetting';
 import { useTaskSession } from '../../hooks/useTaskSession';
-import type { Run } from '../../services/taskRun';
+import type { Run } from './taskRun';
 import { ActionButton } from '../common/ActionButton';
 import { Page } from '../common/Page';
 import { ProblemText } from '../common/ProblemText';

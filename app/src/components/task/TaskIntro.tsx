@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorText } from '../../services/wording';
+import { errorText } from '../../utils/wording';
 import { ActionButton } from '../common/ActionButton';
 import { Page } from '../common/Page';
 import { ProblemText } from '../common/ProblemText';

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FixedPalette } from '../../contexts/AppearanceContext';
-import { holdNotices } from '../../services/notify';
+import { holdNotices } from '../common/notify';
 import { CHART_PALETTE } from './palette';
 import { TRUE_COLOURS } from './useDistortion';
 

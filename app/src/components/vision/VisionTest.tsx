@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useReducer, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSessions } from '../../hooks/useSessions';
 import { useSetting } from '../../hooks/useSetting';
-import type { Run } from '../../services/taskRun';
+import type { Run } from '../task/taskRun';
 import { StopButton } from '../task/StopButton';
 import { ReadingPage } from './ReadingPage';
 import { RestPage } from './RestPage';

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetting } from '../../hooks/useSetting';
-import { askForMicrophone, canRecogniseSpeech } from '../../services/speech';
+import { askForMicrophone, canRecogniseSpeech } from '../../services/device/speech';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useForeground } from '../../hooks/useForeground';
-import { holdFullBrightness } from '../../services/brightness';
+import { holdFullBrightness } from '../../services/device/brightness';
 
 /** Holds full brightness while mounted and in the foreground. False once that has turned out to be impossible. */
 export function useFullBrightness(): boolean {

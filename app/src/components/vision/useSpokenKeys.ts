@@ -2,7 +2,7 @@ import type { Key } from '@ms-monitoring/core/vision/line';
 import { EXPECTED_SPEECH, understandSpeech, type Guess } from '@ms-monitoring/core/vision/spoken';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForeground } from '../../hooks/useForeground';
-import { listen } from '../../services/speech';
+import { listen } from '../../services/device/speech';
 
 export type Hearing = 'listening' | 'unclear' | 'failed';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CUES, playCue } from '../../services/walkCues';
+import { CUES, playCue } from '../../services/device/walkCues';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { TappableCard } from '../common/Card';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listenToMotion, type MotionAccess } from '../../services/motion';
+import { listenToMotion, type MotionAccess } from '../../services/device/motion';
 import { Notice } from '../common/Notice';
 import { SettingsLink } from '../common/SettingsLink';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { useDeadline } from '../../hooks/useDeadline';
-import { feelMistake } from '../../services/haptics';
+import { feelMistake } from '../../services/device/haptics';
 import { ActionButton } from '../common/ActionButton';
 import { IconLine } from '../common/IconLine';
 import { Column } from '../common/Layout';

@@ -1,6 +1,6 @@
 import type { WalkResult } from '@ms-monitoring/core/walk/schema';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../services/format';
+import { formatNumber } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconLine } from '../common/IconLine';

@@ -2,7 +2,7 @@ import type { WalkConditions } from '@ms-monitoring/core/walk/schema';
 import { useTranslation } from 'react-i18next';
 import { useCramped } from '../../hooks/useCramped';
 import { useWalkRecording } from '../../hooks/useWalkRecording';
-import type { Run } from '../../services/taskRun';
+import type { Run } from '../task/taskRun';
 import { Column } from '../common/Layout';
 import { Page } from '../common/Page';
 import { StepHeading } from '../common/StepHeading';

@@ -5,7 +5,7 @@ import { useHeightForm } from '../../hooks/useHeightForm';
 import { useMotionAccess } from '../../hooks/useMotionAccess';
 import { useSessions } from '../../hooks/useSessions';
 import { useSetting } from '../../hooks/useSetting';
-import { prepareCues } from '../../services/walkCues';
+import { prepareCues } from '../../services/device/walkCues';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconLine } from '../common/IconLine';

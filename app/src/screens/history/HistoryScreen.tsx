@@ -10,7 +10,7 @@ import { HistoryPanel } from '../../components/history/HistoryPanel';
 import { VisitSummary } from '../../components/summary/VisitSummary';
 import { usePatient } from '../../contexts/PatientContext';
 import { useSessions } from '../../hooks/useSessions';
-import { formatInstant } from '../../services/format';
+import { formatInstant } from '../../utils/format';
 
 const PAGE_WIDTH = 1080;
 

@@ -12,7 +12,7 @@ import { SPACE } from '../../constants/metrics';
 import { usePatient } from '../../contexts/PatientContext';
 import { useNow } from '../../hooks/useNow';
 import { tasksScript } from '../../navigation/scripts';
-import { formatInstant } from '../../services/format';
+import { formatInstant } from '../../utils/format';
 
 const partOfDay = (hour: number) => (hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening');
 

@@ -13,7 +13,7 @@ import { useAuth } from '../../contexts/AuthContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import type { ScreenProps } from '../../navigation/routes';
 import { api, isOutage } from '../../services/api';
-import { notify } from '../../services/notify';
+import { notify } from '../../components/common/notify';
 
 type Reach = 'everything' | 'thisPhone';
 

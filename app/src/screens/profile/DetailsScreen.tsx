@@ -12,7 +12,7 @@ import { useAuth } from '../../contexts/AuthContext';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api';
-import { notify } from '../../services/notify';
+import { notify } from '../../components/common/notify';
 
 export function DetailsScreen({ navigation }: ScreenProps<'Details'>) {
   const { t } = useTranslation();

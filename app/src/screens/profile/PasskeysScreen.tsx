@@ -10,8 +10,8 @@ import { EmptyState, LoadFailure, LoadingCards } from '../../components/common/S
 import { useConfirm } from '../../hooks/useConfirm';
 import type { ScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api';
-import { formatInstant } from '../../services/format';
-import { addPasskey } from '../../services/passkeys';
+import { formatInstant } from '../../utils/format';
+import { addPasskey } from '../../services/device/passkeys';
 
 export function PasskeysScreen({ navigation }: ScreenProps<'Passkeys'>) {
   const { t } = useTranslation();

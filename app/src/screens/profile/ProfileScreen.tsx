@@ -12,8 +12,8 @@ import { PROFILE_MENU } from '../../config/profileMenu';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { THEME_CHOICES, themedStyles, useAppearance } from '../../contexts/AppearanceContext';
 import { useAuth } from '../../contexts/AuthContext';
-import { notify } from '../../services/notify';
-import { errorText } from '../../services/wording';
+import { notify } from '../../components/common/notify';
+import { errorText } from '../../utils/wording';
 
 export function ProfileScreen() {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { TaskFrame } from '../../components/task/TaskFrame';
 import { DOMINANT_HAND } from '../../config/profileSettings';
 import { useCalibration } from '../../hooks/useCalibration';
 import { useSetting } from '../../hooks/useSetting';
-import { mayHaveMultiTouch } from '../../services/multiTouch';
+import { mayHaveMultiTouch } from '../../services/device/multiTouch';
 
 export function DexterityScreen() {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReminderTask } from '@ms-monitoring/core/reminders';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { t } from '../i18n';
+import { t } from '../../locales/i18n';
 import type { Notifier, ReminderScheduler } from './types';
 
 const channelId = 'reminders';

@@ -1,7 +1,7 @@
-import type { AbortReason, ContextTag } from '../../src/session/flags';
-import { clamp } from '../../src/statistics';
-import type { TaskType } from '../../src/tasks';
-import type { WalkConditions } from '../../src/walk/schema';
+import type { AbortReason, ContextTag } from '../session/flags';
+import { clamp } from '../statistics';
+import type { TaskType } from '../tasks';
+import type { WalkConditions } from '../walk/schema';
 
 export const STORIES = ['stable', 'learning', 'relapse', 'slowDecline', 'gaps', 'cannotWalk'] as const;
 export type Story = (typeof STORIES)[number];

@@ -1,7 +1,7 @@
-import { DAY_MS } from '../../src/calendar';
-import { normal, seededRandom } from '../../src/random';
-import type { Session } from '../../src/session/schema';
-import { TASK_TYPES, TASKS, type TaskType } from '../../src/tasks';
+import { DAY_MS } from '../calendar';
+import { normal, seededRandom } from '../random';
+import type { Session } from '../session/schema';
+import { TASK_TYPES, TASKS, type TaskType } from '../tasks';
 import { SYNTHETIC_PATIENT_ID, syntheticId, syntheticSession } from './session';
 import { STORIES, TELLINGS, type Story } from './stories';
 

@@ -1,8 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { Vibration } from 'react-native';
-import endSound from '../../assets/sounds/end.wav';
-import halfwaySound from '../../assets/sounds/halfway.wav';
-import startSound from '../../assets/sounds/start.wav';
+import endSound from '../../../assets/sounds/end.wav';
+import halfwaySound from '../../../assets/sounds/halfway.wav';
+import startSound from '../../../assets/sounds/start.wav';
 
 export const CUES = ['start', 'halfway', 'end'] as const;
 export type Cue = (typeof CUES)[number];

@@ -3,7 +3,7 @@ import { FLAGS, type Flag } from '@ms-monitoring/core/session/flags';
 import type { Session } from '@ms-monitoring/core/session/schema';
 import { errors, fieldErrors } from '../locales/en/errors';
 import { formatNumber } from './format';
-import { t } from './i18n';
+import { t } from '../locales/i18n';
 
 const isKeyOf = <Table extends object>(table: Table, key: unknown): key is keyof Table =>
   typeof key === 'string' && Object.hasOwn(table, key);

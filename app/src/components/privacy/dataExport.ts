@@ -1,7 +1,7 @@
 import type { ServerExport } from '@ms-monitoring/core/api/privacy';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
-import { shareFile } from './files';
-import type { PatientData } from './sync/patientData';
+import { shareFile } from '../../services/device/files';
+import type { PatientData } from '../../services/sync/patientData';
 
 const FORMAT = 'ms-monitoring export 1';
 

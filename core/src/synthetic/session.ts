@@ -1,15 +1,15 @@
-import { HAND_DURATION_S, HANDS } from '../../src/dexterity/schema';
-import { BUILT_IN_INSTRUMENTS } from '../../src/questionnaire/builtIn';
-import { instrumentIdOf, scoreAnswers } from '../../src/questionnaire/instrument';
-import { SHAPES, type InstrumentKind } from '../../src/questionnaire/schema';
-import type { Random } from '../../src/random';
-import { METHOD_VERSIONS } from '../../src/session/lifecycle';
-import type { ConditionsOf, RowOf, Session, SessionOf } from '../../src/session/schema';
-import { settleSession } from '../../src/session/settle';
-import { clamp } from '../../src/statistics';
-import { TASKS, type TaskType } from '../../src/tasks';
-import { CONTRASTS, EYES } from '../../src/vision/schema';
-import { walkPace } from '../../src/walk/rules';
+import { HAND_DURATION_S, HANDS } from '../dexterity/schema';
+import { BUILT_IN_INSTRUMENTS } from '../questionnaire/builtIn';
+import { instrumentIdOf, scoreAnswers } from '../questionnaire/instrument';
+import { SHAPES, type InstrumentKind } from '../questionnaire/schema';
+import type { Random } from '../random';
+import { METHOD_VERSIONS } from '../session/lifecycle';
+import type { ConditionsOf, RowOf, Session, SessionOf } from '../session/schema';
+import { settleSession } from '../session/settle';
+import { clamp } from '../statistics';
+import { TASKS, type TaskType } from '../tasks';
+import { CONTRASTS, EYES } from '../vision/schema';
+import { walkPace } from '../walk/rules';
 
 export const SYNTHETIC_PATIENT_ID = '00000000-0000-4000-8000-000000000001';
 

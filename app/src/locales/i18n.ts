@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import * as en from '../locales/en';
-import { formatNumber } from './format';
+import * as en from './en';
+import { formatNumber } from '../utils/format';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,6 +1,6 @@
 import type { SignedIn } from '@ms-monitoring/core/api/account';
 import type * as Passkeys from 'react-native-passkeys';
-import { api } from './api';
+import { api } from '../api';
 
 /** Loaded on demand: the native module is missing in Expo Go, where the rest of the app must still open. */
 async function onDevice<Answer>(ask: (passkeys: typeof Passkeys) => Promise<Answer | null>): Promise<Answer> {
