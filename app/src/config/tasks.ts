@@ -9,3 +9,12 @@ export const TASK_ICONS: Record<TaskType, IconName> = {
   fatigueQ: 'battery-half-outline',
   moodQ: 'partly-sunny-outline',
 };
+
+export const TASK_MINUTES: Record<TaskType, number> = {
+  walk: 4,
+  dexterity: 3,
+  cognition: 3,
+  vision: 10,
+  fatigueQ: 6,
+  moodQ: 4,
+};

@@ -1,44 +1,19 @@
-export interface FlagRule {
-  kind: 'technical' | 'behavioural';
-  effect: 'noted' | 'invalidating';
-}
+import { technicalFault, technicalNote, type FlagRule } from '../task/flagRule';
+import { TASK_TYPES, TASKS, type TaskFlag } from '../tasks';
 
-const technicalNote = { kind: 'technical', effect: 'noted' } as const;
-const technicalFault = { kind: 'technical', effect: 'invalidating' } as const;
-const behaviourNote = { kind: 'behavioural', effect: 'noted' } as const;
-const behaviourFault = { kind: 'behavioural', effect: 'invalidating' } as const;
-
-/** Quality flags. Each has its plain wording under `flags` in the app's texts. */
-export const FLAGS = {
-  // Any task
+/** Flags that any task can get. A task's own are in its definition. */
+const COMMON_FLAGS = {
   briefInterruption: technicalNote,
   timedPartInterrupted: technicalFault,
   datedInFuture: technicalNote,
+};
 
-  // Walking
-  noMotionData: technicalFault,
-  lowSampleRate: technicalFault,
-  motionGap: technicalFault,
-  tooFewSteps: behaviourFault,
-  longRest: behaviourNote,
+export type Flag = keyof typeof COMMON_FLAGS | TaskFlag;
 
-  // Dexterity
-  handSkipped: behaviourNote,
-  noMultiTouch: technicalFault,
-
-  // Cognition
-  scoreTooHigh: behaviourFault,
-  lowAccuracy: behaviourNote,
-  longPause: behaviourNote,
-
-  // Vision
-  brightnessNotForced: technicalNote,
-  screenLimitReached: technicalNote,
-  eyeSkipped: behaviourNote,
-  chartsCarriedOver: behaviourNote,
-} as const satisfies Record<string, FlagRule>;
-
-export type Flag = keyof typeof FLAGS;
+/** Quality flags. Each has its plain wording under `flags` in the app's texts. */
+export const FLAGS = Object.fromEntries(
+  [COMMON_FLAGS, ...TASK_TYPES.map((taskType) => TASKS[taskType].flags)].flatMap((flags) => Object.entries(flags)),
+) as Record<Flag, FlagRule>;
 export const FLAG_CODES = Object.keys(FLAGS) as Flag[];
 
 export const isInvalidating = (flag: Flag): boolean => FLAGS[flag].effect === 'invalidating';

@@ -3,16 +3,6 @@ import { isInvalidating, type AbortReason, type Flag } from './flags';
 import type { ConditionsOf, RowOf, Session } from './schema';
 import { settleSession } from './settle';
 
-/** Raise a task's number when a change of method makes its scores differ. */
-export const METHOD_VERSIONS: Record<TaskType, number> = {
-  walk: 1,
-  dexterity: 1,
-  cognition: 1,
-  vision: 1,
-  fatigueQ: 1,
-  moodQ: 1,
-};
-
 /** A session between Start and its end. It exists only on the phone. */
 export type OpenSession = { status: 'inProgress' } & Pick<
   Session,

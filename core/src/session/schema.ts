@@ -1,10 +1,5 @@
 import { z } from 'zod';
-import { cognitionConditionsSchema, cognitionResultSchema } from '../cognition/schema';
-import { dexterityConditionsSchema, dexterityResultSchema } from '../dexterity/schema';
-import { questionnaireConditionsSchema, questionnaireResponseSchema } from '../questionnaire/schema';
-import type { TaskType } from '../tasks';
-import { visionConditionsSchema, visionResultSchema } from '../vision/schema';
-import { walkConditionsSchema, walkResultSchema } from '../walk/schema';
+import { TASK_TYPES, TASKS, type TaskType } from '../tasks';
 import { ABORT_REASONS, CONTEXT_TAGS, FLAG_CODES } from './flags';
 
 export const instantSchema = z.iso.datetime({ offset: true });
@@ -24,28 +19,22 @@ const common = z.object({
   context: z.array(z.enum(CONTEXT_TAGS)).max(CONTEXT_TAGS.length),
 });
 
-function sessionOf<Task extends TaskType, Conditions extends z.ZodType, Row extends z.ZodType>(
-  taskType: Task,
-  conditions: Conditions,
-  row: Row,
-  maxRows: number,
-) {
+function sessionOf<Task extends TaskType>(taskType: Task) {
+  const conditions: (typeof TASKS)[Task]['conditionsSchema'] = TASKS[taskType].conditionsSchema;
+  const row: (typeof TASKS)[Task]['resultSchema'] = TASKS[taskType].resultSchema;
   return common.extend({
     taskType: z.literal(taskType),
-    conditions: conditions.nullable(),
-    results: z.array(row).max(maxRows),
+    conditions: z.nullable(conditions),
+    results: z.array(row).max(TASKS[taskType].maxRows),
   });
 }
+type TaskSessionSchema = { [Task in TaskType]: ReturnType<typeof sessionOf<Task>> }[TaskType];
 
 /** A finished session with its result rows, as uploaded. It never changes. */
-export const sessionSchema = z.discriminatedUnion('taskType', [
-  sessionOf('walk', walkConditionsSchema, walkResultSchema, 1),
-  sessionOf('dexterity', dexterityConditionsSchema, dexterityResultSchema, 2),
-  sessionOf('cognition', cognitionConditionsSchema, cognitionResultSchema, 1),
-  sessionOf('vision', visionConditionsSchema, visionResultSchema, 6),
-  sessionOf('fatigueQ', questionnaireConditionsSchema, questionnaireResponseSchema('fatigue'), 1),
-  sessionOf('moodQ', questionnaireConditionsSchema, questionnaireResponseSchema('mood'), 1),
-]);
+export const sessionSchema = z.discriminatedUnion(
+  'taskType',
+  TASK_TYPES.map(sessionOf) as [TaskSessionSchema, ...TaskSessionSchema[]],
+);
 
 export type Session = z.infer<typeof sessionSchema>;
 export type SessionOf<Task extends TaskType> = Session & { taskType: Task };

@@ -1,21 +1,13 @@
 import { DAY_MS } from '../calendar';
 import { normal, seededRandom } from '../random';
 import type { Session } from '../session/schema';
-import { TASK_TYPES, TASKS, type TaskType } from '../tasks';
+import { TASK_TYPES, TASKS } from '../tasks';
 import { SYNTHETIC_PATIENT_ID, syntheticId, syntheticSession } from './session';
 import { STORIES, TELLINGS, type Story } from './stories';
 
 export { STORIES, type Story };
 
 const HOUR_MS = 3_600_000;
-const NOISE_SD: Record<TaskType, number[]> = {
-  walk: [7],
-  dexterity: [1.3],
-  cognition: [2.5, 1.2],
-  vision: [1.2, 2, 2, 1.2, 2, 2],
-  fatigueQ: [3.5],
-  moodQ: [1.1],
-};
 
 interface Options {
   patientId?: string;
@@ -43,8 +35,10 @@ export function syntheticHistory(
 
     TASK_TYPES.forEach((taskType, order) => {
       if ((weeksLeft * 7) % TASKS[taskType].defaultEveryDays !== 0) return;
-      const sds = NOISE_SD[taskType];
-      const score = state.scores[taskType].map((level, index) => normal(random, level, sds[index] ?? sds[0] ?? 0));
+      const { scores, noiseSd } = TASKS[taskType].example;
+      const score = (state.scores[taskType] ?? scores).map((level, index) =>
+        normal(random, level, noiseSd[index] ?? 0),
+      );
       const base = (minutes: number) => ({
         id: syntheticId(idRandom),
         patientId,
@@ -58,11 +52,9 @@ export function syntheticHistory(
         sessions.push(syntheticSession(taskType, { ...base(0), status: 'aborted', reason: 'inBackground' }));
       }
       const flags = mishap > 0.97 ? (['briefInterruption'] as const) : [];
-      const taken = { ...base(12), score, flags: [...flags] };
-      if (taskType !== 'walk') sessions.push(syntheticSession(taskType, taken));
-      else if (!state.cannotWalk)
-        sessions.push(syntheticSession('walk', { ...taken, conditions: { aid: state.aid ?? 'none' } }));
-      else sessions.push(syntheticSession('walk', { ...base(12), status: 'aborted', reason: state.cannotWalk }));
+      const reason = state.unable?.[taskType];
+      const taken = { score, flags: [...flags], conditions: state.conditions?.[taskType] };
+      sessions.push(syntheticSession(taskType, { ...base(12), ...(reason ? { status: 'aborted', reason } : taken) }));
     });
   }
   return sessions;

@@ -1,20 +1,21 @@
 import type { AbortReason, ContextTag } from '../session/flags';
+import type { ConditionsOf } from '../session/schema';
 import { clamp } from '../statistics';
 import type { TaskType } from '../tasks';
-import type { WalkConditions } from '../walk/schema';
 
 export const STORIES = ['stable', 'learning', 'relapse', 'slowDecline', 'gaps', 'cannotWalk'] as const;
 export type Story = (typeof STORIES)[number];
 
 /** A person's true state in one week. Scores are in the order that `syntheticSession` takes. */
 export interface Week {
-  scores: Record<TaskType, number[]>;
-  aid?: WalkConditions['aid'];
+  /** A task that a story does not tell of stays at its typical scores. */
+  scores: Partial<Record<TaskType, number[]>>;
+  conditions?: { [Task in TaskType]?: Partial<ConditionsOf<Task>> };
   deviceModel?: string;
   context?: ContextTag[];
   /** No test is taken. */
   away?: boolean;
-  cannotWalk?: AbortReason;
+  unable?: Partial<Record<TaskType, AbortReason>>;
 }
 
 /** `week` counts from 0, and `part` from 0 at the start of the history to 1 at its end. */
@@ -71,7 +72,7 @@ export const TELLINGS: Record<Story, Telling> = {
       fatigueQ: [38 + 16 * part],
       moodQ: [6, 5 + 4 * part],
     },
-    aid: part > 0.87 ? 'oneStick' : 'none',
+    conditions: { walk: { aid: part > 0.87 ? 'oneStick' : 'none' } },
   }),
 
   gaps: ({ week, part }) => {
@@ -99,8 +100,8 @@ export const TELLINGS: Record<Story, Telling> = {
       fatigueQ: [57],
       moodQ: [7, 8 + 5 * ramp(part, 0.75, 0.95)],
     },
-    aid: 'frame',
+    conditions: { walk: { aid: 'frame' } },
     context: week % 9 === 4 ? ['helped'] : [],
-    cannotWalk: part < 0.3 || week % 6 === 0 ? undefined : week % 3 === 1 ? 'tooTired' : 'unsafe',
+    unable: { walk: part < 0.3 || week % 6 === 0 ? undefined : week % 3 === 1 ? 'tooTired' : 'unsafe' },
   }),
 };

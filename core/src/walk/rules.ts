@@ -1,4 +1,3 @@
-import type { Flag } from '../session/flags';
 import { roundTo } from '../statistics';
 import { WALK_DURATION_S, type WalkResult } from './schema';
 
@@ -13,7 +12,7 @@ export function walkPace(steps: number, heightCm: number | null): Pick<WalkResul
   return { cadence, speedMs: roundTo((cadence / 60) * stepLengthM, 2) };
 }
 
-export function walkFlags({ steps, restS }: Pick<WalkResult, 'steps' | 'restS'>): Flag[] {
+export function walkFlags({ steps, restS }: Pick<WalkResult, 'steps' | 'restS'>): ('tooFewSteps' | 'longRest')[] {
   if (steps < MIN_VALID_STEPS) return ['tooFewSteps'];
   return restS >= LONG_REST_S ? ['longRest'] : [];
 }

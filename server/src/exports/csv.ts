@@ -2,7 +2,7 @@ import type { ReceivedSession } from '@ms-monitoring/core/session/schema';
 import { stringify } from 'csv-stringify/sync';
 import { isoIn } from './localTime';
 import { conditionsOf, instrumentOf, oldestFirst, readingsOf, type PatientRecord } from './record';
-import { readingName, UCUM_UNITS } from './terms';
+import { readingName } from './terms';
 
 const COLUMNS = [
   'patient_name',
@@ -68,7 +68,7 @@ function rowsOf(session: ReceivedSession, { patient }: PatientRecord, local: (in
     series: reading.series,
     description: readingName(reading, session),
     [valueColumn]: reading.value,
-    unit: UCUM_UNITS[reading.measure.unit],
+    unit: reading.measure.ucum,
   }));
   return rows.length > 0 ? rows : [shared];
 }

@@ -1,8 +1,9 @@
 import type { Annotation, Bundle, Coding, Observation, Patient, Procedure } from '@medplum/fhirtypes';
 import { isUnableReason } from '@ms-monitoring/core/session/flags';
 import type { ReceivedSession } from '@ms-monitoring/core/session/schema';
+import { TASKS } from '@ms-monitoring/core/tasks';
 import { conditionsOf, instrumentOf, oldestFirst, readingsOf, type PatientRecord, type Reading } from './record';
-import { readingName, TASK_NAMES, UCUM_UNITS } from './terms';
+import { readingName } from './terms';
 
 const LOINC_STEPS: Coding = { system: 'http://loinc.org', code: '55423-8' };
 const UCUM = 'http://unitsofmeasure.org';
@@ -49,7 +50,7 @@ function observation(session: ReceivedSession, reading: Reading, base: string): 
   // The instrument is part of the code, so that a receiver cannot join two instruments' scores in one line.
   const coding = localCoding(base, 'measure', instrument ? `${measureCode}:${instrument.instrumentId}` : measureCode);
   const common = sessionParts(session, base, `${session.id}-${measureCode}`);
-  const unit = UCUM_UNITS[measure.unit];
+  const unit = measure.ucum;
   return {
     resourceType: 'Observation',
     ...common,
@@ -62,7 +63,7 @@ function observation(session: ReceivedSession, reading: Reading, base: string): 
     valueQuantity: { value, unit: unit.replace(/[{}]/g, ''), system: UCUM, code: unit },
     method: {
       coding: [localCoding(base, 'method', `${session.taskType}-v${session.methodVersion}`)],
-      text: `${TASK_NAMES[session.taskType]}, taken at home without supervision`,
+      text: `${TASKS[session.taskType].exportName}, taken at home without supervision`,
     },
     device: { display: `${session.deviceModel}, app ${session.appVersion}` },
     note: unlessEmpty(notesOf(session)),
@@ -79,7 +80,7 @@ function attempt(session: ReceivedSession, reason: string, base: string): Proced
     statusReason: { coding: [localCoding(base, 'attempt-reason', reason)] },
     code: {
       coding: [localCoding(base, 'task', session.taskType)],
-      text: `${TASK_NAMES[session.taskType]}: attempt without a valid result`,
+      text: `${TASKS[session.taskType].exportName}: attempt without a valid result`,
     },
     performedPeriod: { start: session.startedAt, end: session.endedAt },
     note: unlessEmpty([...notesOf(session), ...note('Recorded, but not a valid result', measured)]),

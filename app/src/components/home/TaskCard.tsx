@@ -1,9 +1,8 @@
 import { daysBetween, type Day } from '@ms-monitoring/core/calendar';
 import type { TaskDue } from '@ms-monitoring/core/schedule';
-import { TASKS } from '@ms-monitoring/core/tasks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TASK_ICONS } from '../../config/tasks';
+import { TASK_ICONS, TASK_MINUTES } from '../../config/tasks';
 import { SPACE } from '../../constants/metrics';
 import { useTextScale } from '../../hooks/useTextScale';
 import { formatDay } from '../../utils/format';
@@ -48,7 +47,7 @@ export function TaskCard({ task: { taskType, status, dueDay }, today, motionDeni
               )}
             </Row>
             <AppText tone="muted">
-              {dueDay ? t('home.minutes', { count: TASKS[taskType].minutes }) : t('home.paused')}
+              {dueDay ? t('home.minutes', { count: TASK_MINUTES[taskType] }) : t('home.paused')}
             </AppText>
             {dueDay && dueDay > today && (
               <AppText tone="muted">{t('home.nextOn', { date: formatDay(dueDay, 'weekday') })}</AppText>

@@ -3,9 +3,9 @@ import { DAY_MS } from '@ms-monitoring/core/calendar';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import type { ScheduleFacts } from '@ms-monitoring/core/schedule';
 import type { ContextTag } from '@ms-monitoring/core/session/flags';
-import { abortSession, METHOD_VERSIONS, type OpenSession } from '@ms-monitoring/core/session/lifecycle';
+import { abortSession, type OpenSession } from '@ms-monitoring/core/session/lifecycle';
 import type { Session } from '@ms-monitoring/core/session/schema';
-import type { TaskType } from '@ms-monitoring/core/tasks';
+import { TASKS, type TaskType } from '@ms-monitoring/core/tasks';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Device } from '../../data/device';
 import { Observable } from '../../data/observable';
@@ -87,7 +87,7 @@ export class PatientData extends Observable {
       status: 'inProgress' as const,
       startedAt: new Date(device.clock.nowMs()).toISOString(),
       appVersion: device.appVersion,
-      methodVersion: METHOD_VERSIONS[taskType],
+      methodVersion: TASKS[taskType].methodVersion,
       deviceModel: device.model,
       context,
     };

@@ -1,0 +1,9 @@
+export interface FlagRule {
+  kind: 'technical' | 'behavioural';
+  effect: 'noted' | 'invalidating';
+}
+
+export const technicalNote: FlagRule = { kind: 'technical', effect: 'noted' };
+export const technicalFault: FlagRule = { kind: 'technical', effect: 'invalidating' };
+export const behaviourNote: FlagRule = { kind: 'behavioural', effect: 'noted' };
+export const behaviourFault: FlagRule = { kind: 'behavioural', effect: 'invalidating' };

@@ -1,0 +1,73 @@
+import { sum } from '../statistics';
+import { defineTask, ONE_SERIES } from '../task/definition';
+import { behaviourFault, behaviourNote, technicalFault } from '../task/flagRule';
+import { splitEvenly, wholeUpTo } from '../task/rows';
+import { walkFlags, walkPace } from './rules';
+import { WALK_DURATION_S, walkConditionsSchema, walkResultSchema } from './schema';
+
+const TYPICAL_STEPS = 210;
+
+export const walk = defineTask({
+  exportName: 'Two-minute walking test',
+  methodVersion: 1,
+  defaultEveryDays: 7,
+  conditionsSchema: walkConditionsSchema,
+  resultSchema: walkResultSchema,
+  maxRows: 1,
+  flags: {
+    noMotionData: technicalFault,
+    lowSampleRate: technicalFault,
+    motionGap: technicalFault,
+    tooFewSteps: behaviourFault,
+    longRest: behaviourNote,
+  },
+  series: ONE_SERIES,
+  measures: {
+    steps: {
+      exportName: 'Steps in 2 minutes',
+      unit: 'steps',
+      ucum: '{steps}',
+      decimals: 0,
+      better: 'higher',
+      realChange: { fraction: 0.2 },
+      minChartSpan: 100,
+      read: ([row]) => row?.steps,
+    },
+    cadence: {
+      exportName: 'Cadence',
+      unit: 'stepsPerMin',
+      ucum: '{steps}/min',
+      decimals: 1,
+      better: 'higher',
+      minChartSpan: 50,
+      read: ([row]) => row?.cadence,
+    },
+    speed: {
+      exportName: 'Estimated walking speed',
+      unit: 'metresPerS',
+      ucum: 'm/s',
+      decimals: 2,
+      better: 'higher',
+      minChartSpan: 0.6,
+      read: ([row]) => row?.speedMs,
+    },
+  },
+  practice: { learningResults: 1, risesWithPractice: false },
+  setup: ({ conditions }) => ({ aid: conditions?.aid }),
+  derive: ({ steps }, conditions) => walkPace(steps, conditions?.heightCm ?? null),
+  flagsOf: walkFlags,
+  problemOf: (rows) =>
+    rows.some((row) => sum(row.stepsPer30s) !== row.steps) ? 'stepsPer30s must add up to steps' : null,
+  example: {
+    conditions: { aid: 'none', carriedIn: 'frontPocket', heightCm: 170 },
+    scores: [TYPICAL_STEPS],
+    noiseSd: [7],
+    rows: ([score = TYPICAL_STEPS]) => {
+      const steps = wholeUpTo(score, 600);
+      const gait = { restS: wholeUpTo((110 - steps) / 2, 100), regularity: wholeUpTo(40 + steps / 5, 95) / 100 };
+      return [
+        { steps, ...walkPace(steps, null), durationS: WALK_DURATION_S, stepsPer30s: splitEvenly(steps, 4), ...gait },
+      ];
+    },
+  },
+});
