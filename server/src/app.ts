@@ -50,7 +50,7 @@ export async function buildApp(
     https: tlsOptions(services.settings),
     trustProxy: services.settings.TRUST_PROXY.length > 0 && services.settings.TRUST_PROXY,
   });
-  secure(app, services.settings);
+  await secure(app, services.settings);
   drainOnClose(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {

@@ -2,17 +2,11 @@ import { setTimeout as wait } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { summaryJob } from './clinic/refresh';
 import { checkpointJob, expiryJob, vacuumJob } from './db/upkeep';
+import type { Job } from './job';
 import { loggable } from './logging';
 import { erasureJob, receiptsJob } from './privacy/erasure';
 import { retentionJob } from './privacy/retention';
 import type { Services } from './services';
-
-/** Background work. Every server process runs every job, so each must be safe to run twice at once. */
-export interface Job {
-  name: string;
-  everyMs: number;
-  run(services: Services): Promise<unknown>;
-}
 
 const JOBS: Job[] = [checkpointJob, vacuumJob, expiryJob, summaryJob, erasureJob, receiptsJob, retentionJob];
 

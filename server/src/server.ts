@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { answerOperation } from './commands/operation';
 import { OPERATIONS } from './commands/operations';
-import { lockDataDir, type DataDirLock } from './db/dataDirLock';
+import { lockDataDir, type DataDirLock } from './db/dataDir/lock';
 import { openDatabase } from './db/open';
 import { startJobs } from './jobs';
 import { codeOf } from './logging';

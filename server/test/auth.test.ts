@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { deletionRequests, signInCodes, tokens, users } from '../src/db/schema';
 import { expiryJob } from '../src/db/upkeep';
-import { networkOf, spend } from '../src/http/rateLimit';
+import { enforceLimit, networkOf } from '../src/http/rateLimit';
 import { createServices } from '../src/services';
 import { HOUR_MS, MINUTE_MS } from '../src/time';
 import { eq } from 'drizzle-orm';
@@ -120,7 +120,9 @@ describe('rate limits', () => {
   test('are shared by every process on the database', async () => {
     const second = { ...(await createServices(services.settings, services.db)), now: services.now };
     const limit = { name: 'shared', max: 3, windowMs: HOUR_MS };
-    const tries = [services, second, services, second, services, second].map((process) => spend(process, limit, 'x'));
+    const tries = [services, second, services, second, services, second].map((process) =>
+      enforceLimit(process, limit, 'x'),
+    );
     expect((await Promise.allSettled(tries)).filter(({ status }) => status === 'fulfilled')).toHaveLength(3);
   });
 

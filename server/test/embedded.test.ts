@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
-import { lockDataDir } from '../src/db/dataDirLock';
+import { lockDataDir } from '../src/db/dataDir/lock';
 import { openDatabase } from '../src/db/open';
 import { checkpointJob, vacuumJob } from '../src/db/upkeep';
 import { createServices } from '../src/services';

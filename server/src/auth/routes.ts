@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { findOrCreateUser } from '../account/account';
 import { tokens } from '../db/schema';
 import { OK, type Api } from '../http/api';
-import { networkOf, spend } from '../http/rateLimit';
+import { enforceLimit, networkOf } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { redeemSignInCode, sendSignInCode } from './signInCodes';
@@ -21,16 +21,16 @@ export function authRoutes(api: Api): void {
   const { services } = api;
 
   api.handlePublic('requestCode', async ({ body: { email }, request }) => {
-    await spend(services, CODES_IN_A_ROW, email);
-    await spend(services, CODES_PER_NETWORK, networkOf(request));
-    await spend(services, CODES_A_DAY, email);
+    await enforceLimit(services, CODES_IN_A_ROW, email);
+    await enforceLimit(services, CODES_PER_NETWORK, networkOf(request));
+    await enforceLimit(services, CODES_A_DAY, email);
     await sendSignInCode(services, email, request.log);
     return OK;
   });
 
   api.handlePublic('verifyCode', async ({ body: { email, code }, request, now }) => {
-    await spend(services, TRIES_PER_ADDRESS, email);
-    await spend(services, TRIES_PER_NETWORK, networkOf(request));
+    await enforceLimit(services, TRIES_PER_ADDRESS, email);
+    await enforceLimit(services, TRIES_PER_NETWORK, networkOf(request));
     const signedIn = await services.db.asSystem(async (tx) => {
       if (!(await redeemSignInCode(services, tx, email, code))) return null;
       return signIn(tx, await findOrCreateUser(tx, email, now), now);

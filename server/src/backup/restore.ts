@@ -3,7 +3,7 @@ import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { lockDataDir } from '../db/dataDirLock';
+import { lockDataDir } from '../db/dataDir/lock';
 import type { Database } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
 import { openDatabase } from '../db/open';

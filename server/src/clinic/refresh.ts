@@ -1,7 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { prepared, type Tx } from '../db/queries';
 import { facilities, patients } from '../db/schema';
-import type { Job } from '../jobs';
+import type { Job } from '../job';
 import { readSchedule } from '../schedule/schedule';
 import type { Services } from '../services';
 import { allSessionsOf } from '../sessions/read';

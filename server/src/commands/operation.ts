@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { lockDataDir } from '../db/dataDirLock';
+import { lockDataDir } from '../db/dataDir/lock';
+import type { Asker } from '../db/dataDir/transport';
 import { openDatabase } from '../db/open';
 import { describeIssues } from '../http/validation';
 import { loggable } from '../logging';
@@ -50,11 +51,12 @@ export async function perform<Input extends z.ZodType, Output>(
   operation: Operation<Input, Output>,
   input: z.input<Input>,
   settings = readSettings(process.env),
+  asker: Asker = { showProgress: console.error, signal: new AbortController().signal },
 ): Promise<Output> {
   const parsed = checked(operation.input, input);
   const claim = settings.DATABASE_URL ? undefined : await lockDataDir(settings.DATA_DIR);
   if (claim && 'askServer' in claim) {
-    const reply = await claim.askServer(JSON.stringify({ name: operation.name, input })).catch(() => '');
+    const reply = await claim.askServer(JSON.stringify({ name: operation.name, input }), asker).catch(() => '');
     if (!reply) throw new OperatorError('The server stopped before it answered. Check the outcome, then try again.');
     const answer: Answer<Output> = JSON.parse(reply);
     if ('error' in answer) throw new OperatorError(answer.error);

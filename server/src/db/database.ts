@@ -12,6 +12,8 @@ export interface Actor {
 
 type Work<Result> = (tx: Tx) => PromiseLike<Result>;
 
+export const CONNECTION_WAIT_MS = 10_000;
+
 export class DatabaseUnreachable extends Error {}
 
 const literal = (value: string | null) => (value === null ? 'null' : pg.escapeLiteral(value));

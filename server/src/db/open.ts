@@ -2,10 +2,8 @@ import pg from 'pg';
 import { codeOf, rootCause } from '../logging';
 import { OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
-import { Database } from './database';
+import { CONNECTION_WAIT_MS, Database } from './database';
 import { migrateDatabase } from './migrate';
-
-export const CONNECTION_WAIT_MS = 10_000;
 
 async function openPostgres(
   { DATABASE_URL, DATABASE_POOL_SIZE }: Settings,

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@ms-monitoring/core/calendar';
 import { and, isNull, lt, sql } from 'drizzle-orm';
-import type { Job } from '../jobs';
+import type { Job } from '../job';
 import { MINUTE_MS, plusMs } from '../time';
 import { passkeyChallenges, rateLimits, signInCodes, tokens } from './schema';
 

@@ -1,6 +1,6 @@
 import { readAccount } from '../account/account';
 import type { Api } from '../http/api';
-import { networkOf, spend } from '../http/rateLimit';
+import { enforceLimit, networkOf } from '../http/rateLimit';
 import { HOUR_MS } from '../time';
 import { checkCode, enrol } from './enrol';
 
@@ -9,8 +9,8 @@ const TRIES_PER_NETWORK = { name: 'enrolPerNetwork', max: 3000, windowMs: HOUR_M
 
 export function enrolmentRoutes(api: Api): void {
   async function countTry(userId: string, networkAddress: string): Promise<void> {
-    await spend(api.services, TRIES_PER_USER, userId);
-    await spend(api.services, TRIES_PER_NETWORK, networkAddress);
+    await enforceLimit(api.services, TRIES_PER_USER, userId);
+    await enforceLimit(api.services, TRIES_PER_NETWORK, networkAddress);
   }
 
   api.handle('previewEnrolment', async ({ caller, data, body, request, now }) => {

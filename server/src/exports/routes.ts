@@ -4,7 +4,7 @@ import { openRecord } from '../clinic/openRecord';
 import { one } from '../db/queries';
 import { facilities, patients, users } from '../db/schema';
 import type { Api } from '../http/api';
-import { spend } from '../http/rateLimit';
+import { enforceLimit } from '../http/rateLimit';
 import { allSessionsOf } from '../sessions/read';
 import { HOUR_MS } from '../time';
 import { resultsAsCsv } from './csv';
@@ -20,7 +20,7 @@ const FILES = {
 
 export function exportRoutes(api: Api): void {
   api.handle('downloadResults', async ({ caller, data, params: { id }, query: { format }, reply, now }) => {
-    await spend(api.services, DOWNLOADS_PER_USER, caller.userId);
+    await enforceLimit(api.services, DOWNLOADS_PER_USER, caller.userId);
     const record = await data.asCaller(async (tx): Promise<PatientRecord> => {
       await openRecord(tx, id, now, 'exported');
       const { reference, recordNumber } = patients;

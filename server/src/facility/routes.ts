@@ -5,7 +5,7 @@ import { one } from '../db/queries';
 import { enrolmentCodes, facilities } from '../db/schema';
 import { createCode, invitationMail, toEnrolmentCode } from '../enrolment/codes';
 import { OK, type Api } from '../http/api';
-import { spend } from '../http/rateLimit';
+import { enforceLimit } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import { loggable } from '../logging';
 import { listMembers, unlinkMember } from './members';
@@ -41,7 +41,7 @@ export function facilityRoutes(api: Api): void {
   );
 
   api.handle('createCode', async ({ caller, data }) => {
-    await spend(services, CODES_A_DAY, facilityIdOf(caller));
+    await enforceLimit(services, CODES_A_DAY, facilityIdOf(caller));
     return data.asCaller((tx) => createCode(services, tx, facilityIdOf(caller), { role: 'patient' }));
   });
 
@@ -56,7 +56,7 @@ export function facilityRoutes(api: Api): void {
   // The reply is the same whatever account the address has elsewhere, so it cannot show who is a patient.
   api.handle('inviteStaff', async ({ caller, data, body, request }) => {
     const facilityId = facilityIdOf(caller);
-    await spend(services, CODES_A_DAY, facilityId);
+    await enforceLimit(services, CODES_A_DAY, facilityId);
     const invitation = await data.asCaller(async (tx) => {
       if ((await listStaff(tx, facilityId)).some(({ email }) => email === body.email)) {
         throw new Refusal('alreadyEnrolled', 'This address already belongs to a member of staff here.');

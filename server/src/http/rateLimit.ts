@@ -19,7 +19,7 @@ export const networkOf = ({ ip }: { ip: string }): string => normalizeIP(ip);
  * Counts one use by `subject` (an address, a user, a network address), and refuses past the limit.
  * The count is in the database, so it holds across processes. Call it outside any transaction.
  */
-export async function spend({ db, now, keyedHash }: Services, limit: RateLimit, subject: string): Promise<void> {
+export async function enforceLimit({ db, now, keyedHash }: Services, limit: RateLimit, subject: string): Promise<void> {
   const at = now();
   const lapsed = sql`${rateLimits.expiresAt} <= ${at.toISOString()}`;
   const rows = await db.direct((tx) =>

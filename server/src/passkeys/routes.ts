@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { passkeys } from '../db/schema';
 import { OK, type Api } from '../http/api';
-import { networkOf, spend } from '../http/rateLimit';
+import { enforceLimit, networkOf } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import { HOUR_MS } from '../time';
 import { serveDomainAssociation } from './domainAssociation';
@@ -19,14 +19,14 @@ export function passkeyRoutes(api: Api): void {
   serveDomainAssociation(api.app, services.settings);
 
   api.handlePublic('passkeySignInOptions', async ({ request }) => {
-    await spend(services, STARTS_PER_NETWORK, networkOf(request));
+    await enforceLimit(services, STARTS_PER_NETWORK, networkOf(request));
     return { options: { ...(await (await signingIn()).signInOptions(services)) } };
   });
 
   api.handlePublic('passkeySignIn', async ({ body }) => (await signingIn()).signInWithPasskey(services, body.response));
 
   api.handle('newPasskeyOptions', async ({ caller, data }) => {
-    await spend(services, STARTS_PER_USER, caller.userId);
+    await enforceLimit(services, STARTS_PER_USER, caller.userId);
     return { options: { ...(await (await registering()).registrationOptions(services, data)) } };
   });
 

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Tx } from '../db/queries';
 import { deletionRequests, tokens, users } from '../db/schema';
-import type { Job } from '../jobs';
+import type { Job } from '../job';
 import type { Services } from '../services';
 import { MINUTE_MS } from '../time';
 import { closeAccount, receiptOf } from './deletion';

@@ -2,7 +2,7 @@ import { DAY_MS } from '@ms-monitoring/core/calendar';
 import { and, eq, inArray, isNull, lt, notExists, or } from 'drizzle-orm';
 import type { Tx } from '../db/queries';
 import { enrolmentCodes, patients, tokens, users } from '../db/schema';
-import type { Job } from '../jobs';
+import type { Job } from '../job';
 import { HOUR_MS, plusMs } from '../time';
 
 /** Also how long an expired code is still answered as expired rather than unknown. */

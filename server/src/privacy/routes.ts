@@ -2,7 +2,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { currentConsent } from '../consent/records';
 import { deviceRegistrations } from '../db/schema';
 import { OK, RawJson, type Api } from '../http/api';
-import { spend } from '../http/rateLimit';
+import { enforceLimit } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import { HOUR_MS } from '../time';
 import { requestDeletion } from './deletion';
@@ -39,7 +39,7 @@ export function privacyRoutes(api: Api): void {
   }));
 
   api.handle('exportData', async ({ caller, data, now }) => {
-    await spend(services, EXPORTS_PER_USER, caller.userId);
+    await enforceLimit(services, EXPORTS_PER_USER, caller.userId);
     // Sessions go out as they were stored, whatever today's schema would make of them.
     return new RawJson(JSON.stringify(await data.asCaller((tx) => everythingAbout(tx, caller.userId, now))));
   });
