@@ -10,7 +10,16 @@ export const scheduleEntrySchema = z.object({
   everyDays: z.int().min(EVERY_DAYS.min).max(EVERY_DAYS.max),
   paused: z.boolean(),
 });
-export type ScheduleEntry = z.infer<typeof scheduleEntrySchema>;
+export type ScheduleEntry = z.infer<typeof scheduleEntrySchema> & {
+  /** Oldest first, and ending with the present setting. What held before the first is unknown. */
+  history?: ScheduleSpell[];
+};
+
+/** One setting of a task, which held until the next. `from` is null for the one that held from the start. */
+export const scheduleSpellSchema = scheduleEntrySchema
+  .omit({ taskType: true })
+  .extend({ from: z.iso.datetime({ offset: true }).nullable() });
+export type ScheduleSpell = z.infer<typeof scheduleSpellSchema>;
 
 /** A number of days as it is typed. */
 export const everyDaysField = z

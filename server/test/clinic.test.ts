@@ -5,7 +5,7 @@ import { TASK_TYPES } from '@ms-monitoring/core/tasks';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { summaryJob } from '../src/clinic/refresh';
-import { accessLog, patients } from '../src/db/schema';
+import { accessLog, patients, schedules } from '../src/db/schema';
 import { MINUTE_MS } from '../src/time';
 import { ALL_ON } from './support/people';
 import { NOW, refusalOf, standInForFile, upload } from './support/suite';
@@ -193,6 +193,7 @@ describe('a record', () => {
 
 describe('the schedule', () => {
   const walkEvery = (everyDays) => [{ taskType: 'walk', everyDays, paused: false }];
+  const spell = (from, everyDays) => ({ from, everyDays, paused: false });
 
   test('starts at the defaults, and an edit reaches the patient', async () => {
     const { clinician, patient, query } = await newClinic();
@@ -201,9 +202,19 @@ describe('the schedule', () => {
     const { revision, entries } = await patient.ok('getSchedule');
     expect([revision, entries[0], entries[1].lastSetBy]).toEqual([
       1,
-      { ...walkEvery(90)[0], lastSetBy: clinician.id, updatedAt: NOW },
+      { ...walkEvery(90)[0], lastSetBy: clinician.id, updatedAt: NOW, history: [spell(null, 7), spell(NOW, 90)] },
       null,
     ]);
+  });
+
+  test('claims nothing of the time before an edit that release 1.0.0 stored', async () => {
+    const { clinician, patient, query } = await newClinic();
+    const editedAt = '2026-01-10T09:00:00.000Z';
+    await db.direct((tx) =>
+      tx.insert(schedules).values({ ...query, ...walkEvery(3)[0], updatedAt: new Date(editedAt) }),
+    );
+    await clinician.ok('putSchedule', { body: { ...query, revision: 0, entries: walkEvery(14) } });
+    expect((await patient.ok('getSchedule')).entries[0].history).toEqual([spell(editedAt, 3), spell(NOW, 14)]);
   });
 
   test('of two editors who start from one revision, one is told of the conflict', async () => {

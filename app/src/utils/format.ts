@@ -8,6 +8,7 @@ const DATE_STYLES = {
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   weekday: { weekday: 'long', day: 'numeric', month: 'long' },
   month: { month: 'short' },
+  year: { year: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },
   timeExact: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
   dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },

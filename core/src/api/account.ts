@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { scheduleEntrySchema } from '../schedule';
+import { scheduleEntrySchema, scheduleSpellSchema } from '../schedule';
 import { instantSchema } from '../session/schema';
 import { nameField } from './fields';
 
@@ -63,7 +63,13 @@ export const scheduleSchema = z.object({
   patientId: z.uuid(),
   /** Rises with each edit. An edit names the revision that it started from. */
   revision: z.int(),
-  entries: z.array(scheduleEntrySchema.extend({ lastSetBy: z.uuid().nullable(), updatedAt: instantSchema.nullable() })),
+  entries: z.array(
+    scheduleEntrySchema.extend({
+      lastSetBy: z.uuid().nullable(),
+      updatedAt: instantSchema.nullable(),
+      history: z.array(scheduleSpellSchema),
+    }),
+  ),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 

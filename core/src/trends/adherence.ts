@@ -1,39 +1,63 @@
-import { addDays, DAY_MS, dayIn, daysBetween } from '../calendar';
-import type { ScheduleEntry } from '../schedule';
+import { DAY_MS, dayIn } from '../calendar';
+import type { ScheduleEntry, ScheduleSpell } from '../schedule';
 import type { Session } from '../session/schema';
+import { wasUnable } from './attention';
 import { within, type Period } from './period';
 import { inTimeOrder } from './timeline';
 
 export interface Adherence {
   done: number;
-  /** Null while the task is paused. */
+  /** The person said that they could not, or tried to walk and managed too few steps. */
+  couldNot: number;
+  /** Null where the task was paused, or its schedule is unknown, for the whole period. */
   missed: number | null;
-  attempts: number;
 }
 
-/** By the present schedule, a test is missed when it falls due in the period and is not done before the next would. */
+/** Days are counted from 1970 here. */
+type Spell = Omit<ScheduleSpell, 'from'> & { firstDay: number };
+
+/** The days on which a test fell due and was still unanswered when the next one would have. */
+function missedDays(spells: readonly Spell[], answered: ReadonlySet<number>, start: number, end: number): number[] {
+  const missed: number[] = [];
+  let lastAnswered = -Infinity;
+  let open: { since: number; everyDays: number } | undefined;
+  for (let day = start; day <= end; day++) {
+    const spell = spells.findLast(({ firstDay }) => firstDay <= day);
+    if (!spell || spell.paused) open = undefined;
+    else {
+      const { everyDays } = spell;
+      // A test that is open when the schedule changes gets the longer of the two waits.
+      const fallsDue = open ? day - open.since >= Math.max(open.everyDays, everyDays) : day - lastAnswered >= everyDays;
+      if (fallsDue && open) missed.push(open.since);
+      if (fallsDue) open = { since: day, everyDays };
+    }
+    if (answered.has(day)) [lastAnswered, open] = [day, undefined];
+  }
+  return missed;
+}
+
+/** Counts by the schedule of the time, and counts nothing as missed where that is unknown. */
 export function adherenceOf(
-  { taskType, everyDays, paused }: ScheduleEntry,
+  { taskType, history = [] }: ScheduleEntry,
   sessions: readonly Session[],
   consentedAt: string,
   period: Period,
 ): Adherence {
   const timeline = inTimeOrder(sessions.filter((session) => session.taskType === taskType));
-  const completed = timeline.filter(({ session }) => session.status === 'completed');
-  const done = within(period, completed);
-  const attempts = within(period, timeline).length - done.length;
-  if (paused) return { done: done.length, missed: null, attempts };
+  const done = timeline.filter(({ session }) => session.status === 'completed');
+  const couldNot = timeline.filter(({ session }) => wasUnable(session));
 
-  const dayOf = (at: number | string) => dayIn(period.timeZone, at);
-  const lastBefore = completed[completed.length - done.length - 1];
-  let dueDay = lastBefore ? addDays(dayOf(lastBefore.at), everyDays) : dayOf(consentedAt);
-  let missed = 0;
-  const doneDays = done.map(({ at }) => dayOf(Math.min(at, period.to - DAY_MS / 2)));
-  for (const doneDay of [...doneDays, period.lastDay]) {
-    const passed = Math.floor(daysBetween(dueDay, doneDay) / everyDays);
-    const beforePeriod = Math.max(0, Math.ceil(daysBetween(dueDay, period.firstDay) / everyDays));
-    missed += Math.max(0, passed - beforePeriod);
-    dueDay = addDays(doneDay, everyDays);
-  }
-  return { done: done.length, missed, attempts };
+  const [firstDay, lastDay] = [Date.parse(period.firstDay) / DAY_MS, Date.parse(period.lastDay) / DAY_MS];
+  const dayOf = (at: number | string) => Date.parse(dayIn(period.timeZone, at)) / DAY_MS;
+  const answered = new Set([...done, ...couldNot].map(({ at }) => Math.min(lastDay, dayOf(at))));
+  const spells = history.map(({ from, ...setting }) => ({ ...setting, firstDay: from ? dayOf(from) : -Infinity }));
+  const wasEverAsked = spells.some(
+    ({ paused }, index) => !paused && (spells[index + 1]?.firstDay ?? Infinity) > firstDay,
+  );
+  const missed = missedDays(spells, answered, Math.min(dayOf(consentedAt), ...answered), lastDay);
+  return {
+    done: within(period, done).length,
+    couldNot: within(period, couldNot).length,
+    missed: wasEverAsked ? missed.filter((day) => day >= firstDay).length : null,
+  };
 }

@@ -1,41 +1,74 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
-import { addDays, type Day } from '../calendar';
+import { addDays, daysBetween, type Day } from '../calendar';
 import type { Change } from './tracker';
 
-export const PERIOD_MONTHS = [3, 6, 12] as const;
-export type PeriodMonths = (typeof PERIOD_MONTHS)[number];
+/** Months, or everything. */
+export const PERIOD_LENGTHS = [3, 6, 12, 'all'] as const;
+export type PeriodLength = (typeof PERIOD_LENGTHS)[number];
+const [FEWEST_MONTHS] = PERIOD_LENGTHS;
 
-/** Whole days in a zone, up to and including today. Instants are epoch milliseconds. */
+/** Whole days in a zone. Instants are epoch milliseconds. */
 export interface Period {
   firstDay: Day;
   lastDay: Day;
   from: number;
   to: number;
-  monthStarts: number[];
+  /** It includes today. */
+  isCurrent: boolean;
+  monthStarts: { day: Day; at: number }[];
   timeZone: string;
 }
 
-export function periodUpTo(today: Day, months: number, timeZone: string): Period {
-  const date = new Date(today);
-  const dayOfMonth = (monthsBack: number, day: number): Day =>
-    new Date(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() - monthsBack, day)).toISOString().slice(0, 10);
-  const startOf = (day: Day) => fromZonedTime(`${day}T00:00:00`, timeZone).getTime();
-  // Three months before 31 May is the last day of February.
-  const [sameDate, monthEnd] = [dayOfMonth(months, date.getUTCDate()), dayOfMonth(months - 1, 0)];
-  const firstDay = sameDate < monthEnd ? sameDate : monthEnd;
-  return {
-    firstDay,
-    lastDay: today,
-    from: startOf(firstDay),
-    to: startOf(addDays(today, 1)),
-    monthStarts: Array.from({ length: months }, (_, index) => startOf(dayOfMonth(months - 1 - index, 1))),
-    timeZone,
-  };
+/** `dayOfMonth` 0 is the last day of the month before. */
+function dayInMonth(day: Day, monthsOn: number, dayOfMonth: number): Day {
+  const date = new Date(day);
+  return new Date(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthsOn, dayOfMonth))
+    .toISOString()
+    .slice(0, 10);
 }
 
-/** What a clock that ran ahead has dated in the future stays in view. */
+/** Three months before 31 May is the last day of February. */
+function monthsBefore(day: Day, months: number): Day {
+  const [sameDate, monthEnd] = [dayInMonth(day, -months, new Date(day).getUTCDate()), dayInMonth(day, 1 - months, 0)];
+  return sameDate < monthEnd ? sameDate : monthEnd;
+}
+
+function periodOf(firstDay: Day, lastDay: Day, today: Day, timeZone: string): Period {
+  const startOf = (day: Day) => fromZonedTime(`${day}T00:00:00`, timeZone).getTime();
+  const monthStarts = [];
+  for (let day = dayInMonth(firstDay, 1, 1); day <= lastDay; day = dayInMonth(day, 1, 1)) {
+    monthStarts.push({ day, at: startOf(day) });
+  }
+  const [from, to] = [startOf(firstDay), startOf(addDays(lastDay, 1))];
+  return { firstDay, lastDay, from, to, isCurrent: lastDay >= today, monthStarts, timeZone };
+}
+
+export const periodUpTo = (today: Day, months: number, timeZone: string): Period =>
+  periodOf(monthsBefore(today, months), today, today, timeZone);
+
+export interface PeriodWanted {
+  length: PeriodLength;
+  today: Day;
+  /** The day of the first thing that there is to show. */
+  earliest: Day;
+  /** Stands in the middle. Without one the period ends today. */
+  centre?: Day;
+}
+
+export function periodFor({ length, today, earliest, centre }: PeriodWanted, timeZone: string): Period {
+  const byMonths = monthsBefore(today, length === 'all' ? FEWEST_MONTHS : length);
+  const firstDay = length === 'all' && earliest < byMonths ? earliest : byMonths;
+  if (!centre) return periodOf(firstDay, today, today, timeZone);
+  const reach =
+    length === 'all'
+      ? Math.max(daysBetween(firstDay, centre), daysBetween(centre, today))
+      : Math.round(daysBetween(firstDay, today) / 2);
+  return periodOf(addDays(centre, -reach), addDays(centre, reach), today, timeZone);
+}
+
+/** What a clock that ran ahead has dated in the future stays in view, with today. */
 export const within = <Item extends { at: number }>(period: Period, items: readonly Item[]): Item[] =>
-  items.filter(({ at }) => at >= period.from);
+  items.filter(({ at }) => at >= period.from && (period.isCurrent || at < period.to));
 
 /** Changes that were confirmed, or that ended, in the period. */
 export const changesWithin = (period: Period, changes: readonly Change[]): Change[] =>

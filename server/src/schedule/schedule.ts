@@ -6,6 +6,8 @@ import { prepared, type Tx } from '../db/queries';
 import { patients, schedules } from '../db/schema';
 import { Refusal } from '../http/refusal';
 
+const MOST_EARLIER_SETTINGS = 200;
+
 const scheduleRows = prepared((tx) =>
   tx
     .select({ revision: patients.scheduleRevision, entry: schedules })
@@ -19,9 +21,10 @@ export async function readSchedule(tx: Tx, patientId: string): Promise<Schedule>
   const rows = await scheduleRows(tx).execute({ patientId });
   const entries = DEFAULT_SCHEDULE.map((byDefault) => {
     const entry = rows.find((row) => row.entry?.taskType === byDefault.taskType)?.entry;
-    if (!entry) return { ...byDefault, lastSetBy: null, updatedAt: null };
-    const { taskType, everyDays, paused, lastSetBy, updatedAt } = entry;
-    return { taskType, everyDays, paused, lastSetBy, updatedAt: updatedAt.toISOString() };
+    const { taskType, everyDays, paused } = entry ?? byDefault;
+    const updatedAt = entry?.updatedAt.toISOString() ?? null;
+    const history = [...(entry?.earlier ?? []), { from: updatedAt, everyDays, paused }];
+    return { taskType, everyDays, paused, lastSetBy: entry?.lastSetBy ?? null, updatedAt, history };
   });
   return { patientId, revision: rows[0]?.revision ?? 0, entries };
 }
@@ -49,7 +52,8 @@ export async function editSchedule(
   if (revision !== current.revision) throw new Refusal('editConflict');
 
   for (const change of changes) {
-    const set = { ...change, lastSetBy: editorId, updatedAt: now };
+    const history = current.entries.find(({ taskType }) => taskType === change.taskType)?.history ?? [];
+    const set = { ...change, lastSetBy: editorId, updatedAt: now, earlier: history.slice(-MOST_EARLIER_SETTINGS) };
     await tx
       .insert(schedules)
       .values({ patientId, ...set })

@@ -62,7 +62,12 @@ const usualHandlers = {
   getSchedule: ({ account }) => ({
     patientId: account.user.id,
     revision: 0,
-    entries: server.schedule.map((entry) => ({ ...entry, lastSetBy: null, updatedAt: null })),
+    entries: server.schedule.map((entry) => ({
+      history: [{ from: null, everyDays: entry.everyDays, paused: entry.paused }],
+      ...entry,
+      lastSetBy: null,
+      updatedAt: null,
+    })),
   }),
   putConsent({ account, body: { withdrawOnly, version, displayName, ...choices } }) {
     const changes = Object.entries(choices).filter(([, isOn]) => !withdrawOnly || !isOn);

@@ -24,8 +24,14 @@ export const placeAlong =
   (value: number): number =>
     start + (end - start) * clamp((value - from) / (to - from), 0, 1);
 
-/** Every month start, or every second, third or sixth, ending with the newest. */
-export function monthTicks({ monthStarts }: Period, mostLabels: number): number[] {
-  const every = [1, 2, 3].find((step) => monthStarts.length / step <= mostLabels) ?? 6;
-  return monthStarts.filter((_, index) => (monthStarts.length - 1 - index) % every === 0);
+const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120];
+
+/** Month starts at the least round step that leaves no more than `most`. A January stands for its year. */
+export function timeTicks({ monthStarts }: Period, most: number): { at: number; isYear: boolean }[] {
+  const step = MONTH_STEPS.find((months) => monthStarts.length / months <= most) ?? Infinity;
+  return monthStarts.flatMap(({ day, at }) => {
+    const date = new Date(day);
+    const month = date.getUTCMonth();
+    return (12 * date.getUTCFullYear() + month) % step === 0 ? { at, isYear: month === 0 } : [];
+  });
 }

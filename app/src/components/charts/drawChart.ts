@@ -5,7 +5,7 @@ import type { MeasureTrend, TrendPoint } from '@ms-monitoring/core/trends/trend'
 import type { Palette } from '../../constants/palette';
 import { formatInstant, formatNumber } from '../../utils/format';
 import { t } from '../../locales/i18n';
-import { monthTicks, placeAlong, valueAxis } from './axes';
+import { placeAlong, timeTicks, valueAxis } from './axes';
 import { drawBand, drawSeries, type Plot } from './drawSeries';
 import { markStyles, polyline, triangle, type Drawing, type LabelShape, type PathShape } from './shapes';
 
@@ -95,14 +95,14 @@ export function drawChart({ measure, series }: MeasureTrend, period: Period, opt
       [left, level],
       [right, level],
     ]);
-  const notch = (at: number) =>
+  const notch = ({ at }: { at: number }) =>
     polyline([
       [x(at), bottom],
       [x(at), bottom + 4],
     ]);
   const tagged = points.filter(({ session }) => session.context.length > 0);
-  const monthLabel = (at: number) => {
-    const text = formatInstant(at, 'month', period.timeZone);
+  const monthLabel = ({ at, isYear }: { at: number; isYear: boolean }) => {
+    const text = formatInstant(at, isYear ? 'year' : 'month', period.timeZone);
     return frame.label(text, Math.min(x(at), width - widthOf(text) / 2), height - fontSize * 0.6, 'middle');
   };
   return {
@@ -112,14 +112,21 @@ export function drawChart({ measure, series }: MeasureTrend, period: Period, opt
     paths: visible([
       { d: ticks.map((tick) => across(y(tick))).join(''), ...marks.grid },
       ...bands,
-      { d: across(bottom) + period.monthStarts.map(notch).join(''), ...marks.axis },
+      {
+        d:
+          across(bottom) +
+          timeTicks(period, (right - left) / fontSize)
+            .map(notch)
+            .join(''),
+        ...marks.axis,
+      },
       { d: breaks.d, ...marks.break },
       { d: tagged.map(({ at }) => triangle([x(at), bottom - fontSize / 3], fontSize / 3)).join(''), ...marks.context },
       ...lines,
     ]),
     labels: [
       ...ticks.map((tick) => frame.label(tickText(tick), left - EDGE + 2, y(tick) + fontSize / 3, 'end')),
-      ...monthTicks(period, (right - left) / (fontSize * 3)).map(monthLabel),
+      ...timeTicks(period, (right - left) / (fontSize * 3)).map(monthLabel),
       ...breaks.labels,
     ],
   };

@@ -1,5 +1,4 @@
 import { TASK_TYPES, type TaskType } from '@ms-monitoring/core/tasks';
-import type { PeriodMonths } from '@ms-monitoring/core/trends/period';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +10,7 @@ import { Pill } from '../common/Pills';
 import { PeriodPicker } from './PeriodPicker';
 import { TaskHistory } from './TaskHistory';
 import type { Audience, ShownSession } from './types';
-import { usePeriod } from './usePeriod';
+import { usePeriodChoice } from './usePeriodChoice';
 
 const TWO_COLUMNS_FROM = 800;
 
@@ -32,8 +31,8 @@ const firstWithResult = (sessions: readonly ShownSession[]) =>
 export function HistoryPanel({ sessions, timeZone, audience, initialTask, onTakeTest }: HistoryPanelProps) {
   const { t } = useTranslation();
   const [picked, setPicked] = useState(initialTask);
-  const [months, setMonths] = useState<PeriodMonths>(audience === 'clinician' ? 12 : 6);
-  const period = usePeriod(months, timeZone);
+  const choice = usePeriodChoice(sessions, timeZone, audience === 'clinician' ? 12 : 6);
+  const { period } = choice;
   const [width, measured] = useWidth();
   const twoColumns = width / useTextScale() >= TWO_COLUMNS_FROM;
   const taskType = picked ?? firstWithResult(sessions) ?? sessions[0]?.taskType ?? 'walk';
@@ -54,7 +53,7 @@ export function HistoryPanel({ sessions, timeZone, audience, initialTask, onTake
       <TaskHistory
         key={taskType}
         {...{ taskType, sessions, period, audience, twoColumns }}
-        periodPicker={<PeriodPicker value={months} onChange={setMonths} />}
+        periodPicker={<PeriodPicker choice={choice} />}
         onTakeTest={onTakeTest && (() => onTakeTest(taskType))}
       />
     </View>

@@ -1,26 +1,31 @@
-import { PERIOD_MONTHS, type PeriodMonths } from '@ms-monitoring/core/trends/period';
+import { PERIOD_LENGTHS } from '@ms-monitoring/core/trends/period';
 import { useTranslation } from 'react-i18next';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Layout';
 import { Tappable } from '../common/Tappable';
+import type { PeriodChoice } from './usePeriodChoice';
 
-export function PeriodPicker({ value, onChange }: { value: PeriodMonths; onChange: (months: PeriodMonths) => void }) {
+export function PeriodPicker({ choice }: { choice: PeriodChoice }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={t('history.period')} gap="hair" wrap style={styles.track}>
-      {PERIOD_MONTHS.map((months) => (
+      {PERIOD_LENGTHS.map((length) => (
         <Tappable
-          key={months}
+          key={length}
           role="radio"
-          aria-checked={months === value}
-          onPress={() => onChange(months)}
-          style={[styles.segment, months === value && styles.chosen]}
+          aria-checked={length === choice.length}
+          onPress={() => choice.setLength(length)}
+          style={[styles.segment, length === choice.length && styles.chosen]}
         >
-          <AppText variant={months === value ? 'strong' : 'body'} tone={months === value ? 'accent' : 'text'} centred>
-            {t('history.months', { count: months })}
+          <AppText
+            variant={length === choice.length ? 'strong' : 'body'}
+            tone={length === choice.length ? 'accent' : 'text'}
+            centred
+          >
+            {length === 'all' ? t('history.all') : t('history.months', { count: length })}
           </AppText>
         </Tappable>
       ))}

@@ -1,6 +1,5 @@
-import type { PeriodMonths } from '@ms-monitoring/core/trends/period';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { printPage } from '../../services/device/print';
@@ -8,7 +7,7 @@ import { ActionButton } from '../common/ActionButton';
 import { Notice } from '../common/Notice';
 import { PeriodPicker } from '../history/PeriodPicker';
 import { Sheet } from '../history/Sheet';
-import { usePeriod } from '../history/usePeriod';
+import { usePeriodChoice } from '../history/usePeriodChoice';
 import { summaryOf, type SummarySource } from './summaryOf';
 import { summaryPage } from './summaryPage';
 import { SummaryPreview } from './SummaryPreview';
@@ -22,8 +21,8 @@ const ACTION =
 export function VisitSummary({ onClose, ...source }: SummarySource & { onClose: () => void }) {
   const { t } = useTranslation();
   const { name, details, sessions, schedule, consentedAt, timeZone } = source;
-  const [months, setMonths] = useState<PeriodMonths>(6);
-  const period = usePeriod(months, timeZone);
+  const choice = usePeriodChoice(sessions, timeZone, 6);
+  const { period } = choice;
   const summary = useMemo(
     () => summaryOf({ name, details, sessions, schedule, consentedAt, timeZone }, period),
     [name, details, sessions, schedule, consentedAt, timeZone, period],
@@ -49,7 +48,7 @@ export function VisitSummary({ onClose, ...source }: SummarySource & { onClose: 
         </>
       }
     >
-      <PeriodPicker value={months} onChange={setMonths} />
+      <PeriodPicker choice={choice} />
       <SummaryPreview summary={summary} />
     </Sheet>
   );

@@ -86,10 +86,10 @@ export function summaryOf({ name, details, sessions, schedule, consentedAt }: Su
   const trends = TASK_TYPES.flatMap((taskType) => mainTrends(taskTrends(taskType, sessions, timeZone)));
   const inPeriod = within(period, inTimeOrder(sessions)).map(({ session }) => session);
   const rows = TASK_TYPES.flatMap((task) => schedule.filter(({ taskType }) => taskType === task)).map((entry) => {
-    const { done, missed, attempts } = adherenceOf(entry, sessions, consentedAt, period);
-    const missedText = missed === null ? t('summary.paused') : formatNumber(missed);
+    const { done, missed, couldNot } = adherenceOf(entry, sessions, consentedAt, period);
+    const missedText = missed === null ? t(entry.paused ? 'summary.paused' : 'summary.unknown') : formatNumber(missed);
     return {
-      cells: [t(`tasks.${entry.taskType}`), formatNumber(done), missedText, formatNumber(attempts)],
+      cells: [t(`tasks.${entry.taskType}`), formatNumber(done), formatNumber(couldNot), missedText],
       quality: qualityText(inPeriod.filter(({ taskType }) => taskType === entry.taskType)),
     };
   });
@@ -106,7 +106,7 @@ export function summaryOf({ name, details, sessions, schedule, consentedAt }: Su
       ...unusualDays(inPeriod, timeZone),
     ],
     adherence: {
-      columns: (['task', 'done', 'missed', 'attempts'] as const).map((column) => t(`summary.${column}`)),
+      columns: (['task', 'done', 'couldNot', 'missed'] as const).map((column) => t(`summary.${column}`)),
       rows,
     },
   };

@@ -60,6 +60,7 @@ export const history = {
   tasks: 'Tests and questionnaires',
   period: 'Period',
   months: '{{count, number}} months',
+  all: 'All',
   reviewed: 'Your care team last reviewed your results on {{date}}.',
   openChart: 'Open the full chart',
   unvalidatedQuestions: '{{name}} is not validated.',

@@ -27,9 +27,10 @@ export const summary = {
   task: 'Task',
   done: 'Done',
   missed: 'Missed',
-  attempts: 'Attempts',
+  couldNot: 'Could not',
+  unknown: 'Not known',
   quality: 'Reasons and quality notes',
   paused: 'Paused',
   method:
-    "Tests were taken at home. The usual range comes from this person's own earlier results, and a change is confirmed only when several results agree. Dexterity and questionnaires show a range only. Missed tests are counted by the present schedule. Results are not a diagnosis.",
+    "Tests were taken at home. The usual range comes from this person's own earlier results, and a change is confirmed only when several results agree. Dexterity and questionnaires show a range only. Missed tests are counted by the schedule of the time. Results are not a diagnosis.",
 } as const;

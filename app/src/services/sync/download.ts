@@ -46,7 +46,7 @@ export async function downloadSessions(parts: SyncParts): Promise<void> {
 export async function downloadSchedule({ link, store }: SyncParts): Promise<void> {
   const { entries } = await link.api('getSchedule', { query: {} });
   await store.schedule.update(() =>
-    entries.map(({ taskType, everyDays, paused }) => ({ taskType, everyDays, paused })),
+    entries.map(({ taskType, everyDays, paused, history }) => ({ taskType, everyDays, paused, history })),
   );
 }
 

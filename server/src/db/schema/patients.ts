@@ -1,4 +1,5 @@
 import type { AttentionMark } from '@ms-monitoring/core/api/clinic';
+import type { ScheduleSpell } from '@ms-monitoring/core/schedule';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
 import { sql } from 'drizzle-orm';
 import {
@@ -107,6 +108,8 @@ export const schedules = pgTable(
     paused: boolean('paused').notNull(),
     lastSetBy: uuid('last_set_by').references(() => users.id, { onDelete: 'set null' }),
     updatedAt: instant('updated_at').notNull(),
+    /** The settings that this one replaced, oldest first, as far back as they are known. */
+    earlier: jsonb('earlier').$type<ScheduleSpell[]>().notNull().default([]),
   },
   (table) => [
     primaryKey({ columns: [table.patientId, table.taskType] }),
