@@ -1,3 +1,4 @@
+import { consentCovers } from '@ms-monitoring/core/api/consentText';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { consents } from '../src/db/schema';
@@ -114,4 +115,19 @@ test('declining a second facility removes that link, and keeps the role', async 
     facility: null,
     consent: ALL_OFF,
   });
+});
+
+test('only accepting the second text records version 2, and an older phone does not undo it', async () => {
+  const { patient, facility } = await newClinic({ consent: { version: '1' } });
+  const covers = async (change) => consentCovers((await consent(patient, change)).consent, 'reports');
+  await upload(patient, 'walk');
+  expect(await covers({ reminders: false, withdrawOnly: true })).toBe(false);
+  expect(await covers(ALL_OFF)).toBe(false);
+  expect(await covers({ version: '1' })).toBe(false);
+  expect(await covers({ version: '2026-01' })).toBe(false);
+  await unlink(patient);
+  await patient.ok('enrol', { body: { code: facility.patientCode } });
+  expect(await covers(ALL_OFF)).toBe(false);
+  expect(await covers({ version: '2' })).toBe(true);
+  expect(await covers({ version: '1', reminders: false })).toBe(true);
 });

@@ -5,6 +5,7 @@ import { apiBaseUrl } from '../services/api/baseUrl';
 import { AuthSession } from '../services/auth/authSession';
 import { thisDevice } from '../services/device/thisDevice';
 import { clearSharedFiles } from '../services/device/files';
+import { ServerContext } from './ServerContext';
 
 const AuthContext = createContext<AuthSession | null>(null);
 
@@ -26,7 +27,11 @@ export function AuthProvider({ children }: { children: ReactNode }) {
   useEffect(() => clearSharedFiles(), [status]);
   useWakeUps(retry, retry);
 
-  return <AuthContext value={auth}>{children}</AuthContext>;
+  return (
+    <AuthContext value={auth}>
+      <ServerContext value={auth.server}>{children}</ServerContext>
+    </AuthContext>
+  );
 }
 
 export function useAuthSession(): AuthSession {

@@ -1,4 +1,5 @@
 import type { Account, consentChangeSchema } from '@ms-monitoring/core/api/account';
+import { versionAfterAccepting } from '@ms-monitoring/core/api/consentText';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import { lockUser, readAccount } from '../account/account';
@@ -18,7 +19,7 @@ async function decline(tx: Tx, { user, consent }: Account, change: ConsentChange
     .update(users)
     .set({ facilityId: null, role: consent ? 'patient' : null })
     .where(eq(users.id, user.id));
-  if (consent) await recordConsent(tx, { ...change, userId: user.id, facilityId: null }, now);
+  if (consent) await recordConsent(tx, { ...change, version: consent.version, userId: user.id, facilityId: null }, now);
 }
 
 /** It may have waited offline, so it neither switches anything on nor answers a new facility's question. */
@@ -48,7 +49,9 @@ async function answer(tx: Tx, { user, consent }: Account, change: ConsentChange,
     await renamePatient(tx, user.id, displayName);
   }
   if (displayName) await tx.update(users).set({ displayName }).where(eq(users.id, user.id));
-  await recordConsent(tx, { ...change, userId: user.id, facilityId: user.facilityId }, now);
+  const version =
+    consent && !change.monitoring ? consent.version : versionAfterAccepting(change.version, consent?.version);
+  await recordConsent(tx, { ...change, version, userId: user.id, facilityId: user.facilityId }, now);
 }
 
 /** Needs a system transaction. */

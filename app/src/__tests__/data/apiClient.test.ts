@@ -27,6 +27,19 @@ test.each([
   await expect(api('downloadResults', file)).rejects.toMatchObject({ code: 'unreachable' });
 });
 
+test.each([
+  [422, 'sessionInvalid'],
+  [403, 'forbidden'],
+  [507, 'serverError'],
+])("a %i with a newer server's code counts as %s, and from anyone else as unreachable", async (status, code) => {
+  const { api } = await signInOnPhone();
+  const body = '{"code":"fromTheFuture","message":""}';
+  server.on.getAccount = () => rawReply(status, body, { 'server-version': '9.0.0' });
+  await expect(api('getAccount')).rejects.toMatchObject({ code });
+  server.on.getAccount = () => rawReply(status, body);
+  await expect(api('getAccount')).rejects.toMatchObject({ code: 'unreachable' });
+});
+
 test('no network is unreachable', async () => {
   const { api } = await signInOnPhone();
   network.online = false;

@@ -14,6 +14,7 @@ export * from './profile';
 export * from './questionnaire';
 export * from './reminders';
 export * from './summary';
+export * from './sync';
 export * from './task';
 export * from './vision';
 export * from './walk';

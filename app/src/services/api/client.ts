@@ -1,9 +1,12 @@
-import { ERROR_STATUS, errorSchema } from '@ms-monitoring/core/api/errors';
+import { isPartial } from '@ms-monitoring/core/api/knownPart';
 import type { RouteHead, RouteSchemas } from '@ms-monitoring/core/api/route';
 import { ROUTES, type ReplyOf, type RequestOf, type RouteName } from '@ms-monitoring/core/api/routes';
-import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { VERSION_HEADER } from '@ms-monitoring/core/api/stamp';
+import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 import type { Clock } from '../../data/device';
 import { ApiError } from './ApiError';
+import { readReply } from './readReply';
+import type { ServerFacts } from './serverFacts';
 
 export const TIMEOUT_MS = 15_000;
 const REMEMBERED_REPLIES = 40;
@@ -19,20 +22,13 @@ export interface Transport {
   clock: Clock;
   /** Replaces axios's own choice of HTTP implementation. */
   adapter?: AxiosAdapter;
+  server: ServerFacts;
 }
 
 interface RequestParts {
   params?: Record<string, string>;
   query?: Record<string, string | undefined>;
   body?: unknown;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 async function send({ baseUrl, clock, adapter }: Transport, request: AxiosRequestConfig) {
@@ -55,20 +51,6 @@ async function send({ baseUrl, clock, adapter }: Transport, request: AxiosReques
   }
 }
 
-/** Anything that fits neither the route's reply nor the API's errors came from someone else, such as a captive portal. */
-function readReply(route: RouteSchemas, { status, data, headers }: AxiosResponse<string>): unknown {
-  if (status === (route.status ?? 200)) {
-    const fileType = route.reply.def.type === 'string' && /csv|json/.exec(String(headers['content-type']))?.[0];
-    // Decoding drops the byte order mark, without which Excel misreads accents.
-    if (fileType === 'csv') return data.replace(/^\ufeff?/, '\ufeff');
-    const reply = route.reply.safeParse(fileType ? data : parseJson(data));
-    if (reply.success) return reply.data;
-  }
-  const refusal = errorSchema.safeParse(parseJson(data)).data;
-  if (refusal && ERROR_STATUS[refusal.code] === status) throw new ApiError(refusal.code, refusal.message, refusal.id);
-  throw new ApiError('unreachable');
-}
-
 /** A client is bound to one token for life, so work begun for one user can never go on as another. */
 export function createApi(transport: Transport, token?: string, onTokenRefused?: (error: ApiError) => unknown): Api {
   const remembered = new Map<string, { etag: string; reply: unknown }>();
@@ -89,8 +71,11 @@ export function createApi(transport: Transport, token?: string, onTokenRefused?:
         'Content-Type': body === undefined ? false : 'application/json',
       },
     });
+    const version: unknown = response.headers[VERSION_HEADER];
+    if (typeof version === 'string') transport.server.learn({ version });
     const unchanged = known && response.status === 304;
     const reply = unchanged ? known.reply : readReply(route, response);
+    if (isPartial(reply)) transport.server.learn({ isNewer: true });
     const etag: unknown = unchanged ? known.etag : response.headers.etag;
     remembered.delete(key);
     if (route.method === 'GET' && typeof etag === 'string') remembered.set(key, { etag, reply });

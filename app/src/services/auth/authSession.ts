@@ -6,6 +6,7 @@ import { Observable } from '../../data/observable';
 import { Vault } from '../../data/vault';
 import type { ApiError } from '../api/ApiError';
 import { createApi, type Api, type Transport } from '../api/client';
+import { ServerFacts } from '../api/serverFacts';
 import { dropToken, findToken, keepToken, type KeptToken } from './tokenKeeper';
 
 const ACCOUNT = 'account';
@@ -27,6 +28,7 @@ interface Visit {
 /** What a patient's store and sync need of the sign-in. It goes dead at sign-out. */
 export interface PatientLink {
   api: Api;
+  server: ServerFacts;
   vault: Vault;
   account(): Account;
   setAccount(account: Account): Promise<void>;
@@ -38,14 +40,17 @@ export interface PatientLink {
 export class AuthSession extends Observable {
   state: AuthState = { status: 'starting', account: null };
   private visit?: Visit;
+  readonly server = new ServerFacts();
+  private readonly transport: Transport;
   private readonly publicApi: Api;
 
   constructor(
     readonly device: Device,
-    private readonly transport: Transport,
+    transport: Omit<Transport, 'server'>,
   ) {
     super();
-    this.publicApi = createApi(transport);
+    this.transport = { ...transport, server: this.server };
+    this.publicApi = createApi(this.transport);
   }
 
   get api(): Api {
@@ -100,6 +105,7 @@ export class AuthSession extends Observable {
     const first = visit.account;
     return {
       api: visit.api,
+      server: this.server,
       vault: visit.vault,
       account: () => visit.account ?? first,
       setAccount: (next) => this.adopt(visit, next),

@@ -42,6 +42,10 @@ export class ConsentKeeper {
     return this.inForce().sharing ? `${facility?.id} ${sharingSince}` : undefined;
   }
 
+  private versionInForce(): string {
+    return this.link.account().consent?.version ?? CONSENT_VERSION;
+  }
+
   /** Needs no connection. */
   async withdraw(purposes: Purpose[]): Promise<void> {
     await this.store.withdrawn.update((earlier) => [...new Set([...earlier, ...purposes])]);
@@ -55,7 +59,7 @@ export class ConsentKeeper {
     const withdrawn = store.withdrawn.value;
     if (withdrawn.length > 0) {
       const choices = choicesWhere((purpose) => !withdrawn.includes(purpose));
-      const body = { ...choices, version: CONSENT_VERSION, withdrawOnly: true };
+      const body = { ...choices, version: this.versionInForce(), withdrawOnly: true };
       await link.setAccount(await link.api('putConsent', { body }));
       await store.withdrawn.update((current) => current.filter((purpose) => !withdrawn.includes(purpose)));
     } else {
@@ -75,7 +79,9 @@ export class ConsentKeeper {
     await this.reconcile();
     const current = this.inForce();
     const choices = choicesWhere((purpose) => current[purpose] || purposes.includes(purpose));
-    await this.link.setAccount(await this.link.api('putConsent', { body: { ...choices, version: CONSENT_VERSION } }));
+    await this.link.setAccount(
+      await this.link.api('putConsent', { body: { ...choices, version: this.versionInForce() } }),
+    );
   }
 
   /** Takes out of the queue whatever was queued under a consent that has ended. */
