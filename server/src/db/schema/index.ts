@@ -1,4 +1,6 @@
 export * from './accounts';
 export * from './auth';
+export * from './dailyMail';
 export * from './patients';
 export * from './privacy';
+export * from './reviews';

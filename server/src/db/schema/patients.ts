@@ -1,6 +1,7 @@
 import type { AttentionMark } from '@ms-monitoring/core/api/clinic';
 import type { ScheduleSpell } from '@ms-monitoring/core/schedule';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
+import type { TestRequest } from '@ms-monitoring/core/testRequests';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -50,18 +51,36 @@ export const patients = pgTable(
     sortKey: text('sort_key').notNull(),
     searchText: text('search_text').notNull(),
     recordNumber: text('record_number').notNull().default(''),
+    /** The record number's letters and digits alone, for search. */
+    recordKey: text('record_key').notNull().default(''),
+    assigneeId: uuid('assignee_id').references(() => users.id, { onDelete: 'set null' }),
+    /** The latest request for each task, answered or not. */
+    testRequests: jsonb('test_requests').$type<TestRequest[]>().notNull().default([]),
     scheduleRevision: integer('schedule_revision').notNull().default(0),
 
     receivedCount: integer('received_count').notNull().default(0),
     lastReceivedAt: instant('last_received_at'),
     /** Sessions received on the UTC day of `lastReceivedAt`. */
     receivedThatDay: integer('received_that_day').notNull().default(0),
+
+    /** These follow the reviews that have not been undone. */
     reviewedCount: integer('reviewed_count').notNull().default(0),
+    reviewedReports: integer('reviewed_reports').notNull().default(0),
     reviewedAt: instant('reviewed_at'),
+    reviewedBy: text('reviewed_by'),
+    lookAgainOn: date('look_again_on'),
+
+    /** What the reports that await review say, and when the newest of them arrived. */
+    reportMarks: jsonb('report_marks').notNull().default([]),
+    reportedAt: instant('reported_at'),
 
     /** Set in the transaction that outdates the summary below, so a crash cannot lose it. */
     summaryStale: boolean('summary_stale').notNull().default(true),
     lastSessionAt: instant('last_session_at'),
+    /** The position of the newest completed session. */
+    lastResultPosition: integer('last_result_position').notNull().default(0),
+    /** When the session that raised the newest urgent mark arrived. */
+    markedAt: instant('marked_at'),
     overdueFrom: date('overdue_from').notNull().default(NEVER),
     attention: jsonb('attention').$type<AttentionMark[]>().notNull().default([]),
     /** Lower is more pressing. */
@@ -69,13 +88,8 @@ export const patients = pgTable(
   },
   (table) => [
     index('patients_by_name').on(table.facilityId, table.sortKey, table.userId),
-    index('patients_by_attention').on(
-      table.facilityId,
-      table.attentionRank,
-      table.overdueFrom,
-      table.sortKey,
-      table.userId,
-    ),
+    index('patients_by_urgency').on(table.facilityId, sql`greatest(reported_at, marked_at)`),
+    index('patients_by_assignee').on(table.assigneeId),
     index('patients_to_summarise')
       .on(table.facilityId)
       .where(sql`summary_stale and sharing`),
@@ -121,7 +135,7 @@ export const schedules = pgTable(
 );
 
 // `open_record` names the patient. The policy of `patients` still decides, but once for the whole query.
-const isOfOpenedRecord = sql`patient_id = (select user_id from patients where user_id = nullif(current_setting('caller.record', true), '')::uuid)`;
+export const isOfOpenedRecord = sql`patient_id = (select user_id from patients where user_id = nullif(current_setting('caller.record', true), '')::uuid)`;
 
 /** Rows are written by `store_session` and never change. */
 export const sessions = pgTable(
