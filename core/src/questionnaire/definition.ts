@@ -1,7 +1,12 @@
 import { defineTask, ONE_SERIES } from '../task/definition';
 import { exampleConditions, exampleResponse } from './example';
 import { scoreAnswers, type Instrument } from './instrument';
-import { questionnaireConditionsSchema, questionnaireResponseSchema, type QuestionnaireConditions } from './schema';
+import {
+  MOOD_HELP_FROM,
+  questionnaireConditionsSchema,
+  questionnaireResponseSchema,
+  type QuestionnaireConditions,
+} from './schema';
 
 const TYPICAL = { fatigue: 30, subA: 5, subB: 4 };
 
@@ -25,7 +30,14 @@ export const fatigueQ = defineTask({
   resultSchema: questionnaireResponseSchema('fatigue'),
   series: ONE_SERIES,
   measures: {
-    fatigue: { ...points, exportName: 'Fatigue total', highest: 84, minChartSpan: 40, read: ([row]) => row?.total },
+    fatigue: {
+      ...points,
+      exportName: 'Fatigue total',
+      highest: 84,
+      rule: { size: { points: 14 }, source: 'ours', noise: 0.36, dropFrom: 1.25 },
+      minChartSpan: 40,
+      read: ([row]) => row?.total,
+    },
   },
   example: {
     conditions: exampleConditions('fatigue'),
@@ -45,6 +57,7 @@ export const moodQ = defineTask({
       ...points,
       exportName: 'Mood subtotal',
       highest: 21,
+      rule: { size: { points: 4 }, source: 'ours', noise: 0.4, dropFrom: 1.25, helpFrom: MOOD_HELP_FROM },
       minChartSpan: 21,
       read: ([row], subscale) => row?.[subscale],
     },

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { Instrument } from '../questionnaire/instrument';
+import type { ChangeRule } from './changeRule';
 import type { FlagRule } from './flagRule';
 
 export interface MeasureFacts<Unit extends string> {
@@ -11,6 +12,7 @@ export interface MeasureFacts<Unit extends string> {
   ucum: string;
   decimals: number;
   better: 'higher' | 'lower';
+  rule: ChangeRule;
   /** The published size of a real change. Measures without one show a usual range only. */
   realChange?: { points: number } | { fraction: number };
   /** The top of the scale, where it has one. */
@@ -58,11 +60,14 @@ export interface TaskDefinition<
   flags: Record<Flag, FlagRule>;
   /** What is measured apart, such as each hand, with its English name in exports. */
   series: Record<Series, string | null>;
-  /** Every number that is shown, charted or exported. The first leads. */
+  /** Every number that is shown, charted or exported. The first leads, unless `leadMeasure` names another. */
   measures: Record<
     Measure,
     MeasureFacts<Unit> & { read: (rows: NoInfer<Row>[], series: NoInfer<Series>) => number | null | undefined }
   >;
+  leadMeasure?: NoInfer<Measure>;
+  /** Where series are not named by side: the one that holds a side's scores, so that a hand is compared with itself. */
+  seriesOnSide?: (side: 'right' | 'left', conditions: NoInfer<Conditions> | null) => NoInfer<Series>;
   practice: Practice;
   /** What must be the same in two sessions, besides the method, for their scores to compare. */
   setup: (taken: {

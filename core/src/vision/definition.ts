@@ -24,6 +24,7 @@ const lettersAt = (contrast: Contrast) =>
     better: 'higher',
     realChange: { points: 7 },
     highest: ALL_LETTERS,
+    rule: { size: { points: 7 }, source: 'published', noise: 0.36, dropFrom: 1 },
     minChartSpan: 30,
     read: (rows: VisionResult[], eye: Eye) =>
       rows.find((row) => row.eye === eye && row.contrast === contrast)?.correctLetters,
@@ -44,6 +45,7 @@ export const vision = defineTask({
   },
   series: { right: 'right eye', left: 'left eye' },
   measures: { lettersFull: lettersAt(1), lettersLow: lettersAt(0.025), lettersFaint: lettersAt(0.0125) },
+  leadMeasure: 'lettersLow',
   practice: { learningResults: 1, risesWithPractice: false },
   setup: ({ deviceModel }) => ({ phone: deviceModel }),
   problemOf: (rows) =>

@@ -1,4 +1,5 @@
 import { sum } from '../statistics';
+import type { ChangeRule } from '../task/changeRule';
 import { defineTask, ONE_SERIES } from '../task/definition';
 import { behaviourFault, behaviourNote, technicalFault } from '../task/flagRule';
 import { splitEvenly, wholeUpTo } from '../task/rows';
@@ -6,6 +7,7 @@ import { walkFlags, walkPace } from './rules';
 import { WALK_DURATION_S, walkConditionsSchema, walkResultSchema } from './schema';
 
 const TYPICAL_STEPS = 210;
+const STEPS_RULE: ChangeRule = { size: { points: 8, fraction: 0.2 }, source: 'published', noise: 0.35, dropFrom: 1.35 };
 
 export const walk = defineTask({
   exportName: 'Two-minute walking test',
@@ -30,6 +32,7 @@ export const walk = defineTask({
       decimals: 0,
       better: 'higher',
       realChange: { fraction: 0.2 },
+      rule: STEPS_RULE,
       minChartSpan: 100,
       read: ([row]) => row?.steps,
     },
@@ -39,6 +42,7 @@ export const walk = defineTask({
       ucum: '{steps}/min',
       decimals: 1,
       better: 'higher',
+      rule: { ...STEPS_RULE, size: { points: 4, fraction: 0.2 }, source: 'none' },
       minChartSpan: 50,
       read: ([row]) => row?.cadence,
     },
@@ -48,6 +52,7 @@ export const walk = defineTask({
       ucum: 'm/s',
       decimals: 2,
       better: 'higher',
+      rule: { ...STEPS_RULE, size: { points: 0.05, fraction: 0.2 }, source: 'none' },
       minChartSpan: 0.6,
       read: ([row]) => row?.speedMs,
     },

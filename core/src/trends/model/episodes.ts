@@ -1,0 +1,102 @@
+import type { Measure } from '../../measures';
+import { meaningfulSize } from '../../task/changeRule';
+import { oriented, shiftOf, type Direction, type Episode } from '../verdict';
+import type { Step } from './level';
+import { openEpisode, presentValue, type Landmark, type Reading, type SeriesState } from './state';
+
+/** A level is compared with an older one once it rests on so many results. */
+const SETTLED_RESULTS = 5;
+/** In meaningful sizes. The filter lags behind a slow decline, so a little under one size already shows one. */
+const GRADUAL_SIZES = 0.8;
+/** Within so many meaningful sizes, a level has not left another, or is back at it. */
+const NEAR_SIZES = 1 / 3;
+
+/** How many meaningful sizes a score lies above a landmark. */
+const sizesAbove = ({ rule }: Measure, score: number, landmark: Landmark) =>
+  (score - landmark.score) / meaningfulSize(rule, landmark.score);
+
+const signOf = (direction: Direction) => (direction === 'worse' ? -1 : 1);
+
+/** True if a value, as it is shown, is still clearly on that side of a landmark. */
+export const isAway = (measure: Measure, value: number, landmark: Landmark, direction: Direction): boolean =>
+  signOf(direction) * oriented(measure, value - landmark.value) >
+  NEAR_SIZES * meaningfulSize(measure.rule, landmark.value);
+
+function landmarkAt(measure: Measure, { offsets }: SeriesState, score: number, setupKey: string): Landmark {
+  const shift = offsets.find((offset) => offset.setupKey === setupKey)?.shift ?? 0;
+  return { score, value: oriented(measure, score + shift), setupKey, leftAt: null };
+}
+
+function followLandmarks(measure: Measure, state: SeriesState, { at, setupKey }: Reading): void {
+  const { level, levelVariance } = state.model.estimate;
+  const { best, baseline } = state;
+  const isSurelyHigher = state.resultsAtLevel >= SETTLED_RESULTS && level - Math.sqrt(levelVariance) > best.score;
+  // The first result alone is too noisy to measure from.
+  if (isSurelyHigher || (state.results <= 3 && !state.change)) state.best = landmarkAt(measure, state, level, setupKey);
+  else best.leftAt = level < best.score - Math.sqrt(levelVariance) ? (best.leftAt ?? at) : null;
+  baseline.leftAt = sizesAbove(measure, level, baseline) > NEAR_SIZES ? (baseline.leftAt ?? at) : null;
+}
+
+type Onset = Pick<Episode, 'direction' | 'pace' | 'since'> & { origin: Landmark };
+
+function onsetOf(measure: Measure, state: SeriesState, { at, value }: Reading, step?: Step): Onset | undefined {
+  if (step && step.sign < 0) {
+    const before = state.recent.findLast((result) => result.at < step.since) ?? state.best;
+    const origin = landmarkAt(measure, state, step.from, before.setupKey);
+    return { direction: 'worse', pace: 'sudden', since: step.since, origin };
+  }
+  if (state.resultsAtLevel < SETTLED_RESULTS) return undefined;
+  const { best, baseline, model } = state;
+  const agrees = (origin: Landmark, direction: Direction) =>
+    [value, presentValue(state, -Infinity)].every((shown) => isAway(measure, shown, origin, direction));
+
+  if (sizesAbove(measure, model.estimate.level, best) <= -GRADUAL_SIZES && agrees(best, 'worse')) {
+    const isBaseline = Math.abs(sizesAbove(measure, best.score, baseline)) <= NEAR_SIZES;
+    return { direction: 'worse', pace: 'gradual', since: best.leftAt ?? at, origin: isBaseline ? baseline : best };
+  }
+  const mayGain = !measure.rule.practice && !state.early && !openEpisode(state);
+  if (mayGain && sizesAbove(measure, model.estimate.level, baseline) >= 1 && agrees(baseline, 'better')) {
+    return { direction: 'better', pace: 'gradual', since: baseline.leftAt ?? at, origin: baseline };
+  }
+  return undefined;
+}
+
+/** A further loss deepens the one in force. */
+function begin(measure: Measure, state: SeriesState, { origin, ...onset }: Onset, at: number): void {
+  const open = openEpisode(state);
+  if (open?.direction === onset.direction) return;
+  if (open) open.recoveredAt = onset.since;
+  const still = shiftOf(measure, { from: origin.value, now: origin.value, since: onset.since, acrossSetup: false });
+  const episode = { ...still, ...onset, furthest: still.from, confirmedAt: at, recoveredAt: null };
+  state.change = { episode, origin: { ...origin } };
+}
+
+function followOpen(measure: Measure, state: SeriesState, { at, value, setupKey }: Reading): void {
+  if (!state.change || !openEpisode(state)) return;
+  const { episode, origin } = state.change;
+  const { direction, since, from } = episode;
+  const acrossSetup = setupKey !== origin.setupKey;
+  const { now, percent } = shiftOf(measure, { from, now: presentValue(state, since), since, acrossSetup });
+  Object.assign(episode, { now, percent, acrossSetup });
+  if (signOf(direction) * oriented(measure, now - episode.furthest) > 0) episode.furthest = now;
+
+  const isBack = (shown: number) => !isAway(measure, shown, origin, direction);
+  const level = landmarkAt(measure, state, state.model.estimate.level, setupKey);
+  if (at > episode.confirmedAt && [value, now, level.value].every(isBack)) {
+    const lastAway = state.recent.findLastIndex((result) => !isBack(result.value));
+    episode.recoveredAt = state.recent[lastAway + 1]?.at ?? at;
+  }
+}
+
+/** Opens, deepens and ends episodes, once the model has taken in a reading. Gives the direction that it confirms. */
+export function followEpisodes(measure: Measure, state: SeriesState, reading: Reading, step?: Step): Direction | null {
+  followLandmarks(measure, state, reading);
+  if (step && state.baseline.leftAt === reading.at) state.baseline.leftAt = step.since;
+  const onset = onsetOf(measure, state, reading, step);
+  if (onset) {
+    begin(measure, state, onset, reading.at);
+    state.best = landmarkAt(measure, state, state.model.estimate.level, reading.setupKey);
+  }
+  followOpen(measure, state, reading);
+  return onset?.direction ?? null;
+}
