@@ -4,7 +4,7 @@ import { poll, sessionRowsOf, watchRecord } from './support/dashboard';
 import { feelSeveralFingers, handOn, reachFirstHand, runOutHand, target, untilTarget } from './support/dexterity';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
-import { HISTORY, TASKS_SCRIPT, untilFetched } from './support/network';
+import { HISTORY, TASK_SCRIPTS, untilFetched } from './support/network';
 import { sessionsOf, upload } from './support/sessions';
 
 test.beforeEach(async ({ page }) => {
@@ -86,7 +86,7 @@ test('check 7: dexterity taken offline goes from pending to synced, and the clin
 }) => {
   const desk = await watchRecord(await anotherPage(), server, clinician, patient);
   await enter(page, server, patient);
-  await untilFetched(page, TASKS_SCRIPT);
+  await untilFetched(page, ...TASK_SCRIPTS);
   await context.setOffline(true);
   const hand = await reachFirstHand(page);
   await press(page, 'Start right hand');

@@ -4,7 +4,7 @@ import { answerDialog, enter, openTab, press, text } from './support/browser';
 import { poll, rowsOf, sessionRowsOf, watchRecord } from './support/dashboard';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
-import { HISTORY, TASKS_SCRIPT, untilFetched } from './support/network';
+import { HISTORY, TASK_SCRIPTS, untilFetched } from './support/network';
 import { sessionsOf, upload } from './support/sessions';
 
 test.beforeEach(({ page }) => followSystemTheme(page));
@@ -32,7 +32,7 @@ async function exported(page, act) {
 }
 
 async function goOffline(page) {
-  await untilFetched(page, TASKS_SCRIPT, HISTORY);
+  await untilFetched(page, ...TASK_SCRIPTS, HISTORY);
   await page.context().setOffline(true);
 }
 

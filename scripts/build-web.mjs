@@ -23,8 +23,6 @@ async function shrink(path) {
 execSync('npx expo export --platform web --no-minify --output-dir ../dist/web', {
   cwd: new URL('../app', import.meta.url),
   stdio: 'inherit',
-  // Expo's switches for leaving out unused exports.
-  env: { ...process.env, EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' },
 });
 
 const folder = fileURLToPath(new URL('../dist/web', import.meta.url));

@@ -56,7 +56,6 @@ if (process.argv.includes('--build')) {
     'app/public',
     'app/index.ts',
     'app/app.config.ts',
-    'app/metro.config.js',
     'scripts/build-web.mjs',
   ]);
   build('Building the server', 'node scripts/build-server.mjs', 'dist/server.stamp', [

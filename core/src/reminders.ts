@@ -21,6 +21,13 @@ export const DEFAULT_REMINDERS: ReminderSetting[] = TASK_TYPES.map((taskType) =>
   enabled: true,
 }));
 
+/** One setting for each task. A task that is newer than the saved settings takes the default. */
+export const reminderSettingsSchema = z
+  .array(reminderSettingSchema)
+  .transform((saved) =>
+    DEFAULT_REMINDERS.map((usual) => saved.find(({ taskType }) => taskType === usual.taskType) ?? usual),
+  );
+
 export interface ReminderTask {
   taskType: TaskType;
   dueDay: Day;

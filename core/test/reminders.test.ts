@@ -2,7 +2,13 @@ import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, dayIn } from '../src/calendar';
-import { DEFAULT_REMINDERS, MAX_PENDING_NOTICES, planReminders, reminderSettingSchema } from '../src/reminders';
+import {
+  DEFAULT_REMINDERS,
+  MAX_PENDING_NOTICES,
+  planReminders,
+  reminderSettingSchema,
+  reminderSettingsSchema,
+} from '../src/reminders';
 import { DEFAULT_SCHEDULE, tasksDue, type LastCompleted } from '../src/schedule';
 import { TASK_TYPES } from '../src/tasks';
 
@@ -117,4 +123,10 @@ describe('any plan', () => {
       { numRuns: 60 },
     );
   });
+});
+
+test('a task that is newer than the saved reminders gets the default one', () => {
+  const [newer, ...older] = DEFAULT_REMINDERS;
+  const saved = older.map((reminder) => ({ ...reminder, timeLocal: '18:30' }));
+  expect(reminderSettingsSchema.parse(saved)).toEqual([newer, ...saved]);
 });

@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-export const TASKS_SCRIPT = /\/taskScreens-\w+\.js$/;
+export const TASK_SCRIPTS = ['WalkTest', 'DexterityScreen', 'CognitionScreen', 'VisionScreen', 'Questionnaire'].map(
+  (name) => new RegExp(`/${name}-\\w+\\.js$`),
+);
 export const HISTORY = /\/sessions(\?|$)/;
 
 /** Waits for whole replies by name. Playwright's `networkidle` also fires while a busy page has yet to ask for them. */

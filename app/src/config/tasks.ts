@@ -1,20 +1,14 @@
 import type { TaskType } from '@ms-monitoring/core/tasks';
-import type { IconName } from '../components/common/Icon';
+import { cognition } from '../components/cognition/record';
+import { dexterity } from '../components/dexterity/record';
+import { fatigueQ, moodQ } from '../components/questionnaire/record';
+import type { TaskRecord } from '../components/task/taskRecord';
+import { vision } from '../components/vision/record';
+import { walk } from '../components/walk/record';
+import { script } from '../utils/script';
 
-export const TASK_ICONS: Record<TaskType, IconName> = {
-  walk: 'walk-outline',
-  dexterity: 'hand-left-outline',
-  cognition: 'shapes-outline',
-  vision: 'eye-outline',
-  fatigueQ: 'battery-half-outline',
-  moodQ: 'partly-sunny-outline',
-};
+const RECORDS: { [Task in TaskType]: TaskRecord<Task> } = { walk, dexterity, cognition, vision, fatigueQ, moodQ };
 
-export const TASK_MINUTES: Record<TaskType, number> = {
-  walk: 4,
-  dexterity: 3,
-  cognition: 3,
-  vision: 10,
-  fatigueQ: 6,
-  moodQ: 4,
-};
+export const recordOf = <Task extends TaskType>(taskType: Task): TaskRecord<Task> => RECORDS[taskType];
+
+export const taskScript = (taskType: TaskType) => script(taskType, recordOf(taskType).loadScreen);

@@ -1,4 +1,4 @@
-import { DEFAULT_REMINDERS, planReminders, reminderSettingSchema } from '@ms-monitoring/core/reminders';
+import { DEFAULT_REMINDERS, planReminders, reminderSettingsSchema } from '@ms-monitoring/core/reminders';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { z } from 'zod';
@@ -10,7 +10,7 @@ import { notifier, planKeeper } from '../services/reminders';
 import { useSetting } from './useSetting';
 import { useWakeUps } from './useWakeUps';
 
-export const REMINDERS = defineSetting('reminders', z.array(reminderSettingSchema), DEFAULT_REMINDERS);
+export const REMINDERS = defineSetting('reminders', reminderSettingsSchema, DEFAULT_REMINDERS);
 const ASKED_TO_NOTIFY = defineSetting('askedToNotify', z.boolean(), false);
 
 export const useReminderStatus = () => useSyncExternalStore(planKeeper.subscribe, () => planKeeper.status);

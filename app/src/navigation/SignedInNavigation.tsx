@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../components/common/Page';
 import { LoadFailure } from '../components/common/States';
 import { useAppearance } from '../contexts/AppearanceContext';
+import { script } from '../utils/script';
 import { linking } from './linking';
 import { LoadingPage } from './navigators';
-import { patientScript } from './scripts';
 import { StaffNavigator } from './StaffNavigator';
+
+const patientScript = script('patient', () => import('./PatientNavigator'));
 
 export function SignedInNavigation({ role }: { role: Role }) {
   const { t } = useTranslation();

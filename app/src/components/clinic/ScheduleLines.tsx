@@ -1,6 +1,6 @@
 import type { ScheduleEntry } from '@ms-monitoring/core/schedule';
 import { useTranslation } from 'react-i18next';
-import { TASK_ICONS } from '../../config/tasks';
+import { recordOf } from '../../config/tasks';
 import { IconLine } from '../common/IconLine';
 
 export function ScheduleLines({ entries }: { entries: readonly ScheduleEntry[] }) {
@@ -8,7 +8,7 @@ export function ScheduleLines({ entries }: { entries: readonly ScheduleEntry[] }
   return entries.map(({ taskType, everyDays, paused }) => (
     <IconLine
       key={taskType}
-      icon={paused ? 'pause-circle-outline' : TASK_ICONS[taskType]}
+      icon={paused ? 'pause-circle-outline' : recordOf(taskType).icon}
       text={t('common.labelled', {
         label: t(`tasks.${taskType}`),
         value: paused ? t('clinic.schedule.paused') : t('clinic.schedule.every', { count: everyDays }),

@@ -1,5 +1,6 @@
 import type { Session } from '@ms-monitoring/core/session/schema';
 import { useTranslation } from 'react-i18next';
+import { recordOf } from '../../config/tasks';
 import { formatInstant } from '../../utils/format';
 import { flagText, reasonText } from '../../utils/wording';
 import { contextText, validationNotes } from '../charts/wording';
@@ -9,8 +10,7 @@ import { IconLine } from '../common/IconLine';
 import { Notice } from '../common/Notice';
 import { Scores } from '../task/Scores';
 import { FactsCard } from './FactsCard';
-import { conditionFacts, recordFacts } from './sessionFacts';
-import { TaskValues } from './TaskValues';
+import { recordFacts } from './sessionFacts';
 import type { ShownSession } from './types';
 
 interface SessionDetailsProps {
@@ -21,7 +21,9 @@ interface SessionDetailsProps {
 
 export function SessionDetails({ session, previous, timeZone }: SessionDetailsProps) {
   const { t } = useTranslation();
-  const { reason, context, results } = session;
+  const { reason, context, results, conditions } = session;
+  const { Details, conditionFacts } = recordOf(session.taskType);
+  const taken = conditions ? conditionFacts(conditions) : [];
   const flags = session.flags.filter((flag) => flag !== reason);
   const unusual = context.length > 0 ? [[t('history.session.context'), contextText(session)] as const] : [];
   return (
@@ -34,7 +36,7 @@ export function SessionDetails({ session, previous, timeZone }: SessionDetailsPr
       {validationNotes([session]).map((text) => (
         <Notice key={text} message={text} />
       ))}
-      <TaskValues session={session} />
+      {Details && <Details session={session} />}
       {flags.length > 0 && (
         <Card title={t('history.session.flags')}>
           {flags.map((flag) => (
@@ -42,7 +44,7 @@ export function SessionDetails({ session, previous, timeZone }: SessionDetailsPr
           ))}
         </Card>
       )}
-      <FactsCard title={t('history.session.conditions')} facts={[...unusual, ...conditionFacts(session)]} />
+      <FactsCard title={t('history.session.conditions')} facts={[...unusual, ...taken]} />
       <FactsCard title={t('history.session.record')} facts={recordFacts(session, timeZone)} />
     </>
   );

@@ -3,7 +3,6 @@ import { tasksDue, type TaskDue } from '@ms-monitoring/core/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePatient } from '../../contexts/PatientContext';
-import { useMotionAccess } from '../../hooks/useMotionAccess';
 import { useTextScale } from '../../hooks/useTextScale';
 import { formatDay } from '../../utils/format';
 import { AppText } from '../common/AppText';
@@ -19,7 +18,6 @@ export function Agenda({ now }: { now: Date }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { scheduleFacts } = usePatient();
-  const motionDenied = useMotionAccess().access === 'denied';
   const ringSize = 136 * useTextScale();
 
   const today = dayIn(scheduleFacts.timeZone, now);
@@ -37,7 +35,6 @@ export function Agenda({ now }: { now: Date }) {
       key={task.taskType}
       task={task}
       today={today}
-      motionDenied={motionDenied}
       onOpen={() => navigation.navigate('Task', { taskType: task.taskType })}
     />
   );

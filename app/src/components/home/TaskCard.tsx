@@ -2,7 +2,7 @@ import { daysBetween, type Day } from '@ms-monitoring/core/calendar';
 import type { TaskDue } from '@ms-monitoring/core/schedule';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TASK_ICONS, TASK_MINUTES } from '../../config/tasks';
+import { recordOf } from '../../config/tasks';
 import { SPACE } from '../../constants/metrics';
 import { useTextScale } from '../../hooks/useTextScale';
 import { formatDay } from '../../utils/format';
@@ -10,9 +10,7 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { IconDisc } from '../common/IconDisc';
-import { IconLine } from '../common/IconLine';
 import { Column, Row } from '../common/Layout';
-import { SettingsLink } from '../common/SettingsLink';
 import { Tappable } from '../common/Tappable';
 
 const BADGES = {
@@ -25,19 +23,18 @@ const BADGES = {
 interface TaskCardProps {
   task: TaskDue;
   today: Day;
-  motionDenied: boolean;
   onOpen: () => void;
 }
 
-export function TaskCard({ task: { taskType, status, dueDay }, today, motionDenied, onOpen }: TaskCardProps) {
+export function TaskCard({ task: { taskType, status, dueDay }, today, onOpen }: TaskCardProps) {
   const { t } = useTranslation();
   const roomForIcon = useTextScale() < 1.5;
-  const needsMotion = motionDenied && taskType === 'walk' && status !== 'paused';
+  const { icon, minutes, Note } = recordOf(taskType);
   return (
     <Card testID={`task-${taskType}`} style={styles.card}>
       <Tappable onPress={onOpen} style={styles.padded}>
         <Row>
-          {roomForIcon && <IconDisc name={TASK_ICONS[taskType]} />}
+          {roomForIcon && <IconDisc name={icon} />}
           <Column gap="hair" grow>
             <Row gap="tight" wrap style={styles.spread}>
               <AppText variant="heading">{t(`tasks.${taskType}`)}</AppText>
@@ -46,21 +43,14 @@ export function TaskCard({ task: { taskType, status, dueDay }, today, motionDeni
                 <Badge label={t('home.inDays', { count: daysBetween(today, dueDay) })} />
               )}
             </Row>
-            <AppText tone="muted">
-              {dueDay ? t('home.minutes', { count: TASK_MINUTES[taskType] }) : t('home.paused')}
-            </AppText>
+            <AppText tone="muted">{dueDay ? t('home.minutes', { count: minutes }) : t('home.paused')}</AppText>
             {dueDay && dueDay > today && (
               <AppText tone="muted">{t('home.nextOn', { date: formatDay(dueDay, 'weekday') })}</AppText>
             )}
           </Column>
         </Row>
       </Tappable>
-      {needsMotion && (
-        <Column style={[styles.padded, styles.below]}>
-          <IconLine icon="warning-outline" tone="bad" text={t('walk.motion.deniedTitle')} />
-          <SettingsLink directions={t('walk.motion.directions')} />
-        </Column>
-      )}
+      {Note && status !== 'paused' && <Note taskType={taskType} />}
     </Card>
   );
 }
@@ -68,6 +58,5 @@ export function TaskCard({ task: { taskType, status, dueDay }, today, motionDeni
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   padded: { padding: SPACE.page },
-  below: { paddingTop: 0 },
   spread: { justifyContent: 'space-between' },
 });

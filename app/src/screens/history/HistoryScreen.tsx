@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
 import { IconLine } from '../../components/common/IconLine';
@@ -9,23 +9,10 @@ import { LoadingCards } from '../../components/common/States';
 import { HistoryPanel } from '../../components/history/HistoryPanel';
 import { VisitSummary } from '../../components/summary/VisitSummary';
 import { usePatient } from '../../contexts/PatientContext';
-import { useSessions } from '../../hooks/useSessions';
+import { useAllSessions } from '../../hooks/useSessions';
 import { formatInstant } from '../../utils/format';
 
 const PAGE_WIDTH = 1080;
-
-function useAllSessions() {
-  const walk = useSessions('walk');
-  const dexterity = useSessions('dexterity');
-  const cognition = useSessions('cognition');
-  const vision = useSessions('vision');
-  const fatigue = useSessions('fatigueQ');
-  const mood = useSessions('moodQ');
-  return useMemo(
-    () => walk && [walk, dexterity, cognition, vision, fatigue, mood].flatMap((sessions) => sessions ?? []),
-    [walk, dexterity, cognition, vision, fatigue, mood],
-  );
-}
 
 export function HistoryScreen() {
   const { t } = useTranslation();

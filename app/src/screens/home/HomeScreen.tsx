@@ -1,3 +1,4 @@
+import { TASK_TYPES } from '@ms-monitoring/core/tasks';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +9,10 @@ import { Page } from '../../components/common/Page';
 import { Agenda } from '../../components/home/Agenda';
 import { HomeNotices } from '../../components/home/HomeNotices';
 import { MonitoringOff } from '../../components/task/MonitoringOff';
+import { taskScript } from '../../config/tasks';
 import { SPACE } from '../../constants/metrics';
 import { usePatient } from '../../contexts/PatientContext';
 import { useNow } from '../../hooks/useNow';
-import { tasksScript } from '../../navigation/scripts';
 import { formatInstant } from '../../utils/format';
 
 const partOfDay = (hour: number) => (hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening');
@@ -24,7 +25,7 @@ export function HomeScreen() {
 
   // A browser fetches the tests now, so that they still open if the connection drops.
   useEffect(() => {
-    if (Platform.OS === 'web') void client.prefetchQuery(tasksScript);
+    if (Platform.OS === 'web') for (const taskType of TASK_TYPES) void client.prefetchQuery(taskScript(taskType));
   }, [client]);
 
   return (

@@ -1,0 +1,36 @@
+import { BUILT_IN_INSTRUMENTS } from '@ms-monitoring/core/questionnaire/builtIn';
+import { instrumentIdOf } from '@ms-monitoring/core/questionnaire/instrument';
+import type { QuestionnaireConditions, QuestionnaireTask } from '@ms-monitoring/core/questionnaire/schema';
+import type { SessionOf } from '@ms-monitoring/core/session/schema';
+import { t } from '../../locales/i18n';
+import { formatNumber } from '../../utils/format';
+import { FactsCard } from '../history/FactsCard';
+import type { Fact } from '../history/sessionFacts';
+import type { TaskRecord } from '../task/taskRecord';
+
+/** A licensed instrument's wording is not repeated here: its answers go by number. */
+function answerFacts({ conditions, results: [response] }: SessionOf<QuestionnaireTask>): Fact[] {
+  if (!response) return [];
+  const builtIn = BUILT_IN_INSTRUMENTS[response.instrument];
+  const items = conditions?.instrumentId === instrumentIdOf(builtIn) ? builtIn.items : [];
+  return response.answers.map((score, index) => {
+    const item = items[index];
+    const label = item?.options.find((option) => option.score === score)?.label;
+    return item && label
+      ? [item.text, t('history.session.answer', { label, score })]
+      : [t('questionnaire.gap', { number: index + 1 }), formatNumber(score)];
+  });
+}
+
+const questionnaire = {
+  loadScreen: async () => (await import('./Questionnaire')).Questionnaire,
+  conditionFacts: ({ instrumentName }: QuestionnaireConditions): Fact[] => [
+    [t('history.session.instrument'), instrumentName],
+  ],
+  Details: ({ session }: { session: SessionOf<QuestionnaireTask> }) => (
+    <FactsCard stacked title={t('history.session.answers')} facts={answerFacts(session)} />
+  ),
+};
+
+export const fatigueQ: TaskRecord<'fatigueQ'> = { ...questionnaire, icon: 'battery-half-outline', minutes: 6 };
+export const moodQ: TaskRecord<'moodQ'> = { ...questionnaire, icon: 'partly-sunny-outline', minutes: 4 };

@@ -1,0 +1,13 @@
+import { t } from '../../locales/i18n';
+import { formatNumber } from '../../utils/format';
+import type { TaskRecord } from '../task/taskRecord';
+
+export const vision: TaskRecord<'vision'> = {
+  icon: 'eye-outline',
+  minutes: 10,
+  loadScreen: async () => (await import('../../screens/tasks/VisionScreen')).VisionScreen,
+  conditionFacts: ({ answeredBy, linesShown }) => [
+    [t('history.session.answeredBy'), t(`history.session.inputs.${answeredBy}`)],
+    [t('history.session.linesShown'), formatNumber(linesShown)],
+  ],
+};
