@@ -13,8 +13,10 @@ export function prepared<Query>(build: (tx: Tx) => Query): (tx: Tx) => Query {
   };
 }
 
+export class RowMissing extends Error {}
+
 /** The row of a query that always has one. */
 export function one<Row>([row]: Row[]): Row {
-  if (row === undefined) throw new Error('The query returned no row');
+  if (row === undefined) throw new RowMissing();
   return row;
 }

@@ -1,7 +1,7 @@
 import type { ReceivedSession } from '@ms-monitoring/core/session/schema';
-import { stringify } from 'csv-stringify/sync';
+import { stringify, type Options } from 'csv-stringify/sync';
 import { isoIn } from './localTime';
-import { conditionsOf, instrumentOf, oldestFirst, readingsOf, type PatientRecord } from './record';
+import { conditionsOf, instrumentOf, readingsOf, type PatientRecord } from './record';
 import { readingName } from './terms';
 
 const COLUMNS = [
@@ -76,19 +76,20 @@ function rowsOf(session: ReceivedSession, { patient }: PatientRecord, local: (in
 // Where the list separator is a semicolon, a spreadsheet starts a new cell at one, even inside our quotes.
 const withoutInnerFormulas = (text: string) => text.replace(/[;\t\r\n](?=[\s"]*[=+@-])/g, "$&'");
 
+const DIALECT: Options = {
+  columns: [...COLUMNS],
+  record_delimiter: 'windows',
+  quote_record_delimiter: true,
+  escape_formulas: true,
+  cast: { string: withoutInnerFormulas },
+};
+
 /** One row for each value, and one for each attempt that measured nothing. */
-export function resultsAsCsv(record: PatientRecord): string {
+export async function* resultsAsCsv(record: PatientRecord): AsyncGenerator<string> {
   const local = isoIn(record.facility.timezone);
-  return stringify(
-    oldestFirst(record.sessions).flatMap((session) => rowsOf(session, record, local)),
-    {
-      columns: [...COLUMNS],
-      header: true,
-      bom: true,
-      record_delimiter: 'windows',
-      quote_record_delimiter: true,
-      escape_formulas: true,
-      cast: { string: withoutInnerFormulas },
-    },
-  );
+  yield stringify([], { ...DIALECT, header: true, bom: true });
+  for await (const sessions of record.sessionPages) {
+    const rows = sessions.flatMap((session) => rowsOf(session, record, local));
+    yield stringify(rows, DIALECT);
+  }
 }

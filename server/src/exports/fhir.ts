@@ -2,7 +2,7 @@ import type { Annotation, Bundle, Coding, Observation, Patient, Procedure } from
 import { isUnableReason } from '@ms-monitoring/core/session/flags';
 import type { ReceivedSession } from '@ms-monitoring/core/session/schema';
 import { TASKS } from '@ms-monitoring/core/tasks';
-import { conditionsOf, instrumentOf, oldestFirst, readingsOf, type PatientRecord, type Reading } from './record';
+import { conditionsOf, instrumentOf, readingsOf, type PatientRecord, type Reading } from './record';
 import { readingName } from './terms';
 
 const LOINC_STEPS: Coding = { system: 'http://loinc.org', code: '55423-8' };
@@ -102,18 +102,18 @@ function patientOf({ patient, facility }: PatientRecord, base: string): Patient 
 }
 
 /** A FHIR R4 collection. Local codes and identifiers are named under the server's public URL. */
-export function resultsAsFhir(record: PatientRecord, publicUrl: string, now: Date): string {
+export async function* resultsAsFhir(record: PatientRecord, publicUrl: string, now: Date): AsyncGenerator<string> {
   const base = new URL('/fhir', publicUrl).href;
   const entriesOf = (session: ReceivedSession): Entry[] =>
     session.reason === null
       ? readingsOf(session).map((reading) => observation(session, reading, base))
       : [attempt(session, session.reason, base)];
-  const resources = [patientOf(record, base), ...oldestFirst(record.sessions).flatMap(entriesOf)];
-  const bundle: Bundle = {
-    resourceType: 'Bundle',
-    type: 'collection',
-    timestamp: now.toISOString(),
-    entry: resources.map((resource) => ({ fullUrl: `${base}/${resource.resourceType}/${resource.id}`, resource })),
-  };
-  return JSON.stringify(bundle);
+  const asJson = (resource: Entry) =>
+    JSON.stringify({ fullUrl: `${base}/${resource.resourceType}/${resource.id}`, resource });
+  const further = (resources: Entry[]) => resources.map((resource) => `,${asJson(resource)}`).join('');
+
+  const bundle: Bundle = { resourceType: 'Bundle', type: 'collection', timestamp: now.toISOString() };
+  yield `${JSON.stringify(bundle).slice(0, -1)},"entry":[${asJson(patientOf(record, base))}`;
+  for await (const sessions of record.sessionPages) yield further(sessions.flatMap(entriesOf));
+  yield ']}';
 }

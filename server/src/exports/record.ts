@@ -8,7 +8,8 @@ import type { ReceivedSession, Session } from '@ms-monitoring/core/session/schem
 export interface PatientRecord {
   patient: Pick<PatientDetail, 'id' | 'displayName' | 'reference' | 'recordNumber'>;
   facility: Pick<Facility, 'id' | 'name' | 'timezone'>;
-  sessions: readonly ReceivedSession[];
+  /** Oldest first, and read only as they are sent, so that memory does not grow with the record. */
+  sessionPages: AsyncIterable<readonly ReceivedSession[]>;
 }
 
 export interface Reading {
@@ -25,9 +26,6 @@ export function readingsOf(session: Session): Reading[] {
     }),
   );
 }
-
-export const oldestFirst = (sessions: readonly ReceivedSession[]): ReceivedSession[] =>
-  sessions.toSorted((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt));
 
 export const instrumentOf = ({ conditions }: Session): QuestionnaireConditions | undefined =>
   conditions && 'instrumentId' in conditions ? conditions : undefined;

@@ -1,15 +1,10 @@
-import { eq } from 'drizzle-orm';
-import { facilityIdOf } from '../auth/caller';
-import { openRecord } from '../clinic/openRecord';
-import { one } from '../db/queries';
-import { facilities, patients, users } from '../db/schema';
+import { Readable } from 'node:stream';
 import type { Api } from '../http/api';
 import { enforceLimit } from '../http/rateLimit';
-import { allSessionsOf } from '../sessions/read';
 import { HOUR_MS } from '../time';
 import { resultsAsCsv } from './csv';
 import { resultsAsFhir } from './fhir';
-import type { PatientRecord } from './record';
+import { readRecord } from './read';
 
 const DOWNLOADS_PER_USER = { name: 'downloadsPerUser', max: 300, windowMs: HOUR_MS };
 
@@ -21,21 +16,9 @@ const FILES = {
 export function exportRoutes(api: Api): void {
   api.handle('downloadResults', async ({ caller, data, params: { id }, query: { format }, reply, now }) => {
     await enforceLimit(api.services, DOWNLOADS_PER_USER, caller.userId);
-    const record = await data.asCaller(async (tx): Promise<PatientRecord> => {
-      await openRecord(tx, id, now, 'exported');
-      const { reference, recordNumber } = patients;
-      const patient = await tx
-        .select({ id: users.id, displayName: users.displayName, reference, recordNumber })
-        .from(patients)
-        .innerJoin(users, eq(users.id, patients.userId))
-        .where(eq(patients.userId, id));
-      const facility = await tx
-        .select()
-        .from(facilities)
-        .where(eq(facilities.id, facilityIdOf(caller)));
-      return { patient: one(patient), facility: one(facility), sessions: await allSessionsOf(tx, id) };
-    });
+    const record = await readRecord(data, id, now);
     reply.type(FILES[format].type).header('content-disposition', `attachment; filename="${FILES[format].name}"`);
-    return format === 'csv' ? resultsAsCsv(record) : resultsAsFhir(record, api.services.publicUrl, now);
+    const parts = format === 'csv' ? resultsAsCsv(record) : resultsAsFhir(record, api.services.publicUrl, now);
+    return Readable.from(parts, { objectMode: false });
   });
 }

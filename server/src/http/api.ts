@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { errorSchema, type ErrorCode } from '@ms-monitoring/core/api/errors';
 import type { RouteHead, RouteSchemas } from '@ms-monitoring/core/api/route';
 import { ROUTES, type ReplyOf, type RouteName, type Routes } from '@ms-monitoring/core/api/routes';
@@ -28,7 +29,7 @@ export class RawJson {
 
 type Handler<Name extends RouteName, Extra> = (
   context: Input<Name> & Exchange & Extra,
-) => Promise<ReplyOf<Name> | RawJson>;
+) => Promise<ReplyOf<Name> | RawJson | Readable>;
 
 function parseInput<Name extends RouteName>(name: Name, request: FastifyRequest, code: ErrorCode): Input<Name> {
   const route: Route = ROUTES[name];

@@ -1,3 +1,4 @@
+import { text } from 'node:stream/consumers';
 import { MEASURES } from '@ms-monitoring/core/measures';
 import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { parse } from 'csv-parse/sync';
@@ -7,10 +8,11 @@ import { resultsAsCsv } from '../../src/exports/csv';
 import { isoIn } from '../../src/exports/localTime';
 import { recordOf, variedSessions } from './record';
 
-const rowsOf = (sessions, patient?) => parse(resultsAsCsv(recordOf(sessions, patient)), { columns: true, bom: true });
+const rowsOf = async (sessions, patient?) =>
+  parse(await text(resultsAsCsv(recordOf(sessions, patient))), { columns: true, bom: true });
 
-test('a walk gives its values with flags and conditions, dated in the facility zone', () => {
-  const rows = rowsOf([
+test('a walk gives its values with flags and conditions, dated in the facility zone', async () => {
+  const rows = await rowsOf([
     syntheticSession('walk', {
       score: 200,
       startedAt: '2026-01-05T12:30:00Z',
@@ -35,33 +37,35 @@ test('a walk gives its values with flags and conditions, dated in the facility z
   });
 });
 
-test('every series of every measure is exported, oldest first', () => {
-  const rows = rowsOf(variedSessions.toReversed());
+test('every series of every measure is exported, oldest first', async () => {
+  const rows = await rowsOf(variedSessions);
   expect(new Set(rows.filter((row) => row.value).map((row) => `${row.measure} ${row.series}`))).toEqual(
     new Set(MEASURES.flatMap(({ id, series }) => series.map((one) => `${id} ${one.id}`))),
   );
   expect([...new Set(rows.map((row) => row.session_id))]).toEqual(variedSessions.map(({ id }) => id));
 });
 
-test('attempts are listed, and never fill the value column', () => {
+test('attempts are listed, and never fill the value column', async () => {
   const unable = syntheticSession('vision', { status: 'aborted', reason: 'tooTired' });
-  expect(rowsOf([unable])).toMatchObject([{ task: 'vision', attempt_reason: 'tooTired', measure: '', value: '' }]);
-  const [steps] = rowsOf([syntheticSession('walk', { score: 25 })]);
+  expect(await rowsOf([unable])).toMatchObject([
+    { task: 'vision', attempt_reason: 'tooTired', measure: '', value: '' },
+  ]);
+  const [steps] = await rowsOf([syntheticSession('walk', { score: 25 })]);
   expect(steps).toMatchObject({ status: 'invalid', attempt_reason: 'tooFewSteps', value: '', attempt_value: '25' });
 });
 
-test('a zero is a value, and what was not measured has no row', () => {
-  const rows = rowsOf([syntheticSession('dexterity', { score: 0, results: [{}] })]);
+test('a zero is a value, and what was not measured has no row', async () => {
+  const rows = await rowsOf([syntheticSession('dexterity', { score: 0, results: [{}] })]);
   expect(rows).toMatchObject([{ measure: 'pinches', series: 'dominant', value: '0' }]);
 });
 
-test("the app's own questionnaires are marked as not validated", () => {
+test("the app's own questionnaires are marked as not validated", async () => {
   const licensed = { instrumentId: 'scale@2', instrumentName: 'Scale', validated: true };
-  expect(rowsOf([syntheticSession('fatigueQ')])[0]).toMatchObject({
+  expect((await rowsOf([syntheticSession('fatigueQ')]))[0]).toMatchObject({
     instrument_validated: 'no',
     description: expect.stringContaining('not validated'),
   });
-  expect(rowsOf([syntheticSession('moodQ', { conditions: licensed })])[0]).toMatchObject({
+  expect((await rowsOf([syntheticSession('moodQ', { conditions: licensed })]))[0]).toMatchObject({
     instrument: 'scale@2',
     instrument_validated: 'yes',
     description: 'Mood subtotal, anxiety (Scale)',
@@ -77,22 +81,22 @@ test.each([
   expect(isoIn(timeZone)(instant)).toBe(written);
 });
 
-test('no sessions give a header alone', () => {
-  expect(resultsAsCsv(recordOf([]))).toMatch(/^\ufeffpatient_name,[a-z_,]+\r\n$/);
+test('no sessions give a header alone', async () => {
+  expect(await text(resultsAsCsv(recordOf([])))).toMatch(/^\ufeffpatient_name,[a-z_,]+\r\n$/);
 });
 
-test.each(["O'Neil", '李', '<b>=1+1', 'Smith, "Jo"'])('the name %s stays as it is', (displayName) => {
-  expect(rowsOf([syntheticSession('fatigueQ')], { displayName })[0].patient_name).toBe(displayName);
+test.each(["O'Neil", '李', '<b>=1+1', 'Smith, "Jo"'])('the name %s stays as it is', async (displayName) => {
+  expect((await rowsOf([syntheticSession('fatigueQ')], { displayName }))[0].patient_name).toBe(displayName);
 });
 
-test("no user's text starts a formula, whichever separator the spreadsheet expects", () => {
+test("no user's text starts a formula, whichever separator the spreadsheet expects", async () => {
   const awkward = fc.string({ unit: fc.constantFrom(...'=+-@;,"\t\r\n a1'), minLength: 1 });
-  fc.assert(
-    fc.property(awkward, (text) => {
-      const [row] = rowsOf([syntheticSession('fatigueQ', { deviceModel: text })], { displayName: text });
+  await fc.assert(
+    fc.asyncProperty(awkward, async (typed) => {
+      const [row] = await rowsOf([syntheticSession('fatigueQ', { deviceModel: typed })], { displayName: typed });
       for (const cell of [row.patient_name, row.device_model]) {
         expect(cell).not.toMatch(/(^|[;\t\r\n])[=+@-]/);
-        expect(cell.replaceAll("'", '')).toBe(text);
+        expect(cell.replaceAll("'", '')).toBe(typed);
       }
     }),
   );
