@@ -8,6 +8,7 @@ import { drainOnClose } from './http/drain';
 import { answerError, BODY_LIMIT_BYTES } from './http/errors';
 import { Refusal } from './http/refusal';
 import { secure } from './http/security';
+import { stampReplies } from './http/stamp';
 import { tlsOptions } from './http/tls';
 import { webApp } from './http/web';
 import type { Services } from './services';
@@ -25,6 +26,7 @@ function logRequests(app: FastifyInstance): void {
 async function apiRoutes(app: FastifyInstance, services: Services): Promise<void> {
   app.setSerializerCompiler(serializerCompiler);
   app.removeContentTypeParser('text/plain');
+  stampReplies(app, services.now);
   await app.register(etag);
 
   const api = new Api(app, services);

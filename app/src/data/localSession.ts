@@ -1,6 +1,6 @@
 import type { Session, SyncState } from '@ms-monitoring/core/session/schema';
 
-/** `notShared`: kept on this phone for want of sharing consent. `refused`: the server will never take it. */
+/** `notShared`: kept on this phone for want of consent. `refused`: this version of the server will not take it. */
 export type Sharing = 'synced' | 'pending' | 'notShared' | 'refused';
 
 export interface Delivery {
@@ -9,8 +9,8 @@ export interface Delivery {
   sharing: Sharing;
 }
 
-export type LocalSession = Session & Delivery;
+/** A session or other record as this phone holds it. */
+export type Local<Item> = Item & Delivery;
+export type LocalSession = Local<Session>;
 
-export function withoutDelivery({ syncState, receivedAt, sharing, ...session }: LocalSession): Session {
-  return session;
-}
+export const withoutDelivery = <Item>({ syncState, receivedAt, sharing, ...item }: Local<Item>): Item => item as Item;

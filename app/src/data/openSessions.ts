@@ -1,5 +1,5 @@
 import type { OpenSession } from '@ms-monitoring/core/session/lifecycle';
-import { idsOn, OPEN, recordName } from './sessionRecord';
+import { idsOn, OPEN, recordName } from './storedRecord';
 import type { Vault } from './vault';
 
 /** Sessions in progress. Each holds a lock while it runs, which tells another tab that it is not abandoned. */

@@ -1,33 +1,32 @@
 import type { Purpose } from '@ms-monitoring/core/api/account';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import { DEFAULT_SCHEDULE, type ScheduleEntry } from '@ms-monitoring/core/schedule';
-import { DueSummary } from './dueSummary';
+import { LastCompletedCache } from './lastCompletedCache';
 import { OpenSessions } from './openSessions';
-import { SessionStore } from './sessionStore';
+import { recordStoresIn } from './recordKinds';
+import type { RecordStore } from './recordStore';
 import { SettingStore } from './settings';
 import { StoredValue } from './storedValue';
 import type { Vault } from './vault';
 
-interface DownloadMark {
-  cursor?: string;
-  /** Unreadable records that a full download has already failed to bring back. */
-  unreadableCount: number;
-}
-
 /** Everything that one patient keeps on this device. */
 export const patientStoreIn = (vault: Vault) => {
-  const sessions = new SessionStore(vault);
+  const kinds = recordStoresIn(vault);
+  const everyKind: RecordStore[] = Object.values(kinds);
   return {
     vault,
-    sessions,
+    ...kinds,
+    everyKind,
     openSessions: new OpenSessions(vault),
-    summary: new DueSummary(vault, sessions),
+    lastCompleted: new LastCompletedCache(vault, kinds.sessions),
     settings: new SettingStore(vault),
     /** Consent withdrawn on this phone that the server has not confirmed yet. */
-    withdrawn: new StoredValue<Purpose[]>(vault, 'withdrawn', []),
+    withdrawn: new StoredValue<(Purpose | 'unknown')[]>(vault, 'withdrawn', [], ['unknown']),
     schedule: new StoredValue<ScheduleEntry[]>(vault, 'schedule', DEFAULT_SCHEDULE),
     instruments: new StoredValue<Instrument[]>(vault, 'instruments', []),
-    downloaded: new StoredValue<DownloadMark>(vault, 'downloaded', { unreadableCount: 0 }),
+    historyKnown: new StoredValue(vault, 'historyKnown', false),
+    /** The app's and server's versions when refused entries were last offered. */
+    offeredUnder: new StoredValue(vault, 'offeredUnder', ''),
   };
 };
 

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { Observable } from './observable';
-import { idsOn } from './sessionRecord';
+import { idsOn } from './storedRecord';
 import type { Vault } from './vault';
 
 const SHELF = 'setting';

@@ -7,7 +7,7 @@ export const ROLES = ['patient', 'clinician', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
 /** The version of the consent text that the app shows. */
-export const CONSENT_VERSION = '1';
+export const CONSENT_VERSION = '2';
 
 export const userSchema = z.object({
   id: z.uuid(),
@@ -49,6 +49,7 @@ export type Consent = z.infer<typeof consentSchema>;
 
 export const consentChangeSchema = z.object({
   ...choices,
+  /** Of the text that the patient accepted. A change of choices alone repeats the version in force. */
   version: z.string().regex(/^[\w.-]{1,20}$/),
   /** Required with the first consent. */
   displayName: nameField.optional(),

@@ -74,7 +74,7 @@ export class Phone {
 
   async sessions() {
     await this.data.store.sessions.loadAll();
-    return this.data.store.sessions.inMemory().map(({ session }) => session);
+    return this.data.store.sessions.items();
   }
 
   private device(isAlive: () => boolean): Device {

@@ -1,10 +1,10 @@
 import { ATTENTION_KINDS } from '@ms-monitoring/core/api/clinic';
 import { addDays } from '@ms-monitoring/core/calendar';
+import { lastCompletedOf } from '@ms-monitoring/core/lastCompleted';
 import {
   countsAsDoneAt,
   OVERDUE_AFTER_DAYS,
   tasksDue,
-  type LastCompleted,
   type ScheduleFacts,
 } from '@ms-monitoring/core/schedule';
 import type { ReceivedSession } from '@ms-monitoring/core/session/schema';
@@ -21,10 +21,7 @@ export function summarise({ sessions, reviewedCount, ...facts }: Facts, now: Dat
   const inTimeOrder = sessions
     .map((session) => ({ session, at: new Date(countsAsDoneAt(session)) }))
     .sort((a, b) => a.at.getTime() - b.at.getTime());
-  const lastCompleted: LastCompleted = {};
-  for (const { session, at } of inTimeOrder) {
-    if (session.status === 'completed') lastCompleted[session.taskType] = at.toISOString();
-  }
+  const lastCompleted = lastCompletedOf(sessions, now.getTime());
   const [firstDueDay] = tasksDue({ ...facts, lastCompleted }, now)
     .flatMap(({ dueDay }) => dueDay ?? [])
     .sort();

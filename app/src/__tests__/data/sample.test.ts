@@ -27,7 +27,7 @@ const SETTINGS = [
 
 async function sessionsOf({ store: { sessions } }) {
   await sessions.loadAll();
-  return Object.fromEntries(sessions.inMemory().map(({ session }) => [session.id, session]));
+  return Object.fromEntries(sessions.items().map((session) => [session.id, session]));
 }
 
 /** Every task synced, and one session each that is not shared, refused, pending and in progress. */
@@ -60,13 +60,14 @@ test.each(readdirSync(SAMPLES))('the phone store of release %s opens, with nothi
   await storage.multiSet(stored.storage);
   keychain.items = new Map(stored.keychain);
   network.online = false;
-  const data = await openPatient(await launch({ clock: new ManualClock() }));
-  expect(data.view).toMatchObject({ ...known.view, unsentCount: 2 });
+  const data = await openPatient(await launch({ clock: new ManualClock(), appVersion: 'later' }));
+  expect(data.view).toMatchObject({ ...known.view, unsentCount: 2, history: 'known' });
   expect(await sessionsOf(data)).toMatchObject(known.sessions);
   for (const [setting, value] of SETTINGS) expect(data.store.settings.get(setting)).toEqual(value);
 
   network.online = true;
   server.accounts.set(known.token, accountOf());
   await data.refresh();
-  expect(server.sessions.map(({ status }) => status).sort()).toEqual(['aborted', 'completed']);
+  // The one that was in progress, the pending one, and the refused one, which is offered again after an update.
+  expect(server.sessions.map(({ status }) => status).sort()).toEqual(['aborted', 'completed', 'completed']);
 });

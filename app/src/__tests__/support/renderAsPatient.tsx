@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { AuthProvider, useAuth } from '../../contexts/AuthContext';
 import { usePatientData } from '../../contexts/PatientContext';
 import { PatientProvider } from '../../contexts/PatientProvider';
-import { syncedRecord } from '../../data/sessionRecord';
+import { syncedRecord } from '../../data/storedRecord';
 import type { PatientData } from '../../services/sync/patientData';
 import { accountOf, server } from './fakeServer';
 import { openPatient, signInOnPhone } from './phone';
@@ -23,6 +23,7 @@ export async function seedPatient({
   const { store } = data;
   await store.sessions.change(() => own.map((session) => syncedRecord(session, session.receivedAt)));
   await store.schedule.update(() => schedule);
+  await store.historyKnown.update(() => true);
   await store.instruments.update(() => instruments);
   for (const [setting, value] of settings) await store.settings.save(setting, value);
   data.close();

@@ -4,7 +4,7 @@ import type { PatientData } from '../../services/sync/patientData';
 export async function untilIdle({ store: { vault } }: PatientData) {
   do {
     await vault.exclusive('sync', async () => {});
-    await vault.exclusive('summary', async () => {});
+    await vault.exclusive('lastCompleted', async () => {});
     await new Promise((resolve) => setImmediate(resolve));
   } while (await vault.isHeld('sync'));
 }

@@ -9,8 +9,8 @@ export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
     message: string = code,
-    /** With `duplicateSession`: the session that the server already holds. */
-    readonly sessionId?: string,
+    /** With a repeated upload: the id of what the server already holds. */
+    readonly storedId?: string,
   ) {
     super(message);
   }

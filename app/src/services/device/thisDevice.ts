@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { systemClock, type Device } from '../../data/device';
+import { deviceTimeZone } from '../../utils/format';
 import { deviceModel } from './model';
 import { createSecrets } from './secrets';
 
@@ -16,6 +17,6 @@ export function thisDevice(): Device {
     platform,
     appVersion: Constants.expoConfig?.version ?? 'unknown',
     model: deviceModel().slice(0, 80),
-    timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: deviceTimeZone,
   };
 }

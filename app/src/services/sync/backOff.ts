@@ -1,4 +1,4 @@
-import type { Ticket } from '../../data/sessionRecord';
+import type { Ticket } from '../../data/storedRecord';
 
 export const MINUTE_MS = 60_000;
 const FIRST_WAITS_MS = [MINUTE_MS, 5 * MINUTE_MS, 30 * MINUTE_MS];

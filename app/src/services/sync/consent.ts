@@ -5,10 +5,12 @@ import {
   type ConsentChoices,
   type Purpose,
 } from '@ms-monitoring/core/api/account';
-import type { Session } from '@ms-monitoring/core/session/schema';
+import { consentCovers } from '@ms-monitoring/core/api/consentText';
+import type { Clock } from '../../data/device';
 import { withoutDelivery, type Sharing } from '../../data/localSession';
 import type { PatientStore } from '../../data/patientStore';
-import { notSharedRecord, pendingRecord, type SessionRecord } from '../../data/sessionRecord';
+import type { RecordStore } from '../../data/recordStore';
+import { notSharedRecord, pendingRecord, type Entry, type RecordKind, type StoredRecord } from '../../data/storedRecord';
 import type { PatientLink } from '../auth/authSession';
 
 const choicesWhere = (isOn: (purpose: Purpose) => boolean): ConsentChoices => ({
@@ -28,22 +30,26 @@ export class ConsentKeeper {
   constructor(
     private readonly link: PatientLink,
     private readonly store: PatientStore,
+    private readonly clock: Clock,
   ) {}
 
   inForce(): ConsentChoices {
     const { consent, consentNeeded, facility } = this.link.account();
     const choices = choicesWhere((purpose) => !!consent?.[purpose] && !this.store.withdrawn.value.includes(purpose));
-    return { ...choices, sharing: choices.sharing && !consentNeeded && facility !== null };
+    const isKnown = !this.store.withdrawn.value.includes('unknown');
+    return { ...choices, sharing: choices.sharing && isKnown && !consentNeeded && facility !== null };
   }
 
-  /** Names the current unbroken spell of sharing with one facility, so that a phone can tell if it missed a break. */
-  spell(): string | undefined {
-    const { facility, sharingSince } = this.link.account();
-    return this.inForce().sharing ? `${facility?.id} ${sharingSince}` : undefined;
+  /** Withdrawals that the server has not confirmed. */
+  untold(): Purpose[] {
+    return PURPOSES.filter((purpose) => this.store.withdrawn.value.includes(purpose));
   }
 
-  private versionInForce(): string {
-    return this.link.account().consent?.version ?? CONSENT_VERSION;
+  /** Names the current unbroken period of sharing with one facility. Undefined if this kind may not be sent. */
+  sharingPeriod({ needs }: RecordKind<Entry>): string | undefined {
+    const { consent, facility, sharingSince } = this.link.account();
+    const maySend = this.inForce().sharing && (!needs || consentCovers(consent, needs));
+    return maySend ? `${facility?.id} ${sharingSince}` : undefined;
   }
 
   /** Needs no connection. */
@@ -52,16 +58,22 @@ export class ConsentKeeper {
     await this.holdBack();
   }
 
+  /** Before each upload, since another tab may have withdrawn a moment ago. */
+  async tellWithdrawal(): Promise<void> {
+    await this.store.withdrawn.reload();
+    if (this.untold().length > 0) await this.reconcile();
+  }
+
   /** Tells the server of any withdrawal, then learns what other phones and the facility have changed. */
   async reconcile(): Promise<void> {
     const { link, store } = this;
     await store.withdrawn.reload();
-    const withdrawn = store.withdrawn.value;
+    const withdrawn = this.untold();
     if (withdrawn.length > 0) {
       const choices = choicesWhere((purpose) => !withdrawn.includes(purpose));
       const body = { ...choices, version: this.versionInForce(), withdrawOnly: true };
       await link.setAccount(await link.api('putConsent', { body }));
-      await store.withdrawn.update((current) => current.filter((purpose) => !withdrawn.includes(purpose)));
+      await this.forget(choices.sharing ? withdrawn : [...withdrawn, 'unknown']);
     } else {
       const before = link.account();
       const account = await link.api('getAccount');
@@ -75,38 +87,47 @@ export class ConsentKeeper {
   }
 
   /** Starts from the server's current record, so that it switches on only what was asked for. */
-  async grant(purposes: Purpose[]): Promise<void> {
+  async grant(purposes: Purpose[], acceptsNewText: boolean): Promise<void> {
     await this.reconcile();
     const current = this.inForce();
     const choices = choicesWhere((purpose) => current[purpose] || purposes.includes(purpose));
-    await this.link.setAccount(
-      await this.link.api('putConsent', { body: { ...choices, version: this.versionInForce() } }),
-    );
+    const version = acceptsNewText ? CONSENT_VERSION : this.versionInForce();
+    await this.link.setAccount(await this.link.api('putConsent', { body: { ...choices, version } }));
+    await this.forget(['unknown']);
   }
 
   /** Takes out of the queue whatever was queued under a consent that has ended. */
-  holdBack(): Promise<void> {
-    return this.store.sessions.change(() => {
-      const spell = this.spell();
-      const barred = this.store.sessions.on('pending').filter(({ ticket }) => ticket?.spell !== spell);
-      return barred.map(({ session }) => notSharedRecord(session));
-    });
+  async holdBack(): Promise<void> {
+    for (const records of this.store.everyKind) {
+      await records.change(() => {
+        const period = this.sharingPeriod(records.kind);
+        const barred = records.on('pending').filter(({ ticket }) => ticket?.sharingPeriod !== period);
+        return barred.map(({ item }) => notSharedRecord(item));
+      });
+    }
   }
 
-  /** A session's record in the queue if it may be sent now, and otherwise as not shared. */
-  place(session: Session, nowMs: number): SessionRecord {
-    const spell = this.spell();
-    return spell ? pendingRecord(session, spell, nowMs) : notSharedRecord(session);
+  /** An entry's record in the queue if it may be sent now, and otherwise as not shared. */
+  place<Item extends Entry>(kind: RecordKind<Item>, item: Item): StoredRecord<Item> {
+    const period = this.sharingPeriod(kind);
+    return period ? pendingRecord(item, period, this.clock.nowMs()) : notSharedRecord(item);
   }
 
-  async requeue(shelf: Sharing, nowMs: number, isWanted: (id: string) => boolean = () => true): Promise<void> {
-    const { sessions } = this.store;
-    await sessions.loadAll();
-    await sessions.change(() =>
-      sessions
+  async requeue(records: RecordStore, shelf: Sharing, isWanted: (id: string) => boolean = () => true): Promise<void> {
+    await records.loadAll();
+    await records.change(() =>
+      records
         .on(shelf)
-        .filter(({ session }) => isWanted(session.id))
-        .map(({ session }) => this.place(withoutDelivery(session), nowMs)),
+        .filter(({ item }) => isWanted(item.id))
+        .map(({ item }) => this.place(records.kind, withoutDelivery(item))),
     );
+  }
+
+  private versionInForce(): string {
+    return this.link.account().consent?.version ?? CONSENT_VERSION;
+  }
+
+  private forget(settled: readonly string[]): Promise<void> {
+    return this.store.withdrawn.update((current) => current.filter((one) => !settled.includes(one)));
   }
 }

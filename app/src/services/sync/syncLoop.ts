@@ -1,11 +1,16 @@
-import type { Device } from '../../data/device';
 import { installationId } from '../../data/installation';
+import { Observable } from '../../data/observable';
 import { MINUTE_MS, waitLeftMs } from './backOff';
-import { downloadInstruments, downloadSchedule, downloadSessions } from './download';
-import { uploadPending, type SyncParts } from './upload';
+import { downloadInstruments, downloadSchedule } from './download';
+import { downloadRecords } from './downloadRecords';
+import { offerRefusedAgain } from './offerAgain';
+import type { SyncParts } from './parts';
+import { uploadPending } from './upload';
 
 /** How often an app that is left open looks for schedule edits and other phones' results. */
 const IDLE_PASS_MS = 15 * MINUTE_MS;
+/** A new device can show little until it has the history, so it soon tries again. */
+const FIRST_DOWNLOAD_WAITS_MS = [2000, 5000, 15_000, 30_000];
 
 export interface PassOptions {
   download: boolean;
@@ -13,16 +18,17 @@ export interface PassOptions {
 }
 
 /** Runs one pass at a time, across tabs too. Requests that arrive during a pass share the next one. */
-export class SyncLoop {
+export class SyncLoop extends Observable {
+  /** Passes that should have brought a new device its history, and did not. */
+  failedFirstDownloads = 0;
   private next?: { options: PassOptions; done: Promise<void> };
   private cancelTimer?: () => void;
   private registered = false;
   private stopped = false;
 
-  constructor(
-    private readonly parts: SyncParts,
-    private readonly device: Device,
-  ) {}
+  constructor(private readonly parts: SyncParts) {
+    super();
+  }
 
   /** Never rejects: what failed stays pending and has its timer. */
   run(options: PassOptions): Promise<void> {
@@ -32,17 +38,16 @@ export class SyncLoop {
       return this.next.done;
     }
     const shared = { ...options };
-    const pass = this.between(() => {
+    const pass = this.whileNoPassRuns(() => {
       this.next = undefined;
-      return this.pass(shared);
+      return this.pass(shared).finally(() => this.afterPass(shared));
     });
-    const done = pass.catch(() => undefined).then(() => this.setTimer());
+    const done = pass.catch(() => undefined);
     this.next = { options: shared, done };
     return done;
   }
 
-  /** Runs work while no pass does. */
-  between(work: () => Promise<void>): Promise<void> {
+  whileNoPassRuns(work: () => Promise<void>): Promise<void> {
     return this.parts.store.vault.exclusive('sync', work);
   }
 
@@ -58,31 +63,45 @@ export class SyncLoop {
   private async pass({ download, ignoreBackOff }: PassOptions): Promise<void> {
     const { parts } = this;
     if (this.isOver()) return;
-    await parts.store.sessions.scan();
+    const { sessions, everyKind, historyKnown } = parts.store;
+    await Promise.all(everyKind.map((records) => records.scan()));
     await uploadPending(parts, ignoreBackOff);
     if (!download || this.isOver()) return;
+    const history = [downloadSchedule(parts), downloadRecords(parts, sessions)];
     await Promise.allSettled([
-      downloadSchedule(parts),
+      ...history,
+      Promise.all(history).then(() => historyKnown.update(() => true)),
+      ...everyKind.filter((records) => records !== sessions).map((records) => downloadRecords(parts, records)),
       downloadInstruments(parts),
-      downloadSessions(parts),
+      offerRefusedAgain(parts),
       this.register(),
     ]);
   }
 
   private async register(): Promise<void> {
-    const { platform } = this.device;
+    const { device } = this.parts;
+    const { platform } = device;
     if (this.registered || platform === 'web' || !this.parts.consent.inForce().monitoring) return;
-    const body = { installationId: await installationId(this.device), platform };
+    const body = { installationId: await installationId(device), platform };
     await this.parts.link.api('registerDevice', { body });
     this.registered = true;
   }
 
+  private afterPass({ download }: PassOptions): void {
+    if (this.parts.store.historyKnown.value) this.failedFirstDownloads = 0;
+    else if (download) this.failedFirstDownloads += 1;
+    this.notify();
+    this.setTimer();
+  }
+
   private setTimer(): void {
-    const { store, clock } = this.parts;
+    const { store, consent } = this.parts;
+    const { clock } = this.parts.device;
     this.cancelTimer?.();
     if (this.isOver()) return;
-    const waitsMs = store.sessions.on('pending').map(({ ticket }) => (ticket ? waitLeftMs(ticket, clock.nowMs()) : 0));
-    if (store.withdrawn.value.length > 0) waitsMs.push(MINUTE_MS);
+    const waitsMs = store.everyKind.flatMap((records) => records.on('pending')).map(({ ticket }) => (ticket ? waitLeftMs(ticket, clock.nowMs()) : 0));
+    if (consent.untold().length > 0) waitsMs.push(MINUTE_MS);
+    if (this.failedFirstDownloads > 0) waitsMs.push(FIRST_DOWNLOAD_WAITS_MS[this.failedFirstDownloads - 1] ?? MINUTE_MS);
     const soonestMs = waitsMs.reduce((a, b) => Math.min(a, b), IDLE_PASS_MS);
     // A back-off that could not be saved must not turn into a busy loop.
     const delayMs = soonestMs > 0 ? soonestMs : MINUTE_MS;

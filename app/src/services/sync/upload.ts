@@ -1,70 +1,41 @@
-import type { Clock } from '../../data/device';
-import { withoutDelivery, type LocalSession } from '../../data/localSession';
-import type { PatientStore } from '../../data/patientStore';
-import { failedRecord, syncedRecord, type SessionRecord } from '../../data/sessionRecord';
-import { ApiError, isApiError } from '../api/ApiError';
-import type { PatientLink } from '../auth/authSession';
+import type { RecordStore } from '../../data/recordStore';
+import { isApiError } from '../api/ApiError';
 import { afterFailure, waitLeftMs } from './backOff';
-import type { ConsentKeeper } from './consent';
+import { deliver } from './deliver';
+import type { SyncParts } from './parts';
 
-export interface SyncParts {
-  link: PatientLink;
-  store: PatientStore;
-  consent: ConsentKeeper;
-  clock: Clock;
+interface Waiting {
+  records: RecordStore;
+  id: string;
 }
 
-/** Resolves to the session's new record, or rejects if it should be tried again. */
-async function deliver({ api }: PatientLink, session: LocalSession): Promise<SessionRecord> {
-  try {
-    const { id, receivedAt } = await api('uploadSession', { body: withoutDelivery(session) });
-    if (id !== session.id) throw new ApiError('unreachable');
-    return syncedRecord(session, receivedAt);
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    switch (error.code) {
-      case 'duplicateSession':
-        if (error.sessionId === session.id) return syncedRecord(session);
-        throw error;
-      case 'forbidden':
-      case 'consentRequired':
-        return failedRecord(session, 'notShared');
-      case 'sessionClash':
-      case 'sessionInvalid':
-      case 'badRequest':
-      case 'tooLarge':
-        return failedRecord(session, 'refused');
-      default:
-        throw error;
-    }
+async function postpone({ store, device }: SyncParts, waiting: Waiting[], wasOffline: boolean): Promise<void> {
+  for (const records of store.everyKind) {
+    await records.change(() =>
+      waiting.flatMap((one) => {
+        const record = one.records === records ? records.get(one.id) : undefined;
+        if (!record?.ticket) return [];
+        const ticket = afterFailure(record.ticket, device.clock.nowMs(), wasOffline);
+        return JSON.stringify(ticket) === JSON.stringify(record.ticket) ? [] : [{ ...record, ticket }];
+      }),
+    );
   }
 }
 
-function postpone({ store: { sessions }, clock }: SyncParts, ids: string[], wasOffline: boolean): Promise<void> {
-  return sessions.change(() =>
-    ids.flatMap((id) => {
-      const record = sessions.get(id);
-      if (!record?.ticket) return [];
-      const ticket = afterFailure(record.ticket, clock.nowMs(), wasOffline);
-      return JSON.stringify(ticket) === JSON.stringify(record.ticket) ? [] : [{ ...record, ticket }];
-    }),
-  );
-}
-
 /** Resolves to whether the server's view of consent should be checked before going on. */
-async function uploadOne(parts: SyncParts, id: string): Promise<boolean> {
-  const { link, store, consent } = parts;
-  await store.withdrawn.reload();
-  if (store.withdrawn.value.length > 0) await consent.reconcile();
-  const record = store.sessions.get(id);
-  if (!record?.ticket || record.ticket.spell !== consent.spell() || !link.isSignedIn()) return false;
+async function uploadOne(parts: SyncParts, { records, id }: Waiting): Promise<boolean> {
+  const { link, consent } = parts;
+  await consent.tellWithdrawal();
+  const record = records.get(id);
+  if (!record?.ticket || record.ticket.sharingPeriod !== consent.sharingPeriod(records.kind)) return false;
+  if (!link.isSignedIn()) return false;
   try {
-    const outcome = await deliver(link, record.session);
-    await store.sessions.change(() => [outcome]);
-    return outcome.session.sharing === 'notShared';
+    const outcome = await deliver(link.api, records.kind, record.item);
+    await records.change(() => [outcome]);
+    return outcome.item.sharing === 'notShared';
   } catch (error) {
     if (isApiError(error, 'tooManyRequests') || !link.isSignedIn()) throw error;
-    await postpone(parts, [id], false);
+    await postpone(parts, [{ records, id }], false);
     return isApiError(error, 'unreachable');
   }
 }
@@ -74,18 +45,21 @@ async function uploadOne(parts: SyncParts, id: string): Promise<boolean> {
  * Rejects when the server cannot be used at all.
  */
 export async function uploadPending(parts: SyncParts, ignoreBackOff: boolean): Promise<void> {
-  const { link, store, consent, clock } = parts;
-  const waiting = store.sessions
-    .on('pending')
-    .filter(({ ticket }) => ticket && (ignoreBackOff || ticket.wasOffline || waitLeftMs(ticket, clock.nowMs()) === 0))
-    .map(({ session }) => session)
-    .sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt))
-    .map(({ id }) => id);
+  const { link, store, consent, device } = parts;
+  const nowMs = device.clock.nowMs();
+  const waiting = store.everyKind
+    .flatMap((records) =>
+      records
+        .on('pending')
+        .filter(({ ticket }) => ticket && (ignoreBackOff || ticket.wasOffline || waitLeftMs(ticket, nowMs) === 0))
+        .map(({ item }) => ({ records, id: item.id, atMs: Date.parse(records.kind.datedAt(item)) })),
+    )
+    .sort((a, b) => a.atMs - b.atMs);
   let handled = 0;
   try {
     await consent.reconcile();
-    for (const id of waiting) {
-      const checkAgain = await uploadOne(parts, id);
+    for (const one of waiting) {
+      const checkAgain = await uploadOne(parts, one);
       handled += 1;
       if (checkAgain) await consent.reconcile();
     }

@@ -1,0 +1,55 @@
+import type { Account, ConsentChoices } from '@ms-monitoring/core/api/account';
+import { DAY_MS } from '@ms-monitoring/core/calendar';
+import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
+import type { ScheduleFacts } from '@ms-monitoring/core/schedule';
+import type { RecordStore } from '../../data/recordStore';
+import type { SyncParts } from './parts';
+
+const UNSENT_TOO_LONG_MS = 7 * DAY_MS;
+
+export interface PatientView {
+  account: Account;
+  /** As in force on this phone. */
+  consent: ConsentChoices;
+  /** A withdrawal holds here, but has not reached the server yet. */
+  withdrawalPending: boolean;
+  /** The record of withdrawals could not be read, so nothing is sent until the patient has chosen again. */
+  sharingUnknown: boolean;
+  /** Until this device has fetched the schedule and history once, it cannot say what is due or that there is none. */
+  history: 'loading' | 'failed' | 'known';
+  scheduleFacts: ScheduleFacts;
+  /** The facility's licensed questionnaires. */
+  instruments: Instrument[];
+  /** Entries of every kind that may be shared and are waiting to be sent. */
+  unsentCount: number;
+  unsentTooLong: boolean;
+  notSharedCount: number;
+  refusedCount: number;
+  unreadableCount: number;
+}
+
+export function patientViewOf({ device, link, store, consent }: SyncParts, downloadFailed: boolean): PatientView {
+  const account = link.account();
+  const nowMs = device.clock.nowMs();
+  const pending = store.everyKind.flatMap((records) => records.on('pending'));
+  const total = (count: (records: RecordStore) => number) => store.everyKind.reduce((sum, one) => sum + count(one), 0);
+  return {
+    account,
+    consent: consent.inForce(),
+    withdrawalPending: consent.untold().length > 0,
+    sharingUnknown: store.withdrawn.value.includes('unknown'),
+    history: store.historyKnown.value ? 'known' : downloadFailed ? 'failed' : 'loading',
+    scheduleFacts: {
+      schedule: store.schedule.value,
+      lastCompleted: store.lastCompleted.at(nowMs),
+      consentedAt: account.firstConsentAt ?? account.user.createdAt,
+      timeZone: account.facility?.timezone ?? device.timeZone(),
+    },
+    instruments: store.instruments.value,
+    unsentCount: pending.length,
+    unsentTooLong: pending.some(({ ticket }) => ticket && nowMs - ticket.queuedAtMs >= UNSENT_TOO_LONG_MS),
+    notSharedCount: total(({ count }) => count('notShared')),
+    refusedCount: total(({ count }) => count('refused')),
+    unreadableCount: total(({ unreadableCount }) => unreadableCount()),
+  };
+}
