@@ -103,7 +103,8 @@ export class RecordStore<Item extends Entry = Entry> extends Observable {
   /** Those in memory, in no order. */
   items = (): Local<Item>[] => [...this.records.values()].map(({ item }) => item);
 
-  on = (shelf: Sharing): StoredRecord<Item>[] => [...this.records.values()].filter(({ item }) => item.sharing === shelf);
+  on = (shelf: Sharing): StoredRecord<Item>[] =>
+    [...this.records.values()].filter(({ item }) => item.sharing === shelf);
 
   /** Oldest first, and the same array until one of them changes. Undefined until all are loaded. */
   all = (): Local<Item>[] | undefined => (this.loaded ? (this.sorted ??= this.oldestFirst(this.items())) : undefined);

@@ -1,12 +1,7 @@
 import { ATTENTION_KINDS } from '@ms-monitoring/core/api/clinic';
 import { addDays } from '@ms-monitoring/core/calendar';
 import { lastCompletedOf } from '@ms-monitoring/core/lastCompleted';
-import {
-  countsAsDoneAt,
-  OVERDUE_AFTER_DAYS,
-  tasksDue,
-  type ScheduleFacts,
-} from '@ms-monitoring/core/schedule';
+import { countsAsDoneAt, OVERDUE_AFTER_DAYS, tasksDue, type ScheduleFacts } from '@ms-monitoring/core/schedule';
 import type { ReceivedSession } from '@ms-monitoring/core/session/schema';
 import { attentionMarks } from '@ms-monitoring/core/trends/attention';
 import { NEVER } from '../db/schema';

@@ -140,6 +140,7 @@ test('the banner shows after 7 days, and counts only results that may be shared'
   expect(app.data.view).toMatchObject({ unsentTooLong: true, unsentCount: 1, notSharedCount: 1 });
   await app.data.changeConsent({ monitoring: true, sharing: false, reminders: true });
   expect(app.data.view).toMatchObject({ unsentTooLong: false, unsentCount: 0, notSharedCount: 2 });
+  await app.idle();
 });
 
 test('a full disk does not turn the retry timer into a busy loop', async () => {

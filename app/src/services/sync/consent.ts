@@ -10,7 +10,13 @@ import type { Clock } from '../../data/device';
 import { withoutDelivery, type Sharing } from '../../data/localSession';
 import type { PatientStore } from '../../data/patientStore';
 import type { RecordStore } from '../../data/recordStore';
-import { notSharedRecord, pendingRecord, type Entry, type RecordKind, type StoredRecord } from '../../data/storedRecord';
+import {
+  notSharedRecord,
+  pendingRecord,
+  type Entry,
+  type RecordKind,
+  type StoredRecord,
+} from '../../data/storedRecord';
 import type { PatientLink } from '../auth/authSession';
 
 const choicesWhere = (isOn: (purpose: Purpose) => boolean): ConsentChoices => ({

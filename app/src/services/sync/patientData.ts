@@ -41,7 +41,11 @@ export class PatientData extends Observable {
     const data = new PatientData(device, link);
     const { everyKind, lastCompleted, settings, withdrawn, schedule, instruments, historyKnown } = data.store;
     const values = [withdrawn, schedule, instruments, historyKnown];
-    const [names] = await Promise.all([link.vault.names(), ...everyKind.map((records) => records.scan()), ...values.map((value) => value.reload())]);
+    const [names] = await Promise.all([
+      link.vault.names(),
+      ...everyKind.map((records) => records.scan()),
+      ...values.map((value) => value.reload()),
+    ]);
     await Promise.all([settings.open(names), lastCompleted.open()]);
     // A full disk must not keep the patient from what is already stored. The next launch tidies up again.
     await data.tidyUp(names).catch(() => undefined);
@@ -96,15 +100,18 @@ export class PatientData extends Observable {
   };
 
   /** What is switched off holds at once, even offline. Switching on needs the server, and rejects without it. */
-  readonly changeConsent = async (choices: ConsentChoices, { sendNotShared = false, acceptsNewText = false } = {}): Promise<void> => {
+  readonly changeConsent = async (
+    choices: ConsentChoices,
+    { sendNotShared = false, acceptsNewText = false } = {},
+  ): Promise<void> => {
     const before = this.consent.inForce();
     const withdrawn = PURPOSES.filter((purpose) => before[purpose] && !choices[purpose]);
     const granted = PURPOSES.filter((purpose) => !before[purpose] && choices[purpose]);
     try {
       if (withdrawn.length > 0) await this.consent.withdraw(withdrawn);
       if (granted.length > 0 || acceptsNewText) {
- await this.loop.whileNoPassRuns(() => this.consent.grant(granted, acceptsNewText));
-}
+        await this.loop.whileNoPassRuns(() => this.consent.grant(granted, acceptsNewText));
+      }
       if (sendNotShared) for (const records of this.store.everyKind) await this.consent.requeue(records, 'notShared');
     } finally {
       void this.sync();

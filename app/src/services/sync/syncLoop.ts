@@ -99,9 +99,12 @@ export class SyncLoop extends Observable {
     const { clock } = this.parts.device;
     this.cancelTimer?.();
     if (this.isOver()) return;
-    const waitsMs = store.everyKind.flatMap((records) => records.on('pending')).map(({ ticket }) => (ticket ? waitLeftMs(ticket, clock.nowMs()) : 0));
+    const waitsMs = store.everyKind
+      .flatMap((records) => records.on('pending'))
+      .map(({ ticket }) => (ticket ? waitLeftMs(ticket, clock.nowMs()) : 0));
     if (consent.untold().length > 0) waitsMs.push(MINUTE_MS);
-    if (this.failedFirstDownloads > 0) waitsMs.push(FIRST_DOWNLOAD_WAITS_MS[this.failedFirstDownloads - 1] ?? MINUTE_MS);
+    if (this.failedFirstDownloads > 0)
+      waitsMs.push(FIRST_DOWNLOAD_WAITS_MS[this.failedFirstDownloads - 1] ?? MINUTE_MS);
     const soonestMs = waitsMs.reduce((a, b) => Math.min(a, b), IDLE_PASS_MS);
     // A back-off that could not be saved must not turn into a busy loop.
     const delayMs = soonestMs > 0 ? soonestMs : MINUTE_MS;
