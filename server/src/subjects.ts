@@ -9,6 +9,7 @@ import type { Api } from './http/api';
 import { instrumentRoutes } from './instruments/routes';
 import { passkeyRoutes } from './passkeys/routes';
 import { privacyRoutes } from './privacy/routes';
+import { reportRoutes } from './reports/routes';
 import { scheduleRoutes } from './schedule/routes';
 import { sessionRoutes } from './sessions/routes';
 
@@ -19,6 +20,7 @@ export const SUBJECTS: ((api: Api) => void)[] = [
   consentRoutes,
   scheduleRoutes,
   sessionRoutes,
+  reportRoutes,
   clinicRoutes,
   exportRoutes,
   facilityRoutes,

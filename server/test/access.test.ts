@@ -7,6 +7,7 @@ import { ACCOUNT_ACCESS } from './access/account';
 import { CLINIC_ACCESS } from './access/clinic';
 import { FACILITY_ACCESS } from './access/facility';
 import { PRIVACY_ACCESS } from './access/privacy';
+import { REPORTS_ACCESS } from './access/reports';
 import { CALLERS, everyone } from './access/rows';
 import { SESSIONS_ACCESS } from './access/sessions';
 import { SIGN_IN_ACCESS } from './access/signIn';
@@ -48,6 +49,7 @@ const MATRIX = {
   ...SIGN_IN_ACCESS,
   ...ACCOUNT_ACCESS,
   ...SESSIONS_ACCESS,
+  ...REPORTS_ACCESS,
   ...CLINIC_ACCESS,
   ...FACILITY_ACCESS,
   ...PRIVACY_ACCESS,

@@ -19,9 +19,12 @@ export const ERROR_STATUS = {
   lastAdministrator: 409,
   editConflict: 409,
   duplicateSession: 409,
+  duplicateReport: 409,
   tooLarge: 413,
   sessionClash: 422,
   sessionInvalid: 422,
+  reportClash: 422,
+  eventClash: 422,
   tooManyRequests: 429,
   serverError: 500,
   unavailable: 503,
@@ -32,7 +35,7 @@ export const errorSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   /** Names the cause in English, and never repeats what was sent. */
   message: z.string(),
-  /** With `duplicateSession`: the session that is already stored. */
+  /** With `duplicateSession` and `duplicateReport`: what is already stored. */
   id: z.uuid().optional(),
 });
 export type ErrorReply = z.infer<typeof errorSchema>;

@@ -4,6 +4,7 @@ import { ACCOUNT_ROUTES } from './subjects/account';
 import { CLINIC_ROUTES } from './subjects/clinic';
 import { FACILITY_ROUTES } from './subjects/facility';
 import { PRIVACY_ROUTES } from './subjects/privacy';
+import { REPORTS_ROUTES } from './subjects/reports';
 import { SESSIONS_ROUTES } from './subjects/sessions';
 import { done } from './subjects/shapes';
 import { SIGN_IN_ROUTES } from './subjects/signIn';
@@ -14,6 +15,7 @@ export const ROUTES = {
   ...SIGN_IN_ROUTES,
   ...ACCOUNT_ROUTES,
   ...SESSIONS_ROUTES,
+  ...REPORTS_ROUTES,
   ...CLINIC_ROUTES,
   ...FACILITY_ROUTES,
   ...PRIVACY_ROUTES,

@@ -10,6 +10,10 @@ const FIELD_ERRORS: Record<string, string> = {
   controlCharacters: 'must hold no control characters',
   nameRequired: 'must not be empty',
   phoneInvalid: 'must be a phone number',
+  questionRequired: 'must not be empty',
+  yearOutOfRange: 'must be in the years 1900 to 8999',
+  endsBeforeStart: 'must not be before the first day',
+  edssInvalid: 'must be 0, or 1 to 10 in halves',
 };
 
 const ISSUES_SHOWN = 3;

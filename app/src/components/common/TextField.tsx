@@ -1,20 +1,22 @@
-import { useId, useState, type Ref } from 'react';
+import { useId, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { TYPE } from '../../constants/type';
 import { themedStyles, useAppearance } from '../../contexts/AppearanceContext';
 import { AppText } from './AppText';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { ProblemText } from './ProblemText';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
+  /** A button at the end of the input. */
+  beside?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, onBlur, style, ...rest }: TextFieldProps) {
+export function TextField({ label, hint, error, beside, onBlur, style, ...rest }: TextFieldProps) {
   const styles = useStyles();
   const { colors, scheme } = useAppearance();
   const [focused, setFocused] = useState(false);
@@ -26,7 +28,7 @@ export function TextField({ label, hint, error, onBlur, style, ...rest }: TextFi
   return (
     <Column gap="tight">
       <AppText variant="strong">{label}</AppText>
-      <TextInput
+      <Row gap="tight"><TextInput
         aria-label={label}
         autoCorrect={false}
         keyboardAppearance={scheme}
@@ -40,7 +42,7 @@ export function TextField({ label, hint, error, onBlur, style, ...rest }: TextFi
           onBlur?.(event);
         }}
         style={[styles.input, focused && styles.focused, Boolean(error) && styles.wrong, style]}
-      />
+      />{beside}</Row>
       <Column id={noteId}>
         {error && <ProblemText>{error}</ProblemText>}
         {!error && hint && (
@@ -55,6 +57,8 @@ export function TextField({ label, hint, error, onBlur, style, ...rest }: TextFi
 
 const useStyles = themedStyles((colors) => ({
   input: {
+    flex: 1,
+    minWidth: 0,
     fontFamily: TYPE.body.fontFamily,
     fontSize: TYPE.body.fontSize,
     minHeight: 52,

@@ -3,4 +3,5 @@ export * from './auth';
 export * from './dailyMail';
 export * from './patients';
 export * from './privacy';
+export * from './reports';
 export * from './reviews';

@@ -62,6 +62,7 @@ export const patients = pgTable(
     lastReceivedAt: instant('last_received_at'),
     /** Sessions received on the UTC day of `lastReceivedAt`. */
     receivedThatDay: integer('received_that_day').notNull().default(0),
+    reportCount: integer('report_count').notNull().default(0),
 
     /** These follow the reviews that have not been undone. */
     reviewedCount: integer('reviewed_count').notNull().default(0),
