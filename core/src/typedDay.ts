@@ -112,7 +112,8 @@ export function readDay(typed: string, bounds: DayBounds): DayReading {
   const offset = daysFromToday(text);
   const orders = ordersOf(text.replace(WEEKDAY, '')).filter(isWellFormed);
   if (offset === undefined && orders.length === 0) return { problem: 'dateUnreadable' };
-  const found = offset === undefined ? orders.flatMap((parts) => dayOf(parts, bounds)) : [addDays(bounds.today, offset)];
+  const found =
+    offset === undefined ? orders.flatMap((parts) => dayOf(parts, bounds)) : [addDays(bounds.today, offset)];
   const days = [...new Set(found)].filter((day) => day >= EARLIEST_DAY && day < '2200');
   const [day] = days;
   if (!day) return { problem: 'dateImpossible' };

@@ -110,7 +110,9 @@ test("an event is refused for a future day in the facility's zone, a score off t
   for (const score of [0.5, 3.25, 10.5]) {
     expect(await problem({ kind: 'edss', score })).toBe('score: must be 0, or 1 to 10 in halves');
   }
-  expect(await problem({ kind: 'steroidCourse', lastDay: '2026-02-01' })).toBe('lastDay: must not be before the first day');
+  expect(await problem({ kind: 'steroidCourse', lastDay: '2026-02-01' })).toBe(
+    'lastDay: must not be before the first day',
+  );
   expect(await problem({ kind: 'treatmentStarted', name: ' ' })).toBe('name: must not be empty');
   expect(await problem({ corrects: id })).toMatch(/^corrects: /);
 });

@@ -3,7 +3,14 @@ import { textField } from '../api/fields';
 import { instantSchema } from '../session/schema';
 import { daySchema, recordIdSchema } from './report';
 
-export const EVENT_KINDS = ['treatmentStarted', 'treatmentStopped', 'steroidCourse', 'visit', 'edss', 'episode'] as const;
+export const EVENT_KINDS = [
+  'treatmentStarted',
+  'treatmentStopped',
+  'steroidCourse',
+  'visit',
+  'edss',
+  'episode',
+] as const;
 export type EventKind = (typeof EVENT_KINDS)[number];
 
 export const JUDGEMENTS = ['relapse', 'pseudoRelapse', 'progression'] as const;

@@ -28,21 +28,24 @@ export function TextField({ label, hint, error, beside, onBlur, style, ...rest }
   return (
     <Column gap="tight">
       <AppText variant="strong">{label}</AppText>
-      <Row gap="tight"><TextInput
-        aria-label={label}
-        autoCorrect={false}
-        keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
-        placeholderTextColor={colors.muted}
-        {...description}
-        {...rest}
-        onFocus={() => setFocused(true)}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
-        style={[styles.input, focused && styles.focused, Boolean(error) && styles.wrong, style]}
-      />{beside}</Row>
+      <Row gap="tight">
+        <TextInput
+          aria-label={label}
+          autoCorrect={false}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.muted}
+          {...description}
+          {...rest}
+          onFocus={() => setFocused(true)}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, focused && styles.focused, Boolean(error) && styles.wrong, style]}
+        />
+        {beside}
+      </Row>
       <Column id={noteId}>
         {error && <ProblemText>{error}</ProblemText>}
         {!error && hint && (

@@ -40,9 +40,23 @@ export function useCalendar({ day, bounds, onPick }: CalendarOptions): { button:
   };
 
   return {
-    button: <IconButton icon="calendar-outline" tone="accent" label={t('dates.pick')} aria-expanded={isOpen} onPress={toggle} />,
+    button: (
+      <IconButton
+        icon="calendar-outline"
+        tone="accent"
+        label={t('dates.pick')}
+        aria-expanded={isOpen}
+        onPress={toggle}
+      />
+    ),
     inPlace: isOpen && (
-      <DateTimePicker {...picker} testID="calendar" display="inline" themeVariant={scheme} accentColor={colors.accent} />
+      <DateTimePicker
+        {...picker}
+        testID="calendar"
+        display="inline"
+        themeVariant={scheme}
+        accentColor={colors.accent}
+      />
     ),
   };
 }
