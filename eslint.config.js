@@ -1,10 +1,12 @@
 import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 const forbidImports = (regex, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] });
+const SOURCE = ['.ts', '.tsx'];
 const WORDS = '/[A-Za-z]{2}/';
 const READ_OUT = '/^(label|title|subtitle|hint|message|placeholder|aria-label|accessibilityLabel|accessibilityHint)$/';
 
@@ -18,6 +20,16 @@ export default defineConfig(
       eqeqeq: ['error', 'smart'],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },
+  },
+  {
+    files: ['{core,server,app}/src/**'],
+    ignores: ['app/src/__tests__/**'],
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': SOURCE,
+      'import-x/resolver-next': [createNodeResolver({ extensions: SOURCE })],
+    },
+    rules: { 'import-x/no-cycle': ['error', { ignoreExternal: true }] },
   },
   {
     files: ['core/src/**'],
