@@ -65,6 +65,7 @@ export function CardGauge({ onClose }: { onClose: () => void }) {
           <Row gap="small">
             <IconButton
               icon="remove"
+              repeats
               tone="accent"
               label={t('calibration.smaller')}
               style={styles.step}
@@ -86,6 +87,7 @@ export function CardGauge({ onClose }: { onClose: () => void }) {
             />
             <IconButton
               icon="add"
+              repeats
               tone="accent"
               label={t('calibration.larger')}
               style={styles.step}

@@ -1,18 +1,28 @@
+import { useRef } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/metrics';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { feelTap } from '../../services/device/haptics';
+import { isSecondTap, noteLanding } from './secondTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  /** For a plus or minus, which people tap quickly on purpose: once it has been pressed, every tap on it counts. */
+  repeats?: boolean;
 }
 
 const CHOICE_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
 
-/** Anything that can be pressed: large enough for a thumb, and it shows and is felt. */
-export function Tappable({ onPress, style, role = 'button', disabled, ...rest }: TappableProps) {
+/** Anything that can be pressed: large enough for a thumb, it shows and is felt, and a bounce counts once. */
+export function Tappable({ onPress, style, role = 'button', disabled, repeats, ...rest }: TappableProps) {
   const still = useReducedMotion();
+  const pressedBefore = useRef(false);
+  function press() {
+    pressedBefore.current = true;
+    feelTap();
+    onPress();
+  }
   // On web only buttons answer the space bar by themselves.
   const spaceBar = {
     onKeyDown(event: { key: string; preventDefault: () => void }) {
@@ -23,13 +33,18 @@ export function Tappable({ onPress, style, role = 'button', disabled, ...rest }:
   };
   return (
     <Pressable
+      // Without this VoiceOver sends its double tap as a touch.
+      onAccessibilityTap={disabled ? undefined : press}
       {...rest}
       {...(CHOICE_ROLES.includes(role) && spaceBar)}
       role={role}
       disabled={disabled}
-      onPress={() => {
-        feelTap();
-        onPress();
+      onTouchStart={(event) => {
+        noteLanding(event);
+        rest.onTouchStart?.(event);
+      }}
+      onPress={(event) => {
+        if (!isSecondTap(event) || (repeats && pressedBefore.current)) press();
       }}
       style={({ pressed }) => [
         styles.target,
