@@ -1,10 +1,10 @@
--- Whether a patient shares under a consent text that covers reports, events and notes: version 2 or later.
+-- Whether a patient shares under a consent text that covers reports, events and notes.
 -- It runs as its owner, because clinicians cannot read consent records.
 CREATE FUNCTION shares_notes(patient uuid) RETURNS boolean LANGUAGE sql STABLE SECURITY DEFINER
 SET search_path = public, pg_temp
 AS $$
   SELECT coalesce((
-    SELECT sharing AND version ~ '^([2-9]|[1-9][0-9]+)$' FROM consents WHERE user_id = patient ORDER BY position DESC LIMIT 1
+    SELECT sharing AND version = '2' FROM consents WHERE user_id = patient ORDER BY position DESC LIMIT 1
   ), false)
 $$;
 --> statement-breakpoint

@@ -1,3 +1,6 @@
+import type { ReceivedEvent } from '@ms-monitoring/core/reports/event';
+import type { Report } from '@ms-monitoring/core/reports/report';
+import { RecordStore } from './recordStore';
 import { SessionStore } from './sessionStore';
 import type { Vault } from './vault';
 
@@ -8,5 +11,17 @@ export const recordStoresIn = (vault: Vault) => ({
     datedAt: ({ startedAt }) => startedAt,
     send: (api, body) => api('uploadSession', { body }),
     fetch: (api, after) => api('listSessions', { query: { after } }).then((page) => ({ page, items: page.sessions })),
+  }),
+  reports: new RecordStore<Report>(vault, {
+    folder: 'reports/',
+    needs: 'reports',
+    datedAt: ({ madeAt }) => madeAt,
+    send: (api, body) => api('uploadReport', { body }),
+    fetch: (api, after) => api('listReports', { query: { after } }).then((page) => ({ page, items: page.reports })),
+  }),
+  events: new RecordStore<ReceivedEvent>(vault, {
+    folder: 'events/',
+    datedAt: ({ receivedAt }) => receivedAt,
+    fetch: (api, after) => api('listEvents', { query: { after } }).then((page) => ({ page, items: page.events })),
   }),
 });

@@ -25,7 +25,7 @@ export async function sharesNotes(tx: Tx, patientId: string): Promise<boolean> {
 export async function lockForEntry(tx: Tx, patientId: string): Promise<void> {
   await tx.select({ id: patients.userId }).from(patients).where(eq(patients.userId, patientId)).for('no key update');
   if (await sharesNotes(tx, patientId)) return;
-  throw new Refusal('consentRequired', 'The patient must share under version 2 of the consent text, or a later one.');
+  throw new Refusal('consentRequired', 'The patient must share under version 2 of the consent text.');
 }
 
 export async function nextPosition(tx: Tx, table: Ledger, patientId: string, now: Date): Promise<number> {

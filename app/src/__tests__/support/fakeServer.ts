@@ -1,4 +1,5 @@
 import { CONSENT_VERSION, type Account } from '@ms-monitoring/core/api/account';
+import { consentCovers } from '@ms-monitoring/core/api/consentText';
 import { ERROR_STATUS, type ErrorCode } from '@ms-monitoring/core/api/errors';
 import { ROUTES, type RouteName } from '@ms-monitoring/core/api/routes';
 import { DEFAULT_SCHEDULE } from '@ms-monitoring/core/schedule';
@@ -53,6 +54,25 @@ export const rawReply = (status: number, data: string, headers = {}) => new Raw(
 
 const OK = { ok: true };
 
+const storeIn =
+  (kind, duplicate) =>
+  ({ account, body }) => {
+    if (!account.consent.sharing || body.patientId !== account.user.id) return refusal('consentRequired');
+    if (server[kind].some(({ id }) => id === body.id)) return refusal(duplicate, body.id);
+    const receivedAt = new Date().toISOString();
+    server[kind].push({ ...body, receivedAt });
+    return { id: body.id, receivedAt };
+  };
+
+const pageOf =
+  (kind) =>
+  ({ account, query }) => {
+    const own = server[kind].filter(({ patientId }) => patientId === (query.patientId ?? account.user.id));
+    const items = own.slice(Number(query.after ?? 0)).slice(0, 500);
+    const end = Number(query.after ?? 0) + items.length;
+    return { [kind]: items, cursor: String(end), countToCursor: end, more: end < own.length };
+  };
+
 const usualHandlers = {
   signOut: () => OK,
   registerDevice: () => OK,
@@ -75,26 +95,22 @@ const usualHandlers = {
     const firstConsentAt = account.firstConsentAt ?? new Date().toISOString();
     return Object.assign(account, { consent, consentNeeded: false, firstConsentAt });
   },
-  uploadSession({ account, body }) {
-    if (!account.consent.sharing || body.patientId !== account.user.id) return refusal('consentRequired');
-    if (server.sessions.some(({ id }) => id === body.id)) return refusal('duplicateSession', body.id);
-    const receivedAt = new Date().toISOString();
-    server.sessions.push({ ...body, receivedAt });
-    return { id: body.id, receivedAt };
-  },
-  listSessions({ account, query }) {
-    const patientId = query.patientId ?? account.user.id;
-    const own = server.sessions.filter((session) => session.patientId === patientId);
-    const sessions = own.slice(Number(query.after ?? 0)).slice(0, 500);
-    const end = Number(query.after ?? 0) + sessions.length;
-    return { sessions, cursor: String(end), countToCursor: end, more: end < own.length };
-  },
+  uploadSession: storeIn('sessions', 'duplicateSession'),
+  listSessions: pageOf('sessions'),
+  uploadReport: (request) =>
+    consentCovers(request.account.consent, 'reports')
+      ? storeIn('reports', 'duplicateReport')(request)
+      : refusal('consentRequired'),
+  listReports: pageOf('reports'),
+  listEvents: (request) => ({ ...pageOf('events')(request), consented: true }),
 };
 
 const fresh = () => ({
   /** By token. */
   accounts: new Map<string, Account>(),
   sessions: [],
+  reports: [],
+  events: [],
   schedule: DEFAULT_SCHEDULE,
   instruments: [],
   /** Every request that arrived: `{ name, params, query, body, headers, account }`. */
