@@ -131,3 +131,16 @@ test('only accepting the second text records version 2, and an older phone does 
   expect(await covers({ version: '2' })).toBe(true);
   expect(await covers({ version: '1', reminders: false })).toBe(true);
 });
+
+test('going back from the consent screen undoes the joining and nothing else', async () => {
+  const { patient, facility } = await newClinic({ consent: null });
+  const join = () => patient.ok('enrol', { body: { code: facility.patientCode } });
+  expect(await patient.ok('undoEnrolment')).toMatchObject({ user: { role: null }, facility: null, consent: null });
+  await join();
+  const consented = await consent(patient, { displayName: 'Ada' });
+  expect(await patient.ok('undoEnrolment')).toEqual(consented);
+  await unlink(patient);
+  const unlinked = await patient.ok('getAccount');
+  await join();
+  expect(await patient.ok('undoEnrolment')).toEqual(unlinked);
+});

@@ -1,5 +1,6 @@
 import { PatientProvider } from '../contexts/PatientProvider';
 import { useReminderPlan, useReminderTaps } from '../hooks/useReminders';
+import { ConsentTextScreen } from '../screens/account/ConsentTextScreen';
 import { JoinScreen } from '../screens/account/JoinScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -29,6 +30,7 @@ function PatientStack() {
       <Stack.Screen name="Join" component={JoinScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="MyData" component={MyDataScreen} />
+      <Stack.Screen name="Consent" component={ConsentTextScreen} />
       <Stack.Screen name="Deletion" component={DeletionScreen} />
       <Stack.Screen name="Help" component={HelpScreen} />
     </RoleStack>

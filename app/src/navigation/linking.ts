@@ -24,6 +24,7 @@ export const linking: LinkingOptions<StackParams> = {
       Join: 'join/:code?',
 
       MyData: 'my-data',
+      Consent: 'consent',
       Deletion: 'deletion',
 
       Reminders: 'reminders',

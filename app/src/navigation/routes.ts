@@ -19,6 +19,7 @@ export type StackParams = {
   Join: { code?: string } | undefined;
 
   MyData: undefined;
+  Consent: undefined;
   Deletion: undefined;
 
   Reminders: undefined;

@@ -6,5 +6,6 @@ export const ACCOUNT_ACCESS = {
   rename: [signedIn(200, { removedClinician: 403, newUser: 403 }), withBody({ displayName: 'New Name' })],
   previewEnrolment: [ENROLLING, withCode],
   enrol: [ENROLLING, withCode],
+  undoEnrolment: [signedIn(200)],
   putConsent: [only(PATIENTS), withBody(ALL_ON)],
 };

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { usePatient } from '../../contexts/PatientContext';
 import { ActionButton } from '../common/ActionButton';
 import { Notice } from '../common/Notice';
+import { ConsentNotices } from '../consent/ConsentNotices';
 
 /** Everything that keeps results from reaching the care team. */
 export function HomeNotices() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { account, consent, unsentCount, unsentTooLong, refusedCount, unreadableCount, refresh } = usePatient();
+  const { account, unsentCount, unsentTooLong, refusedCount, unreadableCount, refresh } = usePatient();
   const send = useMutation({ mutationFn: () => refresh() });
   return (
     <>
@@ -30,9 +31,7 @@ export function HomeNotices() {
           <ActionButton kind="secondary" label={t('enrolment.title')} onPress={() => navigation.navigate('Join')} />
         </Notice>
       )}
-      {account.facility && consent.monitoring && !consent.sharing && (
-        <Notice icon="phone-portrait-outline" message={t('home.notSharing')} />
-      )}
+      <ConsentNotices />
     </>
   );
 }

@@ -1,8 +1,10 @@
-import type { Purpose } from '@ms-monitoring/core/api/account';
+import type { ConsentChoices, Purpose } from '@ms-monitoring/core/api/account';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { usePatient, usePatientData } from '../../contexts/PatientContext';
 import { useConfirm } from '../../hooks/useConfirm';
+
+type Change = Partial<Record<Purpose | 'sendNotShared' | 'acceptsNewText', boolean>>;
 
 /** Changes of consent, each made only after its consequences have been confirmed. Render `dialog`. */
 export function useConsentChange() {
@@ -12,8 +14,8 @@ export function useConsentChange() {
   const { confirm, dialog } = useConfirm();
   const change = useMutation({
     // Consent may have changed elsewhere while a question was open, so it is read afresh.
-    mutationFn: ({ sendNotShared, ...choices }: Partial<Record<Purpose | 'sendNotShared', boolean>>) =>
-      data.changeConsent({ ...data.view.consent, ...choices }, { sendNotShared }),
+    mutationFn: ({ sendNotShared, acceptsNewText, ...choices }: Change) =>
+      data.changeConsent({ ...data.view.consent, ...choices }, { sendNotShared, acceptsNewText }),
   });
 
   const askToSend = () =>
@@ -27,11 +29,9 @@ export function useConsentChange() {
 
   function askToSwitch(purpose: 'monitoring' | 'sharing', isOn: boolean) {
     const wording = `myData.${isOn ? 'switchOn' : 'switchOff'}.${purpose}` as const;
-    const use = t(`consent.${purpose}Purpose`, { facility: account.facility?.name ?? t('consent.yourFacility') });
-    const granting = purpose === 'sharing' ? `${use} ${t('myData.reappear')}` : use;
     return confirm({
       title: t(`${wording}.title`),
-      message: isOn ? granting : t(`myData.switchOff.${purpose}.message`),
+      message: t(`${wording}.message`, { facility: account.facility?.name ?? '' }),
       confirmLabel: t(`${wording}.confirm`),
       destructive: !isOn,
     });
@@ -43,11 +43,19 @@ export function useConsentChange() {
     change.mutate({ [purpose]: isOn, sendNotShared });
   }
 
+  /** For the screen that shows the whole text, which needs no further question about what is switched on. */
+  async function acceptText(switched: Partial<ConsentChoices>, onAccepted: () => void) {
+    const { sharing } = data.view.consent;
+    if (sharing && switched.sharing === false && !(await askToSwitch('sharing', false))) return;
+    const sendNotShared = !sharing && switched.sharing && notSharedCount > 0 && (await askToSend());
+    change.mutate({ ...switched, sendNotShared, acceptsNewText: true }, { onSuccess: () => onAccepted() });
+  }
+
   async function sendNotShared() {
     if (await askToSend()) change.mutate({ sendNotShared: true });
   }
 
-  return { switchTo, sendNotShared, busy: change.isPending, error: change.error, dialog };
+  return { switchTo, acceptText, sendNotShared, busy: change.isPending, error: change.error, dialog };
 }
 
 export type ConsentChange = ReturnType<typeof useConsentChange>;

@@ -32,25 +32,3 @@ export const enrolment = {
   signedInAs: 'Signed in as {{email}}',
   alreadyJoined: 'You have already joined {{facility}}.',
 } as const;
-
-export const consent = {
-  title: 'Your consent',
-  subtitle:
-    'You decide what happens to your data. You can change this, or have your data deleted, at any time in My data.',
-  monitoring: 'Monitoring (required)',
-  monitoringPurpose:
-    'The app measures your walking, hand movement, thinking speed and sight, and asks about fatigue and mood, so that you can follow changes. Results are kept on this phone. {{facility}} learns your name and that you have joined.',
-  sharing: 'Sharing with the care team',
-  sharingPurpose:
-    'Your results are sent, encrypted, to the clinicians at {{facility}} for use in your care. Their dashboard needs this.',
-  yourFacility: 'Any facility that you join',
-  noBackup: 'Without sharing, results stay on this phone only and have no backup.',
-  reminders: 'Reminders (optional)',
-  remindersPurpose: 'This phone tells you when something is due. Reminders say nothing about your health.',
-  accept: 'Agree and continue',
-  decline: 'I do not agree',
-  cannotContinueTitle: 'You cannot continue',
-  cannotContinue:
-    'The app cannot work without your consent to monitoring. Your link to the facility has been removed, and your usual care is not affected.',
-  startAgain: 'Start again',
-} as const;

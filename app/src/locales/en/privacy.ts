@@ -7,10 +7,23 @@ export const myData = {
   notShared_other: '{{count, number}} results are not shared. They are only on this phone and have no backup.',
   sendNow: 'Send to my care team',
   switchOn: {
-    monitoring: { title: 'Start monitoring again?', confirm: 'I agree' },
-    sharing: { title: 'Share with your care team?', confirm: 'Share my results' },
+    monitoring: {
+      title: 'Start monitoring again?',
+      message:
+        'You can take tests again, and their results are kept on this phone. Your facility sees your name and that you have joined.',
+      confirm: 'I agree',
+    },
+    sharing: {
+      title: 'Share with your care team?',
+      message:
+        'Your results are sent, encrypted, to the clinicians at {{facility}} for use in your care. Your earlier history will reappear for them, with anything that you shared with another facility.',
+      confirm: 'Share my results',
+    },
   },
-  reappear: 'Any results that you shared before will reappear for them.',
+  yourFacility: 'Any facility that you join',
+  unknownTitle: 'Do you want to go on sharing?',
+  unknown:
+    'This phone could not read your last choice, so it sends nothing. Your care team can still see what was sent before.',
   switchOff: {
     monitoring: {
       title: 'Withdraw your consent?',

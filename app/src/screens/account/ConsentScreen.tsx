@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { CONSENT_VERSION, PURPOSES, type Account, type ConsentChoices } from '@ms-monitoring/core/api/account';
+import { CONSENT_VERSION, type Account, type ConsentChoices } from '@ms-monitoring/core/api/account';
 import { ROUTES } from '@ms-monitoring/core/api/routes';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -7,12 +7,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/common/ActionButton';
 import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
 import { FailureText } from '../../components/common/FailureText';
 import { FormField } from '../../components/common/FormField';
-import { IconLine } from '../../components/common/IconLine';
 import { Page } from '../../components/common/Page';
-import { ToggleRow } from '../../components/common/ToggleRow';
+import { PurposeCards } from '../../components/consent/PurposeCards';
 import { useAuth } from '../../contexts/AuthContext';
 import { api } from '../../services/api';
 
@@ -41,14 +39,15 @@ export function ConsentScreen({ account, name, onDecline }: ConsentScreenProps) 
       await setAccount(answered);
     },
   });
-  const facility = account.facility?.name ?? '';
+  const goBack = useMutation({ mutationFn: async () => setAccount(await api('undoEnrolment')) });
 
   return (
     <Page
       title={t('consent.title')}
+      onBack={() => answer.isPending || goBack.mutate()}
       footer={
         <>
-          <FailureText error={answer.error} />
+          <FailureText error={answer.error ?? goBack.error} />
           <ActionButton
             label={t('consent.accept')}
             disabled={!choices.monitoring}
@@ -66,19 +65,12 @@ export function ConsentScreen({ account, name, onDecline }: ConsentScreenProps) 
     >
       <AppText tone="muted">{t('consent.subtitle')}</AppText>
       {!knownName && <FormField control={control} name="displayName" label={t('enrolment.name')} autoComplete="name" />}
-      {PURPOSES.map((purpose) => (
-        <Card key={purpose}>
-          <ToggleRow
-            label={t(`consent.${purpose}`)}
-            hint={t(`consent.${purpose}Purpose`, { facility })}
-            value={choices[purpose]}
-            onChange={(value) => setChoices({ ...choices, [purpose]: value })}
-          />
-          {purpose === 'sharing' && !choices.sharing && (
-            <IconLine icon="phone-portrait-outline" text={t('consent.noBackup')} />
-          )}
-        </Card>
-      ))}
+      <PurposeCards
+        facility={account.facility?.name ?? ''}
+        hasEarlierHistory={account.firstConsentAt !== null}
+        choices={choices}
+        onChange={(purpose, isOn) => setChoices({ ...choices, [purpose]: isOn })}
+      />
     </Page>
   );
 }

@@ -10,12 +10,19 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function MyDataScreen({ navigation }: ScreenProps<'MyData'>) {
   const { t } = useTranslation();
-  const { consent } = usePatient();
+  const { account, consent } = usePatient();
   const change = useConsentChange();
 
   return (
     <Page title={t('profile.rows.MyData')} onBack={navigation.goBack}>
       <ConsentCard change={change} />
+      {account.facility && (
+        <MenuRow
+          icon="document-text-outline"
+          label={t('consent.read')}
+          onPress={() => navigation.navigate('Consent')}
+        />
+      )}
       <AccessLogCard />
       <ExportRow />
       {consent.monitoring && (

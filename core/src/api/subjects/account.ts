@@ -18,6 +18,9 @@ export const ACCOUNT_ROUTES = {
     body: byCode.extend({ displayName: nameField.optional() }),
     reply: accountSchema,
   }),
+  undoEnrolment: route('DELETE', '/enrol', 'signedIn', 'Leave a facility whose consent I have not answered yet', {
+    reply: accountSchema,
+  }),
   putConsent: route('PUT', '/consent', ['patient'], 'Give, change or decline consent', {
     body: consentChangeSchema,
     reply: accountSchema,
