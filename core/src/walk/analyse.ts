@@ -1,15 +1,17 @@
 /**
- * Counts the steps of a walk from a phone's accelerometer. docs/step-counting.md explains the method.
+ * Counts a walk's steps from the accelerometer (docs/step-counting.md) and its turns from the gyroscope.
  * 1. Clean and check the samples (motion.ts).
  * 2. Resample them and take out gravity (bodyMotion.ts).
  * 3. Follow the stride period (rhythm.ts), place a beat for each possible step (beats.ts), and keep the beats that
  *    were steps (bouts.ts).
- * 4. Summarise the steps that fall in the window.
+ * 4. Follow the heading (heading.ts) and find the U-turns in it (turns.ts).
+ * 5. Summarise what falls in the window.
  */
 import { mean, roundTo, sum } from '../statistics';
 import { findBeats } from './beats';
 import { bodyMotion } from './bodyMotion';
 import { selectSteps } from './bouts';
+import { followHeading } from './heading';
 import {
   checkTrace,
   dropStraySamples,
@@ -20,6 +22,7 @@ import {
 } from './motion';
 import { followRhythm } from './rhythm';
 import { TICK_MS } from './series';
+import { findTurns } from './turns';
 
 export type { MotionSample, TimeWindow, TraceFault };
 
@@ -30,6 +33,10 @@ const PART_MS = 30_000;
 const MIN_REST_MS = 2000;
 const MIN_STEPS_FOR_REGULARITY = 10;
 
+export interface UTurn extends TimeWindow {
+  degPerS: number;
+}
+
 export type WalkAnalysis =
   | {
       valid: true;
@@ -39,6 +46,8 @@ export type WalkAnalysis =
       restS: number;
       /** How alike successive strides are, from 0 to 1. Null with too few steps to tell. */
       regularity: number | null;
+      /** Null without a gyroscope that worked throughout. */
+      turns: UTurn[] | null;
       sampleRateHz: number;
       droppedSamples: number;
     }
@@ -50,15 +59,24 @@ interface Step {
   likeness: number;
 }
 
-function findSteps(samples: readonly MotionSample[]): Step[] {
+function findStepsAndTurns(samples: readonly MotionSample[]): { steps: Step[]; turns: UTurn[] | null } {
   const startMs = samples[0]!.tMs;
-  if (samples[samples.length - 1]!.tMs - startMs < SHORTEST_WALK_MS) return [];
+  if (samples[samples.length - 1]!.tMs - startMs < SHORTEST_WALK_MS) return { steps: [], turns: null };
+  const timeOf = (tick: number) => startMs + (tick + 0.5) * TICK_MS;
   const motion = bodyMotion(samples);
-  return selectSteps(findBeats(motion, followRhythm(motion))).map(({ tick, stepTicks, likeness }) => ({
-    atMs: startMs + (tick + 0.5) * TICK_MS,
+  const steps = selectSteps(findBeats(motion, followRhythm(motion))).map(({ tick, stepTicks, likeness }) => ({
+    atMs: timeOf(tick),
     lengthMs: stepTicks * TICK_MS,
     likeness,
   }));
+  const heading = followHeading(samples, motion.gravity);
+  if (!heading) return { steps, turns: null };
+  const turns = findTurns(heading, motion.gravity).map(({ startTick, endTick, degPerS }) => ({
+    startMs: timeOf(startTick),
+    endMs: timeOf(endTick),
+    degPerS,
+  }));
+  return { steps, turns };
 }
 
 function stepsPerPart(steps: Step[], { startMs, endMs }: TimeWindow): number[] {
@@ -86,13 +104,16 @@ export function analyseWalk(samples: readonly MotionSample[], window?: TimeWindo
   if ('fault' in trace) return { valid: false, reason: trace.fault };
 
   const withContext = samplesWithin(clean, { startMs: startMs - CONTEXT_MS, endMs: endMs + CONTEXT_MS });
-  const steps = findSteps(withContext).filter(({ atMs }) => atMs >= startMs && atMs < endMs);
+  const found = findStepsAndTurns(withContext);
+  const isTimed = (atMs: number) => atMs >= startMs && atMs < endMs;
+  const steps = found.steps.filter(({ atMs }) => isTimed(atMs));
   return {
     valid: true,
     steps: steps.length,
     stepsPer30s: stepsPerPart(steps, timed),
     restS: roundTo(restMs(steps, timed) / 1000, 1),
     regularity: steps.length < MIN_STEPS_FOR_REGULARITY ? null : roundTo(mean(steps.map((step) => step.likeness)), 2),
+    turns: found.turns?.filter((turn) => isTimed((turn.startMs + turn.endMs) / 2)) ?? null,
     sampleRateHz: trace.sampleRateHz,
     droppedSamples: samples.length - clean.length,
   };

@@ -8,7 +8,7 @@
 import type { BodyMotion } from './bodyMotion';
 import type { Posture } from './posture';
 import type { Rhythm } from './rhythm';
-import { type Axes, highPass, lowPass, mapTriple, movingMean, power, scaled, type Series } from './series';
+import { type Axes, highPass, lowPass, mapTriple, movingMean, power, type Series, squared, widthsFrom } from './series';
 
 /** The filter's widths, in steps. */
 const BAND = { narrow: 0.3, wide: 1.2 };
@@ -38,28 +38,37 @@ export interface Beat {
   posture: Posture;
 }
 
-function chainOfBeats(wave: Series, stepTicks: Series): number[] {
+/** The price of each interval between beats, in ticks, where a step of this length is expected. */
+function timingCosts(expected: number): number[] {
+  return Array.from({ length: Math.floor(2 * expected) + 1 }, (_, interval) => {
+    const stretch = Math.log(interval) - Math.log(expected);
+    return TIMING_COST * stretch * stretch;
+  });
+}
+
+function chainOfBeats(wave: Series, level: Series, stepTicks: Series): number[] {
   const { length } = wave;
-  const level = lowPass(power([wave]), scaled(stepTicks, 2));
-  const logs = Float64Array.from(
-    { length: Math.ceil(2 * stepTicks.reduce((a, b) => Math.max(a, b))) + 1 },
-    (_, ticks) => Math.log(ticks),
-  );
   const totals = new Float64Array(length);
-  const previous = new Int32Array(length).fill(-1);
-  for (let tick = 0; tick < length; tick++) {
-    const expected = stepTicks[tick]!;
-    const logExpected = Math.log(expected);
-    const longest = Math.min(tick, 2 * expected);
+  const previous = new Int32Array(length);
+  const costsByStep = new Map<number, number[]>();
+  let costs: number[] = [];
+  for (let tick = 0, expected = 0; tick < length; tick++) {
+    if (stepTicks[tick] !== expected) {
+      expected = stepTicks[tick]!;
+      costs = costsByStep.get(expected) ?? timingCosts(expected);
+      costsByStep.set(expected, costs);
+    }
+    const longest = Math.min(tick, costs.length - 1);
     let best = tick < 1.5 * expected ? 0 : -Infinity;
+    let origin = -1;
     for (let interval = Math.ceil(expected / 2); interval <= longest; interval++) {
-      const stretch = logs[interval]! - logExpected;
-      const total = totals[tick - interval]! - TIMING_COST * stretch * stretch;
+      const total = totals[tick - interval]! - costs[interval]!;
       if (total > best) {
         best = total;
-        previous[tick] = tick - interval;
+        origin = tick - interval;
       }
     }
+    previous[tick] = origin;
     totals[tick] = best + wave[tick]! / (Math.sqrt(Math.abs(level[tick]!)) + PEAK_FLOOR_G);
   }
 
@@ -87,18 +96,19 @@ function likeness([x, y, z]: Axes, energy: Series, first: number, second: number
 }
 
 export function findBeats({ acceleration, movement, bounce }: BodyMotion, { stepTicks, periodicity }: Rhythm): Beat[] {
-  const wave = highPass(lowPass(bounce, scaled(stepTicks, BAND.narrow)), scaled(stepTicks, BAND.wide));
-  const ticks = chainOfBeats(wave, stepTicks);
+  const steps = widthsFrom(stepTicks);
+  const stride = steps(2);
+  const wave = highPass(lowPass(bounce, steps(BAND.narrow)), steps(BAND.wide));
+  const ticks = chainOfBeats(wave, lowPass(squared(wave), stride), stepTicks);
 
-  const strideTicks = scaled(stepTicks, 2);
-  const gravity = mapTriple(acceleration, (axis) => movingMean(axis, strideTicks));
+  const gravity = mapTriple(acceleration, (axis) => movingMean(axis, stride));
   const energy = power(movement);
   const rootMeanOverStep = (squares: Series) => {
-    const means = movingMean(squares, stepTicks);
+    const means = movingMean(squares, steps(1));
     return ticks.map((tick) => Math.sqrt(Math.max(0, means[tick]!)));
   };
-  const bounceG = rootMeanOverStep(power([bounce]));
-  const slowBounceG = rootMeanOverStep(power([lowPass(bounce, TREMOR_WIDTH)]));
+  const bounceG = rootMeanOverStep(squared(bounce));
+  const slowBounceG = rootMeanOverStep(squared(lowPass(bounce, TREMOR_WIDTH)));
   const movementG = rootMeanOverStep(energy);
   const likeNext = ticks
     .slice(2)

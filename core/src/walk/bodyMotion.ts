@@ -6,7 +6,7 @@
  * Later stages use only lengths of and angles between these vectors, so the way the phone lies cannot change a count.
  */
 import type { MotionSample } from './motion';
-import { type Axes, highPass, lowPass, mapTriple, power, type Series, TICK_MS, TICKS_PER_S } from './series';
+import { type Axes, highPass, lowPass, mapTriple, minus, power, type Series, takeRoots, TICK_MS, TICKS_PER_S } from './series';
 
 const GRAVITY_WIDTH = 2 * TICKS_PER_S;
 /** Softens heel strikes enough for strides to match when they are a fraction of a tick apart. */
@@ -15,6 +15,7 @@ const IMPACT_WIDTH = 2;
 export interface BodyMotion {
   /** With gravity, in g. */
   acceleration: Axes;
+  gravity: Axes;
   /** Without gravity. */
   movement: Axes;
   /** The swing in the acceleration's length: mostly the body's rise and fall, which happens once a step. */
@@ -46,14 +47,16 @@ function resample(samples: readonly MotionSample[]): Axes {
   return [x, y, z];
 }
 
-const withoutGravity = (series: Series) => lowPass(highPass(series, GRAVITY_WIDTH), IMPACT_WIDTH);
+const soften = (series: Series) => lowPass(series, IMPACT_WIDTH, series);
 
 /** Takes at least two clean samples. Tick 0 starts at the first of them. */
 export function bodyMotion(samples: readonly MotionSample[]): BodyMotion {
   const acceleration = resample(samples);
+  const gravity = mapTriple(acceleration, (axis) => lowPass(axis, GRAVITY_WIDTH));
   return {
     acceleration,
-    movement: mapTriple(acceleration, withoutGravity),
-    bounce: withoutGravity(power(acceleration).map(Math.sqrt)),
+    gravity,
+    movement: mapTriple([0, 1, 2] as const, (axis) => soften(minus(acceleration[axis], gravity[axis]))),
+    bounce: soften(highPass(takeRoots(power(acceleration)), GRAVITY_WIDTH)),
   };
 }

@@ -5,7 +5,7 @@
  * 3. Keep running totals over the lags, so that any range of them costs one look-up.
  */
 import type { BodyMotion } from './bodyMotion';
-import { type Axes, lowPass, mapTriple, power, type Series, TICKS_PER_S } from './series';
+import { type Axes, lowPass, mapTriple, power, type Series, squared, takeRoots, TICKS_PER_S } from './series';
 
 export const FRAME_TICKS = 16;
 /** The signals are smooth enough for every second tick to give the same correlation, in half the time. */
@@ -16,25 +16,30 @@ const LEVEL_WIDTH = 1.6 * TICKS_PER_S;
 /** Levelling does not raise movement much weaker than this, so noise stays small. */
 const LEVEL_FLOOR_G = 0.015;
 
+/** Both tables hold all frames of one lag, then those of the next. */
 export interface Correlogram {
-  /** Indexed by lag, then by frame. */
-  atLag: Series[];
-  /** The area under the correlation from lag 0: all frames of one lag, then those of the next. */
+  atLag: Float64Array;
+  /** The area under the correlation from lag 0. */
   upToLag: Float64Array;
 }
 
-function leveller(channels: readonly Series[]): (channel: Series) => Series {
-  const level = lowPass(power(channels), LEVEL_WIDTH).map((squared) => Math.sqrt(squared + LEVEL_FLOOR_G ** 2));
-  return (channel) => channel.map((value, i) => value / level[i]!);
+export const framesOf = (series: Series): number => Math.ceil(series.length / FRAME_TICKS);
+
+function leveller(squares: Series): (channel: Series) => Series {
+  const level = takeRoots(lowPass(squares, LEVEL_WIDTH, squares), LEVEL_FLOOR_G);
+  return (channel) => {
+    const levelled = new Float64Array(channel.length);
+    for (let i = 0; i < channel.length; i++) levelled[i] = channel[i]! / level[i]!;
+    return levelled;
+  };
 }
 
 /** Most of the counter's time is spent here, so all four signals share one loop. */
-function meanProducts([x, y, z]: Axes, bounce: Series, lag: number) {
-  const frames = Math.ceil(bounce.length / FRAME_TICKS);
-  const products = { movement: new Float64Array(frames), bounce: new Float64Array(frames) };
+function fillLag(movementAt: Float64Array, bounceAt: Float64Array, [x, y, z]: Axes, bounce: Series, lag: number) {
   const weight = TICKS_PER_PRODUCT / FRAME_TICKS;
   const end = bounce.length - lag;
-  for (let frame = 0, i = 0, frameEnd = FRAME_TICKS - (lag >> 1); i < end; frame++, frameEnd += FRAME_TICKS) {
+  let cell = lag * framesOf(bounce);
+  for (let i = 0, frameEnd = FRAME_TICKS - (lag >> 1); i < end; cell++, frameEnd += FRAME_TICKS) {
     const stop = frameEnd < end ? frameEnd : end;
     let movementTotal = 0;
     let bounceTotal = 0;
@@ -43,36 +48,30 @@ function meanProducts([x, y, z]: Axes, bounce: Series, lag: number) {
       movementTotal += x[i]! * x[later]! + y[i]! * y[later]! + z[i]! * z[later]!;
       bounceTotal += bounce[i]! * bounce[later]!;
     }
-    products.movement[frame] = movementTotal * weight;
-    products.bounce[frame] = bounceTotal * weight;
+    movementAt[cell] = movementTotal * weight;
+    bounceAt[cell] = bounceTotal * weight;
   }
-  return products;
 }
 
-function withRunningTotals(atLag: Series[]): Correlogram {
-  const frames = atLag[0]!.length;
-  const upToLag = new Float64Array(atLag.length * frames);
-  for (let lag = 1, i = frames; lag < atLag.length; lag++) {
-    const shorter = atLag[lag - 1]!;
-    const longer = atLag[lag]!;
-    for (let frame = 0; frame < frames; frame++, i++)
-      upToLag[i] = upToLag[i - frames]! + (shorter[frame]! + longer[frame]!) / 2;
-  }
-  return { atLag, upToLag };
+function addUpLags({ atLag, upToLag }: Correlogram, frames: number): void {
+  for (let shorter = 0, cell = frames, cells = atLag.length; cell < cells; shorter++, cell++)
+    upToLag[cell] = upToLag[shorter]! + (atLag[shorter]! + atLag[cell]!) / 2;
 }
 
 export function correlate({ movement, bounce }: BodyMotion, longestLag: number) {
-  const levelMovement = mapTriple(movement, leveller(movement));
-  const levelBounce = leveller([bounce])(bounce);
-  const byLag: ReturnType<typeof meanProducts>[] = [];
+  const levelMovement = mapTriple(movement, leveller(power(movement)));
+  const levelBounce = leveller(squared(bounce))(bounce);
+  const frames = framesOf(bounce);
+  const cells = (longestLag + 1) * frames;
+  const empty = (): Correlogram => ({ atLag: new Float64Array(cells), upToLag: new Float64Array(cells) });
+  const both = [empty(), empty()] as const;
   for (let lag = 0; lag <= longestLag; lag++) {
-    const shared = lag > COARSE_LAGS.from && lag % COARSE_LAGS.every !== 0;
-    byLag.push(shared ? byLag[lag - 1]! : meanProducts(levelMovement, levelBounce, lag));
+    if (lag > COARSE_LAGS.from && lag % COARSE_LAGS.every !== 0)
+      for (const { atLag } of both) atLag.copyWithin(lag * frames, (lag - 1) * frames, lag * frames);
+    else fillLag(both[0].atLag, both[1].atLag, levelMovement, levelBounce, lag);
   }
-  return {
-    movement: withRunningTotals(byLag.map((products) => products.movement)),
-    bounce: withRunningTotals(byLag.map((products) => products.bounce)),
-  };
+  for (const correlogram of both) addUpLags(correlogram, frames);
+  return { movement: both[0], bounce: both[1] };
 }
 
 /** Adds to each frame of `totals` the weighted area under the correlation up to a lag, which may be fractional. */

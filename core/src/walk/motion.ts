@@ -37,20 +37,27 @@ function isReadable({ tMs, ax, ay, az }: MotionSample): boolean {
 }
 
 export function dropStraySamples(samples: readonly MotionSample[]): MotionSample[] {
-  const readable = samples.filter(isReadable);
-  let lastMs = -Infinity;
-  return readable.filter(({ tMs }, i) => {
-    if (tMs <= lastMs) return false;
+  const kept = samples.slice();
+  let readable = 0;
+  for (let i = 0; i < samples.length; i++) if (isReadable(samples[i]!)) kept[readable++] = samples[i]!;
+
+  let count = 0;
+  for (let i = 0, lastMs = -Infinity; i < readable; i++) {
+    const { tMs } = kept[i]!;
+    if (tMs <= lastMs) continue;
     // Keeping a timestamp that leapt ahead would make every later one look backward.
-    const nextMs = readable[i + 1]?.tMs ?? Infinity;
-    if (nextMs > lastMs && nextMs < tMs && (readable[i + 2]?.tMs ?? Infinity) < tMs) return false;
+    if (i + 2 < readable && kept[i + 1]!.tMs < tMs && kept[i + 1]!.tMs > lastMs && kept[i + 2]!.tMs < tMs) continue;
     lastMs = tMs;
-    return true;
-  });
+    kept[count++] = kept[i]!;
+  }
+  kept.length = count;
+  return kept;
 }
 
+/** Takes clean samples. */
 export function samplesWithin(samples: readonly MotionSample[], { startMs, endMs }: TimeWindow): MotionSample[] {
-  return samples.filter(({ tMs }) => tMs >= startMs && tMs <= endMs);
+  const first = samples.findIndex(({ tMs }) => tMs >= startMs);
+  return first < 0 ? [] : samples.slice(first, samples.findLastIndex(({ tMs }) => tMs <= endMs) + 1);
 }
 
 /** Takes clean samples that all lie in the window. */

@@ -8,8 +8,10 @@ const ALIKE_DEGREES = 30;
 /** Pocketing turns a phone by 60 degrees or more; leaning and turning while walking, by under 40. */
 const TURNED_OVER_DEGREES = 55;
 
+const dot = (a: Posture, b: Posture) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
+
 function degreesBetween(a: Posture, b: Posture): number {
-  const cosine = (a[0] * b[0] + a[1] * b[1] + a[2] * b[2]) / (Math.hypot(...a) * Math.hypot(...b));
+  const cosine = dot(a, b) / Math.sqrt(dot(a, a) * dot(b, b));
   return (Math.acos(clamp(cosine, -1, 1)) * 180) / Math.PI;
 }
 

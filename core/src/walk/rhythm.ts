@@ -8,7 +8,7 @@
  */
 import { median } from '../statistics';
 import type { BodyMotion } from './bodyMotion';
-import { addArea, correlate, type Correlogram, FRAME_TICKS } from './correlogram';
+import { addArea, correlate, type Correlogram, FRAME_TICKS, framesOf } from './correlogram';
 import { lowPass, type Series } from './series';
 
 /** 188 down to 12 steps a minute. A walk slower than the range would be counted double, so it reaches far. */
@@ -51,46 +51,50 @@ const SQUARE_WAVE = [
 ];
 const CHANGE_COSTS = STRIDES.slice(1).map((ticks, i) => PACE_CHANGE_COST * Math.log(ticks / STRIDES[i]!));
 
-function scoreStride(stride: number, movement: Correlogram, bounce: Correlogram) {
+/** Fills `periodicity` and `score`, which start as zeros, with a value for each frame. */
+function scoreStride(stride: number, movement: Correlogram, bounce: Correlogram, periodicity: Series, score: Series) {
+  const frames = score.length;
+  const width = (WINDOW_STRIDES * stride) / FRAME_TICKS;
   // Slow drift correlates at every lag, so only the excess over the shorter lags is repetition.
-  const repeats = movement.atLag[stride]!.slice();
-  addArea(repeats, movement, stride, -1 / stride);
+  periodicity.set(movement.atLag.subarray(stride * frames, (stride + 1) * frames));
+  addArea(periodicity, movement, stride, -1 / stride);
+  lowPass(periodicity, width, periodicity);
 
   // Weighing the lags by a square wave gives about the share of the bounce's power at two cycles a stride.
-  const bouncesTwice = new Float64Array(repeats.length);
-  for (const { edge, jump } of SQUARE_WAVE) addArea(bouncesTwice, bounce, edge * stride, (jump * Math.PI) / 2 / stride);
+  for (const { edge, jump } of SQUARE_WAVE) addArea(score, bounce, edge * stride, (jump * Math.PI) / 2 / stride);
+  lowPass(score, width, score);
 
-  const width = (WINDOW_STRIDES * stride) / FRAME_TICKS;
-  const periodicity = lowPass(repeats, width);
   const preference =
     1 -
     LONG_STRIDE_DISCOUNT * Math.log(stride / STRIDE_TICKS.shortest) -
     (stride > RARE_STRIDE.ticks ? RARE_STRIDE.discount : 0);
-  const score = lowPass(bouncesTwice, width);
-  for (let frame = 0; frame < score.length; frame++) {
-    score[frame] = preference * periodicity[frame]! + Math.min(MAX_BOUNCE_SCORE, score[frame]!);
+  for (let frame = 0; frame < frames; frame++) {
+    const bouncesTwice = score[frame]!;
+    score[frame] = preference * periodicity[frame]! + (bouncesTwice < MAX_BOUNCE_SCORE ? bouncesTwice : MAX_BOUNCE_SCORE);
   }
-  return { periodicity, score };
 }
 
-/** The index into `STRIDES` for each frame. */
-function bestPath(scores: Series[]): Uint8Array {
-  const frames = scores[0]!.length;
+/** Takes all frames' scores for one stride, then for the next. Gives the index into `STRIDES` for each frame. */
+function bestPath(scores: Float64Array, frames: number): Uint8Array {
   const count = STRIDES.length;
   const totals = new Float64Array(count);
   // For each frame in turn, the stride that each stride is best reached from.
   const origins = new Uint8Array(frames * count);
-  const arrive = (row: number, to: number, from: number, cost: number) => {
-    if (totals[from]! - cost <= totals[to]!) return;
-    totals[to] = totals[from]! - cost;
-    origins[row + to] = origins[row + from]!;
-  };
   for (let frame = 0, row = 0; frame < frames; frame++, row += count) {
-    for (let i = 0; i < count; i++) origins[row + i] = i;
     // Costs add up between neighbouring strides, so one sweep each way finds the best origin of all.
-    for (let i = 1; i < count; i++) arrive(row, i, i - 1, CHANGE_COSTS[i - 1]!);
-    for (let i = count - 2; i >= 0; i--) arrive(row, i, i + 1, CHANGE_COSTS[i]!);
-    for (let i = 0; i < count; i++) totals[i]! += scores[i]![frame]!;
+    for (let i = 1; i < count; i++) {
+      const fromShorter = totals[i - 1]! - CHANGE_COSTS[i - 1]!;
+      const better = fromShorter > totals[i]!;
+      if (better) totals[i] = fromShorter;
+      origins[row + i] = better ? origins[row + i - 1]! : i;
+    }
+    for (let i = count - 2; i >= 0; i--) {
+      const fromLonger = totals[i + 1]! - CHANGE_COSTS[i]!;
+      if (fromLonger <= totals[i]!) continue;
+      totals[i] = fromLonger;
+      origins[row + i] = origins[row + i + 1]!;
+    }
+    for (let i = 0; i < count; i++) totals[i]! += scores[i * frames + frame]!;
   }
 
   const path = new Uint8Array(frames);
@@ -101,25 +105,36 @@ function bestPath(scores: Series[]): Uint8Array {
   return path;
 }
 
-function withUsualPaceInLulls({ stepTicks, periodicity }: Rhythm): Series {
-  const steady = stepTicks.filter((_, i) => periodicity[i]! > STEADY.periodicity);
-  const steadySteps = steady.reduce((steps, ticks) => steps + 1 / ticks, 0);
-  if (steadySteps < STEADY.steps) return stepTicks.map(() => UNKNOWN_STEP_TICKS);
-  const hesitantTicks = median(Array.from(steady.filter((_, i) => i % FRAME_TICKS === 0))) * HESITANT_STEP_RATIO;
-  return stepTicks.map((ticks, i) => (periodicity[i]! > 0 ? ticks : hesitantTicks));
+function assumeUsualPaceInLulls({ stepTicks, periodicity }: Rhythm): void {
+  const usual: number[] = [];
+  let steadySteps = 0;
+  for (let i = 0, steadyTicks = 0; i < stepTicks.length; i++) {
+    if (periodicity[i]! <= STEADY.periodicity) continue;
+    steadySteps += 1 / stepTicks[i]!;
+    if (steadyTicks++ % FRAME_TICKS === 0) usual.push(stepTicks[i]!);
+  }
+  if (steadySteps < STEADY.steps) return void stepTicks.fill(UNKNOWN_STEP_TICKS);
+  const hesitantTicks = median(usual) * HESITANT_STEP_RATIO;
+  for (let i = 0; i < stepTicks.length; i++) if (periodicity[i]! <= 0) stepTicks[i] = hesitantTicks;
 }
 
 export function followRhythm(motion: BodyMotion): Rhythm {
   const { movement, bounce } = correlate(motion, STRIDE_TICKS.longest);
-  const candidates = STRIDES.map((stride) => scoreStride(stride, movement, bounce));
-  const scores = candidates.map(({ score }) => score);
-
-  const stepTicks = new Float64Array(motion.bounce.length);
-  const periodicity = new Float64Array(motion.bounce.length);
-  bestPath(scores).forEach((choice, frame) => {
-    const from = frame * FRAME_TICKS;
-    stepTicks.fill(STRIDES[choice]! / 2, from, from + FRAME_TICKS);
-    periodicity.fill(candidates[choice]!.periodicity[frame]!, from, from + FRAME_TICKS);
+  const frames = framesOf(motion.bounce);
+  const periodicities = new Float64Array(STRIDES.length * frames);
+  const scores = new Float64Array(STRIDES.length * frames);
+  STRIDES.forEach((stride, i) => {
+    const [from, to] = [i * frames, (i + 1) * frames];
+    scoreStride(stride, movement, bounce, periodicities.subarray(from, to), scores.subarray(from, to));
   });
-  return { stepTicks: withUsualPaceInLulls({ stepTicks, periodicity }), periodicity };
+
+  const { length } = motion.bounce;
+  const rhythm = { stepTicks: new Float64Array(length), periodicity: new Float64Array(length) };
+  bestPath(scores, frames).forEach((choice, frame) => {
+    const from = frame * FRAME_TICKS;
+    rhythm.stepTicks.fill(STRIDES[choice]! / 2, from, from + FRAME_TICKS);
+    rhythm.periodicity.fill(periodicities[choice * frames + frame]!, from, from + FRAME_TICKS);
+  });
+  assumeUsualPaceInLulls(rhythm);
+  return rhythm;
 }
