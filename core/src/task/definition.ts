@@ -19,6 +19,8 @@ export interface MeasureFacts<Unit extends string> {
   highest?: number;
   /** A chart's y axis covers at least this much, so that a trivial change looks trivial. */
   minChartSpan: number;
+  /** What a missing value means when the series has other values. By default, that there was none to take. */
+  absentAs?: 'notTested' | 'notMeasured';
 }
 
 export interface Practice {

@@ -26,6 +26,7 @@ const lettersAt = (contrast: Contrast) =>
     highest: ALL_LETTERS,
     rule: { size: { points: 7 }, source: 'published', noise: 0.36, dropFrom: 1 },
     minChartSpan: 30,
+    absentAs: 'notTested',
     read: (rows: VisionResult[], eye: Eye) =>
       rows.find((row) => row.eye === eye && row.contrast === contrast)?.correctLetters,
   }) as const;

@@ -1,9 +1,8 @@
-import { sum } from '../statistics';
 import type { ChangeRule } from '../task/changeRule';
 import { defineTask, ONE_SERIES } from '../task/definition';
 import { behaviourFault, behaviourNote, technicalFault } from '../task/flagRule';
 import { splitEvenly, wholeUpTo } from '../task/rows';
-import { walkFlags, walkPace } from './rules';
+import { walkFlags, walkPace, walkProblem } from './rules';
 import { WALK_DURATION_S, walkConditionsSchema, walkResultSchema } from './schema';
 
 const TYPICAL_STEPS = 210;
@@ -56,13 +55,22 @@ export const walk = defineTask({
       minChartSpan: 0.6,
       read: ([row]) => row?.speedMs,
     },
+    turnSpeed: {
+      exportName: 'Median U-turn speed (not validated)',
+      unit: 'degreesPerS',
+      ucum: 'deg/s',
+      decimals: 0,
+      better: 'higher',
+      minChartSpan: 60,
+      absentAs: 'notMeasured',
+      read: ([row]) => row?.turnDegPerS,
+    },
   },
   practice: { learningResults: 1, risesWithPractice: false },
   setup: ({ conditions }) => ({ aid: conditions?.aid }),
   derive: ({ steps }, conditions) => walkPace(steps, conditions?.heightCm ?? null),
   flagsOf: walkFlags,
-  problemOf: (rows) =>
-    rows.some((row) => sum(row.stepsPer30s) !== row.steps) ? 'stepsPer30s must add up to steps' : null,
+  problemOf: ([row]) => (row ? walkProblem(row) : null),
   example: {
     conditions: { aid: 'none', carriedIn: 'frontPocket', heightCm: 170 },
     scores: [TYPICAL_STEPS],

@@ -10,7 +10,7 @@ const SWAY_WIDTH = TICKS_PER_S;
 const MAX_RAD_PER_S = 70;
 /** A whole turn fits in a silence this long. */
 const MAX_SILENCE_MS = 2000;
-/** iOS gives raw rates, and one iPhone in the recordings is off by about 10 degrees a second. */
+/** iOS gives raw rates, and a phone in the recordings is off by about 10 degrees a second. */
 const MAX_DRIFT_PER_TICK = 20 / TICKS_PER_S;
 export const SLOWEST_TURN_S = 25;
 const DRIFT_READINGS_PER_S = 5;

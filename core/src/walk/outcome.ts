@@ -2,7 +2,7 @@ import type { Outcome } from '../session/lifecycle';
 import { median } from '../statistics';
 import { analyseWalk } from './analyse';
 import type { MotionSample } from './motion';
-import { walkPace } from './rules';
+import { walkPace, walkTurning } from './rules';
 import { WALK_DURATION_S, type WalkConditions } from './schema';
 
 /** A sample, and when it reached the app. The sensor's clock and the app's start from different zeros. */
@@ -22,11 +22,12 @@ export function walkOutcome(
   const analysis = analyseWalk(samples, { startMs: sensorStartMs, endMs: sensorStartMs + WALK_DURATION_S * 1000 });
   if (!analysis.valid) return { conditions, results: [], flags: [analysis.reason] };
 
-  const { steps, stepsPer30s, restS, regularity } = analysis;
+  const { steps, stepsPer30s, restS, regularity, turns } = analysis;
+  const turning = turns && walkTurning(turns.map(({ degPerS }) => degPerS));
   const pace = walkPace(steps, conditions.heightCm);
   return {
     conditions,
-    results: [{ steps, ...pace, durationS: WALK_DURATION_S, stepsPer30s, restS, regularity }],
+    results: [{ steps, ...pace, durationS: WALK_DURATION_S, stepsPer30s, restS, regularity, ...turning }],
     flags: [],
   };
 }

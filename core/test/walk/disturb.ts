@@ -1,12 +1,17 @@
 import type { Random } from '../../src/random';
 import type { MotionSample } from '../../src/walk/motion';
 
-/** The same movement with the phone lying in a random other way. The gyroscope is left out. */
+/** The same movement with the phone lying in a random other way. */
 export function rotated(samples: MotionSample[], random: Random): MotionSample[] {
   const turn = (angle: number) => {
     const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
     // Turns about z, then renames the axes so that the next turn is about another one.
-    return ({ tMs, ax, ay, az }: MotionSample) => ({ tMs, ax: az, ay: ax * cos - ay * sin, az: ax * sin + ay * cos });
+    const turned = (x = NaN, y = NaN, z = NaN) => [z, x * cos - y * sin, x * sin + y * cos] as const;
+    return (sample: MotionSample) => {
+      const [ax, ay, az] = turned(sample.ax, sample.ay, sample.az);
+      const [gx, gy, gz] = turned(sample.gx, sample.gy, sample.gz);
+      return { tMs: sample.tMs, ax, ay, az, gx, gy, gz };
+    };
   };
   const randomTurn = () => turn(2 * Math.PI * random());
   return samples.map(randomTurn()).map(randomTurn()).map(randomTurn());
@@ -14,7 +19,7 @@ export function rotated(samples: MotionSample[], random: Random): MotionSample[]
 
 /** iOS and Android report acceleration with opposite signs. */
 export const flipped = (samples: MotionSample[]): MotionSample[] =>
-  samples.map(({ tMs, ax, ay, az }) => ({ tMs, ax: -ax, ay: -ay, az: -az }));
+  samples.map((sample) => ({ ...sample, ax: -sample.ax, ay: -sample.ay, az: -sample.az }));
 
 /** What a slower sensor would give: intervals from half to one and a half of the mean, and no smoothing. */
 export function thinned(samples: MotionSample[], rateHz: number, random: Random): MotionSample[] {

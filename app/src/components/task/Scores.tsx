@@ -7,6 +7,12 @@ import { Card } from '../common/Card';
 import { Stat, StatCell, StatGrid, StatTile } from '../common/Stat';
 import { ChangeLine } from './ChangeLine';
 
+const ABSENT_TEXTS = {
+  none: 'result.noValue',
+  notTested: 'common.notTested',
+  notMeasured: 'common.notMeasured',
+} as const;
+
 /** Every measure of a session, each with its change from `previous`. */
 export function Scores({ session, previous }: { session: Session; previous?: Session }) {
   const { t } = useTranslation();
@@ -18,7 +24,7 @@ export function Scores({ session, previous }: { session: Session; previous?: Ses
       const tested = measures.some(
         (other) => other.series.find(({ id }) => id === series.id)?.read(session) !== undefined,
       );
-      return { value: t(tested ? 'result.noValue' : 'common.notTested'), absent: true };
+      return { value: t(ABSENT_TEXTS[tested ? (measure.absentAs ?? 'none') : 'notTested']), absent: true };
     }
     return {
       value: formatNumber(value, measure.decimals),

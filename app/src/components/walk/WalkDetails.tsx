@@ -1,3 +1,4 @@
+import { MIN_TURNS_FOR_SPEED } from '@ms-monitoring/core/walk/rules';
 import type { WalkResult } from '@ms-monitoring/core/walk/schema';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../utils/format';
@@ -8,6 +9,11 @@ import { PaceBars } from '../common/PaceBars';
 
 export function WalkDetails({ result }: { result: WalkResult }) {
   const { t } = useTranslation();
+  const { turns, turnDegPerS } = result;
+  const turnsText =
+    turns === undefined
+      ? t('walk.result.turnsUnknown')
+      : t(turnDegPerS ? 'walk.result.turns' : 'walk.result.fewTurns', { count: turns, needed: MIN_TURNS_FOR_SPEED });
   return (
     <>
       <AppText variant="caption" tone="muted">
@@ -16,6 +22,7 @@ export function WalkDetails({ result }: { result: WalkResult }) {
       <Card title={t('walk.result.perPeriod')}>
         <PaceBars counts={result.stepsPer30s} />
         <IconLine icon="pause-circle-outline" text={t('walk.result.rest', { seconds: formatNumber(result.restS) })} />
+        <IconLine icon="return-down-back-outline" text={turnsText} />
       </Card>
     </>
   );

@@ -17,6 +17,7 @@ export const common = {
   on: 'On',
   off: 'Off',
   notTested: 'Not tested',
+  notMeasured: 'Not measured',
   valueWithUnit: '{{value}} {{unit}}',
   listSeparator: ', ',
   labelled: '{{label}}: {{value}}',

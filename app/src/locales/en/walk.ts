@@ -3,7 +3,7 @@ export const walk = {
     title: 'Walk for 2 minutes',
     subtitle: 'Your phone counts your steps from your pocket.',
     picture: 'A person walking on a flat, clear route with a phone in a trouser pocket',
-    route: 'Choose a flat, clear route, with no stairs or traffic.',
+    route: 'Choose a flat, clear route, with no stairs or traffic. Up and down a hall is fine.',
     pace: 'Walk as briskly as is safe, with your usual aid. You may rest.',
     safe: 'Is it safe for you to walk today?',
     yes: 'Yes, it is safe',
@@ -76,6 +76,11 @@ export const walk = {
     perPeriod: 'Steps per 30 seconds',
     rest: 'Rest time: {{seconds}} s',
     speedNote: 'Speed is estimated from your steps and a typical step length, so it may read high.',
+    turns_one: '{{count, number}} U-turn',
+    turns_other: '{{count, number}} U-turns',
+    fewTurns_one: '{{count, number}} U-turn. Turning speed needs at least {{needed, number}}.',
+    fewTurns_other: '{{count, number}} U-turns. Turning speed needs at least {{needed, number}}.',
+    turnsUnknown: 'Turns were not measured on this walk.',
     tooFew_one:
       'The phone counted {{count, number}} step. If that was your best today, that matters too: tell your care team.',
     tooFew_other:

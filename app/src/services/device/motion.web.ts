@@ -29,6 +29,7 @@ export function listenToMotion(onSample: (sample: MotionSample) => void): () => 
       ay: force.y / STANDARD_GRAVITY,
       az: force.z / STANDARD_GRAVITY,
     };
+    // Unlike orientation angles, these are about x, y and z, in Chromium, WebKit and Gecko alike.
     if (turn?.alpha != null && turn.beta !== null && turn.gamma !== null) {
       sample.gx = turn.alpha * RADIANS_PER_DEGREE;
       sample.gy = turn.beta * RADIANS_PER_DEGREE;
