@@ -6,7 +6,18 @@
  * Later stages use only lengths of and angles between these vectors, so the way the phone lies cannot change a count.
  */
 import type { MotionSample } from './motion';
-import { type Axes, highPass, lowPass, mapTriple, minus, power, type Series, takeRoots, TICK_MS, TICKS_PER_S } from './series';
+import {
+  type Axes,
+  highPass,
+  lowPass,
+  mapTriple,
+  minus,
+  power,
+  type Series,
+  takeRoots,
+  TICK_MS,
+  TICKS_PER_S,
+} from './series';
 
 const GRAVITY_WIDTH = 2 * TICKS_PER_S;
 /** Softens heel strikes enough for strides to match when they are a fraction of a tick apart. */

@@ -61,6 +61,7 @@ export const walk = defineTask({
       ucum: 'deg/s',
       decimals: 0,
       better: 'higher',
+      rule: { ...STEPS_RULE, size: { points: 5, fraction: 0.2 }, source: 'none' },
       minChartSpan: 60,
       absentAs: 'notMeasured',
       read: ([row]) => row?.turnDegPerS,

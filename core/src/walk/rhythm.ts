@@ -70,7 +70,8 @@ function scoreStride(stride: number, movement: Correlogram, bounce: Correlogram,
     (stride > RARE_STRIDE.ticks ? RARE_STRIDE.discount : 0);
   for (let frame = 0; frame < frames; frame++) {
     const bouncesTwice = score[frame]!;
-    score[frame] = preference * periodicity[frame]! + (bouncesTwice < MAX_BOUNCE_SCORE ? bouncesTwice : MAX_BOUNCE_SCORE);
+    score[frame] =
+      preference * periodicity[frame]! + (bouncesTwice < MAX_BOUNCE_SCORE ? bouncesTwice : MAX_BOUNCE_SCORE);
   }
 }
 

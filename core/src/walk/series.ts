@@ -65,7 +65,7 @@ function fillMeans(result: Series, totals: Series, width: number, from: number, 
   const whole = reach | 0;
   const part = reach - whole;
   const fullWidthTo = Math.min(to, length - whole - 1);
-  for (let i = from; i < to; ) {
+  for (let i = from; i < to;) {
     if (i <= whole || i >= fullWidthTo) {
       const first = i > whole ? i - whole : 0;
       const end = i + whole < length ? i + whole + 1 : length;

@@ -67,7 +67,7 @@ function risingTurns(heading: Series): Turn[] {
     if (heading[tick + 1]! - heading[tick]! <= VEERING_PER_TICK) continue;
     const furthest = edgeOfSwing(heading, tick, 1);
     // Looking back from the end leaves out the veering that led up to a turn.
-    for (let endTick = furthest; heading[endTick]! - heading[tick]! >= U_TURN_DEGREES; ) {
+    for (let endTick = furthest; heading[endTick]! - heading[tick]! >= U_TURN_DEGREES;) {
       const trimmed = Math.max(tick, edgeOfSwing(heading, endTick, -1));
       const startTick = heading[endTick]! - heading[trimmed]! >= U_TURN_DEGREES ? trimmed : tick;
       if (endTick - startTick <= LONGEST_TICKS) turns.push(timed(heading, startTick, endTick));

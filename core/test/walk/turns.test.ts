@@ -15,15 +15,26 @@ const speedsOf = (turns, options?) => speedsIn(withTurns(samples, turns, options
 describe('finding U-turns', () => {
   test('finds one of 1 to 25 s, in either direction, however the phone lies', () => {
     fc.assert(
-      fc.property(fc.integer({ min: 1, max: 25 }), fc.constantFrom(180, -180), fc.integer(), (seconds, degrees, seed) => {
-        const trace = rotated(withTurns(samples, [{ atS: 40, seconds, degrees }]), seededRandom(seed));
-        const { turns } = analyseWalk(trace);
-        expect(turns).toHaveLength(1);
-        expect(Math.abs(turns[0].startMs - 40_000)).toBeLessThan(1500);
-        // Smoothing reads quicker turns slow.
-        if (seconds >= 3) expect(turns[0].degPerS / (180 / seconds)).toBeCloseTo(1, 1);
-      }),
-      { numRuns: 40, examples: [[1, 180, 1], [25, -180, 2]] },
+      fc.property(
+        fc.integer({ min: 1, max: 25 }),
+        fc.constantFrom(180, -180),
+        fc.integer(),
+        (seconds, degrees, seed) => {
+          const trace = rotated(withTurns(samples, [{ atS: 40, seconds, degrees }]), seededRandom(seed));
+          const { turns } = analyseWalk(trace);
+          expect(turns).toHaveLength(1);
+          expect(Math.abs(turns[0].startMs - 40_000)).toBeLessThan(1500);
+          // Smoothing reads quicker turns slow.
+          if (seconds >= 3) expect(turns[0].degPerS / (180 / seconds)).toBeCloseTo(1, 1);
+        },
+      ),
+      {
+        numRuns: 40,
+        examples: [
+          [1, 180, 1],
+          [25, -180, 2],
+        ],
+      },
     );
   });
 
@@ -68,7 +79,12 @@ describe('finding U-turns', () => {
 
 describe('the stored values', () => {
   const conditions = { aid: 'none', carriedIn: 'frontPocket', heightCm: null };
-  const resultOf = (trace) => walkOutcome(trace.map((sample) => ({ ...sample, arrivedMs: sample.tMs })), 0, conditions).results[0];
+  const resultOf = (trace) =>
+    walkOutcome(
+      trace.map((sample) => ({ ...sample, arrivedMs: sample.tMs })),
+      0,
+      conditions,
+    ).results[0];
   const plain = resultOf(samples);
 
   test('are the count and, from four turns, their median speed; the steps stay as they are', () => {

@@ -34,7 +34,13 @@ export function listenToMotion(onSample: (sample: MotionSample) => void): () => 
       rotatedAtS = timestamp;
     }),
     Accelerometer.addListener(({ x, y, z, timestamp }) =>
-      onSample({ tMs: timestamp * 1000, ax: x, ay: y, az: z, ...(timestamp - rotatedAtS < STALE_ROTATION_S && rotation) }),
+      onSample({
+        tMs: timestamp * 1000,
+        ax: x,
+        ay: y,
+        az: z,
+        ...(timestamp - rotatedAtS < STALE_ROTATION_S && rotation),
+      }),
     ),
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
