@@ -6,6 +6,7 @@ import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-z
 import { Api, OK } from './http/api';
 import { drainOnClose } from './http/drain';
 import { answerError, BODY_LIMIT_BYTES } from './http/errors';
+import { isAmong } from './http/network';
 import { Refusal } from './http/refusal';
 import { secure } from './http/security';
 import { stampReplies } from './http/stamp';
@@ -50,7 +51,7 @@ export async function buildApp(
     return503OnClosing: false,
     frameworkErrors: answerError,
     https: tlsOptions(services.settings),
-    trustProxy: services.settings.TRUST_PROXY.length > 0 && services.settings.TRUST_PROXY,
+    trustProxy: services.settings.TRUST_PROXY.length > 0 && isAmong(services.settings.TRUST_PROXY),
   });
   await secure(app, services.settings);
   drainOnClose(app);

@@ -28,6 +28,8 @@ export const ERROR_STATUS = {
   tooManyRequests: 429,
   serverError: 500,
   unavailable: 503,
+  addressRefused: 503,
+  mailUnavailable: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 

@@ -5,7 +5,9 @@ import { z } from 'zod';
 /** No 0, O, 1, I or L, which look alike. */
 export const ENROLMENT_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const ENROLMENT_CODE_LENGTH = 8;
-export const SIGN_IN_CODE_LENGTH = 6;
+/** Codes are long only while someone has been guessing at that address's codes. */
+export const SIGN_IN_CODE_DIGITS = { short: 6, long: 12 };
+export const SIGN_IN_CODE_MINUTES = 15;
 
 const withoutSeparators = (typed: string) => typed.normalize('NFKC').replace(/[\s\u200b\u2010-\u2015-]/g, '');
 const NO_CONTROL_CHARACTERS = /^[^\p{Cc}\p{Cs}]*$/u;
@@ -15,7 +17,7 @@ export const emailField = z.string().trim().toLowerCase().max(254, 'emailInvalid
 export const signInCodeField = z
   .string()
   .overwrite(withoutSeparators)
-  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), 'signInCodeFormat');
+  .regex(new RegExp(`^(\\d{${SIGN_IN_CODE_DIGITS.short}}|\\d{${SIGN_IN_CODE_DIGITS.long}})$`), 'signInCodeFormat');
 
 export const enrolmentCodeField = z
   .string()

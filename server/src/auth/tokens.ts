@@ -1,15 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Role, SignedIn } from '@ms-monitoring/core/api/account';
-import { DAY_MS } from '@ms-monitoring/core/calendar';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { readAccount } from '../account/account';
 import type { Tx } from '../db/queries';
 import { tokens } from '../db/schema';
-import { HOUR_MS, plusMs } from '../time';
 
-/** The database's `identify` renews it for as long. */
-const SLIDING_LIFE_MS = 90 * DAY_MS;
-const STAFF_LIFE_MS = 12 * HOUR_MS;
+/** The lives are in the database, whose `identify` also renews tokens. */
+const expiryOf = (slides: boolean, now: Date) => sql`${now.toISOString()}::timestamptz + token_life(${slides})`;
 
 export const isStaff = (role: Role | null): boolean => role === 'clinician' || role === 'admin';
 
@@ -20,14 +17,14 @@ export async function signIn(tx: Tx, userId: string, now: Date): Promise<SignedI
   const account = await readAccount(tx, userId);
   const token = randomBytes(32).toString('base64url');
   const slides = !isStaff(account.user.role);
-  const expiresAt = plusMs(now, slides ? SLIDING_LIFE_MS : STAFF_LIFE_MS);
+  const expiresAt = expiryOf(slides, now);
   await tx.insert(tokens).values({ hash: hashToken(token), userId, slides, expiresAt });
   return { token, account };
 }
 
 /** Tokens from before a user became staff end as a staff member's do. */
 export async function limitTokensToStaffLife(tx: Tx, userId: string, now: Date): Promise<void> {
-  const expiresAt = plusMs(now, STAFF_LIFE_MS);
+  const expiresAt = expiryOf(false, now);
   await tx.update(tokens).set({ slides: false }).where(eq(tokens.userId, userId));
   await tx
     .update(tokens)

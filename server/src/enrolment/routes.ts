@@ -1,6 +1,7 @@
 import { readAccount } from '../account/account';
 import type { Api } from '../http/api';
-import { enforceLimit, networkOf } from '../http/rateLimit';
+import { networkOf } from '../http/network';
+import { enforceLimit } from '../http/rateLimit';
 import { HOUR_MS } from '../time';
 import { checkCode, enrol } from './enrol';
 

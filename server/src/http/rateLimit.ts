@@ -1,10 +1,12 @@
-import { normalizeIP } from '@fastify/rate-limit';
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { isLive } from '../db/expiry';
 import { one } from '../db/queries';
 import { rateLimits } from '../db/schema';
 import type { Services } from '../services';
 import { MINUTE_MS, plusMs } from '../time';
 import { Refusal } from './refusal';
+
+// Uses are counted in the database, so limits hold across processes. Count outside any transaction.
 
 export interface RateLimit {
   name: string;
@@ -12,33 +14,71 @@ export interface RateLimit {
   windowMs: number;
 }
 
-/** One IPv6 subscriber has a whole /64 of addresses, so they count as one. */
-export const networkOf = ({ ip }: { ip: string }): string => normalizeIP(ip);
+export interface Use {
+  /** Until the limit starts afresh, if this use was past it. Otherwise 0. */
+  waitMs: number;
+  /** For a use that turned out not to count. */
+  takeBack(): Promise<unknown>;
+}
 
-/**
- * Counts one use by `subject` (an address, a user, a network address), and refuses past the limit.
- * The count is in the database, so it holds across processes. Call it outside any transaction.
- */
-export async function enforceLimit({ db, now, keyedHash }: Services, limit: RateLimit, subject: string): Promise<void> {
-  const at = now();
-  const lapsed = sql`${rateLimits.expiresAt} <= ${at.toISOString()}`;
+const keyOf = ({ keyedHash }: Services, { name }: RateLimit, subject: string) => keyedHash(`${name} ${subject}`);
+
+/** Counts one use by `subject`: an e-mail address, a user, a network. */
+export async function countUse(services: Services, limit: RateLimit, subject: string): Promise<Use> {
+  const { db } = services;
+  const at = services.now();
+  const keyHash = keyOf(services, limit, subject);
+  const isOpen = isLive(rateLimits.expiresAt, at, limit.windowMs);
   const rows = await db.direct((tx) =>
     tx
       .insert(rateLimits)
-      .values({ keyHash: keyedHash(`${limit.name} ${subject}`), count: 1, expiresAt: plusMs(at, limit.windowMs) })
+      .values({ keyHash, count: 1, expiresAt: plusMs(at, limit.windowMs) })
       .onConflictDoUpdate({
         target: rateLimits.keyHash,
         set: {
-          count: sql`case when ${lapsed} then 1 else ${rateLimits.count} + 1 end`,
-          expiresAt: sql`case when ${lapsed} then excluded.expires_at else ${rateLimits.expiresAt} end`,
+          count: sql`case when ${isOpen} then ${rateLimits.count} + 1 else 1 end`,
+          expiresAt: sql`case when ${isOpen} then ${rateLimits.expiresAt} else excluded.expires_at end`,
         },
       })
       .returning(),
   );
   const { count, expiresAt } = one(rows);
-  if (count <= limit.max) return;
-  const waitMs = expiresAt.getTime() - at.getTime();
-  throw new Refusal('tooManyRequests', `Too many requests. Try again in ${Math.ceil(waitMs / MINUTE_MS)} min.`, {
-    retryAfterS: Math.ceil(waitMs / 1000),
+  const sameWindow = and(eq(rateLimits.keyHash, keyHash), eq(rateLimits.expiresAt, expiresAt));
+  const oneFewer = { count: sql`least(${rateLimits.count}, ${limit.max}) - 1` };
+  return {
+    waitMs: count > limit.max ? expiresAt.getTime() - at.getTime() : 0,
+    takeBack: () => db.direct((tx) => tx.update(rateLimits).set(oneFewer).where(sameWindow)),
+  };
+}
+
+/** Counts one use, and refuses past the limit. */
+export async function enforceLimit(services: Services, limit: RateLimit, subject: string): Promise<Use> {
+  const use = await countUse(services, limit, subject);
+  if (use.waitMs === 0) return use;
+  throw new Refusal('tooManyRequests', `Too many requests. Try again in ${Math.ceil(use.waitMs / MINUTE_MS)} min.`, {
+    retryAfterS: Math.ceil(use.waitMs / 1000),
   });
+}
+
+export async function takeBack(uses: Use[]): Promise<void> {
+  for (const use of uses) await use.takeBack();
+}
+
+/** A use that one of the limits refuses counts against none. */
+export async function enforceLimits(services: Services, limits: [RateLimit, subject: string][]): Promise<Use[]> {
+  const uses: Use[] = [];
+  try {
+    for (const [limit, subject] of limits) uses.push(await enforceLimit(services, limit, subject));
+    return uses;
+  } catch (error) {
+    if (error instanceof Refusal) await takeBack(uses);
+    throw error;
+  }
+}
+
+export async function usesLeft(services: Services, limit: RateLimit, subject: string): Promise<number> {
+  const isOpen = isLive(rateLimits.expiresAt, services.now(), limit.windowMs);
+  const ofSubject = eq(rateLimits.keyHash, keyOf(services, limit, subject));
+  const [row] = await services.db.direct((tx) => tx.select().from(rateLimits).where(and(ofSubject, isOpen)));
+  return Math.max(0, limit.max - (row?.count ?? 0));
 }

@@ -26,6 +26,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   eventClash: 'A different event is already stored under this id.',
   tooManyRequests: 'Too many requests. Try again later.',
   serverError: 'The server failed. Try again.',
+  addressRefused: 'The mail server refused this address. Check it.',
+  mailUnavailable: 'The mail server could not be reached. Try again later.',
   unavailable: 'The server cannot reach its database. Try again shortly.',
 };
 

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 /** Core's fields give keys of the app's texts as their messages. */
 const FIELD_ERRORS: Record<string, string> = {
   emailInvalid: 'must be an e-mail address',
-  signInCodeFormat: 'must be 6 digits',
+  signInCodeFormat: 'must be the digits from the e-mail',
   enrolmentCodeLength: 'must have 8 characters',
   enrolmentCodeCharacters: 'may hold only letters and digits, and never 0, O, 1, I or L',
   tooLong: 'is too long',

@@ -1,6 +1,7 @@
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
-import { and, eq, gt, isNull } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
+import { isLive } from '../db/expiry';
 import { passkeyChallenges } from '../db/schema';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
@@ -29,7 +30,7 @@ export async function takeChallenge({ db, now }: Services, clientData: string, u
   const isOpen = and(
     eq(passkeyChallenges.challenge, challenge),
     userId === null ? isNull(passkeyChallenges.userId) : eq(passkeyChallenges.userId, userId),
-    gt(passkeyChallenges.expiresAt, now()),
+    isLive(passkeyChallenges.expiresAt, now(), CHALLENGE_LIFE_MS),
   );
   const [taken] = await db.direct((tx) => tx.delete(passkeyChallenges).where(isOpen).returning());
   if (!taken) throw new Refusal('passkeyRefused', 'The passkey request has expired or was already answered.');

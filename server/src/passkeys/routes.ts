@@ -1,7 +1,9 @@
 import { eq } from 'drizzle-orm';
+import { withDeviceProof } from '../auth/deviceProof';
 import { passkeys } from '../db/schema';
 import { OK, type Api } from '../http/api';
-import { enforceLimit, networkOf } from '../http/rateLimit';
+import { networkOf } from '../http/network';
+import { enforceLimit } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import { HOUR_MS } from '../time';
 import { serveDomainAssociation } from './domainAssociation';
@@ -23,7 +25,10 @@ export function passkeyRoutes(api: Api): void {
     return { options: { ...(await (await signingIn()).signInOptions(services)) } };
   });
 
-  api.handlePublic('passkeySignIn', async ({ body }) => (await signingIn()).signInWithPasskey(services, body.response));
+  api.handlePublic('passkeySignIn', async ({ body }) => {
+    const signedIn = await (await signingIn()).signInWithPasskey(services, body.response);
+    return withDeviceProof(services, signedIn, body.deviceProofs);
+  });
 
   api.handle('newPasskeyOptions', async ({ caller, data }) => {
     await enforceLimit(services, STARTS_PER_USER, caller.userId);

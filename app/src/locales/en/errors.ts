@@ -19,15 +19,17 @@ export const errors = {
   lastAdministrator: 'A facility needs an administrator. Invite another one first.',
   editConflict: 'Someone else changed this meanwhile.',
   tooLarge: 'That is too large to send.',
-  tooManyRequests: 'Too many tries. Wait a few minutes, then try again.',
+  tooManyRequests: 'Too many tries. Please try again later.',
   serverError: 'The server had a problem. Please try again.',
+  addressRefused: 'The mail service refused that address. Check how it is spelt.',
+  mailUnavailable: 'The mail service did not take the e-mail. Try again later. Earlier e-mails are not cancelled.',
   unavailable: 'The server is not available just now. Please try again shortly.',
 } as const;
 
 export const fieldErrors = {
   invalid: 'Check this entry.',
   emailInvalid: 'Enter an e-mail address, such as name@example.org.',
-  signInCodeFormat: 'Enter the 6 digits from the e-mail.',
+  signInCodeFormat: 'Enter all the digits of the code in the e-mail.',
   enrolmentCodeLength: 'The code has 8 letters and digits.',
   enrolmentCodeCharacters: 'Codes have only letters and digits, and never 0, O, 1, I or L. Check those characters.',
   nameRequired: 'Enter a name.',

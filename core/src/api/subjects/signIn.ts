@@ -8,22 +8,27 @@ const webAuthnJson = z.record(z.string(), z.unknown());
 const webAuthnOptions = z.object({ options: webAuthnJson });
 const webAuthnAnswer = z.object({ response: webAuthnJson });
 
+export const MAX_DEVICE_PROOFS = 50;
+/** The `deviceProof` of each earlier sign-in on this device. They give it an allowance that strangers cannot use up. */
+const deviceProofs = z.array(z.string().max(100)).max(MAX_DEVICE_PROOFS).optional();
+const signedInOnDevice = signedInSchema.extend({ deviceProof: z.string().optional() });
+
 export const SIGN_IN_ROUTES = {
   requestCode: route('POST', '/auth/otp', 'public', 'E-mail a one-time code', {
-    body: z.object({ email: emailField }),
+    body: z.object({ email: emailField, deviceProofs }),
     reply: done,
   }),
   verifyCode: route('POST', '/auth/verify', 'public', 'Sign in with a one-time code', {
-    body: z.object({ email: emailField, code: signInCodeField }),
-    reply: signedInSchema,
+    body: z.object({ email: emailField, code: signInCodeField, deviceProofs }),
+    reply: signedInOnDevice,
   }),
   signOut: route('POST', '/auth/sign-out', 'signedIn', 'Revoke this token', { reply: done }),
   passkeySignInOptions: route('POST', '/auth/passkey/options', 'public', 'Start a passkey sign-in', {
     reply: webAuthnOptions,
   }),
   passkeySignIn: route('POST', '/auth/passkey', 'public', 'Sign in with a passkey', {
-    body: webAuthnAnswer,
-    reply: signedInSchema,
+    body: webAuthnAnswer.extend({ deviceProofs }),
+    reply: signedInOnDevice,
   }),
   listPasskeys: route('GET', '/passkeys', 'signedIn', 'List my passkeys', {
     reply: z.object({ passkeys: z.array(passkeySchema) }),

@@ -8,13 +8,18 @@ export const serverSecrets = pgTable('server_secrets', {
   value: text('value').notNull(),
 }).enableRLS();
 
-/** The latest one-time code of each address, both as keyed hashes. */
-export const signInCodes = pgTable('sign_in_codes', {
-  addressHash: text('address_hash').primaryKey(),
-  codeHash: text('code_hash').notNull(),
-  tries: integer('tries').notNull(),
-  expiresAt: instant('expires_at').notNull(),
-}).enableRLS();
+/** One-time codes, with their addresses and who asked for them, all as keyed hashes. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    position: bigint('position', { mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    addressHash: text('address_hash').notNull(),
+    applicantHash: text('applicant_hash').notNull().default(''),
+    codeHash: text('code_hash').notNull(),
+    expiresAt: instant('expires_at').notNull(),
+  },
+  (table) => [index('sign_in_codes_by_address').on(table.addressHash)],
+).enableRLS();
 
 export const tokens = pgTable(
   'tokens',

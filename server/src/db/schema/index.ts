@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './auth';
+export * from './endings';
 export * from './dailyMail';
 export * from './patients';
 export * from './privacy';

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+const userId = z.uuid();
+const facilityId = z.uuid();
+
+/**
+ * Every way in which access ends, short of erasure. To add one, give it a line here and a case in apply.ts.
+ * They are kept in files that outlive backups: they hold no name or address, and a released shape never changes.
+ */
+export const endingSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('consentWithdrawn'),
+    userId,
+    choices: z.array(z.enum(['monitoring', 'sharing', 'reminders'])),
+  }),
+  z.object({ kind: z.literal('patientUnlinked'), userId, facilityId }),
+  z.object({ kind: z.literal('staffRemoved'), userId, facilityId }),
+  z.object({ kind: z.literal('signedOut'), userId, tokenHash: z.string() }),
+  z.object({ kind: z.literal('passkeyRemoved'), userId, passkeyId: z.uuid() }),
+  z.object({ kind: z.literal('codeRevoked'), code: z.string() }),
+]);
+export type Ending = z.infer<typeof endingSchema>;
