@@ -1,6 +1,7 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { summaryJob } from './clinic/refresh';
+import { worklistMailJob } from './dailyMail/worklistMail';
 import { checkpointJob, expiryJob, vacuumJob } from './db/upkeep';
 import type { Job } from './job';
 import { loggable } from './logging';
@@ -8,7 +9,16 @@ import { erasureJob, receiptsJob } from './privacy/erasure';
 import { retentionJob } from './privacy/retention';
 import type { Services } from './services';
 
-const JOBS: Job[] = [checkpointJob, vacuumJob, expiryJob, summaryJob, erasureJob, receiptsJob, retentionJob];
+const JOBS: Job[] = [
+  checkpointJob,
+  vacuumJob,
+  expiryJob,
+  summaryJob,
+  erasureJob,
+  receiptsJob,
+  retentionJob,
+  worklistMailJob,
+];
 
 /** Soon enough that a server which is restarted often still does its rare jobs. */
 const FIRST_RUN_WITHIN_MS = 60_000;

@@ -2,6 +2,7 @@ import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { clinicRoutes } from './clinic/routes';
 import { consentRoutes } from './consent/routes';
+import { dailyMailRoutes } from './dailyMail/routes';
 import { enrolmentRoutes } from './enrolment/routes';
 import { exportRoutes } from './exports/routes';
 import { facilityRoutes } from './facility/routes';
@@ -22,6 +23,7 @@ export const SUBJECTS: ((api: Api) => void)[] = [
   sessionRoutes,
   reportRoutes,
   clinicRoutes,
+  dailyMailRoutes,
   exportRoutes,
   facilityRoutes,
   instrumentRoutes,

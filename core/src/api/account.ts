@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { scheduleEntrySchema, scheduleSpellSchema } from '../schedule';
 import { instantSchema } from '../session/schema';
+import { testRequestSchema } from '../testRequests';
 import { nameField } from './fields';
 
 export const ROLES = ['patient', 'clinician', 'admin'] as const;
@@ -86,6 +87,10 @@ export const accountSchema = z.object({
   sharingSince: instantSchema.nullable(),
   /** When a clinician last marked this patient's results as reviewed. */
   reviewedAt: instantSchema.nullable(),
+  /** That clinician's name. What they decided is never part of the account. */
+  reviewedBy: z.string().nullable().optional(),
+  /** Answered ones too: `openRequests` tells which still stand. */
+  testRequests: z.array(testRequestSchema).optional(),
 });
 export type Account = z.infer<typeof accountSchema>;
 

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { instantSchema, receivedSessionSchema } from '../session/schema';
+import { testRequestSchema } from '../testRequests';
 import { consentSchema, facilitySchema, passkeySchema, scheduleSchema, userSchema } from './account';
+import { reviewSchema } from './reviews';
 
 export const accessEntrySchema = z.object({
   at: instantSchema,
@@ -32,6 +34,9 @@ export const exportSchema = z.object({
   user: userSchema,
   facility: facilitySchema.nullable(),
   recordNumber: z.string(),
+  assigneeId: z.uuid().nullable(),
+  reviews: z.array(reviewSchema),
+  testRequests: z.array(testRequestSchema),
   consents: z.array(consentSchema),
   schedule: scheduleSchema,
   sessions: z.array(receivedSessionSchema),

@@ -17,6 +17,8 @@ const accountRow = prepared((tx) =>
       firstConsentAt: patients.firstConsentAt,
       sharingSince: patients.sharingSince,
       reviewedAt: patients.reviewedAt,
+      reviewedBy: patients.reviewedBy,
+      testRequests: patients.testRequests,
     })
     .from(users)
     .leftJoin(facilities, eq(facilities.id, users.facilityId))
@@ -37,6 +39,8 @@ export async function readAccount(tx: Tx, userId: string): Promise<Account> {
     firstConsentAt: isoOrNull(row.firstConsentAt),
     sharingSince: isoOrNull(row.sharingSince),
     reviewedAt: isoOrNull(row.reviewedAt),
+    reviewedBy: row.reviewedBy,
+    testRequests: row.testRequests ?? [],
   };
 }
 

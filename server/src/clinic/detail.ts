@@ -1,11 +1,14 @@
 import type { PatientDetail } from '@ms-monitoring/core/api/clinic';
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { prepared, type Tx } from '../db/queries';
 import { patients, users } from '../db/schema';
 import { Refusal } from '../http/refusal';
+import { sharesNotes } from '../reports/ledger';
+import { reviewsOf } from '../reviews/read';
 import { readSchedule } from '../schedule/schedule';
 import { isoOrNull } from '../time';
-import { rowColumns, todayAt, toPatientRow } from './list';
+import { dayAt } from './filters';
+import { rowColumns, toPatientRow } from './rows';
 
 const detailRow = prepared((tx) =>
   tx
@@ -13,8 +16,9 @@ const detailRow = prepared((tx) =>
       ...rowColumns,
       displayName: users.displayName,
       recordNumber: patients.recordNumber,
-      firstConsentAt: patients.firstConsentAt,
       reviewedAt: patients.reviewedAt,
+      reviewedReports: patients.reviewedReports,
+      testRequests: patients.testRequests,
     })
     .from(patients)
     .innerJoin(users, eq(users.id, patients.userId))
@@ -26,21 +30,15 @@ export async function readDetail(tx: Tx, facilityId: string, patientId: string, 
   const [row] = await detailRow(tx).execute({ patientId });
   if (!row) throw new Refusal('notFound');
   return {
-    ...toPatientRow(row, await todayAt(tx, facilityId, now)),
+    ...toPatientRow(row, await dayAt(tx, facilityId, now)),
     displayName: row.displayName,
     recordNumber: row.recordNumber,
     firstConsentAt: row.firstConsentAt.toISOString(),
     reviewedAt: isoOrNull(row.reviewedAt),
+    reviewed: { sessions: row.reviewedCount, reports: row.reviewedReports },
+    reviews: await reviewsOf(tx, row.userId),
+    notesAllowed: await sharesNotes(tx, row.userId),
+    testRequests: row.testRequests,
     schedule: await readSchedule(tx, row.userId),
   };
-}
-
-/** Covers the first `seenCount` sessions only, and never undoes a colleague's later review. */
-export async function markReviewed(tx: Tx, patientId: string, seenCount: number, now: Date): Promise<void> {
-  const [marked] = await tx
-    .update(patients)
-    .set({ reviewedCount: sql`greatest(${patients.reviewedCount}, ${seenCount})`, reviewedAt: now, summaryStale: true })
-    .where(and(eq(patients.userId, patientId), gte(patients.receivedCount, seenCount)))
-    .returning({ id: patients.userId });
-  if (!marked) throw new Refusal('badRequest', "cursor: must come from a list of this patient's sessions");
 }

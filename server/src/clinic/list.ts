@@ -1,85 +1,88 @@
-import { PATIENT_PAGE_SIZE, type patientQuerySchema, type PatientRow } from '@ms-monitoring/core/api/clinic';
+import {
+  NEWEST_URGENT_COUNT,
+  PATIENT_PAGE_SIZE,
+  type PatientList,
+  type patientQuerySchema,
+} from '@ms-monitoring/core/api/clinic';
 import { textField } from '@ms-monitoring/core/api/fields';
-import { dayIn, type Day } from '@ms-monitoring/core/calendar';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { one, prepared, type Tx } from '../db/queries';
-import { facilities, patients } from '../db/schema';
+import { one, type Tx } from '../db/queries';
+import { patients } from '../db/schema';
 import { decodeCursor, encodeCursor } from '../http/cursor';
-import { matchesSearch } from '../patients/names';
-import { isoOrNull } from '../time';
-import { NEW_RESULTS_RANK } from './summary';
-
-/** Each order has an index with these columns after the facility. */
-const SORT_KEYS = {
-  name: ['sortKey', 'userId'],
-  attention: ['attentionRank', 'overdueFrom', 'sortKey', 'userId'],
-} as const;
+import { dayAt, filtersOn, priorityOn, urgentAt } from './filters';
+import { rowColumns, toPatientRow } from './rows';
+import { patientSearch } from './search';
 
 const cursorSchema = z.object({
-  attentionRank: z.int().min(0).max(100),
+  inexact: z.boolean(),
+  priority: z.int32(),
   overdueFrom: z.iso.date().regex(/^[1-9]/),
   sortKey: z.string().refine((key) => textField(100).safeParse(key).success),
   userId: z.uuid(),
 });
 
-export const rowColumns = {
-  userId: patients.userId,
-  initials: patients.initials,
-  reference: patients.reference,
-  lastSessionAt: patients.lastSessionAt,
-  overdueFrom: patients.overdueFrom,
-  attention: patients.attention,
-  receivedCount: patients.receivedCount,
-  reviewedCount: patients.reviewedCount,
-};
+const SORT_KEYS = {
+  name: ['sortKey', 'userId'],
+  attention: ['priority', 'overdueFrom', 'sortKey', 'userId'],
+} as const;
 
-export function toPatientRow(row: Pick<typeof patients.$inferSelect, keyof typeof rowColumns>, today: Day): PatientRow {
-  return {
-    id: row.userId,
-    initials: row.initials,
-    reference: row.reference,
-    lastSessionAt: isoOrNull(row.lastSessionAt),
-    overdue: row.overdueFrom <= today,
-    hasNewResults: row.receivedCount > row.reviewedCount,
-    attention: row.attention,
-  };
+async function countEach<Name extends string>(tx: Tx, listed: SQL | undefined, filters: Record<Name, SQL>) {
+  const counts = Object.entries(filters).map(([name, filter]) => [name, sql`(count(*) filter (where ${filter}))::int`]);
+  const selection: Record<string, SQL<number>> = Object.fromEntries(counts);
+  return one(await tx.select(selection).from(patients).where(listed)) as Record<Name, number>;
 }
 
-const zoneOf = prepared((tx) =>
-  tx
-    .select({ timezone: facilities.timezone })
-    .from(facilities)
-    .where(eq(facilities.id, sql.placeholder('facilityId')))
-    .prepare('facilityZone'),
-);
-
-export const todayAt = async (tx: Tx, facilityId: string, now: Date): Promise<Day> =>
-  dayIn(one(await zoneOf(tx).execute({ facilityId })).timezone, now);
-
-export async function listPatients(tx: Tx, facilityId: string, query: z.output<typeof patientQuerySchema>, now: Date) {
-  const keys = SORT_KEYS[query.sort ?? 'attention'];
-  const columns = keys.map((key) => patients[key]);
-  const last = query.after ? decodeCursor(cursorSchema, query.after) : undefined;
-  const found = await tx
-    .select({ ...rowColumns, attentionRank: patients.attentionRank, sortKey: patients.sortKey })
+async function newestUrgent(tx: Tx, listed: SQL | undefined): Promise<PatientList['newestUrgent']> {
+  const { userId: id, initials, reference } = patients;
+  const rows = await tx
+    .select({ id, initials, reference, at: sql`${urgentAt}`.mapWith(patients.markedAt) })
     .from(patients)
-    .where(
-      and(
-        eq(patients.facilityId, facilityId),
-        patients.sharing,
-        query.only === 'attention' ? lt(patients.attentionRank, NEW_RESULTS_RANK) : undefined,
-        last && sql`${columns} > ${keys.map((key) => last[key])}`,
-        matchesSearch(patients, query.query),
-      ),
-    )
-    .orderBy(...columns)
+    .where(and(listed, sql`${urgentAt} is not null`))
+    .orderBy(desc(urgentAt))
+    .limit(NEWEST_URGENT_COUNT);
+  return rows.map((row) => ({ ...row, at: row.at.toISOString() }));
+}
+
+export async function listPatients(
+  tx: Tx,
+  { facilityId, userId }: { facilityId: string; userId: string },
+  query: z.output<typeof patientQuerySchema>,
+  now: Date,
+): Promise<PatientList> {
+  const day = await dayAt(tx, facilityId, now);
+  const filters = filtersOn(day, userId);
+  const listed = and(eq(patients.facilityId, facilityId), patients.sharing);
+  const search = query.query ? patientSearch(query.query) : undefined;
+
+  const sortable = {
+    ...rowColumns,
+    sortKey: patients.sortKey,
+    priority: priorityOn(day),
+    inexact: sql<boolean>`not (${search?.isExact ?? sql`true`})`,
+  };
+  const keys = [...(search ? (['inexact'] as const) : []), ...SORT_KEYS[query.sort ?? 'attention']];
+  const order = keys.map((key) => sortable[key]);
+  const last = query.after ? decodeCursor(cursorSchema, query.after) : undefined;
+  const afterLast = last && sql`${order} > ${keys.map((key) => last[key])}`;
+  const found = await tx
+    .select(sortable)
+    .from(patients)
+    .where(and(listed, query.only && filters[query.only], search?.matches, afterLast))
+    .orderBy(...order)
     .limit(PATIENT_PAGE_SIZE + 1);
 
   const rows = found.slice(0, PATIENT_PAGE_SIZE);
-  const today = await todayAt(tx, facilityId, now);
+  const { updating, ...counts } = await countEach(tx, listed, {
+    ...filters,
+    all: sql`true`,
+    updating: sql`${patients.summaryStale}`,
+  });
   return {
-    patients: rows.map((row) => toPatientRow(row, today)),
+    patients: rows.map((row) => toPatientRow(row, day)),
     next: found.length > rows.length ? encodeCursor(cursorSchema.parse(rows.at(-1))) : null,
+    counts,
+    updating,
+    newestUrgent: await newestUrgent(tx, listed),
   };
 }

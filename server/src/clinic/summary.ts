@@ -26,6 +26,7 @@ export function summarise({ sessions, reviewedCount, ...facts }: Facts, now: Dat
   return {
     lastSessionAt: inTimeOrder.at(-1)?.at ?? null,
     overdueFrom: firstDueDay === undefined ? NEVER : addDays(firstDueDay, OVERDUE_AFTER_DAYS),
+    lastResultPosition: sessions.findLastIndex(({ status }) => status === 'completed') + 1,
     attention,
     attentionRank: Math.min(otherwise, ...attention.map(({ kind }) => ATTENTION_KINDS.indexOf(kind))),
   };

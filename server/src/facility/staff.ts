@@ -1,7 +1,7 @@
 import type { Member } from '@ms-monitoring/core/api/facility';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Tx } from '../db/queries';
-import { enrolmentCodes, facilities, users } from '../db/schema';
+import { enrolmentCodes, facilities, patients, users } from '../db/schema';
 import { Refusal } from '../http/refusal';
 
 export async function listStaff(tx: Tx, facilityId: string): Promise<Member[]> {
@@ -32,6 +32,7 @@ export async function removeStaff(tx: Tx, facilityId: string, userId: string): P
     throw new Refusal('lastAdministrator');
   }
   await tx.update(users).set({ facilityId: null }).where(eq(users.id, leaver.id));
+  await tx.update(patients).set({ assigneeId: null }).where(eq(patients.assigneeId, leaver.id));
   // A spare invitation would let them back in.
   await revokeInvitations(tx, facilityId, leaver.email);
 }

@@ -44,17 +44,22 @@ export async function renamePatient(tx: Tx, userId: string, displayName: string)
 /** Fewer characters would match references by chance. */
 const MIN_REFERENCE_SEARCH = 3;
 
-/** Each word of the search is part of the name or initials, or starts the reference. Folded words hold no wildcard. */
-export function matchesSearch(table: { searchText: Column; reference: Column }, search = ''): SQL | undefined {
-  if (search === '') return undefined;
-  const folded = fold(search);
-  if (folded === '') return sql`false`;
-  return and(
-    ...[...new Set(folded.split(' '))].map((word) =>
-      or(
-        like(table.searchText, `%${word}%`),
-        word.length >= MIN_REFERENCE_SEARCH ? like(table.reference, `${word.toUpperCase()}%`) : undefined,
-      ),
-    ),
+/** What the app prints before a reference or a record number. */
+const PRINTED_LABEL = /(?<![\p{L}\p{N}])(r[eé]f(erence)?|record n(o|umber))[.:\s]+(?=[\p{L}\p{N}])/giu;
+
+/** Folded words hold no wildcard. */
+export const searchWords = (search: string): string[] => fold(search.replace(PRINTED_LABEL, ' ')).match(/\S+/g) ?? [];
+
+type Searchable = { searchText: Column; reference: Column };
+
+/** The word is part of the name or initials, or starts the reference. */
+export const matchesWord = (table: Searchable, word: string): SQL | undefined =>
+  or(
+    like(table.searchText, `%${word}%`),
+    word.length >= MIN_REFERENCE_SEARCH ? like(table.reference, `${word.toUpperCase()}%`) : undefined,
   );
+
+export function matchesSearch(table: Searchable, search = ''): SQL | undefined {
+  if (search === '') return undefined;
+  return and(...searchWords(search).map((word) => matchesWord(table, word))) ?? sql`false`;
 }

@@ -5,6 +5,7 @@ import { toConsent } from '../consent/records';
 import type { Tx } from '../db/queries';
 import { accessLog, consents, deviceRegistrations, patients } from '../db/schema';
 import { passkeysOf, toPasskey } from '../passkeys/stored';
+import { reviewsOf } from '../reviews/read';
 import { readSchedule } from '../schedule/schedule';
 import { allSessionsOf } from '../sessions/read';
 
@@ -29,6 +30,9 @@ export async function everythingAbout(tx: Tx, userId: string, now: Date): Promis
     user,
     facility,
     recordNumber: patient?.recordNumber ?? '',
+    assigneeId: patient?.assigneeId ?? null,
+    reviews: await reviewsOf(tx, userId),
+    testRequests: patient?.testRequests ?? [],
     consents: records.map(toConsent),
     schedule: await readSchedule(tx, userId),
     sessions: await allSessionsOf(tx, userId),

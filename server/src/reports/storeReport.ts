@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Tx } from '../db/queries';
 import { patients, reports } from '../db/schema';
 import { Refusal } from '../http/refusal';
+import { refreshReportMarks } from '../reviews/reportMarks';
 import { findEntry, isRepeatOf, lockForEntry, nextPosition } from './ledger';
 
 export async function storeReport(tx: Tx, report: Report, now: Date) {
@@ -19,5 +20,6 @@ export async function storeReport(tx: Tx, report: Report, now: Date) {
     .onConflictDoNothing({ target: reports.id });
   if (!rowCount) throw new Refusal('reportClash');
   await tx.update(patients).set({ reportCount: position }).where(eq(patients.userId, patientId));
+  await refreshReportMarks(tx, patientId);
   return { id, receivedAt };
 }

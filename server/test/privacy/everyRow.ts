@@ -31,6 +31,7 @@ export async function addBusyPatient(server, facility, clinician, name = 'Zoë S
   await patient.ok('newPasskeyOptions');
   await server.nobody.ok('requestCode', { body: { email: patient.email } });
   await clinician.ok('setRecordNumber', { params: { id: patient.id }, body: { recordNumber: 'REC-4711' } });
+  await clinician.ok('markReviewed', { params: { id: patient.id }, body: { cursor: '1', note: `About ${name}` } });
   const entries = [{ taskType: 'walk', everyDays: 3, paused: false }];
   await clinician.ok('putSchedule', { body: { patientId: patient.id, revision: 0, entries } });
   return patient;

@@ -1,5 +1,6 @@
 import type { AttentionMark } from '@ms-monitoring/core/api/clinic';
 import type { ScheduleSpell } from '@ms-monitoring/core/schedule';
+import type { ReportMark } from '@ms-monitoring/core/reports/marks';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
 import type { TestRequest } from '@ms-monitoring/core/testRequests';
 import { sql } from 'drizzle-orm';
@@ -72,7 +73,7 @@ export const patients = pgTable(
     lookAgainOn: date('look_again_on'),
 
     /** What the reports that await review say, and when the newest of them arrived. */
-    reportMarks: jsonb('report_marks').notNull().default([]),
+    reportMarks: jsonb('report_marks').$type<ReportMark[]>().notNull().default([]),
     reportedAt: instant('reported_at'),
 
     /** Set in the transaction that outdates the summary below, so a crash cannot lose it. */

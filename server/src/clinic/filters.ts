@@ -1,0 +1,52 @@
+import { SILENT_AFTER_DAYS, type PatientFilter } from '@ms-monitoring/core/api/clinic';
+import { addDays, dayIn, type Day } from '@ms-monitoring/core/calendar';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { eq, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { one, prepared, type Tx } from '../db/queries';
+import { facilities, patients } from '../db/schema';
+import { NEW_RESULTS_RANK } from './summary';
+
+export interface FacilityDay {
+  today: Day;
+  /** Someone last heard from before this instant is silent. */
+  silentBefore: Date;
+}
+
+const zoneOf = prepared((tx) =>
+  tx
+    .select({ timezone: facilities.timezone })
+    .from(facilities)
+    .where(eq(facilities.id, sql.placeholder('facilityId')))
+    .prepare('facilityZone'),
+);
+
+export async function dayAt(tx: Tx, facilityId: string, now: Date): Promise<FacilityDay> {
+  const { timezone } = one(await zoneOf(tx).execute({ facilityId }));
+  const today = dayIn(timezone, now);
+  return { today, silentBefore: fromZonedTime(`${addDays(today, 1 - SILENT_AFTER_DAYS)}T00:00:00`, timezone) };
+}
+
+const hasReported = sql`${patients.reportedAt} is not null`;
+const isMarked = lt(patients.attentionRank, NEW_RESULTS_RANK);
+export const needsAttention = sql`(${hasReported} or ${isMarked})`;
+export const isFollowUpDue = (today: Day): SQL => lte(patients.lookAgainOn, today);
+
+/** When the newest thing that is urgent and unreviewed arrived. */
+export const urgentAt = sql`greatest(${patients.reportedAt}, ${patients.markedAt})`;
+
+/** One definition serves a filter and its count. */
+export const filtersOn = ({ today, silentBefore }: FacilityDay, clinicianId: string) =>
+  ({
+    attention: needsAttention,
+    followUp: isFollowUpDue(today),
+    overdue: lte(patients.overdueFrom, today),
+    silent: sql`coalesce(${patients.lastSessionAt}, ${patients.firstConsentAt}) < ${silentBefore.toISOString()}`,
+    mine: eq(patients.assigneeId, clinicianId),
+  }) satisfies Record<PatientFilter, SQL>;
+
+/** Reports, then marks by their own rank, then follow-ups that are due, then everyone else. */
+export const priorityOn = ({ today }: FacilityDay) => sql<number>`case
+  when ${hasReported} then -1
+  when ${isMarked} then ${patients.attentionRank}
+  when ${isFollowUpDue(today)} then ${NEW_RESULTS_RANK}
+  else ${NEW_RESULTS_RANK + 1} end`;
