@@ -3,6 +3,7 @@ import swagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { DatabaseOccupied } from './db/engine';
 import { Api, OK } from './http/api';
 import { drainOnClose } from './http/drain';
 import { answerError, BODY_LIMIT_BYTES } from './http/errors';
@@ -32,7 +33,12 @@ async function apiRoutes(app: FastifyInstance, services: Services): Promise<void
 
   const api = new Api(app, services);
   api.handlePublic('health', async () => {
-    await services.db.direct((tx) => tx.execute(sql`select 1`));
+    await services.db
+      .direct((tx) => tx.execute(sql`select 1`))
+      .catch((error: unknown) => {
+        // A supervisor must not restart a server for being backed up.
+        if (!(error instanceof DatabaseOccupied)) throw error;
+      });
     return OK;
   });
   for (const addRoutes of SUBJECTS) addRoutes(api);

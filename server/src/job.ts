@@ -6,3 +6,8 @@ export interface Job {
   everyMs: number;
   run(services: Services): Promise<unknown>;
 }
+
+const JOB_WAIT_MS = 300_000;
+
+export const runJob = ({ run }: Job, services: Services): Promise<unknown> =>
+  run({ ...services, db: services.db.withPatience(JOB_WAIT_MS) });

@@ -1,10 +1,13 @@
 import type { AddressInfo } from 'node:net';
+import { setTimeout as wait } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { answerOperation } from './commands/operation';
 import { OPERATIONS } from './commands/operations';
 import { lockDataDir, type DataDirLock } from './db/dataDir/lock';
 import { openDatabase } from './db/open';
+import { GRACE_MS } from './http/drain';
+import { runJob } from './job';
 import { startJobs } from './jobs';
 import { codeOf } from './logging';
 import { OperatorError } from './operatorError';
@@ -58,13 +61,22 @@ export async function startServer(
     undo.push(() => db.close());
     const services = await createServices(settings, db);
     // Before the first request, in case the database has been put back to an earlier time.
-    await receiptsJob.run(services);
+    await runJob(receiptsJob, services);
     const app = await buildApp(services);
     undo.push(() => app.close());
     await extend?.(app, services);
     await listen(app, services);
-    undo.push(startJobs(services, app.log));
-    lock?.answerWith((message) => answerOperation(services, OPERATIONS, message));
+    const stopJobs = startJobs(services, app.log);
+    // Jobs and requests share one period of grace, after which closing the database breaks off what is left.
+    undo.push(() => Promise.all([app.close(), Promise.race([stopJobs(), wait(GRACE_MS, null, { ref: false })])]));
+    const stopping = new AbortController();
+    undo.push(async () => stopping.abort());
+    lock?.answerWith((message, { showProgress, signal }) =>
+      answerOperation(services, OPERATIONS, message, {
+        showProgress,
+        signal: AbortSignal.any([signal, stopping.signal]),
+      }),
+    );
 
     let closing: Promise<void> | undefined;
     return { services, close: () => (closing ??= undoAll()) };

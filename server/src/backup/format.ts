@@ -1,4 +1,5 @@
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createReadStream } from 'node:fs';
+import { writeFile, type FileHandle } from 'node:fs/promises';
 import { pipeline, promises as streams } from 'node:stream';
 import { createGunzip, createGzip } from 'node:zlib';
 import splitLines from 'split2';
@@ -22,13 +23,15 @@ export type Header = z.infer<typeof headerSchema>;
 
 const batchSchema = z.object({ table: z.string(), rows: z.array(z.unknown()) });
 export type Batch = z.infer<typeof batchSchema>;
+/** Each row is JSON already, on one line. */
+export type BatchAsText = { table: string; rows: string[] };
 
-export function writeBackup(path: string, header: Header, batches: AsyncIterable<Batch>): Promise<void> {
+export function writeBackup(file: FileHandle, header: Header, batches: AsyncIterable<BatchAsText>): Promise<void> {
   async function* lines() {
     yield `${JSON.stringify(header)}\n`;
-    for await (const batch of batches) yield `${JSON.stringify(batch)}\n`;
+    for await (const { table, rows } of batches) yield `{"table":${JSON.stringify(table)},"rows":[${rows.join()}]}\n`;
   }
-  return streams.pipeline(lines, createGzip(), createWriteStream(path, { mode: 0o600, flush: true }));
+  return streams.pipeline(lines, createGzip(), (gzipped) => writeFile(file, gzipped));
 }
 
 async function* linesOf<Line>(path: string, schema: z.ZodType<Line>, skipped: number): AsyncGenerator<Line> {

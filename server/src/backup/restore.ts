@@ -1,50 +1,25 @@
 import { existsSync } from 'node:fs';
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { lockDataDir } from '../db/dataDir/lock';
 import type { Database } from '../db/database';
-import { migrateDatabase } from '../db/migrate';
-import { openDatabase } from '../db/open';
+import { migrateUpTo, migrationsApplied, migrationsKnown } from '../db/migrate';
+import { openAndPrepare } from '../db/open';
 import type { Tx } from '../db/queries';
+import { holdsAccounts, markDataDir, markPostgres, removeMark } from '../db/restoreMark';
 import { facilities, sessions, tokens, users } from '../db/schema';
 import { OperatorError } from '../operatorError';
-import { MIGRATIONS_DIR } from '../paths';
 import { erasureJob, reconcileReceipts } from '../privacy/erasure';
 import { markerName, receiptsFolder } from '../privacy/receipts';
 import { createServices } from '../services';
 import type { Settings } from '../settings';
 import type { RowCounts } from './backUp';
 import { readBatches, readHeader, type Header } from './format';
-import { backedUpTables, migrationsApplied } from './tables';
+import { backedUpTables } from './tables';
 
-const JOURNAL = join('meta', '_journal.json');
-
-/** Rows go into the schema that they came from, and later migrations then run over them as in an upgrade. */
-async function openAsOfBackup(settings: Settings, { migrations }: Header): Promise<Database> {
-  const journal: { entries: unknown[] } = JSON.parse(await readFile(join(MIGRATIONS_DIR, JOURNAL), 'utf8'));
-  if (migrations > journal.entries.length) {
-    throw new OperatorError('This backup is from a later release. Restore it with that release or a newer one.');
-  }
-  const folder = await mkdtemp(join(tmpdir(), 'ms-migrations-'));
-  try {
-    await cp(MIGRATIONS_DIR, folder, { recursive: true });
-    await writeFile(
-      join(folder, JOURNAL),
-      JSON.stringify({ ...journal, entries: journal.entries.slice(0, migrations) }),
-    );
-    return await openDatabase(settings, folder);
-  } finally {
-    await rm(folder, { recursive: true });
-  }
-}
-
-async function assertNew(tx: Tx, header: Header, { DATABASE_URL, DATA_DIR }: Settings): Promise<void> {
-  const isEmpty = (await tx.$count(facilities)) + (await tx.$count(users)) === 0;
-  if (isEmpty && (await migrationsApplied(tx)) === header.migrations) return;
+function notNew({ DATABASE_URL, DATA_DIR }: Settings): OperatorError {
   const remedy = DATABASE_URL ? 'Set DATABASE_URL to a new one' : `Move ${join(DATA_DIR, 'database')} aside first`;
-  throw new OperatorError(`A restore needs a new database, and never overwrites one. ${remedy}.`);
+  return new OperatorError(`A restore needs a new database, and never overwrites one. ${remedy}.`);
 }
 
 async function loadRows(tx: Tx, path: string): Promise<void> {
@@ -58,19 +33,30 @@ async function loadRows(tx: Tx, path: string): Promise<void> {
   }
 }
 
-async function restoreInto(db: Database, settings: Settings, path: string, header: Header): Promise<RowCounts> {
-  await db.asSystem(async (tx) => {
-    await assertNew(tx, header, settings);
+/** Rows go into the schema that they came from, and later migrations then run over them as in an upgrade. */
+async function load(db: Database, settings: Settings, path: string, { migrations }: Header): Promise<void> {
+  if (await db.direct(holdsAccounts)) {
+    await db.direct((tx) => removeMark(tx, settings));
+    throw notNew(settings);
+  }
+  if (settings.DATABASE_URL) await db.direct(markPostgres);
+  await db.atLength(async (tx) => {
+    await migrateUpTo(tx, migrations);
+    if ((await migrationsApplied(tx)) > migrations) throw notNew(settings);
     await loadRows(tx, path);
+    await migrateUpTo(tx, migrationsKnown());
+    // Staff may have left a shared computer without its sign-out reaching the server.
+    await tx.delete(tokens).where(and(eq(tokens.slides, false), isNull(tokens.deletionId)));
   });
-  await migrateDatabase(db);
-  // Should this be cut short, the server does it again before it takes a request.
+  await db.direct((tx) => removeMark(tx, settings));
+}
+
+/** Should this be cut short, the server does it again before it takes a request. */
+async function applyReceipts(db: Database, settings: Settings): Promise<RowCounts> {
   const services = await createServices(settings, db);
   await db.asSystem((tx) => reconcileReceipts(services, tx));
   await erasureJob.run(services);
   return db.direct(async (tx) => {
-    // Staff may have signed out of a shared computer since the backup.
-    await tx.delete(tokens).where(and(eq(tokens.slides, false), isNull(tokens.deletionId)));
     await tx.execute(sql`analyze`);
     return {
       facilities: await tx.$count(facilities),
@@ -91,12 +77,16 @@ function assertReceiptsAreHere(settings: Settings, header: Header): void {
 
 export async function restore(settings: Settings, path: string, { withoutReceipts = false } = {}) {
   const header = await readHeader(path);
+  if (header.migrations > migrationsKnown()) {
+    throw new OperatorError('This backup is from a later release. Restore it with that release or a newer one.');
+  }
   if (!withoutReceipts) assertReceiptsAreHere(settings, header);
   const claim = settings.DATABASE_URL ? undefined : await lockDataDir(settings.DATA_DIR);
   if (claim && !('lock' in claim)) throw new OperatorError('A server is running on DATA_DIR. Stop it first.');
   try {
-    const db = await openAsOfBackup(settings, header);
-    const counts = await restoreInto(db, settings, path, header).finally(() => db.close());
+    if (claim) await markDataDir(settings);
+    const db = await openAndPrepare(settings, (empty) => load(empty, settings, path, header));
+    const counts = await applyReceipts(db.withPatience(null), settings).finally(() => db.close());
     return { createdAt: header.createdAt, counts };
   } finally {
     await claim?.lock.release();

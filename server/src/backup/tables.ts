@@ -1,5 +1,5 @@
 import { getTableName, sql } from 'drizzle-orm';
-import { one, type Tx } from '../db/queries';
+import type { Tx } from '../db/queries';
 import { passkeyChallenges, rateLimits, serverSecrets, signInCodes } from '../db/schema';
 
 /** Codes, challenges and limits last a day at most, and so does anything that the secret has hashed. */
@@ -15,9 +15,4 @@ export async function backedUpTables(tx: Tx): Promise<string[]> {
   const parentsOf = new Map(rows.map(({ name, parents }) => [name, parents.filter((parent) => parent !== name)]));
   const withParentsFirst = (name: string): string[] => [...(parentsOf.get(name) ?? []).flatMap(withParentsFirst), name];
   return [...new Set([...parentsOf.keys()].flatMap(withParentsFirst))].filter((name) => !LEFT_OUT.includes(name));
-}
-
-export async function migrationsApplied(tx: Tx): Promise<number> {
-  const { rows } = await tx.execute<{ count: number }>(sql`select count(*)::int from drizzle.__drizzle_migrations`);
-  return one(rows).count;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { lockDataDir } from '../db/dataDir/lock';
 import type { Asker } from '../db/dataDir/transport';
+import { DatabasePaused } from '../db/engine';
 import { openDatabase } from '../db/open';
 import { describeIssues } from '../http/validation';
 import { loggable } from '../logging';
@@ -15,13 +16,13 @@ import { readSettings } from '../settings';
 export interface Operation<Input extends z.ZodType = z.ZodType, Output = unknown> {
   name: string;
   input: Input;
-  run(services: Services, input: z.output<Input>): Promise<Output>;
+  run(services: Services, input: z.output<Input>, asker?: Asker): Promise<Output>;
 }
 
 export const defineOperation = <Input extends z.ZodType, Output>(
   name: string,
   input: Input,
-  run: (services: Services, input: z.output<Input>) => Promise<Output>,
+  run: Operation<Input, Output>['run'],
 ): Operation<Input, Output> => ({ name, input, run });
 
 function checked<Input extends z.ZodType>(schema: Input, input: unknown): z.output<Input> {
@@ -34,14 +35,22 @@ const messageSchema = z.object({ name: z.string(), input: z.unknown() });
 type Answer<Output> = { output: Output } | { error: string };
 
 /** The running server's side of `perform`. */
-export async function answerOperation(services: Services, operations: Operation[], message: string): Promise<string> {
+export async function answerOperation(
+  services: Services,
+  operations: Operation[],
+  message: string,
+  asker: Asker,
+): Promise<string> {
   try {
     const { name, input } = messageSchema.parse(JSON.parse(message));
     const operation = operations.find((known) => known.name === name);
     if (!operation) throw new OperatorError('The running server does not know this command. Restart it first.');
-    return JSON.stringify({ output: await operation.run(services, checked(operation.input, input)) });
+    return JSON.stringify({ output: await operation.run(services, checked(operation.input, input), asker) });
   } catch (error) {
-    const reason = error instanceof OperatorError ? error.message : `It failed: ${JSON.stringify(loggable(error))}`;
+    const reason =
+      error instanceof OperatorError || error instanceof DatabasePaused
+        ? error.message
+        : `It failed: ${JSON.stringify(loggable(error))}`;
     return JSON.stringify({ error: reason });
   }
 }
@@ -65,7 +74,7 @@ export async function perform<Input extends z.ZodType, Output>(
   try {
     const db = await openDatabase(settings);
     try {
-      return await operation.run(await createServices(settings, db), parsed);
+      return await operation.run(await createServices(settings, db), parsed, asker);
     } finally {
       await db.close();
     }

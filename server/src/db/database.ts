@@ -1,6 +1,7 @@
 import type { Role } from '@ms-monitoring/core/api/account';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { DatabaseOccupied, DatabaseUnreachable, WORK_WAIT_MS, type Engine } from './engine';
 import type { Tx } from './queries';
 
 /** Whom row-level security filters for. */
@@ -12,9 +13,8 @@ export interface Actor {
 
 type Work<Result> = (tx: Tx) => PromiseLike<Result>;
 
-export const CONNECTION_WAIT_MS = 10_000;
-
-export class DatabaseUnreachable extends Error {}
+/** Kept for each connection, with the queries that are prepared on it. */
+const handles = new WeakMap<pg.PoolClient, Tx>();
 
 const literal = (value: string | null) => (value === null ? 'null' : pg.escapeLiteral(value));
 
@@ -23,15 +23,14 @@ const literal = (value: string | null) => (value === null ? 'null' : pg.escapeLi
  * so work must use the `tx` that it is given and never start other work inside.
  */
 export class Database {
-  private readonly handles = new WeakMap<pg.PoolClient, Tx>();
-
   constructor(
-    private readonly pool: pg.Pool,
-    private readonly closeEngine?: () => Promise<void>,
-  ) {
-    // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
-    pool.on('error', () => {});
-    pool.on('connect', (client) => client.on('error', () => {}));
+    private readonly engine: Engine,
+    private readonly patienceMs: number | null = WORK_WAIT_MS,
+  ) {}
+
+  /** The same database, for work that may take longer than a request. With null it is never given up. */
+  withPatience(patienceMs: number | null): Database {
+    return new Database(this.engine, patienceMs);
   }
 
   /** A transaction under row-level security. */
@@ -46,23 +45,40 @@ export class Database {
     return this.transaction('begin', work);
   }
 
+  /** A system transaction that may take minutes. If it has the only connection, other work is refused at once. */
+  atLength<Result>(work: Work<Result>): Promise<Result> {
+    const { engine } = this;
+    return this.withPatience(null).asSystem(async (tx) => {
+      engine.isOccupied = engine.pool.options.max === 1;
+      try {
+        return await work(tx);
+      } finally {
+        engine.isOccupied = false;
+      }
+    });
+  }
+
   /** Sees every row, and each statement commits by itself. */
   async direct<Result>(work: (tx: Tx, client: pg.PoolClient) => PromiseLike<Result>): Promise<Result> {
-    const client = await this.pool.connect().catch((cause: unknown) => {
+    const { engine, patienceMs } = this;
+    engine.assertReady?.();
+    if (engine.isOccupied) throw new DatabaseOccupied('The database is being backed up.');
+    const client = await engine.pool.connect().catch((cause: unknown) => {
       throw new DatabaseUnreachable('No database connection', { cause });
     });
-    const tx = this.handles.get(client) ?? drizzle({ client });
-    this.handles.set(client, tx);
+    const tx = handles.get(client) ?? drizzle({ client });
+    handles.set(client, tx);
+    const deadline = patienceMs === null ? undefined : setTimeout(() => engine.abandon?.(client), patienceMs);
     try {
       return await work(tx, client);
     } finally {
+      clearTimeout(deadline);
       client.release();
     }
   }
 
-  async close(): Promise<void> {
-    await this.pool.end();
-    await this.closeEngine?.();
+  close(): Promise<void> {
+    return this.engine.close();
   }
 
   private transaction<Result>(begin: string, work: Work<Result>): Promise<Result> {

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
-/** Longer than the app waits for a reply, and shorter than the 30 s after which most supervisors kill. */
-const GRACE_MS = 20_000;
+/** As long as the app waits for a reply. */
+export const GRACE_MS = 15_000;
 
 /**
  * On closing, lets the requests under way finish and then cuts what is left. Node alone would wait for

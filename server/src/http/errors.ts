@@ -1,6 +1,6 @@
 import { ERROR_STATUS } from '@ms-monitoring/core/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseUnreachable } from '../db/database';
+import { DatabasePaused, DatabaseUnreachable } from '../db/engine';
 import { codeOf, loggable, rootCause } from '../logging';
 import { Refusal } from './refusal';
 
@@ -30,6 +30,9 @@ function isOutage(error: unknown): boolean {
 
 function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
+  if (error instanceof DatabasePaused) {
+    return new Refusal('unavailable', `${error.message} Try again shortly.`, { retryAfterS: 60 });
+  }
   const known = FRAMEWORK_REFUSALS[error.code];
   if (known) return new Refusal(...known);
   if (error.statusCode !== undefined && error.statusCode < 500) return new Refusal('badRequest');

@@ -11,7 +11,7 @@ export const FROM_SOURCE = ['--import', 'tsx', path('../../src/cli.ts')];
 export const BUILT = [path('../../../dist/server/cli.js')];
 
 /** Only `env` reaches the process, so no setting of the machine can point a test at real data. */
-const launch = (args: string[], env: Environment) =>
+export const launch = (args: string[], env: Environment) =>
   spawn(process.execPath, args, { cwd: path('../../..'), env: { PORT: '0', ...env }, stdio: 'pipe' });
 
 export async function runCli(args: string[], env: Environment, program = FROM_SOURCE) {

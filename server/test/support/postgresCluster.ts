@@ -1,11 +1,12 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { randomBytes } from 'node:crypto';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
+import pg from 'pg';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -71,13 +72,25 @@ export async function startPostgres(settings: Record<string, string> = {}) {
   }
 
   let halt = await launch();
+  const url = `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
   return {
-    url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+    url,
     /** Drops every connection, runs `whileDown`, and starts again on the same port. */
     async restart(whileDown?: () => Promise<unknown>) {
       await halt();
       await whileDown?.();
       halt = await launch();
+    },
+    /** Its processes stand still during `whileFrozen`, so connections stay open and nothing answers. */
+    async freeze(whileFrozen: () => Promise<unknown>) {
+      const main = parseInt(readFileSync(join(folder, 'data', 'postmaster.pid'), 'utf8'));
+      const client = new pg.Client(url);
+      await client.connect();
+      const { rows } = await client.query<{ pid: number }>('select pid from pg_stat_activity');
+      const signalAll = (signal: NodeJS.Signals) =>
+        [main, ...rows.map(({ pid }) => pid)].forEach((pid) => process.kill(pid, signal));
+      signalAll('SIGSTOP');
+      await whileFrozen().finally(() => (signalAll('SIGCONT'), client.end()));
     },
     async stop() {
       await halt();

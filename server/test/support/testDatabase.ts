@@ -7,6 +7,7 @@ import { PGlite } from '@electric-sql/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 import { databaseOn } from '../../src/db/embedded';
+import { migrateDatabase } from '../../src/db/migrate';
 import { openDatabase } from '../../src/db/open';
 import { MIGRATIONS_DIR } from '../../src/paths';
 import { readSettings } from '../../src/settings';
@@ -37,7 +38,8 @@ async function migratedImage() {
   const path = fileURLToPath(new URL(`../../../node_modules/.cache/test-database/${key}.tar`, import.meta.url));
   if (!existsSync(path)) {
     const pglite = await PGlite.create();
-    const db = await databaseOn(pglite);
+    const db = databaseOn(pglite);
+    await migrateDatabase(db);
     await pglite.exec('checkpoint');
     const image = await pglite.dumpDataDir('none');
     await db.close();
@@ -52,7 +54,7 @@ async function migratedImage() {
 /** A migrated database of the test's own: in memory, or on PostgreSQL under `npm run test:postgres`. */
 export async function openTestDatabase() {
   if (!POSTGRES_URL) {
-    const db = await databaseOn(await PGlite.create({ loadDataDir: await migratedImage() }));
+    const db = databaseOn(await PGlite.create({ loadDataDir: await migratedImage() }));
     return { db, url: undefined, discard: () => db.close() };
   }
   const { url, drop } = await createPostgresDatabase(POSTGRES_URL);

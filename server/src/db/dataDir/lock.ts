@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
 import { codeOf } from '../../logging';
 import { OperatorError } from '../../operatorError';
+import { assertRoom } from '../diskSpace';
 import { elect, PING, SERVING } from './election';
 import { answerAt, ask, type Answerer } from './transport';
 
@@ -44,6 +45,7 @@ export async function lockDataDir(dataDir: string): Promise<{ lock: DataDirLock 
     throw new OperatorError('The embedded database needs Linux, macOS or WSL. On Windows, set DATABASE_URL.');
   }
   const folder = await privateRunFolder(dataDir);
+  assertRoom(dataDir);
   const deadline = performance.now() + BUSY_WAIT_MS;
   for (; performance.now() < deadline; await wait(randomInt(50, 250))) {
     const ownSocket = join(folder, randomBytes(6).toString('hex'));
