@@ -4,7 +4,7 @@ import {
   answer,
   centreOfKey,
   keypad,
-  passIntro,
+  passLeadIn,
   prompt,
   rightDigit,
   runOut,
@@ -28,7 +28,6 @@ async function begin(page, server, patient) {
   await enter(page, server, patient);
   await expect(page.getByTestId('task-cognition')).toContainText('Overdue');
   await press(page, /^Cognition/);
-  await passIntro(page);
   await startRound(page);
 }
 
@@ -188,20 +187,29 @@ test('a 3 s stall and a changed wall clock change no score', async ({ page, serv
 test('leaving mid-test aborts', async ({ page, server, patient }) => {
   await begin(page, server, patient);
   await answer(page, 2);
-  await page.clock.resume();
   await page.goBack();
+  await press(page, 'Stop the test');
+  await page.clock.resume();
+  await expect(page).toHaveURL(/home$/);
   await expect.poll(() => latestOf(patient)).toMatchObject({ status: 'aborted', reason: 'leftScreen', results: [] });
 });
 
-test('the stop question takes no answers, and can be declined', async ({ page, server, patient }) => {
+test('the stop question stops the clock, hides the symbols and takes no answers', async ({ page, server, patient }) => {
   await begin(page, server, patient);
   await answer(page, 1);
   await press(page, 'Stop');
-  await page.clock.runFor(1000);
+  await expect(text(page, 'The clock has stopped')).toBeVisible();
+  await expect(page.locator('[aria-label^="Match: "], [aria-label^="leaf: "]')).toHaveCount(0);
+  await page.clock.runFor(9000);
+  await page.keyboard.press('1');
   await press(page, 'Keep going');
+  await passLeadIn(page);
+  await page.clock.fastForward(87_000);
   await answer(page, 1);
   await finishWithoutBaseline(page);
-  await expect.poll(() => latestOf(patient)).toMatchObject({ results: [{ correct: 2, errors: 0 }] });
+  await expect
+    .poll(() => latestOf(patient))
+    .toMatchObject({ flags: ['longPause', 'paused'], results: [{ correct: 2, errors: 0 }] });
 });
 
 for (const [awayMs, status, reason] of [

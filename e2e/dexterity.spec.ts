@@ -27,9 +27,6 @@ test('both hands are scored from two-finger touches, at true size, and compared 
   await enter(page, server, patient);
   await expect(page.getByTestId('task-dexterity')).toContainText('Overdue');
   await press(page, /^Dexterity/);
-  await expect(text(page, 'Pinch and drag')).toBeVisible();
-  await inspect(page, 'dexterity-intro');
-  await press(page, 'Next');
   await expect(button(page, 'Next')).toBeDisabled();
   await page.getByRole('radio', { name: 'Left' }).click();
   await inspect(page, 'dexterity-dominant-hand');
@@ -63,6 +60,9 @@ test('both hands are scored from two-finger touches, at true size, and compared 
   await untilTarget(page);
   await inspect(page, 'dexterity-round');
   await runOutHand(page);
+  await expect(text(page, 'Did you try with your right hand?')).toBeVisible();
+  await inspect(page, 'dexterity-no-touch');
+  await press(page, 'I tried, but could not');
   await expect(text(page, /^1 higher than last time/)).toBeVisible();
   await expect(text(page, /^5 lower than last time/)).toBeVisible();
   await inspect(page, 'dexterity-result');
@@ -108,7 +108,11 @@ test('check 7: dexterity taken offline goes from pending to synced, and the clin
 });
 
 for (const [name, interrupt, ending] of [
-  ['leaving', (page) => page.goBack(), { status: 'aborted', reason: 'leftScreen' }],
+  [
+    'leaving',
+    (page) => page.goBack().then(() => answerDialog(page, 'Stop the test')),
+    { status: 'aborted', reason: 'leftScreen' },
+  ],
   ['11 s away', (page) => awayFor(page, 11_000), { status: 'aborted', reason: 'inBackground' }],
   ['9 s away', (page) => awayFor(page, 9000), { status: 'invalid', reason: 'timedPartInterrupted' }],
 ]) {
@@ -169,4 +173,5 @@ test('a device without multi-touch is told so, and cannot start', async ({ page,
   await enter(page, server, patient, '/app/task/dexterity');
   await expect(text(page, 'cannot feel two fingers')).toBeVisible();
   await expect(button(page, 'Next')).toBeDisabled();
+  await inspect(page, 'dexterity-intro');
 });

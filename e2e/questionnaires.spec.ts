@@ -61,10 +61,14 @@ test('a mood draft survives a reload, and a high subtotal offers help', async ({
   await start(page);
   await fill(page, [3, 3, 3]);
   await press(page, 'Finish later');
-  await expect(text(page, 'carry on where you stopped')).toBeVisible();
-  await press(page, 'Retry');
-  await expect(text(page, 'You have answered 3 of 14')).toBeVisible();
+  await expect(text(page, 'Saved for later')).toBeVisible();
+  await inspect(page, 'mood-saved');
+  await press(page, 'Done');
+  await expect(page).toHaveURL(/home$/);
   await page.reload();
+  await text(page, '3 of 14 answered so far').scrollIntoViewIfNeeded();
+  await inspect(page, 'home-draft');
+  await press(page, /^Mood/);
   await press(page, 'Next');
   await expect(text(page, 'You have answered 3 of 14')).toBeVisible();
   await inspect(page, 'mood-resume');

@@ -33,13 +33,6 @@ export async function answer(page: Page, count: number, choose = rightDigit) {
   }
 }
 
-/** From the first intro step to the last. */
-export async function passIntro(page: Page) {
-  await press(page, 'Next');
-  await expect(text(page, 'Tap its number')).toBeVisible();
-  await press(page, 'Next');
-}
-
 /** A jump of the paused clock can come before the timer that it is meant to fire has been set, so it is repeated. */
 async function jumpUntil(page: Page, stepMs: number, isThere: () => Promise<void>) {
   await expect(async () => {
@@ -48,12 +41,16 @@ async function jumpUntil(page: Page, stepMs: number, isThere: () => Promise<void
   }).toPass({ timeout: 30_000 });
 }
 
+export async function passLeadIn(page: Page) {
+  await expect(text(page, 'Get ready')).toBeVisible();
+  await jumpUntil(page, 3000, () => expect(prompt(page)).toBeVisible({ timeout: 5000 }));
+}
+
 /** Presses Start and pauses the page's clock, which must be installed, at the first prompt. */
 export async function startRound(page: Page) {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await press(page, 'Start');
-  await expect(text(page, 'Get ready')).toBeVisible();
-  await jumpUntil(page, 3000, () => expect(prompt(page)).toBeVisible({ timeout: 5000 }));
+  await passLeadIn(page);
 }
 
 /** Lets the round's time run out, and leaves the clock running. */

@@ -1,4 +1,5 @@
-import type { OpenSession } from '@ms-monitoring/core/session/lifecycle';
+import { abortSession, type OpenSession } from '@ms-monitoring/core/session/lifecycle';
+import type { Session } from '@ms-monitoring/core/session/schema';
 import { idsOn, OPEN, recordName } from './storedRecord';
 import type { Vault } from './vault';
 
@@ -25,17 +26,23 @@ export class OpenSessions {
     await this.vault.write(name, open);
   }
 
+  /** Stores the ending that a running session gets if the app is closed from now on. */
+  keepEnding(session: Session): Promise<void> {
+    return this.vault.exclusive(OPEN, () => this.vault.write(recordName(OPEN, session.id), session));
+  }
+
   end(id: string): void {
     this.releases.get(id)?.();
     this.releases.delete(id);
   }
 
-  async abandoned(names: readonly string[]): Promise<OpenSession[]> {
-    const found: OpenSession[] = [];
+  /** The endings of sessions that were running when the app was closed. */
+  async abandoned(names: readonly string[]): Promise<Session[]> {
+    const found: Session[] = [];
     for (const id of idsOn(OPEN, names)) {
       const name = recordName(OPEN, id);
-      const open = (await this.vault.isHeld(name)) ? undefined : await this.vault.read<OpenSession>(name);
-      if (open) found.push(open);
+      const open = (await this.vault.isHeld(name)) ? undefined : await this.vault.read<OpenSession | Session>(name);
+      if (open) found.push(open.status === 'inProgress' ? abortSession(open, 'appClosed', open.startedAt) : open);
     }
     return found;
   }

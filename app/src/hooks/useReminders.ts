@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { z } from 'zod';
 import { useAuth } from '../contexts/AuthContext';
-import { usePatient } from '../contexts/PatientContext';
+import { usePatient, usePatientData } from '../contexts/PatientContext';
 import { defineSetting } from '../data/settings';
 import { deviceTimeZone } from '../utils/format';
 import { notifier, planKeeper } from '../services/reminders';
@@ -47,14 +47,15 @@ export function useReminderPlan(): void {
 /** Opens the intro of a tapped reminder's task. Use it above the stack: a screen's effects run before that is ready. */
 export function useReminderTaps(): void {
   const navigation = useNavigation();
+  const { openSessions } = usePatientData().store;
   useEffect(
     () =>
       notifier.watchTaps((taskType) => {
         // Opening a task would end the test that is running.
-        if (navigation.getState()?.routes.some(({ name }) => name === 'Task')) return;
-        navigation.navigate('Task', { taskType });
+        if (openSessions.anyRunning) return;
+        navigation.navigate('Task', { taskType }, { pop: true });
       }),
-    [navigation],
+    [navigation, openSessions],
   );
 }
 

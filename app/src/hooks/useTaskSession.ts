@@ -2,11 +2,11 @@ import type { ContextTag, UnableReason } from '@ms-monitoring/core/session/flags
 import type { Session } from '@ms-monitoring/core/session/schema';
 import type { TaskType } from '@ms-monitoring/core/tasks';
 import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
-import { usePatient } from '../contexts/PatientContext';
+import { usePatientData } from '../contexts/PatientContext';
 import { t } from '../locales/i18n';
 import { notify } from '../components/common/notify';
 import { beginRun, type WatchedRun } from '../components/task/taskRun';
+import { watchInView } from '../services/device/inView';
 
 export type SessionPhase<Task extends TaskType> =
   | { name: 'idle' | 'starting' | 'startFailed' }
@@ -15,7 +15,7 @@ export type SessionPhase<Task extends TaskType> =
 
 /** One session, from Start until it is on disk. */
 export function useTaskSession<Task extends TaskType>(taskType: Task) {
-  const { startSession, saveSession } = usePatient();
+  const { startSession, saveSession, store } = usePatientData();
   const [phase, setPhase] = useState<SessionPhase<Task>>({ name: 'idle' });
   const onScreen = useRef(true);
   const starting = useRef(false);
@@ -28,9 +28,9 @@ export function useTaskSession<Task extends TaskType>(taskType: Task) {
   const run = phase.name === 'running' ? phase.run : undefined;
   useEffect(() => {
     if (!run) return;
-    const subscription = AppState.addEventListener('change', (state) => run.setForeground(state === 'active'));
+    const stopWatching = watchInView(run.setForeground);
     return () => {
-      subscription.remove();
+      stopWatching();
       run.abort('leftScreen');
     };
   }, [run]);
@@ -54,7 +54,11 @@ export function useTaskSession<Task extends TaskType>(taskType: Task) {
     setPhase({ name: 'starting' });
     try {
       const open = await startSession(taskType, context);
-      const begun = beginRun({ ...open, taskType }, (session) => void save(session));
+      const begun = beginRun(
+        { ...open, taskType },
+        (session) => void save(session),
+        (session) => store.openSessions.keepEnding(session),
+      );
       if (unable) begun.abort(unable);
       else if (!onScreen.current) begun.abort('leftScreen');
       else setPhase({ name: 'running', run: begun });

@@ -19,7 +19,7 @@ export interface KeyPress {
   input: CognitionConditions['input'];
 }
 
-export type RoundEvent = { type: 'shown'; atMs: number } | ({ type: 'press' } & KeyPress);
+export type RoundEvent = { type: 'shown' | 'paused' | 'resumed'; atMs: number } | ({ type: 'press' } & KeyPress);
 
 export interface Answer extends Pick<KeyPress, 'digit' | 'input'> {
   correct: boolean;
@@ -27,7 +27,7 @@ export interface Answer extends Pick<KeyPress, 'digit' | 'input'> {
   responseMs: number;
 }
 
-/** One run of prompts: the practice, the test or the baseline. Elapsed times leave out stalls. */
+/** One run of prompts: the practice, the test or the baseline. Elapsed times leave out stalls and pauses. */
 export interface Round {
   plan: RoundPlan;
   promptIndex: number;
@@ -36,6 +36,7 @@ export interface Round {
   /** Null from an answer until the next prompt is on the screen. */
   shownAtMs: number | null;
   stalledMs: number;
+  pausedAtMs: number | null;
   /** The latest touch of the key that gave the last answer, bounces included. */
   lastTouchElapsedMs: number;
 }
@@ -47,6 +48,7 @@ export const startRound = (plan: RoundPlan): Round => ({
   startedAtMs: null,
   shownAtMs: null,
   stalledMs: 0,
+  pausedAtMs: null,
   lastTouchElapsedMs: 0,
 });
 
@@ -90,5 +92,19 @@ function press(round: Round, { digit, atMs, input }: KeyPress): Round {
   };
 }
 
-export const advanceRound = (round: Round, event: RoundEvent): Round =>
-  event.type === 'shown' ? show(round, event.atMs) : press(round, event);
+function resume(round: Round, pausedMs: number): Round {
+  const { shownAtMs, stalledMs } = round;
+  return {
+    ...round,
+    pausedAtMs: null,
+    stalledMs: stalledMs + pausedMs,
+    shownAtMs: shownAtMs === null ? null : shownAtMs + pausedMs,
+  };
+}
+
+export function advanceRound(round: Round, event: RoundEvent): Round {
+  if (round.pausedAtMs !== null) return event.type === 'resumed' ? resume(round, event.atMs - round.pausedAtMs) : round;
+  if (event.type === 'press') return press(round, event);
+  if (event.type === 'shown') return show(round, event.atMs);
+  return event.type === 'paused' && round.startedAtMs !== null ? { ...round, pausedAtMs: event.atMs } : round;
+}

@@ -13,7 +13,12 @@ export const dexterity = defineTask({
   conditionsSchema: dexterityConditionsSchema,
   resultSchema: dexterityResultSchema,
   maxRows: HANDS.length,
-  flags: { handSkipped: behaviourNote, noMultiTouch: technicalFault },
+  flags: {
+    handSkipped: behaviourNote,
+    noMultiTouch: technicalFault,
+    noTouch: behaviourNote,
+    handCarriedOver: behaviourNote,
+  },
   series: { dominant: 'dominant hand', nonDominant: 'non-dominant hand' },
   measures: {
     pinches: {

@@ -50,7 +50,8 @@ export interface Round {
   fingerLagsMs: number[];
   attempts: number;
   drops: number;
-  feltTwoFingers: boolean;
+  /** The most touches that the screen has felt at once. */
+  mostFingers: number;
 }
 
 export function startRound({ durationMs }: RoundPlan, firstTargetShownMs: number): Round {
@@ -65,15 +66,12 @@ export function startRound({ durationMs }: RoundPlan, firstTargetShownMs: number
     fingerLagsMs: [],
     attempts: 0,
     drops: 0,
-    feltTwoFingers: false,
+    mostFingers: 0,
   };
 }
 
-/** Call it for every frame and touch. Time spent waiting for a frozen screen is given back to the patient. */
-export function noteAlive(round: Round, atMs: number): Round {
+function giveBack(round: Round, atMs: number, lostMs: number): Round {
   'worklet';
-  const waitMs = atMs - round.lastAliveMs;
-  const lostMs = waitMs > FROZEN_FROM_MS && round.lastAliveMs < round.deadlineMs ? waitMs : 0;
   return {
     ...round,
     lastAliveMs: Math.max(atMs, round.lastAliveMs),
@@ -81,6 +79,13 @@ export function noteAlive(round: Round, atMs: number): Round {
     deadlineMs: round.deadlineMs + lostMs,
     targetShownMs: round.targetShownMs + lostMs,
   };
+}
+
+/** Call it for every frame and touch. Time spent waiting for a frozen screen is given back to the patient. */
+export function noteAlive(round: Round, atMs: number): Round {
+  'worklet';
+  const waitMs = atMs - round.lastAliveMs;
+  return giveBack(round, atMs, waitMs > FROZEN_FROM_MS && round.lastAliveMs < round.deadlineMs ? waitMs : 0);
 }
 
 /** The two fingers that hold the target, if any do. */
@@ -93,6 +98,18 @@ export function gripOf({ fingers }: Round): [Finger, Finger] | null {
 function isAttempting({ fingers }: Round): boolean {
   'worklet';
   return fingers.filter(({ role }) => role === 'closing' || role === 'holding').length >= 2;
+}
+
+/** An attempt that is cut short from outside counts neither as a try nor as a drop. */
+function cancelTouches(round: Round): Round {
+  'worklet';
+  return { ...round, fingers: [], attempts: round.attempts - (isAttempting(round) ? 1 : 0) };
+}
+
+/** Takes the place of `noteAlive` while the clock is stopped. */
+export function notePaused(round: Round, atMs: number): Round {
+  'worklet';
+  return giveBack(cancelTouches(round), atMs, Math.max(0, atMs - round.lastAliveMs));
 }
 
 function letGo(round: Round): Round {
@@ -155,14 +172,12 @@ export function applyTouches({ trials }: RoundPlan, previous: Round, { atMs, tou
 
   const before = roundAt(previous, atMs);
   // On web a cancel also follows the last lift, when there is nothing left to take away.
-  if (cancelled && before.fingers.some(({ liftedMs }) => liftedMs === null)) {
-    return { ...before, fingers: [], attempts: before.attempts - (isAttempting(before) ? 1 : 0) };
-  }
+  if (cancelled && before.fingers.some(({ liftedMs }) => liftedMs === null)) return cancelTouches(before);
 
   const moved = {
     ...before,
     fingers: followFingers(before.fingers, touches, trial.target, atMs),
-    feltTwoFingers: before.feltTwoFingers || touches.length >= 2,
+    mostFingers: Math.max(before.mostFingers, touches.length),
   };
   const round = isAttempting(moved) && !isAttempting(before) ? { ...moved, attempts: moved.attempts + 1 } : moved;
 

@@ -1,14 +1,16 @@
 import { z } from 'zod';
+import { SIDES, untestableSchema } from '../task/sides';
+
+export { SIDES, type Side } from '../task/sides';
 
 export const HAND_DURATION_S = 30;
 export const HANDS = ['dominant', 'nonDominant'] as const;
 export type Hand = (typeof HANDS)[number];
-export const SIDES = ['right', 'left'] as const;
-export type Side = (typeof SIDES)[number];
 
 export const dexterityConditionsSchema = z.object({
   dominantHand: z.enum(SIDES),
   pointsPerMm: z.number().positive().max(30),
+  untestable: untestableSchema.optional(),
 });
 export type DexterityConditions = z.infer<typeof dexterityConditionsSchema>;
 

@@ -1,9 +1,7 @@
-import type { Flag } from '../session/flags';
-import type { Outcome } from '../session/lifecycle';
 import type { RowOf } from '../session/schema';
 import { mean, median } from '../statistics';
 import { NEXT_TARGET_AFTER_MS, roundAt, type Round, type RoundPlan } from './round';
-import { HAND_DURATION_S, HANDS, type DexterityConditions, type Hand, type Side } from './schema';
+import { HAND_DURATION_S, type Hand, type Side } from './schema';
 import { seededTrials } from './trials';
 
 export const PRACTICE_TARGETS = 3;
@@ -35,21 +33,4 @@ export function scoreHand(hand: Hand, round: Round): RowOf<'dexterity'> {
     ...(pinchTimesMs.length > 0 && { meanMs: Math.max(1, Math.round(mean(pinchTimesMs))) }),
     ...(fingerLagsMs.length > 0 && { medianFingerLagMs: Math.round(median(fingerLagsMs)) }),
   };
-}
-
-/** A skipped hand has no round. */
-export type HandRounds = Partial<Record<Hand, Round>>;
-
-export function dexterityOutcome(
-  conditions: DexterityConditions,
-  rounds: HandRounds,
-  practice: Round | null,
-): Outcome<'dexterity'> {
-  const results = HANDS.flatMap((hand) => (rounds[hand] ? [scoreHand(hand, rounds[hand])] : []));
-  const flags: Flag[] = results.length < HANDS.length ? ['handSkipped'] : [];
-  // A screen that feels one touch at a time must not pass for a hand that cannot pinch.
-  if (![practice, ...Object.values(rounds)].some((round) => round?.feltTwoFingers)) {
-    return { conditions, results: [], flags: [...flags, 'noMultiTouch'] };
-  }
-  return { conditions, results, flags };
 }

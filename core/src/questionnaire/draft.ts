@@ -22,6 +22,11 @@ export const isDraftUsable = (draft: Draft, instrument: Instrument, nowMs: numbe
 export const gapsIn = (answers: DraftAnswers): number[] =>
   answers.flatMap((answer, index) => (answer === null ? [index] : []));
 
+export const progressOf = (answers: DraftAnswers) => ({
+  answered: answers.length - gapsIn(answers).length,
+  total: answers.length,
+});
+
 /** Null until every item is answered. */
 export function questionnaireOutcome(instrument: Instrument, draft: DraftAnswers): Outcome<QuestionnaireTask> | null {
   const answers = draft.filter((answer) => answer !== null);

@@ -1,10 +1,11 @@
-import { technicalFault, technicalNote, type FlagRule } from '../task/flagRule';
+import { behaviourNote, technicalFault, technicalNote, type FlagRule } from '../task/flagRule';
 import { TASK_TYPES, TASKS, type TaskFlag } from '../tasks';
 
 /** Flags that any task can get. A task's own are in its definition. */
 const COMMON_FLAGS = {
   briefInterruption: technicalNote,
   timedPartInterrupted: technicalFault,
+  paused: behaviourNote,
   datedInFuture: technicalNote,
 };
 
@@ -22,11 +23,22 @@ export const isInvalidating = (flag: Flag): boolean => FLAGS[flag].effect === 'i
 export const UNABLE_REASONS = ['tooTired', 'unsafe', 'unwell', 'inPain', 'noSuitablePlace', 'otherReason'] as const;
 export type UnableReason = (typeof UNABLE_REASONS)[number];
 
-export const ABORT_REASONS = ['leftScreen', 'inBackground', 'appClosed', 'stopped', ...UNABLE_REASONS] as const;
+/** Both sides were skipped, which also means that the patient was unable. */
+const NO_SIDE_REASONS = ['neitherHand', 'neitherEye'] as const;
+
+export const ABORT_REASONS = [
+  'leftScreen',
+  'inBackground',
+  'appClosed',
+  'stopped',
+  'finishLater',
+  ...UNABLE_REASONS,
+  ...NO_SIDE_REASONS,
+] as const;
 export type AbortReason = (typeof ABORT_REASONS)[number];
 
-export const isUnableReason = (reason: string | null): reason is UnableReason =>
-  UNABLE_REASONS.some((unable) => unable === reason);
+const UNABLE = new Set<string | null>([...UNABLE_REASONS, ...NO_SIDE_REASONS]);
+export const isUnableReason = (reason: string | null): boolean => UNABLE.has(reason);
 
 export const CONTEXT_TAGS = ['heat', 'infection', 'poorSleep', 'steroids', 'newMedication', 'helped'] as const;
 export type ContextTag = (typeof CONTEXT_TAGS)[number];

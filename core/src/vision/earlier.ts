@@ -1,9 +1,8 @@
 import { z } from 'zod';
+import { mayCarryOver } from '../session/carryOver';
 import { isSessionOf, type Session } from '../session/schema';
 import type { VisionPlan } from './run';
 import { CHARTS, finishedChartSchema, isSameChart, type FinishedChart } from './schema';
-
-const CARRY_OVER_MS = 60 * 60 * 1000;
 
 export const keptChartSchema = finishedChartSchema.extend({ finishedAtMs: z.number() });
 export type KeptChart = z.infer<typeof keptChartSchema>;
@@ -30,12 +29,9 @@ export function chartsToCarry(
   screen: Pick<VisionPlan, 'pointsPerMm' | 'linesShown'>,
   nowMs: number,
 ): KeptChart[] {
-  const endsMs = completedTests(sessions).map((session) => Date.parse(session.endedAt));
   return kept.filter(
     ({ finishedAtMs, pointsPerMm, linesShown }) =>
-      finishedAtMs <= nowMs &&
-      nowMs - finishedAtMs <= CARRY_OVER_MS &&
-      !endsMs.some((endMs) => endMs >= finishedAtMs && endMs <= nowMs) &&
+      mayCarryOver(finishedAtMs, completedTests(sessions), nowMs) &&
       pointsPerMm === screen.pointsPerMm &&
       linesShown === screen.linesShown,
   );

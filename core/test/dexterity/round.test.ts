@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { BOARD_MM, distanceMm } from '../../src/dexterity/geometry';
-import { applyTouches, noteAlive, startRound, type TouchFrame } from '../../src/dexterity/round';
+import { dexterityOutcome, finishHand, handToCarry } from '../../src/dexterity/outcome';
+import { applyTouches, noteAlive, notePaused, startRound, type TouchFrame } from '../../src/dexterity/round';
 import { sceneAt } from '../../src/dexterity/scene';
 import { dexterityResultSchema } from '../../src/dexterity/schema';
-import { dexterityOutcome, scoreHand, timedPlan } from '../../src/dexterity/scoring';
+import { scoreHand, timedPlan } from '../../src/dexterity/scoring';
 import { seededTrials } from '../../src/dexterity/trials';
+import { syntheticSession } from '../../src/synthetic/session';
 
 const trial = { target: { x: 0, y: 0 }, goal: { x: 0, y: 35 } };
 const plan = { trials: [trial, trial], durationMs: 30_000 };
@@ -101,18 +103,56 @@ describe('the scene', () => {
 
 describe('the outcome', () => {
   const conditions = { dominantHand: 'left', pointsPerMm: 6 } as const;
+  const gripped = finishHand('nonDominant', play(...GRIPPED));
 
   test('has no row for a skipped hand, and says so', () => {
-    const { results, flags } = dexterityOutcome(conditions, { nonDominant: play(...GRIPPED) }, null);
+    const { results, flags } = dexterityOutcome(conditions, [gripped], null);
     expect(results).toMatchObject([{ hand: 'nonDominant', pinches: 0 }]);
     expect(flags).toEqual(['handSkipped']);
   });
 
   test('has no score when the screen never felt two fingers, in practice either', () => {
-    const rounds = { dominant: play(at(100, [20, 0])), nonDominant: play() };
+    const rounds = (['dominant', 'nonDominant'] as const).map((hand) => finishHand(hand, play(at(100, [20, 0]))));
     expect(dexterityOutcome(conditions, rounds, play())).toMatchObject({ results: [], flags: ['noMultiTouch'] });
     expect(dexterityOutcome(conditions, rounds, play(...GRIPPED)).flags).toEqual([]);
   });
+
+  test('does not flag a hand that can never be tested', () => {
+    expect(dexterityOutcome({ ...conditions, untestable: ['left'] }, [gripped], null).flags).toEqual([]);
+  });
+
+  test('flags a 0 from a hand that never touched the screen', () => {
+    const outcome = dexterityOutcome(conditions, [gripped, finishHand('dominant', play())], null);
+    expect(outcome).toMatchObject({ flags: ['noTouch'], results: [{ hand: 'dominant', pinches: 0 }, {}] });
+  });
+
+  test.each([
+    ['within the hour', 59, {}, [], true],
+    ['after the hour', 61, {}, [], false],
+    ['when the clock went back', -1, {}, [], false],
+    ['at another scale', 5, { pointsPerMm: 7 }, [], false],
+    ['with another dominant hand', 5, { dominantHand: 'right' }, [], false],
+    ['once a hand is left out for good', 5, { untestable: ['left'] }, [], false],
+    ['after an aborted retry', 5, {}, ['aborted'], true],
+    ['once a completed test has used it', 5, {}, ['completed'], false],
+  ])('whether a finished hand carries over %s', (_, minutes, change, statuses, carries) => {
+    const kept = { ...gripped, flags: ['paused' as const], conditions, finishedAtMs: 0 };
+    const since = statuses.map((status) => syntheticSession('dexterity', { status, endedAt: '1970-01-01T00:02:00Z' }));
+    expect(handToCarry(kept, since, { ...conditions, ...change }, minutes * 60_000)).toEqual(
+      carries ? { ...gripped, flags: ['paused', 'handCarriedOver'] } : null,
+    );
+  });
+});
+
+test('a pause takes no time, and the pinch that it cuts short is neither a try nor a drop', () => {
+  let round = noteAlive(play(...GRIPPED), 200);
+  for (let atMs = 216; atMs <= 8200; atMs += 16) round = notePaused(round, atMs);
+  round = [pair(8300, 20), pair(8400, 6), pair(8500, 6, 35)].reduce(
+    (so, frame) => applyTouches(plan, so, frame),
+    round,
+  );
+  expect(round.deadlineMs).toBe(38_000);
+  expect(scoreHand('dominant', round)).toMatchObject({ pinches: 1, attempts: 1, drops: 0, meanMs: 500 });
 });
 
 test('every goal is 35 mm from its target, both fit the board, and the directions balance', () => {

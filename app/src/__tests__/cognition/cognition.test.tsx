@@ -37,8 +37,6 @@ async function answer(count, digit = rightDigit) {
 
 async function openReadyStep(sessions) {
   const { savedSessions } = await renderScreen(CognitionScreen, { sessions });
-  await pressButton('Next');
-  await pressButton('Next');
   return async () => {
     await untilText('Done');
     return savedSessions('cognition').at(-1);
@@ -61,6 +59,8 @@ async function runOut() {
 
 test('practice comes first, and shows the right number after a mistake', async () => {
   await openReadyStep([]);
+  await pressButton('Next');
+  await pressButton('Next');
   expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
   await pressButton('Practise first');
   const digit = rightDigit();

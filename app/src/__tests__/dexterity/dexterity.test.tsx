@@ -38,7 +38,6 @@ test('both hands are scored from gesture events, dominant first, and saved', asy
     sessions: [syntheticSession('dexterity', { score: [3, 3] })],
     settings: [measuredScreen(), [DOMINANT_HAND, 'left']],
   });
-  await pressButton('Next');
   await pressButton('Start');
   await takeHand('left', 5);
   await takeHand('right', 2);

@@ -23,7 +23,7 @@ async function start() {
 
 async function begin(Screen, seed = {}) {
   const view = await renderScreen(Screen, seed);
-  await pressButton('Next');
+  if (!seed.sessions) await pressButton('Next');
   await start();
   return { ...view, draft: (kind) => view.data.store.settings.all()[`${kind}Draft`] };
 }
@@ -75,7 +75,7 @@ describe('an interrupted questionnaire', () => {
     await setAppState('background');
     jest.setSystemTime(Date.now() + awayMs);
     await setAppState('active');
-    await pressButton('Retry');
+    await pressButton(awayMs < 24 * HOUR_MS ? 'Carry on now' : 'Retry');
     return view;
   }
 

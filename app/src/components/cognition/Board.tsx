@@ -22,11 +22,9 @@ interface BoardProps {
 export function Board({ title, onBack, action, top, children, live }: BoardProps) {
   const keypad = useRef<View>(null);
   const { style, ...input } = useKeypadInput(keypad, live.press);
-  // A dialog's touches bubble up through here, and must not count as the keys behind it.
-  const shieldedAction = <View onTouchStart={(event) => event.stopPropagation()}>{action}</View>;
   return (
     <View {...input} collapsable={false} style={[styles.screen, style]}>
-      <Page fixed title={title} onBack={onBack} action={shieldedAction} maxWidth={BOARD_WIDTH}>
+      <Page fixed title={title} onBack={onBack} action={action} maxWidth={BOARD_WIDTH}>
         <View style={styles.board}>
           <View style={styles.display}>
             {top}

@@ -1,9 +1,8 @@
 import { planCognition } from '@ms-monitoring/core/cognition/plan';
 import type { Round } from '@ms-monitoring/core/cognition/round';
 import { scoreCognition } from '@ms-monitoring/core/cognition/score';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useForeground } from '../../hooks/useForeground';
 import type { Run } from '../task/taskRun';
 import { ActionButton } from '../common/ActionButton';
 import { IconButton } from '../common/IconButton';
@@ -19,23 +18,24 @@ export function CognitionTest({ run }: { run: Run<'cognition'> }) {
   const plan = useMemo(() => planCognition(run.seed), [run.seed]);
   const [test, setTest] = useState<Round>();
   const [inBaseline, setInBaseline] = useState(false);
+  const onDisk = useRef(Promise.resolve(false));
 
-  // The system may close an app that is out of view, so a final score is saved at once, without its baseline.
-  const inForeground = useForeground();
-  useEffect(() => {
-    if (test && !inForeground) run.finish(scoreCognition(test));
-  }, [run, test, inForeground]);
+  // The next page calls the score final, so it shows only once that is on disk.
+  async function afterTest(round: Round) {
+    if (await onDisk.current) setTest(round);
+    else run.finish(scoreCognition(round));
+  }
 
   if (!test) {
     return (
       <TimedRound
         key="test"
+        run={run}
         plan={plan.test}
         symbols={plan.key}
-        exit={<StopButton onStop={() => run.abort('stopped')} />}
-        onTimed={run.timePart}
-        onTimeUp={(round) => run.keep(scoreCognition(round))}
-        onOver={setTest}
+        exit={<StopButton />}
+        onTimeUp={(round) => (onDisk.current = run.keep(scoreCognition(round)))}
+        onOver={afterTest}
       />
     );
   }
@@ -45,6 +45,7 @@ export function CognitionTest({ run }: { run: Run<'cognition'> }) {
     return (
       <TimedRound
         key="baseline"
+        run={run}
         plan={plan.baseline}
         exit={<IconButton icon="play-skip-forward-outline" {...skip} />}
         onTimeUp={(baseline) => run.keep(scoreCognition(test, baseline))}

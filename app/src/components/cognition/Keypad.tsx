@@ -26,6 +26,7 @@ const Key = memo(function Key({ digit, pressed, onActivate }: KeyProps) {
           role: 'button',
           accessibilityActions: ACTIVATE,
           onAccessibilityAction: () => onActivate(digit),
+          onAccessibilityTap: () => onActivate(digit),
         })}
         style={[styles.key, pressed && styles.pressed]}
       >

@@ -1,7 +1,6 @@
 import type { SymbolKey } from '@ms-monitoring/core/cognition/plan';
 import { deadlineOf, type Round, type RoundPlan } from '@ms-monitoring/core/cognition/round';
-import type { Span } from '@ms-monitoring/core/session/interruption';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/metrics';
@@ -10,41 +9,37 @@ import { useTimedPart } from '../../hooks/useTimedPart';
 import { AppText } from '../common/AppText';
 import { CountdownRing } from '../task/CountdownRing';
 import { RoundEnd } from '../task/RoundEnd';
+import type { Run } from '../task/taskRun';
+import { LEAD_IN_S, useRoundClock } from '../task/useRoundClock';
 import { Board } from './Board';
 import { KeyStrip } from './KeyStrip';
 import { LivePrompt } from './LivePrompt';
 import { LiveRound, useRoundPart } from './liveRound';
 
-const LEAD_IN_S = 3;
-
 interface TimedRoundProps {
+  run: Run<'cognition'>;
   plan: RoundPlan;
   /** Absent in the baseline, which shows digits. */
   symbols?: SymbolKey;
   exit: ReactNode;
-  /** Told of the timed span, and then of any time added to it for a stall. */
-  onTimed?: (span: Span) => void;
   /** Called at the deadline, and again if an earlier touch arrives late. */
-  onTimeUp?: (round: Round) => void;
+  onTimeUp: (round: Round) => void;
   onOver: (round: Round) => void;
 }
 
-export function TimedRound({ plan, symbols, exit, onTimed, onTimeUp, onOver }: TimedRoundProps) {
+export function TimedRound({ run, plan, symbols, exit, onTimeUp, onOver }: TimedRoundProps) {
   const { t } = useTranslation();
-  const [leadInEndsMs] = useState(() => performance.now() + LEAD_IN_S * 1000);
-  const [started, setStarted] = useState(false);
-  useDeadline(leadInEndsMs, () => setStarted(true));
-
   const [live] = useState(() => new LiveRound(plan));
   const deadlineMs = useRoundPart(live, deadlineOf);
   const [reachedMs, setReachedMs] = useState<number>();
-  useDeadline(deadlineMs, () => setReachedMs(deadlineMs ?? undefined));
   const timeUp = reachedMs === deadlineMs;
-
-  useTimedPart(deadlineMs, plan.durationMs, onTimed);
+  const { started, going, leadInEndsMs } = useRoundClock(run, timeUp);
+  useLayoutEffect(() => live.feed({ type: going ? 'resumed' : 'paused', atMs: performance.now() }), [live, going]);
+  useDeadline(going ? deadlineMs : null, () => setReachedMs(deadlineMs ?? undefined));
+  useTimedPart(deadlineMs, plan.durationMs, run.timePart);
 
   const ended = useRoundPart(live, (round) => (timeUp ? round : undefined));
-  const reportTimeUp = useEffectEvent((round: Round) => onTimeUp?.(round));
+  const reportTimeUp = useEffectEvent(onTimeUp);
   useEffect(() => {
     if (ended) reportTimeUp(ended);
   }, [ended]);
@@ -56,7 +51,7 @@ export function TimedRound({ plan, symbols, exit, onTimed, onTimeUp, onOver }: T
       live={live}
       top={
         symbols ? (
-          <KeyStrip symbols={symbols} blank={!started} />
+          <KeyStrip symbols={symbols} blank={!going} />
         ) : (
           <AppText tone="muted" centred>
             {t('cognition.baselineHint')}
@@ -64,14 +59,14 @@ export function TimedRound({ plan, symbols, exit, onTimed, onTimeUp, onOver }: T
         )
       }
     >
-      {!started && (
+      {leadInEndsMs !== null && (
         <>
           <CountdownRing deadlineMs={leadInEndsMs} totalS={LEAD_IN_S} size={96} />
           <AppText variant="heading">{t('cognition.getReady')}</AppText>
         </>
       )}
-      {started && <LivePrompt live={live} symbols={symbols} hidden={timeUp} />}
-      {deadlineMs !== null && !timeUp && (
+      {started && <LivePrompt live={live} symbols={symbols} hidden={timeUp || !going} />}
+      {deadlineMs !== null && going && !timeUp && (
         <View style={styles.clock}>
           <CountdownRing deadlineMs={deadlineMs} totalS={plan.durationMs / 1000} size={TOUCH_TARGET} />
         </View>

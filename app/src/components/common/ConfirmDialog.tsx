@@ -1,7 +1,9 @@
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
+import { noteOwnDialog } from '../../services/device/inView';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { SwitcherCover } from './SwitcherCover';
@@ -16,11 +18,19 @@ export interface Question {
   defaultsToNo?: boolean;
 }
 
-export function ConfirmDialog({ question, onAnswer }: { question: Question; onAnswer: (confirmed: boolean) => void }) {
+interface ConfirmDialogProps {
+  question: Question;
+  onAnswer: (confirmed: boolean) => void;
+  /** Stands between the message and the buttons. */
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({ question, onAnswer, children }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive, defaultsToNo } = question;
   const confirmKind = destructive ? 'destructive' : defaultsToNo ? 'secondary' : 'main';
+  useLayoutEffect(noteOwnDialog, []);
   return (
     <Modal transparent aria-label={title} onRequestClose={() => onAnswer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
@@ -29,6 +39,7 @@ export function ConfirmDialog({ question, onAnswer }: { question: Question; onAn
             {title}
           </AppText>
           <AppText>{message}</AppText>
+          {children}
           <ActionButton
             kind={defaultsToNo ? 'main' : 'secondary'}
             label={cancelLabel}

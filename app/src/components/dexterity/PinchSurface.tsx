@@ -15,13 +15,22 @@ interface PinchSurfaceProps {
   pointsPerMm: number;
   /** The cues to put into words. */
   cues: readonly Cue[];
+  /** Stops the clock, hides the target and ignores touches. */
+  paused?: boolean;
   /** Called as the first target shows, when the count, cue or second changes, and once when the round is over. */
   onProgress: (scene: Scene, round: Round) => void;
 }
 
-function LiveRound({ plan, pointsPerMm, cues, onProgress, area }: PinchSurfaceProps & { area: LayoutRectangle }) {
+function LiveRound({
+  plan,
+  pointsPerMm,
+  cues,
+  paused = false,
+  onProgress,
+  area,
+}: PinchSurfaceProps & { area: LayoutRectangle }) {
   const { t } = useTranslation();
-  const { gesture, scene, report } = usePinchRound(plan, { ...area, pointsPerMm });
+  const { gesture, scene, report } = usePinchRound(plan, { ...area, pointsPerMm }, paused);
   const cue = cues.find((wanted) => wanted === report?.scene.cue);
   const pinches = report?.scene.pinches ?? 0;
 
@@ -37,13 +46,13 @@ function LiveRound({ plan, pointsPerMm, cues, onProgress, area }: PinchSurfacePr
     <GestureDetector gesture={gesture} touchAction="none">
       <View collapsable={false} accessible role="img" aria-label={t('dexterity.board')} style={styles.surface}>
         <View style={styles.cue}>
-          {cue && (
+          {cue && !paused && (
             <AppText variant="strong" centred maxFontSizeMultiplier={1.5}>
               {t(`dexterity.cues.${cue}`)}
             </AppText>
           )}
         </View>
-        <PinchBoard scene={scene} pointsPerMm={pointsPerMm} />
+        {!paused && <PinchBoard scene={scene} pointsPerMm={pointsPerMm} />}
       </View>
     </GestureDetector>
   );

@@ -19,11 +19,11 @@ export function RoundPage({ title, exit, gauge, children }: RoundPageProps) {
   return (
     <Page fixed>
       <Row gap="tight" style={styles.header}>
-        {exit}
+        <View style={styles.corner}>{exit}</View>
         <AppText variant="heading" level={1} centred numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
           {title}
         </AppText>
-        <View style={styles.gauge}>{gauge}</View>
+        <View style={styles.corner}>{gauge}</View>
       </Row>
       {children}
     </Page>
@@ -33,5 +33,5 @@ export function RoundPage({ title, exit, gauge, children }: RoundPageProps) {
 const styles = StyleSheet.create({
   header: { height: ROUND_HEADER_PT, paddingHorizontal: SPACE.tight },
   title: { flex: 1 },
-  gauge: { minWidth: TOUCH_TARGET },
+  corner: { minWidth: TOUCH_TARGET },
 });

@@ -3,6 +3,7 @@ import { t } from '../../locales/i18n';
 import { formatNumber } from '../../utils/format';
 import { FactsCard } from '../history/FactsCard';
 import type { Fact } from '../history/sessionFacts';
+import { untestableFacts } from '../sides/untestableFacts';
 import type { TaskRecord } from '../task/taskRecord';
 
 function Details({ session }: { session: SessionOf<'dexterity'> }) {
@@ -24,6 +25,9 @@ export const dexterity: TaskRecord<'dexterity'> = {
   icon: 'hand-left-outline',
   minutes: 3,
   loadScreen: async () => (await import('../../screens/tasks/DexterityScreen')).DexterityScreen,
-  conditionFacts: ({ dominantHand }) => [[t('history.session.dominantHand'), t(`profile.sides.${dominantHand}`)]],
+  conditionFacts: ({ dominantHand, untestable }) => [
+    [t('history.session.dominantHand'), t(`profile.sides.${dominantHand}`)],
+    ...untestableFacts('hand', untestable),
+  ],
   Details,
 };

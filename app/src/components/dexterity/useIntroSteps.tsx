@@ -22,6 +22,7 @@ export function useIntroSteps(hasMultiTouch: boolean): IntroStep[] {
     title: t('dexterity.howTitle'),
     subtitle: t('dexterity.howSubtitle'),
     ready: hasMultiTouch,
+    firstTimeOnly: true,
     content: (
       <>
         {!hasMultiTouch && (

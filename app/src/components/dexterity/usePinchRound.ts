@@ -1,7 +1,14 @@
 import { BOARD_MM } from '@ms-monitoring/core/dexterity/geometry';
-import { applyTouches, noteAlive, startRound, type Round, type RoundPlan } from '@ms-monitoring/core/dexterity/round';
+import {
+  applyTouches,
+  noteAlive,
+  notePaused,
+  startRound,
+  type Round,
+  type RoundPlan,
+} from '@ms-monitoring/core/dexterity/round';
 import { sceneAt, type Scene } from '@ms-monitoring/core/dexterity/scene';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { Gesture, type TouchData } from 'react-native-gesture-handler';
 import { useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -18,24 +25,32 @@ export interface Surface {
  * Runs one round on the UI thread, from the first frame drawn: touches are scored and the scene is updated there.
  * React hears only of what it shows, so however late it renders, no score changes.
  */
-export function usePinchRound(plan: RoundPlan, { width, height, pointsPerMm }: Surface) {
+export function usePinchRound(plan: RoundPlan, { width, height, pointsPerMm }: Surface, isPaused: boolean) {
   const round = useSharedValue<Round | null>(null);
   const scene = useSharedValue<Scene | null>(null);
   const [report, setReport] = useState<{ scene: Scene; round: Round } | null>(null);
+  const paused = useSharedValue(isPaused);
+  useLayoutEffect(() => paused.set(isPaused), [paused, isPaused]);
 
   const draw = useCallback(() => {
     'worklet';
     const previous = scene.get();
     if (previous?.over) return;
     const nowMs = performance.now();
-    const latest = noteAlive(round.get() ?? startRound(plan, nowMs), nowMs);
+    const before = round.get();
+    if (paused.get()) {
+      if (before) round.set(notePaused(before, nowMs));
+      scene.set(null);
+      return;
+    }
+    const latest = noteAlive(before ?? startRound(plan, nowMs), nowMs);
     const next = sceneAt(plan, latest, nowMs);
     round.set(latest);
     scene.set(next);
     const unchanged =
       next.cue === previous?.cue && next.pinches === previous.pinches && next.secondsLeft === previous.secondsLeft;
     if (next.over || !unchanged) scheduleOnRN(setReport, { scene: next, round: latest });
-  }, [plan, round, scene]);
+  }, [plan, round, scene, paused]);
   useFrameCallback(draw);
 
   const gesture = useMemo(() => {
@@ -44,7 +59,7 @@ export function usePinchRound(plan: RoundPlan, { width, height, pointsPerMm }: S
     const feel = (down: TouchData[], cancelled: boolean) => {
       'worklet';
       const latest = round.get();
-      if (!latest) return;
+      if (!latest || paused.get()) return;
       const touches = down.map(({ id, x, y }) => ({ id, x: (x - left) / pointsPerMm, y: (y - top) / pointsPerMm }));
       const atMs = touchTimeMs();
       round.set(applyTouches(plan, noteAlive(latest, atMs), { atMs, touches, cancelled }));
@@ -70,7 +85,7 @@ export function usePinchRound(plan: RoundPlan, { width, height, pointsPerMm }: S
         'worklet';
         feel([], true);
       });
-  }, [plan, round, width, height, pointsPerMm]);
+  }, [plan, round, paused, width, height, pointsPerMm]);
 
   return { gesture, scene, report };
 }

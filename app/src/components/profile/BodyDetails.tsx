@@ -11,6 +11,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { FailureText } from '../common/FailureText';
 import { PickOne } from '../common/Pills';
+import { UntestableCard } from '../sides/UntestableCard';
 
 export function BodyDetails() {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function BodyDetails() {
         <ActionButton kind="secondary" label={t('profile.saveHeight')} onPress={saveHeight.mutate} />
       </Card>
       <AppText tone="muted">{t('profile.detailsNote')}</AppText>
+      <UntestableCard />
       {dialog}
     </>
   );

@@ -12,14 +12,14 @@ export function MoodSupport({ response }: { response: QuestionnaireResponse }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { consent, account } = usePatient();
-  const shared = consent.sharing && account.facility !== null;
+  const audience = account.facility ? (consent.sharing ? 'marked' : 'notSeen') : 'notLinked';
   return (
     <>
       {suggestsHelp(response) && (
         <Notice icon="heart-outline" title={t('questionnaire.supportTitle')} message={t('questionnaire.support')}>
           <CallButton to="team" />
           <CallButton to="emergency" />
-          <AppText variant="strong">{shared ? t('questionnaire.marked') : t('questionnaire.notSeen')}</AppText>
+          <AppText variant="strong">{t(`questionnaire.${audience}`)}</AppText>
         </Notice>
       )}
       <Notice icon="time-outline" message={t('questionnaire.notLive')}>

@@ -1,42 +1,46 @@
-import { BUILT_IN_INSTRUMENTS } from '@ms-monitoring/core/questionnaire/builtIn';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import { KIND_OF_TASK, type QuestionnaireTask } from '@ms-monitoring/core/questionnaire/schema';
+import { isUnableReason } from '@ms-monitoring/core/session/flags';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePatient } from '../../contexts/PatientContext';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { TaskFrame } from '../task/TaskFrame';
+import { DraftKeptPage } from './DraftKeptPage';
 import { MoodSupport } from './MoodSupport';
 import { QuestionnaireForm } from './QuestionnaireForm';
 import { ResumeNotice } from './ResumeNotice';
 import { ScaleNote } from './ScaleNote';
 import { SourceNote } from './SourceNote';
 import { useDraft } from './useDraft';
+import { useInstrument } from './useInstrument';
 
 export function Questionnaire({ taskType }: { taskType: QuestionnaireTask }) {
   const { t } = useTranslation();
   const kind = KIND_OF_TASK[taskType];
-  const { instruments } = usePatient();
-  const current = instruments.find((each) => each.kind === kind) ?? BUILT_IN_INSTRUMENTS[kind];
+  const current = useInstrument(kind);
   // Fixed from Start, so that a download cannot change the questions halfway.
   const [started, setStarted] = useState<Instrument>();
   const instrument = started ?? current;
   const draft = useDraft(instrument);
+  const instructions = (
+    <Card title={instrument.name}>
+      <AppText>{instrument.instructions}</AppText>
+      <SourceNote instrument={instrument} />
+    </Card>
+  );
 
   return (
     <TaskFrame
       taskType={taskType}
+      keepsDraft
       steps={[
         {
           title: t(`questionnaire.about.${kind}`),
           subtitle: t('questionnaire.count', { count: instrument.items.length }),
-          content: (
-            <Card title={instrument.name}>
-              <AppText>{instrument.instructions}</AppText>
-              <SourceNote instrument={instrument} />
-            </Card>
-          ),
+          content: instructions,
+          firstTimeOnly: true,
+          recap: instructions,
         },
       ]}
       conditions={[
@@ -48,7 +52,10 @@ export function Questionnaire({ taskType }: { taskType: QuestionnaireTask }) {
       test={(run) => (
         <QuestionnaireForm title={t(`tasks.${taskType}`)} onStart={setStarted} {...{ instrument, draft, run }} />
       )}
-      attemptAdvice={() => draft.answers && t('questionnaire.stoppedAdvice')}
+      attemptPage={({ reason }, actions) =>
+        draft.answers &&
+        !isUnableReason(reason) && <DraftKeptPage title={t(`tasks.${taskType}`)} answers={draft.answers} {...actions} />
+      }
       resultLead={({ results: [response] }) => kind === 'mood' && response && <MoodSupport response={response} />}
       resultDetails={() => <ScaleNote instrument={instrument} onShown={draft.clear} />}
     />

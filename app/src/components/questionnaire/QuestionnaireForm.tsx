@@ -1,6 +1,7 @@
 import { gapsIn, questionnaireOutcome, type DraftAnswers } from '@ms-monitoring/core/questionnaire/draft';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import type { QuestionnaireTask } from '@ms-monitoring/core/questionnaire/schema';
+import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +31,7 @@ interface QuestionnaireFormProps {
 
 export function QuestionnaireForm({ title, instrument, draft, run, onStart }: QuestionnaireFormProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { items, instructions } = instrument;
   const lastIndex = items.length - 1;
   const { control, setValue, getValues } = useForm<{ answers: DraftAnswers }>({
@@ -59,13 +61,19 @@ export function QuestionnaireForm({ title, instrument, draft, run, onStart }: Qu
     setIndex(target);
     setFillingGaps(toFillGaps);
   }
+  function finishLater() {
+    run.abort('finishLater');
+    // With no answer kept there is nothing to say.
+    if (!draft.answers) navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+  }
+
   const next = () => setIndex(fillingGaps ? (gaps.find((gap) => gap > index) ?? lastIndex) : index + 1);
 
   return (
     <Page
       key={index}
       title={t('common.labelled', { label: title, value: t('questionnaire.position', position) })}
-      action={<IconButton icon="close" label={t('questionnaire.finishLater')} onPress={() => run.abort('stopped')} />}
+      action={<IconButton icon="close" label={t('questionnaire.finishLater')} onPress={finishLater} />}
       footer={
         <Row wrap>
           <ActionButton

@@ -1,4 +1,4 @@
-import { gapsIn, type DraftAnswers } from '@ms-monitoring/core/questionnaire/draft';
+import { progressOf, type DraftAnswers } from '@ms-monitoring/core/questionnaire/draft';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../hooks/useConfirm';
 import { notify } from '../common/notify';
@@ -8,7 +8,6 @@ import { Notice } from '../common/Notice';
 export function ResumeNotice({ answers, onClear }: { answers: DraftAnswers; onClear: () => Promise<void> }) {
   const { t } = useTranslation();
   const { confirm, dialog } = useConfirm();
-  const total = answers.length;
 
   async function clear() {
     const confirmed = await confirm({
@@ -21,10 +20,7 @@ export function ResumeNotice({ answers, onClear }: { answers: DraftAnswers; onCl
   }
 
   return (
-    <Notice
-      icon="bookmark-outline"
-      message={t('questionnaire.resume', { answered: total - gapsIn(answers).length, total })}
-    >
+    <Notice icon="bookmark-outline" message={t('questionnaire.resume', progressOf(answers))}>
       <ActionButton kind="secondary" label={t('questionnaire.startAfresh')} onPress={clear} />
       {dialog}
     </Notice>

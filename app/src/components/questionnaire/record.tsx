@@ -7,6 +7,7 @@ import { formatNumber } from '../../utils/format';
 import { FactsCard } from '../history/FactsCard';
 import type { Fact } from '../history/sessionFacts';
 import type { TaskRecord } from '../task/taskRecord';
+import { DraftNote } from './DraftNote';
 
 /** A licensed instrument's wording is not repeated here: its answers go by number. */
 function answerFacts({ conditions, results: [response] }: SessionOf<QuestionnaireTask>): Fact[] {
@@ -30,6 +31,7 @@ const questionnaire = {
   Details: ({ session }: { session: SessionOf<QuestionnaireTask> }) => (
     <FactsCard stacked title={t('history.session.answers')} facts={answerFacts(session)} />
   ),
+  Note: DraftNote,
 };
 
 export const fatigueQ: TaskRecord<'fatigueQ'> = { ...questionnaire, icon: 'battery-half-outline', minutes: 6 };

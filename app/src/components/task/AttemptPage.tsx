@@ -38,7 +38,12 @@ export function AttemptPage({ session, advice, onRetry, onDone }: AttemptPagePro
       }
     >
       <EmptyState icon={unable ? 'heart-outline' : 'refresh-outline'} title={unable ? t('result.unableTitle') : title}>
-        <AppText centred>{unable ? t('result.unableLater') : session.reason && reasonText(session.reason)}</AppText>
+        {session.reason && (
+          <AppText variant={unable ? 'strong' : 'body'} centred>
+            {reasonText(session.reason)}
+          </AppText>
+        )}
+        {unable && <AppText centred>{t('result.unableLater')}</AppText>}
         {advice && <AppText centred>{advice}</AppText>}
         <AppText tone="muted" centred>
           {t('result.attemptKept')}

@@ -1,4 +1,5 @@
 import { CONTEXT_TAGS, type ContextTag } from '@ms-monitoring/core/session/flags';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -15,9 +16,11 @@ interface ReadyStepProps {
   conditions: Condition[];
   context: ContextTag[];
   onContext: (context: ContextTag[]) => void;
+  /** Links, which stand under the conditions. */
+  children: ReactNode;
 }
 
-export function ReadyStep({ conditions, context, onContext }: ReadyStepProps) {
+export function ReadyStep({ conditions, context, onContext, children }: ReadyStepProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -26,6 +29,7 @@ export function ReadyStep({ conditions, context, onContext }: ReadyStepProps) {
           <IconLine key={condition.text} {...condition} />
         ))}
       </Card>
+      {children}
       <Card title={t('task.contextTitle')}>
         <AppText tone="muted">{t('task.contextHint')}</AppText>
         <PickMany

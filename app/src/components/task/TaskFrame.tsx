@@ -1,72 +1,58 @@
-import type { ContextTag } from '@ms-monitoring/core/session/flags';
 import { isSessionOf, type SessionOf } from '@ms-monitoring/core/session/schema';
-import { TASK_TYPES, type TaskType } from '@ms-monitoring/core/tasks';
+import type { TaskType } from '@ms-monitoring/core/tasks';
 import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { usePatient } from '../../contexts/PatientContext';
-import { defineSetting } from '../../data/settings';
-import { useSetting } from '../../hooks/useSetting';
 import { useTaskSession } from '../../hooks/useTaskSession';
 import type { Run } from './taskRun';
-import { ActionButton } from '../common/ActionButton';
 import { Page } from '../common/Page';
-import { ProblemText } from '../common/ProblemText';
 import { LoadingCards } from '../common/States';
 import { AttemptPage } from './AttemptPage';
-import { ReadyStep, type Condition } from './ReadyStep';
+import { BeforeStart, type Preparation } from './BeforeStart';
 import { ResultPage } from './ResultPage';
+import { RunningTest } from './RunningTest';
 import { SaveFailedPage } from './SaveFailedPage';
-import { TaskIntro, type IntroStep } from './TaskIntro';
-import { UnablePage } from './UnablePage';
+import type { IntroStep } from './TaskIntro';
+import { useIntro } from './useIntro';
 
-const PRACTISED = defineSetting('practised', z.array(z.enum(TASK_TYPES)), []);
+export type { Practice } from './BeforeStart';
 
-export interface Practice {
-  onDone: () => void;
-  onLeave: () => void;
-}
-
-interface TaskFrameProps<Task extends TaskType> {
+interface TaskFrameProps<Task extends TaskType> extends Preparation {
   taskType: Task;
   /** Keep their number fixed while mounted. The frame adds the last step, with Start. */
   steps: IntroStep[];
-  conditions: Condition[];
-  /** The task's own content on the last step. */
-  readyExtra?: ReactNode;
-  /** False disables Start. */
-  canStart?: boolean;
-  /** Draws a whole page. Practice comes before Start and is never stored. */
-  practice?: (practice: Practice) => ReactNode;
+  /** Leaving loses nothing, so Back does not ask. */
+  keepsDraft?: boolean;
   /** Draws a whole page, afresh for each attempt. */
   test: (run: Run<Task>) => ReactNode;
   resultLead?: (session: SessionOf<Task>) => ReactNode;
   resultDetails?: (session: SessionOf<Task>) => ReactNode;
   attemptAdvice?: (session: SessionOf<Task>) => string | undefined;
+  /** Replaces the page that follows an attempt without a score, if it returns one. */
+  attemptPage?: (session: SessionOf<Task>, actions: { onRetry: () => void; onDone: () => void }) => ReactNode;
 }
 
 /** What every task shares: intro, practice, the session's life, and its result. */
 export function TaskFrame<Task extends TaskType>(props: TaskFrameProps<Task>) {
-  const { taskType, steps, practice } = props;
+  const { taskType } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { phase, start, save, reset } = useTaskSession(taskType);
-  const [view, setView] = useState<'intro' | 'practice' | 'unable'>('intro');
-  const [stepIndex, setStepIndex] = useState(0);
-  const [context, setContext] = useState<ContextTag[]>([]);
-  const [practised, savePractised] = useSetting(PRACTISED);
-  const [practisedNow, setPractisedNow] = useState(false);
-  const takenBefore = usePatient().scheduleFacts.lastCompleted[taskType] !== undefined;
+  const intro = useIntro(taskType, props.steps);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const title = t(`tasks.${taskType}`);
-  const startProblem = phase.name === 'startFailed' ? t('task.startFailed') : undefined;
   const goHome = () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
-  const showIntro = () => setView('intro');
 
-  if (phase.name === 'running') return <Fragment key="test">{props.test(phase.run)}</Fragment>;
+  if (phase.name === 'running') {
+    const test = props.test(phase.run);
+    return props.keepsDraft ? (
+      <Fragment key="test">{test}</Fragment>
+    ) : (
+      <RunningTest run={phase.run}>{test}</RunningTest>
+    );
+  }
   if (phase.name === 'saveFailed') return <SaveFailedPage title={title} onRetry={() => save(phase.session)} />;
   if (phase.name === 'saving') {
     return (
@@ -85,65 +71,20 @@ export function TaskFrame<Task extends TaskType>(props: TaskFrameProps<Task>) {
         onDone={goHome}
       />
     ) : (
-      <AttemptPage session={session} advice={props.attemptAdvice?.(session)} onRetry={reset} onDone={goHome} />
+      props.attemptPage?.(session, { onRetry: reset, onDone: goHome }) || (
+        <AttemptPage session={session} advice={props.attemptAdvice?.(session)} onRetry={reset} onDone={goHome} />
+      )
     );
   }
-  if (view === 'unable') {
-    return (
-      <UnablePage title={title} problem={startProblem} onBack={showIntro} onSave={(reason) => start(context, reason)} />
-    );
-  }
-  if (view === 'practice' && practice) {
-    const onDone = () => {
-      setPractisedNow(true);
-      // If this is not stored, the only cost is one more practice.
-      savePractised([...new Set([...practised, taskType])]).catch(() => undefined);
-      showIntro();
-    };
-    return <Fragment key="practice">{practice({ onDone, onLeave: showIntro })}</Fragment>;
-  }
-
-  const mustPractise = practice && !(takenBefore || practisedNow || practised.includes(taskType));
-  const readyStep = {
-    title: t('task.readyTitle'),
-    content: (
-      <>
-        {props.readyExtra}
-        <ReadyStep conditions={props.conditions} context={context} onContext={setContext} />
-      </>
-    ),
-  };
-  const blocked = props.canStart === false;
   return (
-    <TaskIntro
-      key={stepIndex}
+    <BeforeStart
+      {...props}
       title={title}
-      steps={[...steps, readyStep]}
-      index={stepIndex}
-      onIndex={setStepIndex}
+      intro={intro}
+      starting={phase.name === 'starting'}
+      problem={phase.name === 'startFailed' ? t('task.startFailed') : undefined}
+      onStart={start}
       onLeave={goHome}
-      onUnable={() => setView('unable')}
-      lastActions={
-        <>
-          {startProblem && <ProblemText>{startProblem}</ProblemText>}
-          {!mustPractise && (
-            <ActionButton
-              label={t('task.start')}
-              disabled={blocked}
-              busy={phase.name === 'starting'}
-              onPress={() => start(context)}
-            />
-          )}
-          {practice && (
-            <ActionButton
-              kind={mustPractise ? 'main' : 'quiet'}
-              label={mustPractise ? t('task.practiseFirst') : t('task.practise')}
-              disabled={blocked}
-              onPress={() => setView('practice')}
-            />
-          )}
-        </>
-      }
     />
   );
 }

@@ -16,7 +16,14 @@ export interface IntroStep {
   nextLabel?: string;
   /** Runs on Next. Returning false stays on the step; a rejection is shown. */
   onNext?: () => boolean | void | Promise<boolean | void>;
+  /** A returning patient skips this step, unless it is not ready. Its `onNext` then runs at Start. */
+  firstTimeOnly?: boolean;
+  /** What stands for a skipped step on the Ready page, such as a warning or a remembered choice. */
+  recap?: ReactNode;
 }
+
+/** Runs a page's `onNext`, and then the action unless that refused. */
+export type Proceed = (action: () => unknown) => Promise<void>;
 
 interface TaskIntroProps {
   title: string;
@@ -26,7 +33,7 @@ interface TaskIntroProps {
   onLeave: () => void;
   onUnable: () => void;
   /** Replaces Next on the last step. */
-  lastActions: ReactNode;
+  lastActions: (proceed: Proceed) => ReactNode;
 }
 
 export function TaskIntro({ title, steps, index, onIndex, onLeave, onUnable, lastActions }: TaskIntroProps) {
@@ -37,16 +44,16 @@ export function TaskIntro({ title, steps, index, onIndex, onLeave, onUnable, las
   if (!step) return null;
   const isLast = index === steps.length - 1;
 
-  async function next() {
+  const proceed: Proceed = async (action) => {
     setBusy(true);
     try {
-      if ((await step?.onNext?.()) !== false) onIndex(index + 1);
+      if ((await step.onNext?.()) !== false) action();
     } catch (error) {
       setProblem(errorText(error));
     } finally {
       setBusy(false);
     }
-  }
+  };
 
   return (
     <Page
@@ -56,24 +63,26 @@ export function TaskIntro({ title, steps, index, onIndex, onLeave, onUnable, las
         <>
           {problem && <ProblemText>{problem}</ProblemText>}
           {isLast ? (
-            lastActions
+            lastActions(proceed)
           ) : (
             <ActionButton
               label={step.nextLabel ?? t('common.next')}
               disabled={step.ready === false}
               busy={busy}
-              onPress={next}
+              onPress={() => proceed(() => onIndex(index + 1))}
             />
           )}
           {index === 0 && <ActionButton kind="quiet" label={t('task.unable')} onPress={onUnable} />}
         </>
       }
     >
-      <ProgressTrack
-        value={index + 1}
-        total={steps.length}
-        label={t('common.stepOf', { step: index + 1, total: steps.length })}
-      />
+      {steps.length > 1 && (
+        <ProgressTrack
+          value={index + 1}
+          total={steps.length}
+          label={t('common.stepOf', { step: index + 1, total: steps.length })}
+        />
+      )}
       <StepHeading title={step.title} subtitle={step.subtitle} />
       {step.content}
     </Page>

@@ -43,7 +43,7 @@ export function VisionTest({ run, scale, mode, carried }: VisionTestProps) {
   });
   useEffect(() => onChartOver(), [chart]);
 
-  const stop = <StopButton onStop={() => run.abort('stopped')} />;
+  const stop = <StopButton />;
   return (
     <Surface>
       {state.reading && (

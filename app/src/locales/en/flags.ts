@@ -2,8 +2,9 @@ import type { AbortReason, ContextTag, Flag } from '@ms-monitoring/core/session/
 
 // Patients and clinicians both read these, so they address neither.
 export const flags = {
-  briefInterruption: 'The app was left for a moment.',
-  timedPartInterrupted: 'The app was out of view for 2 seconds or more of a timed part.',
+  briefInterruption: 'The test was interrupted for a moment.',
+  timedPartInterrupted: 'A timed part was interrupted for 2 seconds or more.',
+  paused: 'The clock was stopped for a short pause.',
   datedInFuture: "The phone's clock was ahead, so the date may be wrong.",
 
   noMotionData: 'The phone reported no movement data.',
@@ -13,6 +14,8 @@ export const flags = {
   longRest: 'The walk included 15 seconds or more of rest.',
 
   handSkipped: 'One hand was not tested.',
+  noTouch: 'A hand was tried, but the screen felt no touch from it.',
+  handCarriedOver: 'One hand was tested in an earlier attempt, within the same hour.',
   noMultiTouch: 'The screen did not report two fingers at once.',
 
   scoreTooHigh: 'The score was above 110, which this test cannot accept.',
@@ -30,12 +33,15 @@ export const reasons = {
   inBackground: 'The app was out of view for more than 10 seconds.',
   appClosed: 'The app was closed during the test.',
   stopped: 'The test was stopped early.',
+  finishLater: 'Put aside to finish later.',
   tooTired: 'Too tired',
   unsafe: 'Not safe today',
   unwell: 'Unwell, or symptoms are worse',
   inPain: 'In pain',
   noSuitablePlace: 'No suitable place',
   otherReason: 'Another reason',
+  neitherHand: 'Unable to use either hand',
+  neitherEye: 'Unable to use either eye',
 } as const satisfies Record<AbortReason, string>;
 
 export const contextTags = {

@@ -62,5 +62,6 @@ export const help = {
   mood: 'If you feel low or worried, they want to know that too.',
   callTeam: 'Care team: {{number}}',
   callEmergency: 'Emergency: {{number}}',
+  generalNumber: 'From a mobile phone, 112 works in most countries. You can also call your local emergency number.',
   callFailed: 'This device cannot make calls. Please dial the number on a phone.',
 } as const;

@@ -15,7 +15,10 @@ export const questionnaire = {
   clearTitle: 'Clear your answers?',
   clearMessage: 'You would start again from the first question.',
   clearConfirm: 'Clear them',
-  stoppedAdvice: 'Your answers are kept for 24 hours, so you can carry on where you stopped.',
+  keptTitle: 'Saved for later',
+  kept: 'You have answered {{answered, number}} of {{total, number}}. Your answers stay on this device for 24 hours, so you can carry on from Home.',
+  carryOn: 'Carry on now',
+  onHome: '{{answered, number}} of {{total, number}} answered so far',
   draftFailed: 'The phone could not keep a draft. Your answers are still here, but would be lost if you left now.',
   clearFailed: 'The phone could not clear your answers. Please try again.',
   position: '{{number, number}} of {{total, number}}',
@@ -35,5 +38,6 @@ export const questionnaire = {
   support:
     'Thank you for answering. You do not have to manage this alone, so please get in touch with your care team or your doctor. If you feel unsafe, call emergency services now.',
   marked: 'This result will be marked for your care team, but they may not see it soon.',
+  notLinked: 'You are not linked to a care team, so nobody will see this result.',
   notSeen: 'Sharing is off, so your care team will not see this result.',
 } as const;

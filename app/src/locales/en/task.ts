@@ -4,6 +4,7 @@ export const task = {
   contextTitle: 'Anything unusual today?',
   contextHint: 'Optional. It helps to explain your result.',
   start: 'Start',
+  howItWorks: 'How it works',
   practiseFirst: 'Practise first',
   practise: 'Practise again',
   unable: "I can't do this today",
@@ -13,6 +14,7 @@ export const task = {
   stop: 'Stop',
   stopTitle: 'Stop this test?',
   stopMessage: 'It will not be scored. You can take it again at any time.',
+  pausedMessage: 'The clock has stopped, this once. Keep going within 10 seconds, or the test ends without a score.',
   stopConfirm: 'Stop the test',
   stopCancel: 'Keep going',
   secondsLeft_one: '{{count, number}} second left',
@@ -52,5 +54,35 @@ export const result = {
     pending: 'Saved on this phone, waiting to send.',
     notShared: 'Saved on this phone only: not shared, and with no backup.',
     refused: 'Saved on this phone. The server did not accept it; please tell your care team.',
+  },
+} as const;
+
+export const sides = {
+  title: 'Can never be tested',
+  hint: 'Choose a hand or eye that you cannot use at all. The tests then leave it out without asking.',
+  change: 'You can change this in Profile.',
+  open: 'Change this',
+  notSaved: 'The phone could not remember that, so you will be asked again next time.',
+  hand: {
+    group: 'Hands that can never be tested',
+    right: 'Right hand',
+    left: 'Left hand',
+    always: 'Always leave this hand out',
+    leftOut: {
+      right: 'Your right hand is left out, as you asked.',
+      left: 'Your left hand is left out, as you asked.',
+      both: 'You have said that neither hand can be tested. Your care team can pause this test for you.',
+    },
+  },
+  eye: {
+    group: 'Eyes that can never be tested',
+    right: 'Right eye',
+    left: 'Left eye',
+    always: 'Always leave this eye out',
+    leftOut: {
+      right: 'Your right eye is left out, as you asked.',
+      left: 'Your left eye is left out, as you asked.',
+      both: 'You have said that neither eye can be tested. Your care team can pause this test for you.',
+    },
   },
 } as const;

@@ -12,8 +12,18 @@ export function CognitionScreen() {
     <TaskFrame
       taskType="cognition"
       steps={[
-        { title: t('cognition.keyTitle'), subtitle: t('cognition.keySubtitle'), content: <KeyPicture /> },
-        { title: t('cognition.tapTitle'), subtitle: t('cognition.tapSubtitle'), content: <TapPicture /> },
+        {
+          title: t('cognition.keyTitle'),
+          subtitle: t('cognition.keySubtitle'),
+          content: <KeyPicture />,
+          firstTimeOnly: true,
+        },
+        {
+          title: t('cognition.tapTitle'),
+          subtitle: t('cognition.tapSubtitle'),
+          content: <TapPicture />,
+          firstTimeOnly: true,
+        },
       ]}
       conditions={[
         { icon: 'volume-mute-outline', text: t('cognition.quiet') },

@@ -1,6 +1,6 @@
 import { PURPOSES, type ConsentChoices } from '@ms-monitoring/core/api/account';
 import type { ContextTag } from '@ms-monitoring/core/session/flags';
-import { abortSession, type OpenSession } from '@ms-monitoring/core/session/lifecycle';
+import type { OpenSession } from '@ms-monitoring/core/session/lifecycle';
 import type { Session } from '@ms-monitoring/core/session/schema';
 import { TASKS, type TaskType } from '@ms-monitoring/core/tasks';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -131,9 +131,9 @@ export class PatientData extends Observable {
   private async tidyUp(names: readonly string[]): Promise<void> {
     const { sessions, openSessions } = this.store;
     await this.consent.holdBack();
-    for (const open of await openSessions.abandoned(names)) {
-      if (sessions.has(open.id)) await openSessions.forget(open.id);
-      else await this.keep(sessions, abortSession(open, 'appClosed', open.startedAt));
+    for (const ending of await openSessions.abandoned(names)) {
+      if (sessions.has(ending.id)) await openSessions.forget(ending.id);
+      else await this.keep(sessions, ending);
     }
   }
 
