@@ -80,10 +80,12 @@ export const accountSchema = z.object({
   facility: facilitySchema.nullable(),
   /** The patient's current consent record. */
   consent: consentSchema.nullable(),
+  /** Withdraws that consent without a token. */
+  withdrawalSecret: z.uuid().optional(),
   /** True from joining a facility until the patient has answered its consent screen. */
   consentNeeded: z.boolean(),
   firstConsentAt: instantSchema.nullable(),
-  /** When the present, unbroken spell of sharing began. Null while sharing is off. */
+  /** When the present, unbroken period of sharing began. Null while sharing is off. */
   sharingSince: instantSchema.nullable(),
   /** When a clinician last marked this patient's results as reviewed. */
   reviewedAt: instantSchema.nullable(),

@@ -1,8 +1,8 @@
 import type { Account } from '@ms-monitoring/core/api/account';
 import { eq, sql } from 'drizzle-orm';
-import { currentConsent } from '../consent/records';
+import { latestRecord, toConsent } from '../consent/records';
 import { one, prepared, type Tx } from '../db/queries';
-import { facilities, patients, users } from '../db/schema';
+import { facilities, HAS_ADDRESS, patients, users } from '../db/schema';
 import { Refusal } from '../http/refusal';
 import { isoOrNull } from '../time';
 
@@ -31,10 +31,12 @@ export async function readAccount(tx: Tx, userId: string): Promise<Account> {
   const [row] = await accountRow(tx).execute({ userId });
   if (!row) throw new Refusal('unauthenticated');
   const { user, facility } = row;
+  const [consent] = row.firstConsentAt ? await latestRecord(tx).execute({ userId }) : [];
   return {
     user: { ...user, createdAt: user.createdAt.toISOString() },
     facility,
-    consent: row.firstConsentAt && (await currentConsent(tx, userId)),
+    consent: consent ? toConsent(consent) : null,
+    withdrawalSecret: consent?.withdrawalSecret,
     consentNeeded: user.role === 'patient' && facility !== null && row.consentedAtFacility !== facility.id,
     firstConsentAt: isoOrNull(row.firstConsentAt),
     sharingSince: isoOrNull(row.sharingSince),
@@ -48,7 +50,7 @@ export async function findOrCreateUser(tx: Tx, authSubject: string, now: Date): 
   const rows = await tx
     .insert(users)
     .values({ authSubject, createdAt: now })
-    .onConflictDoUpdate({ target: users.authSubject, set: { authSubject } })
+    .onConflictDoUpdate({ target: users.authSubject, targetWhere: HAS_ADDRESS, set: { authSubject } })
     .returning({ id: users.id });
   return one(rows).id;
 }

@@ -7,11 +7,11 @@ import { isoOrNull } from '../time';
 const CHOICES = ['monitoring', 'sharing', 'reminders'] as const;
 
 export function toConsent(row: typeof consents.$inferSelect): Consent {
-  const { position, facilityId, givenAt, withdrawnAt, ...consent } = row;
+  const { position, facilityId, withdrawalSecret, givenAt, withdrawnAt, ...consent } = row;
   return { ...consent, givenAt: givenAt.toISOString(), withdrawnAt: isoOrNull(withdrawnAt) };
 }
 
-const latestRecord = prepared((tx) =>
+export const latestRecord = prepared((tx) =>
   tx
     .select()
     .from(consents)

@@ -2,7 +2,7 @@ import { ROLES } from '@ms-monitoring/core/api/account';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import { INSTRUMENT_KINDS } from '@ms-monitoring/core/questionnaire/schema';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import {
   callerIs,
   instant,
@@ -31,17 +31,21 @@ export const facilityRef = () => uuid('facility_id').references(() => facilities
 
 const isAdministeredHere = sql`${callerIs('admin')} and ${isCallersFacility('facility_id')}`;
 
+export const HAS_ADDRESS = sql`auth_subject is not null`;
+
 export const users = pgTable(
   'users',
   {
     id: uuid('id').primaryKey().defaultRandom(),
-    authSubject: text('auth_subject').notNull().unique(),
+    authSubject: text('auth_subject').notNull(),
     role: text('role', { enum: ROLES }),
     facilityId: facilityRef(),
     displayName: text('display_name').notNull().default(''),
     createdAt: instant('created_at').notNull(),
   },
   (table) => [
+    // A partial index is no key to PostgreSQL. Changing a key would wait for every insert that refers to the user.
+    uniqueIndex('users_by_address').on(table.authSubject).where(HAS_ADDRESS),
     index('users_by_facility').on(table.facilityId, table.role),
     mayRead(sql`${isCaller('id')} or (${isAdministeredHere} and role <> 'patient') or ${isVisiblePatient('users.id')}`),
   ],
@@ -83,6 +87,8 @@ export const consents = pgTable(
     givenAt: instant('given_at').notNull(),
     /** When a later record took back something that this one gave. */
     withdrawnAt: instant('withdrawn_at'),
+    /** Lets a phone that is signed out withdraw this consent, and do nothing else. */
+    withdrawalSecret: uuid('withdrawal_secret').notNull().unique().defaultRandom(),
   },
   (table) => [index('consents_in_order').on(table.userId, table.position), mayRead(isCaller('user_id'))],
 );

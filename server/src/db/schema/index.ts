@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './auth';
 export * from './endings';
 export * from './dailyMail';
+export * from './details';
 export * from './patients';
 export * from './privacy';
 export * from './reports';
