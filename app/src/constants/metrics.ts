@@ -5,3 +5,4 @@ export const TOUCH_TARGET = 48;
 export const COLUMN_WIDTH = 640;
 /** From this window width, screens may stand side by side. */
 export const DESK_WIDTH = 900;
+export const WIDEST_PAGE = 1600;

@@ -11,6 +11,8 @@ const dark = {
   muted: '#B8B8B8',
   accent: '#E8C468',
   accentWash: 'rgba(212, 168, 67, 0.14)',
+  /** Behind what has come since a review. */
+  newWash: 'rgba(255, 255, 255, 0.06)',
   /** A chart's second series. */
   second: '#8FBAF5',
   good: '#66BB6A',
@@ -37,6 +39,7 @@ const light: Palette = {
   muted: '#666666',
   accent: '#7A5C12',
   accentWash: 'rgba(212, 168, 67, 0.16)',
+  newWash: 'rgba(30, 39, 97, 0.06)',
   second: '#2457A6',
   good: '#256B29',
   bad: '#C62828',

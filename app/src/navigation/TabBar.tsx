@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
 import { Tappable } from '../components/common/Tappable';
-import { SPACE } from '../constants/metrics';
+import { RADIUS, SPACE } from '../constants/metrics';
 import { themedStyles } from '../contexts/AppearanceContext';
 import type { TabParams } from './routes';
 
@@ -16,10 +16,17 @@ const ICONS: Record<keyof TabParams, [atRest: IconName, selected: IconName]> = {
 };
 
 /** Grows with the text, which the stock bar's fixed height does not. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, navigation, insets, atSide }: BottomTabBarProps & { atSide: boolean }) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={
+        atSide
+          ? [styles.rail, { paddingTop: insets.top + SPACE.small, paddingLeft: insets.left + SPACE.small }]
+          : [styles.bar, { paddingBottom: insets.bottom }]
+      }
+    >
       {state.routes.map(({ key, name, params }, index) => {
         const selected = index === state.index;
         const tone = selected ? 'accent' : 'muted';
@@ -28,7 +35,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             key={key}
             role="tab"
             aria-selected={selected}
-            style={styles.tab}
+            style={[styles.tab, atSide ? styles.inRail : styles.inBar, atSide && selected && styles.chosen]}
             onPress={() => navigation.navigate(name, params)}
           >
             <Icon name={ICONS[name as keyof TabParams][selected ? 1 : 0]} tone={tone} />
@@ -44,5 +51,15 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
 const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', justifyContent: 'center', backgroundColor: colors.tabBar },
-  tab: { flex: 1, maxWidth: 200, alignItems: 'center', gap: SPACE.hair, paddingVertical: SPACE.small },
+  rail: {
+    gap: SPACE.small,
+    padding: SPACE.small,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.tabBar,
+  },
+  inBar: { flex: 1, maxWidth: 200 },
+  inRail: { paddingHorizontal: SPACE.small, borderRadius: RADIUS.button },
+  chosen: { backgroundColor: colors.raised },
+  tab: { alignItems: 'center', gap: SPACE.hair, paddingVertical: SPACE.small },
 }));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 import { Page } from '../components/common/Page';
 import { LoadingCards } from '../components/common/States';
+import { useAtDesk } from '../hooks/useAtDesk';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { AboutScreen } from '../screens/profile/AboutScreen';
 import { DetailsScreen } from '../screens/profile/DetailsScreen';
@@ -52,11 +53,12 @@ export function RoleStack({ children }: { children: ReactNode }) {
 
 export function RoleTabs({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
+  const tabBarPosition = useAtDesk() ? 'left' : 'bottom';
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <TabBar {...props} atSide={tabBarPosition === 'left'} />}
       screenLayout={screenLayout}
-      screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
+      screenOptions={({ route }) => ({ headerShown: false, tabBarPosition, title: t(`tabs.${route.name}`) })}
     >
       {children}
       <Tab.Screen name="Profile" component={ProfileScreen} />

@@ -10,6 +10,8 @@ import { PageHeader, type PageHeaderProps } from './PageHeader';
 
 interface PageProps extends Partial<PageHeaderProps> {
   children: ReactNode;
+  /** Stands in place of the title bar. */
+  header?: ReactNode;
   /** A status line that stays below the header. */
   pinned?: ReactNode;
   /** The main actions, kept in reach below the scrolling content. */
@@ -25,6 +27,7 @@ export function Page({
   onBack,
   action,
   children,
+  header,
   pinned,
   footer,
   onRefresh,
@@ -50,6 +53,7 @@ export function Page({
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       {!fixed && <ConnectionStrip />}
+      {header && <View style={column}>{header}</View>}
       {title && (
         <View style={column}>
           <PageHeader title={title} onBack={onBack} action={action} />

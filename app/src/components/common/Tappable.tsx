@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useRef, type Ref } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/metrics';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { feelTap } from '../../services/device/haptics';
@@ -7,6 +7,7 @@ import { isSecondTap, noteLanding } from './secondTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   /** For a plus or minus, which people tap quickly on purpose: once it has been pressed, every tap on it counts. */
   repeats?: boolean;

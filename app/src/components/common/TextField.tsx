@@ -9,6 +9,8 @@ import { ProblemText } from './ProblemText';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
+  /** For a search field, which its placeholder explains. */
+  labelHidden?: boolean;
   hint?: string;
   error?: string;
   /** A button at the end of the input. */
@@ -16,7 +18,7 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, beside, onBlur, style, ...rest }: TextFieldProps) {
+export function TextField({ label, labelHidden, hint, error, beside, onBlur, style, ...rest }: TextFieldProps) {
   const styles = useStyles();
   const { colors, scheme } = useAppearance();
   const [focused, setFocused] = useState(false);
@@ -27,7 +29,7 @@ export function TextField({ label, hint, error, beside, onBlur, style, ...rest }
       : { accessibilityHint: error ?? hint };
   return (
     <Column gap="tight">
-      <AppText variant="strong">{label}</AppText>
+      {!labelHidden && <AppText variant="strong">{label}</AppText>}
       <Row gap="tight">
         <TextInput
           aria-label={label}

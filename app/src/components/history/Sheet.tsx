@@ -1,24 +1,30 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ComponentProps } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
-import { DESK_WIDTH, RADIUS, SPACE } from '../../constants/metrics';
+import { Modal, View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
+import { useAtDesk } from '../../hooks/useAtDesk';
+import { useCloseOnBack } from '../../hooks/useCloseOnBack';
 import { Page } from '../common/Page';
 import { SwitcherCover } from '../common/SwitcherCover';
 
 const DIALOG_WIDTH = 820;
+const SMALL_DIALOG = { maxWidth: 560, maxHeight: 600 };
 
 type SheetProps = ComponentProps<typeof Page> & {
   title: string;
   onBack: () => void;
   /** A change shows the content as a new page, from its top. */
   pageKey?: string;
+  /** For one short choice. */
+  small?: boolean;
 };
 
 /** A page over the present one, which keeps its place: the whole screen on a phone, a dialog on a desk. */
-export function Sheet({ pageKey, ...props }: SheetProps) {
+export function Sheet({ pageKey, small, maxWidth = DIALOG_WIDTH, ...props }: SheetProps) {
   const styles = useStyles();
-  const onDesk = useWindowDimensions().width >= DESK_WIDTH;
+  const onDesk = useAtDesk();
+  useCloseOnBack(props.onBack);
   return (
     <Modal
       transparent
@@ -28,10 +34,10 @@ export function Sheet({ pageKey, ...props }: SheetProps) {
       onRequestClose={props.onBack}
     >
       <View style={[styles.fill, onDesk && styles.scrim]}>
-        <View style={[styles.fill, onDesk && styles.dialog]}>
+        <View style={[styles.fill, onDesk && [styles.dialog, { maxWidth }, small && SMALL_DIALOG]]}>
           {/* It covers the tab bar, so it must keep clear of the home bar itself. */}
           <BottomTabBarHeightContext.Provider value={undefined}>
-            <Page key={pageKey} maxWidth={DIALOG_WIDTH} {...props} />
+            <Page key={pageKey} maxWidth={maxWidth} {...props} />
           </BottomTabBarHeightContext.Provider>
         </View>
       </View>
@@ -42,9 +48,9 @@ export function Sheet({ pageKey, ...props }: SheetProps) {
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  scrim: { alignItems: 'center', padding: SPACE.large, backgroundColor: colors.scrim },
+  scrim: { alignItems: 'center', justifyContent: 'center', padding: SPACE.large, backgroundColor: colors.scrim },
   dialog: {
-    width: DIALOG_WIDTH,
+    width: '100%',
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     borderWidth: 1,
