@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { receivedEventSchema } from '../reports/event';
+import { receivedReportSchema } from '../reports/report';
 import { instantSchema, receivedSessionSchema } from '../session/schema';
 import { testRequestSchema } from '../testRequests';
 import { consentSchema, facilitySchema, passkeySchema, scheduleSchema, userSchema } from './account';
@@ -40,6 +42,8 @@ export const exportSchema = z.object({
   consents: z.array(consentSchema),
   schedule: scheduleSchema,
   sessions: z.array(receivedSessionSchema),
+  reports: z.array(receivedReportSchema).default([]),
+  events: z.array(receivedEventSchema).default([]),
   accessLog: z.array(accessEntrySchema),
   devices: z.array(deviceRegistrationSchema),
   passkeys: z.array(passkeySchema),

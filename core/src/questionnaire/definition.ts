@@ -51,7 +51,7 @@ export const moodQ = defineTask({
   ...questionnaire,
   exportName: 'Mood questionnaire',
   resultSchema: questionnaireResponseSchema('mood'),
-  series: { subA: 'subscale A', subB: 'subscale B' },
+  series: { subA: 'subscale A: worry', subB: 'subscale B: low mood' },
   measures: {
     mood: {
       ...points,

@@ -1,7 +1,9 @@
+import { countsAsDoneAt } from '@ms-monitoring/core/schedule';
 import type { ReceivedSession } from '@ms-monitoring/core/session/schema';
 import { stringify, type Options } from 'csv-stringify/sync';
 import { isoIn } from './localTime';
 import { conditionsOf, instrumentOf, readingsOf, type PatientRecord } from './record';
+import { storyRows } from './storyRows';
 import { readingName } from './terms';
 
 const COLUMNS = [
@@ -36,14 +38,17 @@ type Row = Partial<Record<(typeof COLUMNS)[number], string | number | null>>;
 
 const list = (items: readonly string[]) => items.join(' | ');
 
-function rowsOf(session: ReceivedSession, { patient }: PatientRecord, local: (instant: string) => string): Row[] {
-  const startedAt = local(session.startedAt);
+const whoOf = ({ patient }: PatientRecord): Row => ({
+  patient_name: patient.displayName,
+  patient_reference: patient.reference,
+  record_number: patient.recordNumber,
+});
+
+function rowsOf(session: ReceivedSession, record: PatientRecord, local: (instant: string) => string): Row[] {
   const instrument = instrumentOf(session);
   const shared: Row = {
-    patient_name: patient.displayName,
-    patient_reference: patient.reference,
-    record_number: patient.recordNumber,
-    date: startedAt.slice(0, 10),
+    ...whoOf(record),
+    date: local(countsAsDoneAt(session)).slice(0, 10),
     task: session.taskType,
     status: session.status,
     attempt_reason: session.reason,
@@ -52,7 +57,7 @@ function rowsOf(session: ReceivedSession, { patient }: PatientRecord, local: (in
     conditions: instrument ? null : list(conditionsOf(session)),
     instrument: instrument?.instrumentId,
     instrument_validated: instrument && (instrument.validated ? 'yes' : 'no'),
-    started_at: startedAt,
+    started_at: local(session.startedAt),
     ended_at: local(session.endedAt),
     received_at: local(session.receivedAt),
     device_model: session.deviceModel,
@@ -84,7 +89,7 @@ const DIALECT: Options = {
   cast: { string: withoutInnerFormulas },
 };
 
-/** One row for each value, and one for each attempt that measured nothing. */
+/** One row for each value, and one for each attempt that measured nothing. Reports and events follow. */
 export async function* resultsAsCsv(record: PatientRecord): AsyncGenerator<string> {
   const local = isoIn(record.facility.timezone);
   yield stringify([], { ...DIALECT, header: true, bom: true });
@@ -92,4 +97,6 @@ export async function* resultsAsCsv(record: PatientRecord): AsyncGenerator<strin
     const rows = sessions.flatMap((session) => rowsOf(session, record, local));
     yield stringify(rows, DIALECT);
   }
+  const rows = storyRows(record, local).map((row): Row => ({ ...whoOf(record), ...row }));
+  yield stringify(rows, DIALECT);
 }

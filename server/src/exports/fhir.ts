@@ -1,23 +1,14 @@
-import type { Annotation, Bundle, Coding, Observation, Patient, Procedure } from '@medplum/fhirtypes';
+import type { Annotation, Bundle, Observation, Patient, Procedure, Resource } from '@medplum/fhirtypes';
 import { isUnableReason } from '@ms-monitoring/core/session/flags';
 import type { ReceivedSession } from '@ms-monitoring/core/session/schema';
 import { TASKS } from '@ms-monitoring/core/tasks';
+import { CATEGORY, localCoding, LOINC_STEPS, UCUM } from './fhirCodes';
 import { conditionsOf, instrumentOf, readingsOf, type PatientRecord, type Reading } from './record';
+import { storyResources } from './storyResources';
 import { readingName } from './terms';
-
-const LOINC_STEPS: Coding = { system: 'http://loinc.org', code: '55423-8' };
-const UCUM = 'http://unitsofmeasure.org';
-const CATEGORY = 'http://terminology.hl7.org/CodeSystem/observation-category';
-
-type Entry = Patient | Observation | Procedure;
 
 /** FHIR forbids empty lists and empty strings. */
 const unlessEmpty = <T>(items: T[]) => (items.length > 0 ? items : undefined);
-
-const localCoding = (base: string, system: string, code: string): Coding => ({
-  system: `${base}/CodeSystem/${system}`,
-  code,
-});
 
 /** Annotations are Markdown, where users' text must stay text. */
 const note = (label: string, items: readonly string[]): Annotation[] =>
@@ -104,16 +95,16 @@ function patientOf({ patient, facility }: PatientRecord, base: string): Patient 
 /** A FHIR R4 collection. Local codes and identifiers are named under the server's public URL. */
 export async function* resultsAsFhir(record: PatientRecord, publicUrl: string, now: Date): AsyncGenerator<string> {
   const base = new URL('/fhir', publicUrl).href;
-  const entriesOf = (session: ReceivedSession): Entry[] =>
+  const entriesOf = (session: ReceivedSession): Resource[] =>
     session.reason === null
       ? readingsOf(session).map((reading) => observation(session, reading, base))
       : [attempt(session, session.reason, base)];
-  const asJson = (resource: Entry) =>
+  const asJson = (resource: Resource) =>
     JSON.stringify({ fullUrl: `${base}/${resource.resourceType}/${resource.id}`, resource });
-  const further = (resources: Entry[]) => resources.map((resource) => `,${asJson(resource)}`).join('');
+  const further = (resources: Resource[]) => resources.map((resource) => `,${asJson(resource)}`).join('');
 
   const bundle: Bundle = { resourceType: 'Bundle', type: 'collection', timestamp: now.toISOString() };
   yield `${JSON.stringify(bundle).slice(0, -1)},"entry":[${asJson(patientOf(record, base))}`;
   for await (const sessions of record.sessionPages) yield further(sessions.flatMap(entriesOf));
-  yield ']}';
+  yield `${further(storyResources(record, base))}]}`;
 }

@@ -4,8 +4,9 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { facilityIdOf } from '../auth/caller';
 import { openRecord } from '../clinic/openRecord';
 import { one, RowMissing, type Tx } from '../db/queries';
-import { facilities, patients, sessions, users } from '../db/schema';
+import { events, facilities, patients, reports, sessions, users } from '../db/schema';
 import type { DataAccess } from '../http/dataAccess';
+import { entriesOf } from '../reports/ledger';
 import type { PatientRecord } from './record';
 
 export const SESSIONS_AT_A_TIME = 200;
@@ -65,8 +66,9 @@ export function readRecord(data: DataAccess, id: string, now: Date): Promise<Pat
   return inRecord(async (tx) => {
     const unread = await positionsOldestFirst(tx, id);
     const first = await sessionsAt(tx, id, unread.splice(0, SESSIONS_AT_A_TIME));
+    const story = { reports: await entriesOf(tx, reports, id), events: await entriesOf(tx, events, id) };
     // Read last, so that what a withdrawal has just hidden cannot pass for an empty record.
     const names = await namesOf(tx, id, facilityIdOf(data.caller));
-    return { ...names, sessionPages: pages(first, unread) };
+    return { ...names, ...story, sessionPages: pages(first, unread) };
   });
 }

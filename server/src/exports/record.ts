@@ -2,6 +2,8 @@ import type { Facility } from '@ms-monitoring/core/api/account';
 import type { PatientDetail } from '@ms-monitoring/core/api/clinic';
 import { measuresOf, type Measure, type SeriesId } from '@ms-monitoring/core/measures';
 import type { QuestionnaireConditions } from '@ms-monitoring/core/questionnaire/schema';
+import type { ReceivedEvent } from '@ms-monitoring/core/reports/event';
+import type { ReceivedReport } from '@ms-monitoring/core/reports/report';
 import type { ReceivedSession, Session } from '@ms-monitoring/core/session/schema';
 
 /** What a download of one patient's results is made from. */
@@ -10,6 +12,9 @@ export interface PatientRecord {
   facility: Pick<Facility, 'id' | 'name' | 'timezone'>;
   /** Oldest first, and read only as they are sent, so that memory does not grow with the record. */
   sessionPages: AsyncIterable<readonly ReceivedSession[]>;
+  /** Both in order of receipt. */
+  reports: readonly ReceivedReport[];
+  events: readonly ReceivedEvent[];
 }
 
 export interface Reading {

@@ -3,9 +3,10 @@ import { desc, eq } from 'drizzle-orm';
 import { readAccount } from '../account/account';
 import { toConsent } from '../consent/records';
 import type { Tx } from '../db/queries';
-import { accessLog, consents, deviceRegistrations, patients } from '../db/schema';
+import { accessLog, consents, deviceRegistrations, events, patients, reports } from '../db/schema';
 import { passkeysOf, toPasskey } from '../passkeys/stored';
 import { reviewsOf } from '../reviews/read';
+import { entriesOf } from '../reports/ledger';
 import { readSchedule } from '../schedule/schedule';
 import { allSessionsOf } from '../sessions/read';
 
@@ -36,6 +37,8 @@ export async function everythingAbout(tx: Tx, userId: string, now: Date): Promis
     consents: records.map(toConsent),
     schedule: await readSchedule(tx, userId),
     sessions: await allSessionsOf(tx, userId),
+    reports: await entriesOf(tx, reports, userId),
+    events: await entriesOf(tx, events, userId),
     accessLog: await accessLogOf(tx, userId),
     devices: await tx.select().from(deviceRegistrations).where(eq(deviceRegistrations.userId, userId)),
     passkeys: (await passkeysOf(tx, userId)).map(toPasskey),

@@ -14,6 +14,8 @@ type DocumentOf<Table extends Ledger> = Table['$inferSelect']['document'];
 export const LEDGER_PAGE_SIZE = 500;
 /** For one patient, in each table. It stops a runaway client, far above any real backlog. */
 export const MAX_ENTRIES_A_DAY = 1000;
+/** In all, since a download and a phone hold them at once. One a day would take 27 years. */
+export const MAX_ENTRIES = 10_000;
 
 /** Whether the patient shares under a consent text that covers reports, events and notes. */
 export async function sharesNotes(tx: Tx, patientId: string): Promise<boolean> {
@@ -37,6 +39,7 @@ export async function nextPosition(tx: Tx, table: Ledger, patientId: string, now
     .orderBy(desc(table.position))
     .limit(1);
   const position = (last?.position ?? 0) + 1;
+  if (position > MAX_ENTRIES) throw new Refusal('tooLarge', `A patient can have ${MAX_ENTRIES} of these.`);
   const lastDay = between(table.receivedAt, plusMs(now, -DAY_MS), now);
   if (await tx.$count(table, and(ofPatient, eq(table.position, position - MAX_ENTRIES_A_DAY), lastDay))) {
     throw new Refusal('tooManyRequests');

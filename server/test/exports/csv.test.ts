@@ -37,6 +37,19 @@ test('a walk gives its values with flags and conditions, dated in the facility z
   });
 });
 
+test('a test that spans midnight is dated by its end, as on screen', async () => {
+  const walk = syntheticSession('walk', { startedAt: '2026-01-05T23:59:00+13:00', endedAt: '2026-01-06T00:01:00+13:00' });
+  expect((await rowsOf([walk]))[0]).toMatchObject({ date: '2026-01-06', started_at: '2026-01-05T23:59:00+13:00' });
+});
+
+test('each mood subscale is named', async () => {
+  const rows = await rowsOf([syntheticSession('moodQ')]);
+  expect(rows.map(({ series, description }) => `${series} ${description.split(' (')[0]}`)).toEqual([
+    'subA Mood subtotal, subscale A: worry',
+    'subB Mood subtotal, subscale B: low mood',
+  ]);
+});
+
 test('every series of every measure is exported, oldest first', async () => {
   const rows = await rowsOf(variedSessions);
   expect(new Set(rows.filter((row) => row.value).map((row) => `${row.measure} ${row.series}`))).toEqual(

@@ -5,6 +5,8 @@ export const recordOf = (sessions, patient = {}) => ({
   patient: { id: SYNTHETIC_PATIENT_ID, displayName: 'Zoë Synthetic', reference: 'K7M2P', recordNumber: '', ...patient },
   facility: { id: '00000000-0000-4000-8000-0000000000fa', name: 'Synthetic clinic', timezone: 'Pacific/Auckland' },
   sessionPages: sessions.map((session) => [{ receivedAt: session.endedAt, ...session }]),
+  reports: [],
+  events: [],
 });
 
 /** Every task, with completed, aborted and invalid sessions. */

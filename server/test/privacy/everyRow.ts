@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
+import { syntheticEvent, syntheticReport } from '@ms-monitoring/core/synthetic/reports';
 import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { softwarePasskey } from '../passkeys/authenticator';
 
@@ -25,6 +26,8 @@ export async function addBusyPatient(server, facility, clinician, name = 'Zoë S
   for (const task of TASK_TYPES) {
     await patient.ok('uploadSession', { body: syntheticSession(task, { patientId: patient.id }) });
   }
+  await patient.ok('uploadReport', { body: syntheticReport({ patientId: patient.id, note: name }) });
+  await clinician.ok('addEvent', { body: syntheticEvent({ patientId: patient.id }) });
   await patient.ok('registerDevice', { body: { installationId: randomUUID(), platform: 'ios' } });
   const { options } = await patient.ok('newPasskeyOptions');
   await patient.ok('addPasskey', { body: { response: softwarePasskey(server.services.publicUrl).create(options) } });
