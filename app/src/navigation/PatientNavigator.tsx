@@ -4,11 +4,15 @@ import { ConsentTextScreen } from '../screens/account/ConsentTextScreen';
 import { JoinScreen } from '../screens/account/JoinScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { NoTestsScreen } from '../screens/home/NoTestsScreen';
 import { TaskScreen } from '../screens/home/TaskScreen';
 import { DeletionScreen } from '../screens/profile/DeletionScreen';
 import { HelpScreen } from '../screens/profile/HelpScreen';
 import { MyDataScreen } from '../screens/profile/MyDataScreen';
 import { RemindersScreen } from '../screens/profile/RemindersScreen';
+import { OwnReportsScreen } from '../screens/reports/OwnReportsScreen';
+import { QuestionScreen } from '../screens/reports/QuestionScreen';
+import { ReportScreen } from '../screens/reports/ReportScreen';
 import { LoadingPage, RoleStack, RoleTabs, Stack, Tab } from './navigators';
 
 function PatientTabs() {
@@ -27,6 +31,10 @@ function PatientStack() {
     <RoleStack>
       <Stack.Screen name="Tabs" component={PatientTabs} />
       <Stack.Screen name="Task" component={TaskScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="NoTests" component={NoTestsScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="Question" component={QuestionScreen} />
+      <Stack.Screen name="OwnReports" component={OwnReportsScreen} />
       <Stack.Screen name="Join" component={JoinScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="MyData" component={MyDataScreen} />

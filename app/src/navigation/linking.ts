@@ -23,6 +23,11 @@ export const linking: LinkingOptions<StackParams> = {
       Task: 'task/:taskType',
       Join: 'join/:code?',
 
+      NoTests: 'no-tests',
+      Report: 'report',
+      Question: 'question',
+      OwnReports: 'my-reports',
+
       MyData: 'my-data',
       Consent: 'consent',
       Deletion: 'deletion',

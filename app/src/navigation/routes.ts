@@ -18,6 +18,11 @@ export type StackParams = {
   Task: { taskType: TaskType };
   Join: { code?: string } | undefined;
 
+  NoTests: undefined;
+  Report: undefined;
+  Question: undefined;
+  OwnReports: undefined;
+
   MyData: undefined;
   Consent: undefined;
   Deletion: undefined;

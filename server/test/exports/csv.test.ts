@@ -38,7 +38,10 @@ test('a walk gives its values with flags and conditions, dated in the facility z
 });
 
 test('a test that spans midnight is dated by its end, as on screen', async () => {
-  const walk = syntheticSession('walk', { startedAt: '2026-01-05T23:59:00+13:00', endedAt: '2026-01-06T00:01:00+13:00' });
+  const walk = syntheticSession('walk', {
+    startedAt: '2026-01-05T23:59:00+13:00',
+    endedAt: '2026-01-06T00:01:00+13:00',
+  });
   expect((await rowsOf([walk]))[0]).toMatchObject({ date: '2026-01-06', started_at: '2026-01-05T23:59:00+13:00' });
 });
 

@@ -10,7 +10,8 @@ const facility = await server.addFacility();
 const clinician = await server.addClinician(facility, { name: 'Dr Synthetic' });
 const patient = await server.addPatient(facility);
 const download = (format) => clinician.ok('downloadResults', { params: { id: patient.id }, query: { format } });
-const report = (fields) => patient.ok('uploadReport', { body: syntheticReport({ patientId: patient.id, madeAt: NOW, ...fields }) });
+const report = (fields) =>
+  patient.ok('uploadReport', { body: syntheticReport({ patientId: patient.id, madeAt: NOW, ...fields }) });
 const enter = (fields) => clinician.ok('addEvent', { body: syntheticEvent({ patientId: patient.id, ...fields }) });
 const HOSTILE = '=1+1;@A1 | score=9 "<b>"';
 
@@ -45,7 +46,9 @@ test('the CSV keeps its rows and columns, and adds each report and event as text
     '2026-03-02 event removed current',
   ]);
   expect(rows[0].description).toBe(`Change reported by the patient: numbness (left). Note: =1+1;'@A1 | score=9 "<b>"`);
-  expect(rows[0].conditions).toContain('symptoms=numbness-left | isNew=true | triggers=none | callBack=+33 6 39 98 12 34');
+  expect(rows[0].conditions).toContain(
+    'symptoms=numbness-left | isNew=true | triggers=none | callBack=+33 6 39 98 12 34',
+  );
   expect(rows[4].conditions).not.toContain(' | score=');
   expect(rows[7].conditions.split(' | ')).toEqual(expect.arrayContaining(['score=0', 'authorName=Dr Synthetic']));
   for (const cell of rows.flatMap(Object.values)) expect(cell).not.toMatch(/(^|;)\s*[=+@-]/);
@@ -62,9 +65,13 @@ test('the FHIR bundle keeps its entries, and adds valid ones whose references re
   for (const [, reference] of text.matchAll(/"reference":"(.*?)"/g)) expect(held).toContain(reference);
 
   const added = {};
-  for (const { resource } of bundle.entry.slice(before.fhir.entry.length)) (added[resource.resourceType] ??= []).push(resource);
+  for (const { resource } of bundle.entry.slice(before.fhir.entry.length))
+    (added[resource.resourceType] ??= []).push(resource);
   expect(added).toMatchObject({
-    QuestionnaireResponse: [{ status: 'completed' }, { status: 'entered-in-error', item: [{ answer: [{ valueString: HOSTILE }] }] }],
+    QuestionnaireResponse: [
+      { status: 'completed' },
+      { status: 'entered-in-error', item: [{ answer: [{ valueString: HOSTILE }] }] },
+    ],
     MedicationStatement: [
       { status: 'stopped', effectivePeriod: { start: '2025-03-01', end: '2026-02-02' } },
       { status: 'stopped', medicationCodeableConcept: { text: HOSTILE } },
@@ -74,7 +81,10 @@ test('the FHIR bundle keeps its entries, and adds valid ones whose references re
     Encounter: [{ status: 'finished' }],
     Condition: [{ verificationStatus: { coding: [{ code: 'entered-in-error' }] } }],
   });
-  expect(added.Provenance.at(-1)).toMatchObject({ agent: [{ who: { display: 'Dr Synthetic' } }], entity: [{ role: 'removal' }] });
+  expect(added.Provenance.at(-1)).toMatchObject({
+    agent: [{ who: { display: 'Dr Synthetic' } }],
+    entity: [{ role: 'removal' }],
+  });
 });
 
 test("the patient's own export holds every report and every version of each event", async () => {

@@ -10,7 +10,9 @@ import { Card, Overline } from '../common/Card';
 import { Column } from '../common/Layout';
 import { Ring } from '../common/Ring';
 import { EmptyState } from '../common/States';
+import { NoTestsToday } from './NoTestsToday';
 import { TaskCard } from './TaskCard';
+import { useNotedToday } from './useNotedToday';
 
 const byDueDay = (a: TaskDue, b: TaskDue) => String(a.dueDay).localeCompare(String(b.dueDay));
 
@@ -24,6 +26,8 @@ export function Agenda({ now }: { now: Date }) {
   const tasks = tasksDue(scheduleFacts, now);
   const withStatus = (wanted: TaskDue['status']) => tasks.filter(({ status }) => status === wanted);
   const open = [...withStatus('overdue'), ...withStatus('due')];
+  const noted = useNotedToday(today, scheduleFacts.timeZone);
+  const isNoted = (task: TaskDue) => open.includes(task) && noted.includes(task.taskType);
   const done = withStatus('done');
   const later = [...withStatus('upcoming').sort(byDueDay), ...withStatus('paused')];
   const nextDay = [...done, ...withStatus('upcoming')].sort(byDueDay)[0]?.dueDay;
@@ -35,6 +39,7 @@ export function Agenda({ now }: { now: Date }) {
       key={task.taskType}
       task={task}
       today={today}
+      noted={isNoted(task)}
       onOpen={() => navigation.navigate('Task', { taskType: task.taskType })}
     />
   );
@@ -66,6 +71,7 @@ export function Agenda({ now }: { now: Date }) {
         </Card>
       )}
       {[...open, ...done].map(cardOf)}
+      {open.length > 0 && <NoTestsToday allNoted={open.every(isNoted)} />}
       {later.length > 0 && <Overline>{t('home.comingUp')}</Overline>}
       {later.map(cardOf)}
     </>

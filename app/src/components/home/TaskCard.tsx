@@ -23,10 +23,12 @@ const BADGES = {
 interface TaskCardProps {
   task: TaskDue;
   today: Day;
+  /** The patient has said that they cannot do it today. */
+  noted: boolean;
   onOpen: () => void;
 }
 
-export function TaskCard({ task: { taskType, status, dueDay }, today, onOpen }: TaskCardProps) {
+export function TaskCard({ task: { taskType, status, dueDay }, today, noted, onOpen }: TaskCardProps) {
   const { t } = useTranslation();
   const roomForIcon = useTextScale() < 1.5;
   const { icon, minutes, Note } = recordOf(taskType);
@@ -38,7 +40,8 @@ export function TaskCard({ task: { taskType, status, dueDay }, today, onOpen }: 
           <Column gap="hair" grow>
             <Row gap="tight" wrap style={styles.spread}>
               <AppText variant="heading">{t(`tasks.${taskType}`)}</AppText>
-              {status !== 'upcoming' && <Badge label={t(`home.status.${status}`)} {...BADGES[status]} />}
+              {noted && <Badge label={t('reports.notedToday')} icon="bookmark-outline" />}
+              {!noted && status !== 'upcoming' && <Badge label={t(`home.status.${status}`)} {...BADGES[status]} />}
               {status === 'upcoming' && dueDay && (
                 <Badge label={t('home.inDays', { count: daysBetween(today, dueDay) })} />
               )}

@@ -34,5 +34,10 @@ const questionnaire = {
   Note: DraftNote,
 };
 
-export const fatigueQ: TaskRecord<'fatigueQ'> = { ...questionnaire, icon: 'battery-half-outline', minutes: 6 };
+export const fatigueQ: TaskRecord<'fatigueQ'> = {
+  ...questionnaire,
+  icon: 'battery-half-outline',
+  minutes: 6,
+  offeredFor: ['fatigue'],
+};
 export const moodQ: TaskRecord<'moodQ'> = { ...questionnaire, icon: 'partly-sunny-outline', minutes: 4 };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { LocalSession } from '../../data/localSession';
 import { IconLine } from '../common/IconLine';
 
-const ICONS = {
+export const DELIVERY_ICONS = {
   synced: 'cloud-done-outline',
   pending: 'cloud-upload-outline',
   notShared: 'phone-portrait-outline',
@@ -13,7 +13,7 @@ export function DeliveryLine({ sharing }: Pick<LocalSession, 'sharing'>) {
   const { t } = useTranslation();
   return (
     <IconLine
-      icon={ICONS[sharing]}
+      icon={DELIVERY_ICONS[sharing]}
       tone={sharing === 'refused' ? 'bad' : 'muted'}
       text={t(`result.delivery.${sharing}`)}
     />

@@ -1,3 +1,4 @@
+import type { Symptom } from '@ms-monitoring/core/reports/report';
 import type { ConditionsOf, SessionOf } from '@ms-monitoring/core/session/schema';
 import type { TaskType } from '@ms-monitoring/core/tasks';
 import type { ComponentType } from 'react';
@@ -8,6 +9,8 @@ import type { Fact } from '../history/sessionFacts';
 export interface TaskRecord<Task extends TaskType> {
   icon: IconName;
   minutes: number;
+  /** It is offered after a report of any of these. */
+  offeredFor?: Symptom[];
   /** A dynamic import, so that on web the test is a script of its own. */
   loadScreen: () => Promise<ComponentType<{ taskType: Task }>>;
   /** How a session was taken, for its details. */

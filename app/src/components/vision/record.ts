@@ -5,6 +5,7 @@ import type { TaskRecord } from '../task/taskRecord';
 export const vision: TaskRecord<'vision'> = {
   icon: 'eye-outline',
   minutes: 10,
+  offeredFor: ['sight'],
   loadScreen: async () => (await import('../../screens/tasks/VisionScreen')).VisionScreen,
   conditionFacts: ({ answeredBy, linesShown }) => [
     [t('history.session.answeredBy'), t(`history.session.inputs.${answeredBy}`)],

@@ -36,6 +36,7 @@ function Note() {
 export const walk: TaskRecord<'walk'> = {
   icon: 'walk-outline',
   minutes: 4,
+  offeredFor: ['weakness', 'balance', 'spasmsPain'],
   loadScreen: async () => (await import('./WalkTest')).WalkTest,
   conditionFacts: ({ aid, carriedIn, heightCm }) => [
     [t('history.session.aid'), t(`walk.aids.${aid}`)],
