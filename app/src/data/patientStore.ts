@@ -1,6 +1,7 @@
 import type { Purpose } from '@ms-monitoring/core/api/account';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import { DEFAULT_SCHEDULE, type ScheduleEntry } from '@ms-monitoring/core/schedule';
+import type { ClockReading } from '../services/api/serverFacts';
 import { LastCompletedCache } from './lastCompletedCache';
 import { OpenSessions } from './openSessions';
 import { recordStoresIn } from './recordKinds';
@@ -8,6 +9,12 @@ import type { RecordStore } from './recordStore';
 import { SettingStore } from './settings';
 import { StoredValue } from './storedValue';
 import type { Vault } from './vault';
+
+interface ClockCheck {
+  reading?: ClockReading;
+  /** For each session saved since that reading, what the phone's clock showed at its end. */
+  unsettled: Record<string, number>;
+}
 
 /** Everything that one patient keeps on this device. */
 export const patientStoreIn = (vault: Vault) => {
@@ -24,6 +31,7 @@ export const patientStoreIn = (vault: Vault) => {
     withdrawn: new StoredValue<(Purpose | 'unknown')[]>(vault, 'withdrawn', [], ['unknown']),
     schedule: new StoredValue<ScheduleEntry[]>(vault, 'schedule', DEFAULT_SCHEDULE),
     instruments: new StoredValue<Instrument[]>(vault, 'instruments', []),
+    clockCheck: new StoredValue<ClockCheck>(vault, 'clockCheck', { unsettled: {} }),
     historyKnown: new StoredValue(vault, 'historyKnown', false),
     /** The app's and server's versions when refused entries were last offered. */
     offeredUnder: new StoredValue(vault, 'offeredUnder', ''),

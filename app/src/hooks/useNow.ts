@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { useOptionalPatientData } from '../contexts/PatientContext';
 
 const MINUTE_MS = 60_000;
 
@@ -15,5 +16,5 @@ export function useNow(): Date {
       subscription.remove();
     };
   }, []);
-  return new Date();
+  return new Date(useOptionalPatientData()?.nowMs() ?? Date.now());
 }

@@ -24,11 +24,11 @@ export async function askToNotify(): Promise<void> {
 
 /** Keeps the phone's reminders in step with the patient's tasks. */
 export function useReminderPlan(): void {
-  const { consent, scheduleFacts } = usePatient();
+  const { consent, history, scheduleFacts } = usePatient();
   const [settings] = useSetting(REMINDERS);
   const [asked, saveAsked] = useSetting(ASKED_TO_NOTIFY);
   const { permission } = useReminderStatus();
-  const wanted = consent.monitoring && consent.reminders;
+  const wanted = consent.monitoring && consent.reminders && history === 'known';
 
   const plan = useCallback(
     () => void planKeeper.replace(wanted ? planReminders(scheduleFacts, settings, deviceTimeZone(), new Date()) : []),

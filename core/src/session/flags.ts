@@ -7,6 +7,7 @@ const COMMON_FLAGS = {
   timedPartInterrupted: technicalFault,
   paused: behaviourNote,
   datedInFuture: technicalNote,
+  dateCorrected: technicalNote,
 };
 
 export type Flag = keyof typeof COMMON_FLAGS | TaskFlag;

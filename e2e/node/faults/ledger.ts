@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { redated } from '@ms-monitoring/core/session/clock';
 import type { Session } from '@ms-monitoring/core/session/schema';
 import type { Person } from '../../../server/test/support/people';
 
@@ -17,5 +18,8 @@ export function compare(saved: Session[], found: Session[]) {
   const byId = new Map(found.map((session) => [session.id, session]));
   const isIntact = (session: Session) =>
     Object.entries(session).every(([field, value]) => isDeepStrictEqual(byId.get(session.id)?.[field], value));
-  return { lost: saved.filter((session) => !isIntact(session)).length, twice: found.length - byId.size };
+  // The phones' clocks do not keep step with the server's.
+  const asDated = (one, kept = byId.get(one.id)) =>
+    kept?.flags?.includes('dateCorrected') ? redated(one, Date.parse(kept.endedAt)) : one;
+  return { lost: saved.filter((session) => !isIntact(asDated(session))).length, twice: found.length - byId.size };
 }

@@ -1,15 +1,12 @@
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import { KIND_OF_TASK } from '@ms-monitoring/core/questionnaire/schema';
+import { CLOCK_TOLERANCE_MS } from '@ms-monitoring/core/session/clock';
 import { sessionProblem } from '@ms-monitoring/core/session/consistency';
 import type { Session } from '@ms-monitoring/core/session/schema';
 import { settleSession } from '@ms-monitoring/core/session/settle';
 import { Refusal } from '../http/refusal';
-import { MINUTE_MS } from '../time';
 import { assertUsableYear } from './dates';
 import { builtInInstrument } from './instrumentOf';
-
-/** Phones' clocks drift, so a session may end this far ahead of the server's without a flag. */
-const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 type FindInstrument = (instrumentId: string) => Promise<Instrument | undefined>;
 

@@ -1,5 +1,6 @@
 import { openOwnOrNamedRecord } from '../clinic/openRecord';
 import type { Api } from '../http/api';
+import { accountAgeCheck } from './accountAge';
 import { checkSession } from './check';
 import { licensedInstrument } from './instrumentOf';
 import { sessionPage } from './read';
@@ -7,6 +8,7 @@ import { storeSession } from './store';
 
 export function sessionRoutes(api: Api): void {
   const { db } = api.services;
+  const withinAccountAge = accountAgeCheck(db);
 
   api.handleInOneTrip(
     'uploadSession',
@@ -16,7 +18,7 @@ export function sessionRoutes(api: Api): void {
         const { userId } = await admit();
         return db.direct((tx) => licensedInstrument(tx, userId, instrumentId));
       };
-      return { sent: body, checked: await checkSession(body, now, findLicensed) };
+      return { sent: body, checked: await withinAccountAge(await checkSession(body, now, findLicensed), now) };
     },
     (upload, tokenHash, now) => storeSession(db, upload, tokenHash, now),
   );

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { CONSENT_VERSION, type ConsentChoices } from '@ms-monitoring/core/api/account';
+import { eq } from 'drizzle-orm';
 import { findOrCreateUser } from '../../src/account/account';
 import { signIn } from '../../src/auth/tokens';
 import { createFacility } from '../../src/commands/facilityOperations';
 import { changeConsent } from '../../src/consent/change';
 import { createCode, type Invitee } from '../../src/enrolment/codes';
 import { enrol } from '../../src/enrolment/enrol';
+import { users } from '../../src/db/schema';
 import type { Services } from '../../src/services';
 import { clientOf } from './client';
 
@@ -62,6 +64,13 @@ export function peopleOf(services: Services, url: string) {
     if (consent !== null) {
       const change = { ...ALL_ON, ...consent, displayName: name };
       await db.asSystem((tx) => changeConsent(tx, user.id, change, services.now()));
+      // Old enough for any history that a test uploads.
+      await db.asSystem((tx) =>
+        tx
+          .update(users)
+          .set({ createdAt: new Date('2000-01-01') })
+          .where(eq(users.id, user.id)),
+      );
     }
     return user;
   }

@@ -5,6 +5,7 @@ export const flags = {
   briefInterruption: 'The test was interrupted for a moment.',
   timedPartInterrupted: 'A timed part was interrupted for 2 seconds or more.',
   paused: 'The clock was stopped for a short pause.',
+  dateCorrected: "The phone's clock was wrong, so this is the best known date.",
   datedInFuture: "The phone's clock was ahead, so the date may be wrong.",
 
   noMotionData: 'The phone reported no movement data.',

@@ -1,7 +1,6 @@
 import { isPartial } from '@ms-monitoring/core/api/knownPart';
 import type { RouteHead, RouteSchemas } from '@ms-monitoring/core/api/route';
 import { ROUTES, type ReplyOf, type RequestOf, type RouteName } from '@ms-monitoring/core/api/routes';
-import { VERSION_HEADER } from '@ms-monitoring/core/api/stamp';
 import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 import type { Clock } from '../../data/device';
 import { ApiError } from './ApiError';
@@ -59,6 +58,7 @@ export function createApi(transport: Transport, token?: string, onTokenRefused?:
     const url = route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? ''));
     const key = `${route.method} ${url} ${JSON.stringify(query)}`;
     const known = remembered.get(key);
+    const sentMs = transport.clock.nowMs();
     const response = await send(transport, {
       method: route.method,
       url,
@@ -71,8 +71,7 @@ export function createApi(transport: Transport, token?: string, onTokenRefused?:
         'Content-Type': body === undefined ? false : 'application/json',
       },
     });
-    const version: unknown = response.headers[VERSION_HEADER];
-    if (typeof version === 'string') transport.server.learn({ version });
+    transport.server.readStamp(response.headers, sentMs, transport.clock.nowMs());
     const unchanged = known && response.status === 304;
     const reply = unchanged ? known.reply : readReply(route, response);
     if (isPartial(reply)) transport.server.learn({ isNewer: true });

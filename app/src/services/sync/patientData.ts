@@ -14,6 +14,7 @@ import { ConsentKeeper } from './consent';
 import type { SyncParts } from './parts';
 import { patientViewOf, type PatientView } from './patientView';
 import { SyncLoop } from './syncLoop';
+import { TrueTime } from './trueTime';
 
 /** One signed-in patient's data on this device, and all that they can do with it. */
 export class PatientData extends Observable {
@@ -31,7 +32,13 @@ export class PatientData extends Observable {
     super();
     this.store = patientStoreIn(link.vault);
     this.consent = new ConsentKeeper(link, this.store, device.clock);
-    this.parts = { device, link, store: this.store, consent: this.consent };
+    this.parts = {
+      device,
+      link,
+      store: this.store,
+      consent: this.consent,
+      time: new TrueTime(link, this.store, device.clock),
+    };
     this.loop = new SyncLoop(this.parts);
     this.view = patientViewOf(this.parts, false);
   }
@@ -39,8 +46,9 @@ export class PatientData extends Observable {
   /** Reads only what Home needs, and makes no request. */
   static async open(device: Device, link: PatientLink): Promise<PatientData> {
     const data = new PatientData(device, link);
-    const { everyKind, lastCompleted, settings, withdrawn, schedule, instruments, historyKnown } = data.store;
-    const values = [withdrawn, schedule, instruments, historyKnown];
+    const { everyKind, lastCompleted, settings, withdrawn, schedule, instruments, historyKnown, clockCheck } =
+      data.store;
+    const values = [withdrawn, schedule, instruments, historyKnown, clockCheck];
     const [names] = await Promise.all([
       link.vault.names(),
       ...everyKind.map((records) => records.scan()),
@@ -61,6 +69,9 @@ export class PatientData extends Observable {
     this.loop.stop();
     this.stopWatching.forEach((stop) => stop());
   }
+
+  /** The present, corrected if this device's clock is known to be wrong. */
+  readonly nowMs = (): number => this.device.clock.nowMs() + this.parts.time.offsetMs();
 
   readonly startSession = async <Task extends TaskType>(
     taskType: Task,
@@ -95,7 +106,8 @@ export class PatientData extends Observable {
   readonly saveSession = async (session: Session): Promise<void> => {
     // The clock may have been put back during the test, and the server refuses an end before the start.
     const endsEarly = Date.parse(session.endedAt) < Date.parse(session.startedAt);
-    await this.save(this.store.sessions, endsEarly ? { ...session, endedAt: session.startedAt } : session);
+    const ended = endsEarly ? { ...session, endedAt: session.startedAt } : session;
+    if (!this.store.sessions.has(session.id)) await this.save(this.store.sessions, await this.parts.time.date(ended));
     this.store.openSessions.end(session.id);
   };
 

@@ -17,6 +17,8 @@ export interface PatientView {
   sharingUnknown: boolean;
   /** Until this device has fetched the schedule and history once, it cannot say what is due or that there is none. */
   history: 'loading' | 'failed' | 'known';
+  /** What to add to this device's clock to get the server's time. Zero unless it is known to be wrong. */
+  clockOffsetMs: number;
   scheduleFacts: ScheduleFacts;
   /** The facility's licensed questionnaires. */
   instruments: Instrument[];
@@ -28,9 +30,10 @@ export interface PatientView {
   unreadableCount: number;
 }
 
-export function patientViewOf({ device, link, store, consent }: SyncParts, downloadFailed: boolean): PatientView {
+export function patientViewOf({ device, link, store, consent, time }: SyncParts, downloadFailed: boolean): PatientView {
   const account = link.account();
   const nowMs = device.clock.nowMs();
+  const clockOffsetMs = time.offsetMs();
   const pending = store.everyKind.flatMap((records) => records.on('pending'));
   const total = (count: (records: RecordStore) => number) => store.everyKind.reduce((sum, one) => sum + count(one), 0);
   return {
@@ -39,9 +42,10 @@ export function patientViewOf({ device, link, store, consent }: SyncParts, downl
     withdrawalPending: consent.untold().length > 0,
     sharingUnknown: store.withdrawn.value.includes('unknown'),
     history: store.historyKnown.value ? 'known' : downloadFailed ? 'failed' : 'loading',
+    clockOffsetMs,
     scheduleFacts: {
       schedule: store.schedule.value,
-      lastCompleted: store.lastCompleted.at(nowMs),
+      lastCompleted: store.lastCompleted.at(nowMs + clockOffsetMs),
       consentedAt: account.firstConsentAt ?? account.user.createdAt,
       timeZone: account.facility?.timezone ?? device.timeZone(),
     },

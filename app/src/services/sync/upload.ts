@@ -58,6 +58,7 @@ export async function uploadPending(parts: SyncParts, ignoreBackOff: boolean): P
   let handled = 0;
   try {
     await consent.reconcile();
+    await parts.time.settle();
     for (const one of waiting) {
       const checkAgain = await uploadOne(parts, one);
       handled += 1;
