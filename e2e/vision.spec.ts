@@ -112,7 +112,7 @@ test('a repeat test starts near the last score, and finished charts carry over t
   await press(page, 'Start');
   await expect(text(page, 'Chart 2 of 6')).toBeVisible();
   for (let chart = 2; chart <= 6; chart++) await readChart(page, 2);
-  await expect(text(page, /^5 lower than last time/)).toHaveCount(1);
+  await expect(text(page, /^5 letters lower than last time/)).toHaveCount(1);
   await expect(text(page, 'Same as last time')).toHaveCount(5);
 });
 

@@ -5,7 +5,7 @@ import { errors, fieldErrors } from '../locales/en/errors';
 import { formatNumber } from './format';
 import { t } from '../locales/i18n';
 
-const isKeyOf = <Table extends object>(table: Table, key: unknown): key is keyof Table =>
+export const isKeyOf = <Table extends object>(table: Table, key: unknown): key is keyof Table =>
   typeof key === 'string' && Object.hasOwn(table, key);
 
 /** Plain words for anything that was thrown. */

@@ -19,6 +19,8 @@ export interface MeasureFacts<Unit extends string> {
   highest?: number;
   /** A chart's y axis covers at least this much, so that a trivial change looks trivial. */
   minChartSpan: number;
+  /** It is worked out from the lead measure, so a chart of it would only repeat that curve. */
+  repeatsLead?: boolean;
   /** What a missing value means when the series has other values. By default, that there was none to take. */
   absentAs?: 'notTested' | 'notMeasured';
 }

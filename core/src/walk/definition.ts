@@ -43,6 +43,7 @@ export const walk = defineTask({
       better: 'higher',
       rule: { ...STEPS_RULE, size: { points: 4, fraction: 0.2 }, source: 'none' },
       minChartSpan: 50,
+      repeatsLead: true,
       read: ([row]) => row?.cadence,
     },
     speed: {
@@ -53,6 +54,7 @@ export const walk = defineTask({
       better: 'higher',
       rule: { ...STEPS_RULE, size: { points: 0.05, fraction: 0.2 }, source: 'none' },
       minChartSpan: 0.6,
+      repeatsLead: true,
       read: ([row]) => row?.speedMs,
     },
     turnSpeed: {

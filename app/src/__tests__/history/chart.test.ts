@@ -1,7 +1,7 @@
 import { MEASURES } from '@ms-monitoring/core/measures';
 import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
+import { courseOf } from '@ms-monitoring/core/trends/course';
 import { periodUpTo } from '@ms-monitoring/core/trends/period';
-import { taskTrends } from '@ms-monitoring/core/trends/trend';
 import fc from 'fast-check';
 import { valueAxis } from '../../components/charts/axes';
 import { drawChart } from '../../components/charts/drawChart';
@@ -16,7 +16,7 @@ test('any results are drawn inside the plot, on an axis no shorter than the leas
       const sessions = taken.map(({ at, score }) =>
         syntheticSession(measure.taskType, { endedAt: new Date(at).toISOString(), score }),
       );
-      const [trend] = taskTrends(measure.taskType, sessions, 'UTC', [measure]);
+      const [trend] = courseOf(measure.taskType, sessions, 'UTC', [measure]).measures;
       const points = trend.series.flatMap((series) => series.points);
       const { from, to, ticks } = valueAxis(measure, points, 4);
       expect(to - from).toBeGreaterThan(measure.minChartSpan * 0.999);

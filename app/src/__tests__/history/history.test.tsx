@@ -8,9 +8,11 @@ import { pass, pressButton, stopClockInEachTest, until } from '../support/stillC
 stopClockInEachTest();
 
 const openHistory = () => renderScreen(HistoryScreen, { sessions: syntheticHistory('relapse', { now: new Date() }) });
+const openWalking = () => fireEvent.press(screen.getByTestId('overview-walk'));
 
 test('a screen reader hears the chart in words, and steps through its results', async () => {
   await openHistory();
+  openWalking();
   const chart = () => screen.getByRole('slider', { name: /^Steps in 2 minutes: 26 results from/ });
   fireEvent(chart(), 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
   expect(chart()).toHaveAccessibilityValue({ now: 25, text: /^21 Feb 2026, \d+ steps, In usual range/ });
@@ -18,9 +20,10 @@ test('a screen reader hears the chart in words, and steps through its results', 
 
 test('an old result does not reassure someone who has not managed the test since', async () => {
   await renderScreen(HistoryScreen, { sessions: syntheticHistory('cannotWalk', { now: new Date() }) });
+  openWalking();
   fireEvent.press(screen.getByRole('radio', { name: '12 months' }));
   expect(screen.getByRole('slider', { name: /^Steps in 2 minutes/ })).toBeOnTheScreen();
-  expect(screen.getByText(/could not be done or was too short \d+ times in a row/)).toBeOnTheScreen();
+  expect(screen.getByText(/Walking: no score \d+ times in a row/)).toBeOnTheScreen();
   expect(screen.queryByText('In the usual range')).toBeNull();
 });
 
@@ -34,6 +37,6 @@ test('the visit summary is shared as a PDF whose file names nobody and is remove
   expect(files.shared[0]).toEqual({
     uri: 'file:///cache/outgoing/visit-summary-2026-03-02.pdf',
     mimeType: 'application/pdf',
-    text: expect.stringMatching(/Zoë O&#39;Neil.*Confirmed change on/s),
+    text: expect.stringMatching(/Zoë O&#39;Neil.*Walking was down/s),
   });
 });

@@ -53,7 +53,7 @@ test('a walk is recorded at 100 Hz with its three cues, saved, and compared with
   const { latest } = await startWalk();
   await walk(syntheticWalk({ seconds: 130, cadenceSpm: 90, variability: 0 }).samples, 130);
 
-  expect(await screen.findByText(/^(19|20|21) lower than last time/)).toBeTruthy();
+  expect(await screen.findByText(/^(19|20|21) steps lower than last time/)).toBeTruthy();
   expect(latest()).toMatchObject({ status: 'completed', conditions: { heightCm: 180 } });
   expect(Accelerometer.setUpdateInterval).toHaveBeenCalledWith(10);
   expect(Accelerometer.listeners.size).toBe(0);

@@ -1,6 +1,5 @@
 import { clamp } from '@ms-monitoring/core/statistics';
-import type { Period } from '@ms-monitoring/core/trends/period';
-import type { MeasureTrend } from '@ms-monitoring/core/trends/trend';
+import type { MeasureCourse } from '@ms-monitoring/core/trends/course';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RADIUS, SPACE } from '../../constants/metrics';
@@ -12,41 +11,49 @@ import { Card, Overline } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
 import { Tappable } from '../common/Tappable';
+import { remarksOf } from '../findings/pointWording';
+import type { PeriodChoice } from '../history/usePeriodChoice';
+import { Timeline } from '../timeline/Timeline';
 import { ChartKey } from './ChartKey';
 import { keyEntriesOf } from './drawKey';
 import { Readout } from './Readout';
 import type { Stop } from './stops';
 import { TrendChart } from './TrendChart';
-import { axisText, findingText, remarksOf } from './wording';
+import { describeChart, scaleText } from './wording';
 
 interface ChartCardProps {
-  trend: MeasureTrend;
-  period: Period;
+  trend: MeasureCourse;
+  choice: PeriodChoice;
   stops: readonly Stop[];
   focus: number;
+  /** What to say of one series at a stop. */
+  notesOf: (stop: Stop, seriesIndex: number) => string[];
   onFocus: (seriesIndex: number) => void;
   onOpenSession: (id: string) => void;
 }
 
-export function ChartCard({ trend, period, stops, focus, onFocus, onOpenSession }: ChartCardProps) {
+export function ChartCard({ trend, choice, stops, focus, notesOf, onFocus, onOpenSession }: ChartCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { measure, series } = trend;
-  // Held by id, so that a new result or another period does not move it. At first it is the newest.
-  const [selectedId, setSelectedId] = useState<string>();
-  const found = stops.findIndex(({ session }) => session.id === selectedId);
+  const { period, entries, centre, centreOn } = choice;
+  // A choice lasts until there is a newer result, which then shows.
+  const newestId = stops.at(-1)?.session.id;
+  const [picked, setPicked] = useState<{ id?: string; newestId?: string }>({});
+  const found = picked.newestId === newestId ? stops.findIndex(({ session }) => session.id === picked.id) : -1;
   const selected = found < 0 ? stops.length - 1 : found;
-  const select = (index: number) => setSelectedId(stops[clamp(index, 0, stops.length - 1)]?.session.id);
-  const keyEntries = useMemo(
-    () => keyEntriesOf(series.map((_, index) => stops.flatMap(({ points }) => points[index] ?? []))),
-    [series, stops],
-  );
+  const select = (index: number) => {
+    const id = stops[clamp(index, 0, stops.length - 1)]?.session.id;
+    if (id !== stops[selected]?.session.id) setPicked({ id, newestId });
+  };
+  const keyEntries = useMemo(() => keyEntriesOf(series, period), [series, period]);
+  const description = useMemo(() => describeChart(trend, period), [trend, period]);
 
   const stop = stops[selected];
   if (!stop) return null;
   const point = stop.points[focus];
   const date = formatInstant(stop.at, 'medium', period.timeZone);
-  const remarks = point ? [findingText(point), ...remarksOf(point)] : [t('common.notTested')];
+  const remarks = point ? [...notesOf(stop, focus), ...remarksOf(point)] : [t('common.notTested')];
   const open = () => onOpenSession(stop.session.id);
 
   return (
@@ -54,7 +61,7 @@ export function ChartCard({ trend, period, stops, focus, onFocus, onOpenSession 
       <Column gap="hair">
         <Overline>{t(`measures.${measure.id}`)}</Overline>
         <AppText variant="caption" tone="muted">
-          {axisText(measure)}
+          {scaleText(measure)}
         </AppText>
       </Column>
       <Readout measure={measure} stop={stop} focus={focus} onFocus={onFocus} />
@@ -62,14 +69,18 @@ export function ChartCard({ trend, period, stops, focus, onFocus, onOpenSession 
         trend={trend}
         period={period}
         focus={series[focus]?.id ?? 'all'}
+        description={description}
+        lineAt={centre?.at}
         stops={stops}
         selected={selected}
         selectedText={[date, ...(point ? [valueText(measure, point.value)] : []), ...remarks].join(', ')}
         onSelect={select}
         onOpen={open}
+        below={(scale) => <Timeline {...{ entries, period, ...scale }} selectedId={centre?.id} onChoose={centreOn} />}
       />
       <Row gap="hair" style={styles.stepper}>
         <IconButton
+          repeats
           icon="chevron-back"
           label={t('chart.earlier')}
           disabled={selected === 0}
@@ -84,6 +95,7 @@ export function ChartCard({ trend, period, stops, focus, onFocus, onOpenSession 
           </AppText>
         </Tappable>
         <IconButton
+          repeats
           icon="chevron-forward"
           label={t('chart.later')}
           disabled={selected === stops.length - 1}

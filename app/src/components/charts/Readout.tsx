@@ -7,6 +7,7 @@ import { unitText } from '../../utils/wording';
 import { Row } from '../common/Layout';
 import { Stat } from '../common/Stat';
 import { Tappable } from '../common/Tappable';
+import { seriesName } from '../findings/names';
 import { SeriesLabel } from './ChartKey';
 import type { Stop } from './stops';
 import { numberText } from './wording';
@@ -42,7 +43,7 @@ export function Readout({ measure, stop, focus, onFocus }: ReadoutProps) {
           onPress={() => onFocus(index)}
           style={[styles.choice, { flexBasis }, index === focus && styles.chosen]}
         >
-          <SeriesLabel index={index} text={t(`series.${id}`)} />
+          <SeriesLabel index={index} text={seriesName(measure.taskType, id)} />
           {figure(index, false)}
         </Tappable>
       ))}

@@ -1,16 +1,15 @@
 import type { SeriesId } from '@ms-monitoring/core/measures';
 import type { Period } from '@ms-monitoring/core/trends/period';
-import type { MeasureTrend } from '@ms-monitoring/core/trends/trend';
-import { useMemo } from 'react';
+import type { MeasureCourse } from '@ms-monitoring/core/trends/course';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useTextScale } from '../../hooks/useTextScale';
-import { drawChart, type ChartDrawing } from './drawChart';
+import { drawChart, type ChartDrawing, type TimeScale } from './drawChart';
 import { DrawingView } from './DrawingView';
-import { markStyles, polyline, seriesStyle, type Drawing } from './shapes';
+import { markStyles, seriesStyle, upright, type Drawing } from './shapes';
 import type { Stop } from './stops';
 import { useWidth } from './useWidth';
-import { describeChart } from './wording';
 
 const LABEL_SIZE = 13;
 const WIDE = 520;
@@ -25,9 +24,13 @@ const KEY_STEPS: Record<string, number> = {
 };
 
 interface TrendChartProps {
-  trend: MeasureTrend;
+  trend: MeasureCourse;
   period: Period;
   focus: SeriesId;
+  /** The chart in words, for screen readers. */
+  description: string;
+  /** The date of the chosen event. */
+  lineAt?: number;
   stops: readonly Stop[];
   selected: number;
   /** The selected stop in words. */
@@ -35,14 +38,13 @@ interface TrendChartProps {
   /** May be out of bounds. */
   onSelect: (index: number) => void;
   onOpen: () => void;
+  /** Draws what stands under the chart, on its time scale. */
+  below: (scale: TimeScale) => ReactNode;
 }
 
 function drawCursor({ width, height, plot }: ChartDrawing, { at, points }: Stop): Drawing {
   const { x, y, top, bottom, colors } = plot;
-  const rule = polyline([
-    [x(at), top],
-    [x(at), bottom],
-  ]);
+  const rule = upright(x(at), top, bottom);
   const markers = points.flatMap((point, index) => {
     if (!point) return [];
     const style = seriesStyle(colors, index);
@@ -53,16 +55,16 @@ function drawCursor({ width, height, plot }: ChartDrawing, { at, points }: Stop)
 }
 
 /** The whole plot is one target: a touch or the mouse picks the nearest date, and arrow keys step through them. */
-export function TrendChart({ trend, period, focus, stops, selected, selectedText, onSelect, onOpen }: TrendChartProps) {
+export function TrendChart(props: TrendChartProps) {
+  const { trend, period, focus, description, lineAt, stops, selected, selectedText, onSelect, onOpen, below } = props;
   const { colors } = useAppearance();
   const [width, measured] = useWidth();
   const fontSize = LABEL_SIZE * Math.min(1.5, useTextScale());
   const height = width > WIDE ? 280 : 210;
   const drawing = useMemo(
-    () => drawChart(trend, period, { width, height, colors, fontSize, focus }),
-    [trend, period, width, height, colors, fontSize, focus],
+    () => drawChart(trend, period, { width, height, colors, fontSize, focus, lineAt }),
+    [trend, period, width, height, colors, fontSize, focus, lineAt],
   );
-  const description = useMemo(() => describeChart(trend, period), [trend, period]);
   const stop = stops[selected];
 
   function pointAt(x: number) {
@@ -81,30 +83,33 @@ export function TrendChart({ trend, period, focus, stops, selected, selectedText
   };
 
   return (
-    <View
-      {...measured}
-      {...keyboard}
-      accessible
-      role="slider"
-      tabIndex={0}
-      aria-label={description}
-      aria-valuemin={1}
-      aria-valuemax={stops.length}
-      aria-valuenow={selected + 1}
-      aria-valuetext={selectedText}
-      accessibilityActions={ADJUSTMENTS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onSelect(selected + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
-      onStartShouldSetResponder={() => true}
-      onResponderGrant={touch}
-      onResponderMove={touch}
-      onPointerMove={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && pointAt(nativeEvent.offsetX)}
-      style={[styles.chart, { height }]}
-    >
-      <DrawingView drawing={drawing} />
-      <View style={styles.cursor}>{stop && <DrawingView drawing={drawCursor(drawing, stop)} />}</View>
-    </View>
+    <>
+      <View
+        {...measured}
+        {...keyboard}
+        accessible
+        role="slider"
+        tabIndex={0}
+        aria-label={description}
+        aria-valuemin={1}
+        aria-valuemax={stops.length}
+        aria-valuenow={selected + 1}
+        aria-valuetext={selectedText}
+        accessibilityActions={ADJUSTMENTS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onSelect(selected + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={touch}
+        onResponderMove={touch}
+        onPointerMove={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && pointAt(nativeEvent.offsetX)}
+        style={[styles.chart, { height }]}
+      >
+        <DrawingView drawing={drawing} />
+        <View style={styles.cursor}>{stop && <DrawingView drawing={drawCursor(drawing, stop)} />}</View>
+      </View>
+      {below({ x: drawing.plot.x, width })}
+    </>
   );
 }
 

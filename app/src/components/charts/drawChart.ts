@@ -1,16 +1,13 @@
 import type { SeriesId } from '@ms-monitoring/core/measures';
 import { clamp } from '@ms-monitoring/core/statistics';
+import type { MeasureCourse, Point } from '@ms-monitoring/core/trends/course';
 import { within, type Period } from '@ms-monitoring/core/trends/period';
-import type { MeasureTrend, TrendPoint } from '@ms-monitoring/core/trends/trend';
 import type { Palette } from '../../constants/palette';
-import { formatInstant, formatNumber } from '../../utils/format';
-import { t } from '../../locales/i18n';
-import { placeAlong, timeTicks, valueAxis } from './axes';
+import { formatNumber } from '../../utils/format';
+import { placeAlong, valueAxis } from './axes';
+import { drawBreaks, drawTimeAxis, EDGE, textWidth, type Frame } from './drawFrame';
 import { drawBand, drawSeries, type Plot } from './drawSeries';
-import { markStyles, polyline, triangle, type Drawing, type LabelShape, type PathShape } from './shapes';
-
-const EDGE = 10;
-const LETTER_WIDTH = 0.6;
+import { across, markStyles, seriesStyle, upright, type Drawing, type PathShape } from './shapes';
 
 export interface ChartOptions {
   width: number;
@@ -18,116 +15,83 @@ export interface ChartOptions {
   colors: Palette;
   /** Left out for a sparkline, which has no axes or labels. */
   fontSize?: number;
-  /** Only this series shows its usual range. */
+  /** Only this series shows its usual range and baseline. */
   focus?: SeriesId;
+  /** The date of a chosen event. */
+  lineAt?: number;
+  /** For charts stacked on one time axis, which is drawn elsewhere: the room that each leaves at its sides. */
+  lane?: { left: number; right: number };
 }
 
 export interface ChartDrawing extends Drawing {
   plot: Plot & { top: number; bottom: number };
 }
 
-interface Frame {
-  left: number;
-  right: number;
-  top: number;
-  bottom: number;
-  label: (text: string, x: number, y: number, textAnchor: LabelShape['textAnchor']) => LabelShape;
-  widthOf: (text: string) => number;
-}
+export type TimeScale = Pick<Plot, 'x'> & { width: number };
 
-/** A dashed rule halfway to the result before, named where there is room. */
-function drawBreaks(all: readonly TrendPoint[], period: Period, { x }: Plot, frame: Frame) {
-  const labels: LabelShape[] = [];
-  let freeFrom = 0;
-  const rules = all.map(({ at, breakBefore }, index) => {
-    if (!breakBefore || at < period.from) return '';
-    const middle = (x(at) + x(all[index - 1]?.at ?? at)) / 2;
-    const text = t(`chart.breaks.${breakBefore}`);
-    const half = frame.widthOf(text) / 2;
-    const centre = clamp(middle, frame.left + half, frame.right + EDGE - half);
-    if (centre - half >= freeFrom) {
-      labels.push(frame.label(text, centre, frame.top - 5, 'middle'));
-      freeFrom = centre + half + EDGE;
-    }
-    return polyline([
-      [middle, frame.top],
-      [middle, frame.bottom],
-    ]);
+const visible = (paths: PathShape[]) => paths.filter(({ d }) => d !== '');
+
+/** The one geometry of every chart: full size, sparkline, lane and printed. */
+export function drawChart({ measure, series }: MeasureCourse, period: Period, options: ChartOptions): ChartDrawing {
+  const { width, height, colors, fontSize = 0, focus, lineAt, lane } = options;
+  const shown = series.map(({ id, points, baseline }, index) => {
+    const inPeriod = within(period, points);
+    const hasBaseline = baseline !== null && inPeriod.some(({ at }) => at >= baseline.since);
+    return { id, index, points: inPeriod, baselines: hasBaseline ? [baseline] : [] };
   });
-  return { d: rules.join(''), labels };
-}
-
-/** The one geometry of every chart: full size, sparkline and printed. */
-export function drawChart({ measure, series }: MeasureTrend, period: Period, options: ChartOptions): ChartDrawing {
-  const { width, height, colors, fontSize = 0, focus } = options;
-  const shown = series.map(({ points }) => within(period, points));
-  const points = shown.flat();
-  const axis = valueAxis(measure, points, height > 150 ? 4 : 3);
-  const { ticks } = axis;
-  const tickText = (tick: number) => formatNumber(tick, ticks.every(Number.isInteger) ? 0 : 1);
-  const widthOf = (text: string) => text.length * fontSize * LETTER_WIDTH;
+  const points = shown.flatMap((one) => one.points);
+  const levels = shown.flatMap(({ baselines }) => baselines.map(({ level }) => level));
+  const axis = valueAxis(measure, points, height > 150 ? 4 : height > 110 ? 3 : 2, levels);
+  const tickText = (tick: number) => formatNumber(tick, axis.ticks.every(Number.isInteger) ? 0 : 1);
+  const namesBreaks = height > 110 && points.some(({ breakBefore }) => breakBefore);
   const frame: Frame = {
-    left: EDGE + Math.max(...ticks.map((tick) => widthOf(tickText(tick)))),
-    right: width - EDGE,
-    top: points.some(({ breakBefore }) => breakBefore) ? Math.max(EDGE, fontSize + 6) : EDGE,
-    bottom: height - EDGE - fontSize * 1.6,
+    left: lane?.left ?? EDGE + Math.max(...axis.ticks.map((tick) => textWidth(tickText(tick), fontSize))),
+    right: width - (lane?.right ?? EDGE),
+    top: namesBreaks ? Math.max(EDGE, fontSize + 6) : EDGE,
+    bottom: height - EDGE - (lane ? 0 : fontSize * 1.2),
+    fontSize,
     label: (text, x, y, textAnchor) => ({ text, x, y, textAnchor, fontSize, fill: colors.muted }),
-    widthOf,
   };
   const { left, right, top, bottom } = frame;
   const x = placeAlong(period, left, right);
   const y = placeAlong(axis, bottom, top);
-  const spacing = (right - left) / Math.max(1, ...shown.map(({ length }) => length));
+  const spacing = (right - left) / Math.max(1, ...shown.map((one) => one.points.length));
   const plot = { x, y, top, bottom, colors, radius: clamp(spacing / 2.4, 1.5, height > 150 ? 4 : 2.5) };
 
   const marks = markStyles(colors);
-  const bands = shown.flatMap((some, index) =>
-    !focus || series[index]?.id === focus ? drawBand(some, index, plot) : [],
-  );
-  const lines = shown.flatMap((some, index) => drawSeries(some, index, plot));
-  const visible = (paths: PathShape[]) => paths.filter(({ d }) => d !== '');
-  if (!fontSize) return { width, height, plot, paths: visible([...bands, ...lines]), labels: [] };
+  const behind = shown
+    .filter(({ id }) => !focus || id === focus)
+    .flatMap((one) => [
+      drawBand(one.points, one.index, plot),
+      ...one.baselines.map(({ level, since }) => ({
+        d: across(y(level), x(since), right),
+        ...seriesStyle(colors, one.index).baseline,
+      })),
+    ]);
+  const inFront = [
+    { d: lineAt === undefined ? '' : upright(x(lineAt), top, bottom), ...marks.chosen },
+    ...shown.flatMap((one) => drawSeries(one.points, one.index, plot)),
+  ];
+  if (!fontSize) return { width, height, plot, paths: visible([...behind, ...inFront]), labels: [] };
 
-  const longest = series.reduce<TrendPoint[]>((most, one) => (one.points.length > most.length ? one.points : most), []);
-  const breaks = drawBreaks(longest, period, plot, frame);
-  const across = (level: number) =>
-    polyline([
-      [left, level],
-      [right, level],
-    ]);
-  const notch = ({ at }: { at: number }) =>
-    polyline([
-      [x(at), bottom],
-      [x(at), bottom + 4],
-    ]);
-  const tagged = points.filter(({ session }) => session.context.length > 0);
-  const monthLabel = ({ at, isYear }: { at: number; isYear: boolean }) => {
-    const text = formatInstant(at, isYear ? 'year' : 'month', period.timeZone);
-    return frame.label(text, Math.min(x(at), width - widthOf(text) / 2), height - fontSize * 0.6, 'middle');
-  };
+  const longest = series.reduce<Point[]>((most, one) => (one.points.length > most.length ? one.points : most), []);
+  const breaks = drawBreaks(longest, period, x, frame);
+  const time = lane ? { d: '', labels: [] } : drawTimeAxis(period, x, frame);
   return {
     width,
     height,
     plot,
     paths: visible([
-      { d: ticks.map((tick) => across(y(tick))).join(''), ...marks.grid },
-      ...bands,
-      {
-        d:
-          across(bottom) +
-          timeTicks(period, (right - left) / fontSize)
-            .map(notch)
-            .join(''),
-        ...marks.axis,
-      },
+      { d: axis.ticks.map((tick) => across(y(tick), left, right)).join(''), ...marks.grid },
+      ...behind,
+      { d: time.d, ...marks.axis },
       { d: breaks.d, ...marks.break },
-      { d: tagged.map(({ at }) => triangle([x(at), bottom - fontSize / 3], fontSize / 3)).join(''), ...marks.context },
-      ...lines,
+      ...inFront,
     ]),
     labels: [
-      ...ticks.map((tick) => frame.label(tickText(tick), left - EDGE + 2, y(tick) + fontSize / 3, 'end')),
-      ...timeTicks(period, (right - left) / (fontSize * 3)).map(monthLabel),
-      ...breaks.labels,
+      ...axis.ticks.map((tick) => frame.label(tickText(tick), left - EDGE + 2, y(tick) + fontSize / 3, 'end')),
+      ...time.labels,
+      ...(namesBreaks ? breaks.labels : []),
     ],
   };
 }

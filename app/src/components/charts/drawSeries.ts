@@ -1,6 +1,6 @@
 import { DAY_MS } from '@ms-monitoring/core/calendar';
 import { median } from '@ms-monitoring/core/statistics';
-import type { TrendPoint } from '@ms-monitoring/core/trends/trend';
+import type { Point } from '@ms-monitoring/core/trends/course';
 import type { Palette } from '../../constants/palette';
 import { circle, diamond, markStyles, polygon, polyline, seriesStyle, type PathShape, type Spot } from './shapes';
 
@@ -25,15 +25,15 @@ function splitWhere<Item>(items: readonly Item[], apart: (item: Item, before: It
 }
 
 /** Stretches of results with no change of setup and no unusually long pause. */
-export function stretchesOf(points: readonly TrendPoint[]): TrendPoint[][] {
+export function stretchesOf(points: readonly Point[]): Point[][] {
   const intervals = points.slice(1).map(({ at }, index) => at - (points[index]?.at ?? at));
   const gapMs = Math.max(SHORTEST_GAP_MS, GAP_IN_INTERVALS * median(intervals));
   return splitWhere(points, (point, before) => point.breakBefore !== undefined || point.at - before.at > gapMs);
 }
 
-export const isConfirming = ({ change, at }: TrendPoint): boolean => change?.confirmedAt === at;
+export const isConfirming = ({ confirmed }: Point): boolean => confirmed !== null;
 
-export function drawBand(points: readonly TrendPoint[], index: number, { x, y, radius, colors }: Plot): PathShape {
+export function drawBand(points: readonly Point[], index: number, { x, y, radius, colors }: Plot): PathShape {
   const outlines = stretchesOf(points).map((stretch) => {
     const ranged = stretch.flatMap(({ at, range }) => (range ? [{ x: x(at), ...range }] : []));
     const [first, last] = [ranged[0], ranged.at(-1)];
@@ -47,11 +47,11 @@ export function drawBand(points: readonly TrendPoint[], index: number, { x, y, r
 }
 
 /** Marks of one kind share a path, so a year of daily results is as quick to draw as a month. */
-export function drawSeries(points: readonly TrendPoint[], index: number, { x, y, radius, colors }: Plot): PathShape[] {
+export function drawSeries(points: readonly Point[], index: number, { x, y, radius, colors }: Plot): PathShape[] {
   const style = seriesStyle(colors, index);
   const marks = markStyles(colors);
-  const spotOf = ({ at, value }: TrendPoint): Spot => [x(at), y(value)];
-  const each = (wanted: (point: TrendPoint) => boolean, shape: typeof circle, size: number) =>
+  const spotOf = ({ at, value }: Point): Spot => [x(at), y(value)];
+  const each = (wanted: (point: Point) => boolean, shape: typeof circle, size: number) =>
     points
       .filter(wanted)
       .map((point) => shape(spotOf(point), size))
@@ -71,7 +71,7 @@ export function drawSeries(points: readonly TrendPoint[], index: number, { x, y,
     },
     { d: each(({ standing }) => standing !== 'learning', style.marker, radius), ...style.point },
     { d: each(({ standing }) => standing === 'learning', style.marker, radius), ...style.learning },
-    { d: each(({ standing }) => standing === 'largeDrop', circle, radius + 4), ...marks.drop },
+    { d: each(({ standing }) => standing === 'drop', circle, radius + 4), ...marks.drop },
     { d: each(isConfirming, diamond, radius + 4), ...marks.change },
   ];
 }

@@ -36,6 +36,8 @@ const at = ([x, y]: Spot) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
 export const polyline = (spots: readonly Spot[]): string => `M${spots.map(at).join('L')}`;
 export const polygon = (spots: readonly Spot[]): string => `${polyline(spots)}Z`;
+export const across = (y: number, left: number, right: number): string => `M${at([left, y])}L${at([right, y])}`;
+export const upright = (x: number, top: number, bottom: number): string => `M${at([x, top])}L${at([x, bottom])}`;
 
 const around = (corners: Spot[]) => (centre: Spot, r: number) =>
   polygon(corners.map(([x, y]) => [centre[0] + x * r, centre[1] + y * r]));
@@ -46,8 +48,6 @@ export const circle = ([x, y]: Spot, r: number): string =>
 export const square = around([[-0.9, -0.9], [0.9, -0.9], [0.9, 0.9], [-0.9, 0.9]]);
 // prettier-ignore
 export const diamond = around([[0, -1.2], [1.2, 0], [0, 1.2], [-1.2, 0]]);
-// prettier-ignore
-export const triangle = around([[0, -1], [1, 0.8], [-1, 0.8]]);
 
 const stroke = (colour: string, strokeWidth: number, strokeDasharray?: string): Paint => ({
   fill: 'none',
@@ -63,7 +63,9 @@ export function seriesStyle(colors: Palette, index: number) {
     marker: index === 0 ? circle : square,
     line: stroke(colour, 2, index === 0 ? undefined : '5 4'),
     gap: { ...stroke(colour, 1.5, '1 6'), strokeOpacity: 0.8 },
-    band: { fill: index === 0 ? colors.gold : colour, fillOpacity: index === 0 ? 0.2 : 0.16 },
+    // The edge keeps 3:1 against the card, which a fill that the line shows through cannot.
+    band: { ...stroke(colors.outline, 1), fill: index === 0 ? colors.gold : colour, fillOpacity: 0.24 },
+    baseline: { ...stroke(colour, 1.5, '10 4 1 4'), strokeOpacity: 0.85 },
     point: { fill: colour },
     learning: { ...stroke(colour, 1.5), fill: colors.card },
   };
@@ -73,7 +75,7 @@ export const markStyles = (colors: Palette) => ({
   grid: stroke(colors.hairline, 1),
   axis: stroke(colors.outline, 1),
   break: stroke(colors.muted, 1, '3 3'),
-  context: { fill: colors.muted },
+  chosen: stroke(colors.text, 2),
   drop: stroke(colors.text, 1.5),
   change: stroke(colors.text, 2),
 });

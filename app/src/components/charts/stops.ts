@@ -1,15 +1,15 @@
 import type { Session } from '@ms-monitoring/core/session/schema';
+import type { MeasureCourse, Point, TaskCourse } from '@ms-monitoring/core/trends/course';
 import { within, type Period } from '@ms-monitoring/core/trends/period';
-import type { MeasureTrend, TrendPoint } from '@ms-monitoring/core/trends/trend';
 
 /** One charted session, with its point in each series that measured it. */
 export interface Stop {
   at: number;
   session: Session;
-  points: (TrendPoint | undefined)[];
+  points: (Point | undefined)[];
 }
 
-export function stopsOf({ series }: MeasureTrend, period: Period): Stop[] {
+export function stopsOf({ series }: MeasureCourse, period: Period): Stop[] {
   const stops = new Map<Session, Stop>();
   series.forEach(({ points }, index) => {
     for (const point of within(period, points)) {
@@ -21,3 +21,7 @@ export function stopsOf({ series }: MeasureTrend, period: Period): Stop[] {
   });
   return [...stops.values()].sort((a, b) => a.at - b.at);
 }
+
+/** A completed session that is not among these was a repeat on the same day. */
+export const chartedIds = ({ measures }: TaskCourse): Set<string> =>
+  new Set(measures.flatMap(({ series }) => series.flatMap(({ points }) => points.map(({ session }) => session.id))));

@@ -1,6 +1,7 @@
 import type { SessionOf } from '@ms-monitoring/core/session/schema';
 import { t } from '../../locales/i18n';
 import { formatNumber } from '../../utils/format';
+import { handName } from '../findings/names';
 import { FactsCard } from '../history/FactsCard';
 import type { Fact } from '../history/sessionFacts';
 import { untestableFacts } from '../sides/untestableFacts';
@@ -17,7 +18,7 @@ function Details({ session }: { session: SessionOf<'dexterity'> }) {
       [t('history.session.drops'), formatNumber(drops)],
       [t('history.session.fingerLag'), lag],
     ];
-    return <FactsCard key={hand} title={t(`series.${hand}`)} facts={facts} />;
+    return <FactsCard key={hand} title={handName(session, hand)} facts={facts} />;
   });
 }
 

@@ -1,100 +1,96 @@
-import { changesWithin, type Period } from '@ms-monitoring/core/trends/period';
-import type { MeasureTrend } from '@ms-monitoring/core/trends/trend';
-import { useMemo, useState, type ReactNode } from 'react';
+import type { MeasureCourse, TaskCourse } from '@ms-monitoring/core/trends/course';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatInstant } from '../../utils/format';
-import { unitText } from '../../utils/wording';
 import { ChartCard } from '../charts/ChartCard';
 import { SeriesLabel } from '../charts/ChartKey';
 import { stopsOf, type Stop } from '../charts/stops';
-import { Table } from '../charts/Table';
-import { changeText, findingText, numberText, remarksOf, validationNotes } from '../charts/wording';
-import { ActionButton } from '../common/ActionButton';
+import { validationNotes } from '../charts/wording';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { EmptyState } from '../common/States';
+import { Column } from '../common/Layout';
+import { seriesName } from '../findings/names';
+import { episodeWords } from '../findings/phrases';
+import { pointNotes } from '../findings/pointWording';
+import { isConcern, tellTask } from '../findings/wording';
+import { EmptyHistory } from './EmptyHistory';
+import { MeasureNote } from './MeasureNote';
+import { ResultsTable } from './ResultsTable';
 import { SeriesStats } from './SeriesStats';
+import type { Audience } from './types';
+import type { PeriodChoice } from './usePeriodChoice';
 
 interface MeasureViewProps {
-  trend: MeasureTrend;
-  period: Period;
+  course: TaskCourse;
+  trend: MeasureCourse;
+  choice: PeriodChoice;
+  audience: Audience;
+  hasAttempts: boolean;
   onOpenSession: (id: string) => void;
-  /** Stands right below the chart. */
-  note?: ReactNode;
+  onTakeTest?: () => void;
 }
 
-function ResultsTable({
-  trend: { measure },
-  period,
-  stops,
-}: Pick<MeasureViewProps, 'trend' | 'period'> & { stops: Stop[] }) {
-  const { t } = useTranslation();
-  const rows = stops.map(({ at, points }) => [
-    {
-      text: formatInstant(at, 'medium', period.timeZone),
-      notes: [...new Set(points.flatMap((point) => (point ? remarksOf(point) : [])))],
-    },
-    ...points.map((point) =>
-      point ? { text: numberText(measure, point.value), notes: [findingText(point)] } : { text: t('chart.noValue') },
-    ),
-  ]);
-  const columns = measure.series.map(({ id }) =>
-    t('history.column', { name: t(`series.${id}`), unit: unitText(measure, 2) }),
-  );
-  return (
-    <Card>
-      <Table label={t(`measures.${measure.id}`)} columns={[t('history.date'), ...columns]} rows={rows.reverse()} />
-    </Card>
-  );
-}
-
-/** One measure in full: its chart, changes, figures and table. */
-export function MeasureView({ trend, period, onOpenSession, note }: MeasureViewProps) {
+/** One measure in full: its chart, finding, earlier changes, figures and table. */
+export function MeasureView({ course, trend, choice, onOpenSession, ...empty }: MeasureViewProps) {
   const { t } = useTranslation();
   const { measure, series } = trend;
+  const { period } = choice;
+  const { timeZone } = period;
   const stops = useMemo(() => stopsOf(trend, period), [trend, period]);
   const [picked, setPicked] = useState<number>();
-  const [tableShown, setTableShown] = useState(false);
-  if (stops.length === 0) return <EmptyState icon="calendar-clear-outline" title={t('history.nothingInPeriod')} />;
-
-  // Until one is picked, a series with something to show comes first.
-  const newest = stops.at(-1)?.points ?? [];
-  const notable = newest.findIndex((point) => point?.change || point?.standing === 'largeDrop');
-  const focus = picked ?? (notable < 0 ? newest.findIndex(Boolean) : notable);
-  const focused = series[focus];
-  const changes = series.flatMap(({ id, changes }) =>
-    changesWithin(period, changes).map((change) => {
-      const text = changeText(measure, change, period.timeZone);
-      return id === 'all' ? text : t('common.labelled', { label: t(`series.${id}`), value: text });
-    }),
+  // A concern holds whatever the period. Calm words need their result in view.
+  const tellings = tellTask(course, timeZone, measure).filter(
+    (telling) => telling.isConcern || (period.isCurrent && stops.length > 0),
   );
+  const note = <MeasureNote tellings={tellings} audience={empty.audience} />;
+  if (stops.length === 0) {
+    const lastResultAt = Math.max(0, ...series.map(({ points }) => points.at(-1)?.at ?? 0));
+    return (
+      <>
+        {note}
+        <EmptyHistory {...empty} timeZone={timeZone} lastResultAt={lastResultAt} />
+      </>
+    );
+  }
+
+  const told = series.findIndex(({ id }) => id === tellings[0]?.finding.seriesId);
+  const focus = picked ?? (told < 0 ? (stops.at(-1)?.points.findIndex(Boolean) ?? 0) : told);
+  const focused = series[focus];
+  const hasConcern = course.findings.some(isConcern);
+  function notesOf({ points }: Stop, index: number) {
+    const [one, point] = [series[index], points[index]];
+    return one && point ? pointNotes(measure, one, point, hasConcern) : [];
+  }
+  const earlierChanges = series
+    .flatMap(({ id, episodes }) => episodes.map((episode) => ({ seriesId: id, episode })))
+    .filter(({ episode: { since, recoveredAt } }) => recoveredAt && recoveredAt >= period.from && since < period.to)
+    .sort((a, b) => a.episode.since - b.episode.since)
+    .map(({ seriesId, episode }) => episodeWords({ measure, seriesId }, episode, timeZone))
+    .filter(({ title }) => !tellings.some((telling) => telling.title === title));
 
   return (
     <>
-      <ChartCard {...{ trend, period, stops, focus, onOpenSession }} onFocus={setPicked} />
+      <ChartCard {...{ trend, choice, stops, focus, notesOf, onOpenSession }} onFocus={setPicked} />
       {note}
       {validationNotes(stops.map(({ session }) => session)).map((text) => (
         <AppText key={text} variant="caption" tone="muted">
           {text}
         </AppText>
       ))}
-      {changes.length > 0 && (
+      {earlierChanges.length > 0 && (
         <Card title={t('history.changes')}>
-          {changes.map((text) => (
-            <AppText key={text}>{text}</AppText>
+          {earlierChanges.map(({ title, facts }) => (
+            <Column key={title} gap="hair">
+              <AppText>{title}</AppText>
+              <AppText variant="caption" tone="muted">
+                {facts.join(' ')}
+              </AppText>
+            </Column>
           ))}
         </Card>
       )}
-      {focused && series.length > 1 && <SeriesLabel index={focus} text={t(`series.${focused.id}`)} />}
-      {focused && <SeriesStats measure={measure} points={focused.points} period={period} />}
-      <ActionButton
-        kind="quiet"
-        icon="list-outline"
-        label={t(tableShown ? 'history.hideTable' : 'history.showTable')}
-        aria-expanded={tableShown}
-        onPress={() => setTableShown(!tableShown)}
-      />
-      {tableShown && <ResultsTable trend={trend} period={period} stops={stops} />}
+      {focused && series.length > 1 && <SeriesLabel index={focus} text={seriesName(measure.taskType, focused.id)} />}
+      {focused && <SeriesStats measure={measure} series={focused} period={period} />}
+      <ResultsTable {...{ measure, stops, notesOf, timeZone }} />
     </>
   );
 }

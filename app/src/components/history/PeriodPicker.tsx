@@ -2,34 +2,48 @@ import { PERIOD_LENGTHS } from '@ms-monitoring/core/trends/period';
 import { useTranslation } from 'react-i18next';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
+import { formatDay } from '../../utils/format';
+import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Layout';
 import { Tappable } from '../common/Tappable';
+import { entryText } from '../timeline/wording';
 import type { PeriodChoice } from './usePeriodChoice';
 
 export function PeriodPicker({ choice }: { choice: PeriodChoice }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { centre } = choice;
   return (
-    <Row role="radiogroup" aria-label={t('history.period')} gap="hair" wrap style={styles.track}>
-      {PERIOD_LENGTHS.map((length) => (
-        <Tappable
-          key={length}
-          role="radio"
-          aria-checked={length === choice.length}
-          onPress={() => choice.setLength(length)}
-          style={[styles.segment, length === choice.length && styles.chosen]}
-        >
-          <AppText
-            variant={length === choice.length ? 'strong' : 'body'}
-            tone={length === choice.length ? 'accent' : 'text'}
-            centred
+    <>
+      <Row role="radiogroup" aria-label={t('history.period')} gap="hair" wrap style={styles.track}>
+        {PERIOD_LENGTHS.map((length) => (
+          <Tappable
+            key={length}
+            role="radio"
+            aria-checked={length === choice.length}
+            onPress={() => choice.setLength(length)}
+            style={[styles.segment, length === choice.length && styles.chosen]}
           >
-            {length === 'all' ? t('history.all') : t('history.months', { count: length })}
+            <AppText
+              variant={length === choice.length ? 'strong' : 'body'}
+              tone={length === choice.length ? 'accent' : 'text'}
+              centred
+            >
+              {length === 'all' ? t('history.all') : t('history.months', { count: length })}
+            </AppText>
+          </Tappable>
+        ))}
+      </Row>
+      {centre && (
+        <Row gap="tight" wrap style={styles.centred}>
+          <AppText role="status" variant="caption">
+            {t('history.centred', { event: entryText(centre), date: formatDay(centre.day) })}
           </AppText>
-        </Tappable>
-      ))}
-    </Row>
+          <ActionButton kind="quiet" label={t('history.backToToday')} onPress={() => choice.centreOn()} />
+        </Row>
+      )}
+    </>
   );
 }
 
@@ -42,5 +56,6 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
+  centred: { justifyContent: 'space-between' },
   chosen: { borderColor: colors.accent, backgroundColor: colors.card },
 }));

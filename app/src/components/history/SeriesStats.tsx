@@ -1,63 +1,76 @@
 import type { Measure } from '@ms-monitoring/core/measures';
 import { mean } from '@ms-monitoring/core/statistics';
+import { setupKeyOf } from '@ms-monitoring/core/trends/comparable';
+import type { SeriesCourse } from '@ms-monitoring/core/trends/course';
 import { within, type Period } from '@ms-monitoring/core/trends/period';
-import { baselineShift, type TrendPoint } from '@ms-monitoring/core/trends/trend';
+import type { Shift } from '@ms-monitoring/core/trends/verdict';
 import { useTranslation } from 'react-i18next';
 import { formatInstant } from '../../utils/format';
-import { numberText, rangeText, shiftText, spanText } from '../charts/wording';
+import { numberText, spanText } from '../charts/wording';
 import { AppText } from '../common/AppText';
 import { StatGrid, StatTile } from '../common/Stat';
 
-function Tile({ label, value, notes }: { label: string; value?: string; notes: (string | false)[] }) {
+function Tile({ label, value, notes }: { label: string; value?: string | null; notes: (string | false | null)[] }) {
   const { t } = useTranslation();
   return (
     <StatTile label={label} value={value ?? t('history.stats.notYet')} absent={!value || value.length > 7}>
-      <AppText variant="caption" tone="muted">
-        {value ? notes.filter(Boolean).join('. ') : t('history.stats.needsMore')}
-      </AppText>
+      {(value ? notes : [t('history.stats.needsMore')]).map(
+        (note) =>
+          note && (
+            <AppText key={note} variant="caption" tone="muted">
+              {note}
+            </AppText>
+          ),
+      )}
     </StatTile>
   );
 }
 
+const signedText = (measure: Measure, { from, now }: Shift) =>
+  (now > from ? '+' : now < from ? '−' : '') + numberText(measure, Math.abs(now - from));
+
 interface SeriesStatsProps {
   measure: Measure;
-  points: readonly TrendPoint[];
+  series: SeriesCourse;
   period: Period;
 }
 
-export function SeriesStats({ measure, points, period }: SeriesStatsProps) {
+export function SeriesStats({ measure, series: { points, finding }, period }: SeriesStatsProps) {
   const { t } = useTranslation();
-  const latest = points.at(-1);
   const shown = within(period, points);
+  const latest = shown.at(-1);
+  if (!latest) return null;
   // Results of another phone, aid or instrument are never averaged with these.
-  const values = shown.filter(({ setupKey }) => setupKey === latest?.setupKey).map(({ value }) => value);
-  if (!latest || values.length === 0) return null;
-  const shift = baselineShift(points);
-  const isGain = shift !== null && shift.recent > shift.baseline === (measure.better === 'higher');
-  const scope = t(values.length < shown.length ? 'history.stats.sameSetup' : 'history.stats.inPeriod');
+  const setupKey = setupKeyOf(latest.session);
+  const values = shown.filter(({ session }) => setupKeyOf(session) === setupKey).map(({ value }) => value);
+  const shift = finding?.sinceBaseline ?? null;
+  const isSinceChange = latest.standing === 'changedWorse' && !latest.confirmed;
 
   return (
     <>
-      <StatGrid>
-        <Tile
-          label={t('history.stats.range')}
-          value={latest.range ? rangeText(measure, latest.range) : undefined}
-          notes={[t(latest.change ? 'history.stats.heldRangeNote' : 'history.stats.rangeNote')]}
-        />
-        <Tile
-          label={t('history.stats.baseline')}
-          value={shift ? shiftText(measure, shift) : undefined}
-          notes={[
-            shift !== null &&
-              t('history.stats.baselineNote', {
-                baseline: numberText(measure, shift.baseline),
-                recent: numberText(measure, shift.recent),
-                date: formatInstant(shift.since, 'medium', period.timeZone),
-              }),
-            isGain && measure.risesWithPractice && t('history.stats.practiceNote'),
-          ]}
-        />
-      </StatGrid>
+      {period.isCurrent && (
+        <StatGrid>
+          <Tile
+            label={t('history.stats.baseline')}
+            value={shift && signedText(measure, shift)}
+            notes={[
+              shift &&
+                t('history.stats.baselineNote', {
+                  baseline: numberText(measure, shift.from),
+                  recent: numberText(measure, shift.now),
+                  date: formatInstant(shift.since, 'medium', period.timeZone),
+                }),
+              shift?.acrossSetup === true && t('history.stats.setupNote'),
+              shift?.direction === 'better' && Boolean(measure.rule.practice) && t('history.stats.practiceNote'),
+            ]}
+          />
+          <Tile
+            label={t(isSinceChange ? 'history.stats.newRange' : 'history.stats.range')}
+            value={latest.range && spanText(measure, latest.range)}
+            notes={[t('history.stats.rangeNote')]}
+          />
+        </StatGrid>
+      )}
       <StatGrid>
         <Tile
           label={t('history.stats.average')}
@@ -67,7 +80,7 @@ export function SeriesStats({ measure, points, period }: SeriesStatsProps) {
         <Tile
           label={t('history.stats.spread')}
           value={spanText(measure, { low: Math.min(...values), high: Math.max(...values) })}
-          notes={[scope]}
+          notes={[t(values.length < shown.length ? 'history.stats.sameSetup' : 'history.stats.inPeriod')]}
         />
       </StatGrid>
     </>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { recordOf } from '../../config/tasks';
 import { formatInstant } from '../../utils/format';
 import { flagText, reasonText } from '../../utils/wording';
-import { contextText, validationNotes } from '../charts/wording';
+import { contextText } from '../charts/wording';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconLine } from '../common/IconLine';
@@ -32,10 +32,7 @@ export function SessionDetails({ session, previous, timeZone }: SessionDetailsPr
         {formatInstant(session.endedAt, 'dateTime', timeZone)}
       </AppText>
       {reason && <Notice title={t('history.attempt')} message={reasonText(reason)} />}
-      {results.length > 0 && <Scores session={session} previous={reason ? undefined : previous} />}
-      {validationNotes([session]).map((text) => (
-        <Notice key={text} message={text} />
-      ))}
+      {results.length > 0 && <Scores session={session} previous={reason ? undefined : previous} timeZone={timeZone} />}
       {Details && <Details session={session} />}
       {flags.length > 0 && (
         <Card title={t('history.session.flags')}>

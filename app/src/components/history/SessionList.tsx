@@ -1,4 +1,4 @@
-import { measuresOf } from '@ms-monitoring/core/measures';
+import { followedMeasures } from '@ms-monitoring/core/trends/comparable';
 import { within, type Period } from '@ms-monitoring/core/trends/period';
 import type { Timed } from '@ms-monitoring/core/trends/timeline';
 import { memo, useState } from 'react';
@@ -17,6 +17,7 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { Tappable } from '../common/Tappable';
+import { seriesName } from '../findings/names';
 import type { ShownSession } from './types';
 
 const FIRST_ROWS = 6;
@@ -24,21 +25,24 @@ const MORE_ROWS = 20;
 const SHARING_ICONS = { pending: 'time-outline', notShared: 'eye-off-outline', refused: 'warning-outline' } as const;
 
 function leadScoreText(session: ShownSession): string {
-  const [measure] = measuresOf(session.taskType);
+  const [measure] = followedMeasures(session.taskType);
   const scores = measure?.series.flatMap(({ id, read }) => {
     const value = read(session);
     if (value === undefined) return [];
-    return id === 'all' ? valueText(measure, value) : `${t(`series.${id}`)}\u00a0${numberText(measure, value)}`;
+    return id === 'all'
+      ? valueText(measure, value)
+      : `${seriesName(session.taskType, id)}\u00a0${numberText(measure, value)}`;
   });
   return scores?.join(' · ') || t('result.noValue');
 }
 
 interface SessionRowProps extends Timed<ShownSession> {
+  isRepeat: boolean;
   timeZone: string;
   onOpen: (id: string) => void;
 }
 
-const SessionRow = memo(function SessionRow({ session, at, timeZone, onOpen }: SessionRowProps) {
+const SessionRow = memo(function SessionRow({ session, at, isRepeat, timeZone, onOpen }: SessionRowProps) {
   const styles = useStyles();
   const { reason, sharing = 'synced' } = session;
   const badges = [
@@ -51,6 +55,7 @@ const SessionRow = memo(function SessionRow({ session, at, timeZone, onOpen }: S
       <Column gap="hair" grow>
         <AppText variant={reason ? 'body' : 'strong'}>{reason ? t('history.attempt') : leadScoreText(session)}</AppText>
         {reason && <AppText variant="caption">{reasonText(reason)}</AppText>}
+        {isRepeat && <AppText variant="caption">{t('history.repeat')}</AppText>}
         <AppText variant="caption" tone="muted">
           {formatInstant(at, 'dateTime', timeZone)}
         </AppText>
@@ -68,14 +73,17 @@ const SessionRow = memo(function SessionRow({ session, at, timeZone, onOpen }: S
 interface SessionListProps {
   /** One task's sessions and attempts, oldest first. */
   timeline: readonly Timed<ShownSession>[];
+  /** The ids of those that are on the chart. */
+  charted: ReadonlySet<string>;
   period: Period;
   onOpen: (id: string) => void;
 }
 
 /** The period's sessions, newest first. Asking for more goes on past the period, back to the very first. */
-export function SessionList({ timeline, period, onOpen }: SessionListProps) {
+export function SessionList({ timeline: all, charted, period, onOpen }: SessionListProps) {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<number>();
+  const timeline = period.isCurrent ? all : all.filter(({ at }) => at < period.to);
   if (timeline.length === 0) return null;
   const inPeriod = within(period, timeline).length;
   const count = asked ?? Math.min(FIRST_ROWS, inPeriod);
@@ -86,7 +94,14 @@ export function SessionList({ timeline, period, onOpen }: SessionListProps) {
     <Card title={t('history.sessions')}>
       <View>
         {shown.map(({ session, at }) => (
-          <SessionRow key={session.id} session={session} at={at} timeZone={period.timeZone} onOpen={onOpen} />
+          <SessionRow
+            key={session.id}
+            session={session}
+            at={at}
+            isRepeat={!session.reason && !charted.has(session.id)}
+            timeZone={period.timeZone}
+            onOpen={onOpen}
+          />
         ))}
       </View>
       {count < timeline.length && (

@@ -1,60 +1,82 @@
-import { within, type Period } from '@ms-monitoring/core/trends/period';
-import type { MeasureTrend } from '@ms-monitoring/core/trends/trend';
+import type { MeasureCourse } from '@ms-monitoring/core/trends/course';
+import { within } from '@ms-monitoring/core/trends/period';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/metrics';
 import { valueText } from '../../utils/wording';
 import { SeriesLabel } from '../charts/ChartKey';
 import { SmallChart } from '../charts/SmallChart';
-import { findingText } from '../charts/wording';
 import { AppText } from '../common/AppText';
 import { TappableCard } from '../common/Card';
-import { Icon } from '../common/Icon';
+import { Icon, type IconName } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
+import type { TappableProps } from '../common/Tappable';
+import { seriesName } from '../findings/names';
+import { dateText } from '../findings/phrases';
+import type { PeriodChoice } from './usePeriodChoice';
 
+interface SparklineCardProps extends Pick<TappableProps, 'testID' | 'style' | 'onPress'> {
+  title: string;
+  icon?: IconName;
+  trend: MeasureCourse;
+  choice: PeriodChoice;
+  /** Its finding. */
+  children?: ReactNode;
+}
+
+/** The latest charted result and its course, leading to the full chart. */
 export function SparklineCard({
+  title,
+  icon,
   trend,
-  period,
-  onPress,
-}: {
-  trend: MeasureTrend;
-  period: Period;
-  onPress: () => void;
-}) {
+  choice: { period, centre },
+  children,
+  ...rest
+}: SparklineCardProps) {
   const { t } = useTranslation();
   const { measure, series } = trend;
+  const latestAt = Math.max(0, ...series.map(({ points }) => points.at(-1)?.at ?? 0));
   return (
-    <TappableCard accessibilityHint={t('history.openChart')} onPress={onPress} style={styles.card}>
-      <Row>
-        <AppText variant="overline" tone="accent" style={styles.title}>
-          {t(`measures.${measure.id}`)}
-        </AppText>
+    <TappableCard {...rest} accessibilityHint={t('history.openChart')} style={[styles.card, rest.style]}>
+      <Row gap="small">
+        {icon && <Icon name={icon} size={20} />}
+        <Row grow wrap style={styles.heading}>
+          <AppText variant="overline" tone="accent">
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {latestAt ? dateText(latestAt, period.timeZone) : t('history.noResults')}
+          </AppText>
+        </Row>
         <Icon name="chevron-forward" tone="muted" size={20} />
       </Row>
-      <Row wrap style={styles.figures}>
-        {series.map(({ id, points }, index) => {
-          const latest = within(period, points).at(-1);
-          return (
-            <Column key={id} gap="hair" style={styles.figure}>
-              {series.length > 1 && <SeriesLabel index={index} text={t(`series.${id}`)} />}
-              <AppText variant="heading">{latest ? valueText(measure, latest.value) : t('result.noValue')}</AppText>
-              {latest && (
-                <AppText variant="caption" tone="muted">
-                  {findingText(latest)}
+      {latestAt > 0 && (
+        <Row wrap style={styles.figures}>
+          {series.map(({ id, points }, index) => {
+            const latest = points.at(-1);
+            return (
+              <Column key={id} gap="hair" style={styles.figure}>
+                {series.length > 1 && <SeriesLabel index={index} text={seriesName(measure.taskType, id)} />}
+                <AppText variant="heading">
+                  {latest?.at === latestAt ? valueText(measure, latest.value) : t('chart.noValue')}
                 </AppText>
-              )}
-            </Column>
-          );
-        })}
-      </Row>
-      <SmallChart trend={trend} period={period} height={76} />
+              </Column>
+            );
+          })}
+        </Row>
+      )}
+      {series.some(({ points }) => within(period, points).length > 0) && (
+        <SmallChart trend={trend} period={period} lineAt={centre?.at} height={72} />
+      )}
+      {children}
     </TappableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.tight, paddingBottom: SPACE.small },
-  title: { flex: 1 },
+  card: { gap: SPACE.tight, paddingVertical: SPACE.gap },
+  heading: { justifyContent: 'space-between', rowGap: 0 },
   figures: { alignItems: 'flex-start' },
   figure: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,111 +1,103 @@
 import type { MeasureId } from '@ms-monitoring/core/measures';
-import { previousCompleted } from '@ms-monitoring/core/session/previous';
-import type { TaskType } from '@ms-monitoring/core/tasks';
-import { unableRuns } from '@ms-monitoring/core/trends/attention';
-import { headlineOf } from '@ms-monitoring/core/trends/finding';
-import type { Period } from '@ms-monitoring/core/trends/period';
+import { previousComparable } from '@ms-monitoring/core/trends/comparable';
+import type { TaskCourse } from '@ms-monitoring/core/trends/course';
 import { inTimeOrder } from '@ms-monitoring/core/trends/timeline';
-import { taskTrends } from '@ms-monitoring/core/trends/trend';
-import { useMemo, useState, type ReactNode } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/metrics';
+import { useTextScale } from '../../hooks/useTextScale';
+import { chartedIds } from '../charts/stops';
+import { useWidth } from '../charts/useWidth';
 import { Column } from '../common/Layout';
-import { EmptyHistory } from './EmptyHistory';
-import { HeadlineNote } from './HeadlineNote';
+import { NoteTitle } from '../findings/FindingNote';
+import { tellTask } from '../findings/wording';
+import { MeasureNote } from './MeasureNote';
 import { MeasureView } from './MeasureView';
+import { PeriodPicker } from './PeriodPicker';
 import { SessionDetails } from './SessionDetails';
 import { SessionList } from './SessionList';
 import { Sheet } from './Sheet';
 import { SparklineCard } from './SparklineCard';
 import type { Audience, ShownSession } from './types';
-import { UnableNote } from './UnableNote';
+import type { PeriodChoice } from './usePeriodChoice';
+
+const TWO_COLUMNS_FROM = 800;
 
 interface TaskHistoryProps {
-  taskType: TaskType;
+  course: TaskCourse;
+  /** One patient's sessions of every task, in any order. Keep the array's identity while nothing changes. */
   sessions: readonly ShownSession[];
-  period: Period;
-  periodPicker: ReactNode;
+  choice: PeriodChoice;
   audience: Audience;
-  twoColumns: boolean;
+  /** Stays in view on the sheets that a clinician opens. */
+  patientName?: string;
   onTakeTest?: () => void;
 }
 
-export function TaskHistory({
-  taskType,
-  sessions,
-  period,
-  periodPicker,
-  audience,
-  twoColumns,
-  onTakeTest,
-}: TaskHistoryProps) {
+/** One task's charts and sessions, for the patient's own History and for the dashboard. */
+export function TaskHistory({ course, sessions, choice, audience, patientName, onTakeTest }: TaskHistoryProps) {
   const { t } = useTranslation();
+  const { taskType } = course;
+  const { period } = choice;
   const { timeZone } = period;
-  const { timeline, trends, headline } = useMemo(() => {
-    const ofTask = sessions.filter((session) => session.taskType === taskType);
-    const trends = taskTrends(taskType, ofTask, timeZone);
-    return { timeline: inTimeOrder(ofTask), trends, headline: headlineOf(trends) };
-  }, [sessions, taskType, timeZone]);
+  const timeline = useMemo(
+    () => inTimeOrder(sessions.filter((one) => one.taskType === taskType)),
+    [sessions, taskType],
+  );
+  const charted = useMemo(() => chartedIds(course), [course]);
+  const [width, measured] = useWidth();
+  const twoColumns = width / useTextScale() >= TWO_COLUMNS_FROM;
   const [measureId, openMeasure] = useState<MeasureId>();
   const [sessionId, openSession] = useState<string>();
 
-  const [lead, ...others] = trends;
-  const charted = lead && headline && headline.at >= period.from;
-  const openedTrend = others.find(({ measure }) => measure.id === measureId);
+  const [lead, ...others] = course.measures
+    .filter(({ measure, series }, index) => index === 0 || (!measure.repeatsLead && series.some((one) => one.finding)))
+    .map((trend) => ({ trend, tellings: tellTask(course, timeZone, trend.measure) }));
+  // Advice is given once, under the first chart that it is about.
+  const advised = [lead, ...others].find((one) => one?.tellings[0]?.isConcern);
+  const openedTrend = others.find(({ trend }) => trend.measure.id === measureId)?.trend;
   const opened = timeline.find(({ session }) => session.id === sessionId)?.session;
-  const unableAt = unableRuns(timeline).at(-1) ?? [];
-  // An older result must not reassure someone who has not managed the test since.
-  const headlineHolds =
-    unableAt.length === 0 || headline?.finding === 'changedWorse' || headline?.finding === 'largeDrop';
+  const view = { course, choice, audience, hasAttempts: timeline.length > 0, onOpenSession: openSession };
+  const task = t(`tasks.${taskType}`);
 
   return (
-    <View role="tabpanel" aria-label={t(`tasks.${taskType}`)} style={[styles.panel, twoColumns && styles.columns]}>
+    <View {...measured} role="tabpanel" aria-label={task} style={[styles.panel, twoColumns && styles.columns]}>
       <Column style={twoColumns && styles.main}>
-        {headline && periodPicker}
-        {unableAt.length > 0 && <UnableNote times={unableAt} audience={audience} timeZone={timeZone} />}
-        {charted ? (
-          <MeasureView
-            trend={lead}
-            period={period}
-            onOpenSession={openSession}
-            note={headlineHolds && <HeadlineNote headline={headline} audience={audience} />}
-          />
-        ) : (
-          <EmptyHistory
-            {...{ audience, timeZone, onTakeTest }}
-            lastResultAt={headline?.at}
-            hasAttempts={timeline.length > 0}
-          />
-        )}
+        {charted.size > 0 && <PeriodPicker choice={choice} />}
+        {lead && <MeasureView {...view} trend={lead.trend} onTakeTest={onTakeTest} />}
       </Column>
       {timeline.length > 0 && (
         <Column style={twoColumns && styles.side}>
-          {charted &&
-            others.map((trend) => (
+          {others.map(({ trend, tellings }) => (
+            <Fragment key={trend.measure.id}>
               <SparklineCard
-                key={trend.measure.id}
-                trend={trend}
-                period={period}
+                {...{ trend, choice }}
+                title={t(`measures.${trend.measure.id}`)}
                 onPress={() => openMeasure(trend.measure.id)}
-              />
-            ))}
-          <SessionList key={period.from} timeline={timeline} period={period} onOpen={openSession} />
+              >
+                {trend !== advised?.trend &&
+                  tellings.map((note) => <NoteTitle key={note.finding.seriesId} note={note} />)}
+              </SparklineCard>
+              {trend === advised?.trend && <MeasureNote {...{ tellings, audience }} />}
+            </Fragment>
+          ))}
+          <SessionList key={period.from} {...{ timeline, charted, period }} onOpen={openSession} />
         </Column>
       )}
       {(opened ?? openedTrend) && (
         <Sheet
           pageKey={opened?.id}
-          title={t(`tasks.${taskType}`)}
+          title={patientName ? t('common.labelled', { label: patientName, value: task }) : task}
           onBack={() => (opened ? openSession : openMeasure)(undefined)}
         >
           {opened && (
-            <SessionDetails session={opened} previous={previousCompleted(sessions, opened)} timeZone={timeZone} />
+            <SessionDetails session={opened} previous={previousComparable(sessions, opened)} timeZone={timeZone} />
           )}
           {!opened && openedTrend && (
             <>
-              {periodPicker}
-              <MeasureView trend={openedTrend} period={period} onOpenSession={openSession} />
+              <PeriodPicker choice={choice} />
+              <MeasureView {...view} trend={openedTrend} />
             </>
           )}
         </Sheet>

@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { TaskFrame } from '../task/TaskFrame';
+import { AfterAnswers } from './AfterAnswers';
 import { DraftKeptPage } from './DraftKeptPage';
-import { MoodSupport } from './MoodSupport';
 import { QuestionnaireForm } from './QuestionnaireForm';
 import { ResumeNotice } from './ResumeNotice';
-import { ScaleNote } from './ScaleNote';
 import { SourceNote } from './SourceNote';
 import { useDraft } from './useDraft';
 import { useInstrument } from './useInstrument';
@@ -56,8 +55,7 @@ export function Questionnaire({ taskType }: { taskType: QuestionnaireTask }) {
         draft.answers &&
         !isUnableReason(reason) && <DraftKeptPage title={t(`tasks.${taskType}`)} answers={draft.answers} {...actions} />
       }
-      resultLead={({ results: [response] }) => kind === 'mood' && response && <MoodSupport response={response} />}
-      resultDetails={() => <ScaleNote instrument={instrument} onShown={draft.clear} />}
+      resultAdvice={({ results }) => <AfterAnswers instrument={instrument} responses={results} onShown={draft.clear} />}
     />
   );
 }

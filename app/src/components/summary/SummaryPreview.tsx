@@ -1,12 +1,19 @@
+import type { TimelineEntry } from '@ms-monitoring/core/reports/timeline';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/metrics';
+import { formatInstant } from '../../utils/format';
 import { ChartKey, SeriesLabel } from '../charts/ChartKey';
 import { SmallChart } from '../charts/SmallChart';
 import { Table } from '../charts/Table';
+import { scaleText } from '../charts/wording';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
+import { TimelineKey } from '../timeline/TimelineKey';
+import { TimelineStrip } from '../timeline/TimelineStrip';
+import type { SummarySection } from './sections';
 import type { Summary } from './summaryOf';
 
 function Caption({ text }: { text: string }) {
@@ -17,10 +24,33 @@ function Caption({ text }: { text: string }) {
   );
 }
 
+function Section({ section: { title, entries, whenEmpty }, timeZone }: { section: SummarySection; timeZone: string }) {
+  if (entries.length === 0 && !whenEmpty) return null;
+  return (
+    <Card title={title}>
+      {entries.length === 0 && <AppText>{whenEmpty}</AppText>}
+      {entries.map(({ at, lines }, index) => (
+        <Column key={index} testID="summary-entry" gap="tight">
+          <AppText variant="badge" tone="muted">
+            {formatInstant(at, 'medium', timeZone)}
+          </AppText>
+          {lines.map((line) => (
+            <Column key={line.title} gap="hair">
+              <AppText variant={line.isOngoing ? 'strong' : 'body'}>{line.title}</AppText>
+              {line.facts.length > 0 && <Caption text={line.facts.join(' ')} />}
+            </Column>
+          ))}
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
 /** The printed page's content, laid out to be read on a screen. */
 export function SummaryPreview({ summary }: { summary: Summary }) {
   const { t } = useTranslation();
-  const { name, details, period, charts, key, findings, adherence } = summary;
+  const { name, details, period, story, questions, charts, key, timeline, attendance } = summary;
+  const [chosen, choose] = useState<TimelineEntry>();
   return (
     <>
       <Column gap="hair">
@@ -29,19 +59,25 @@ export function SummaryPreview({ summary }: { summary: Summary }) {
         </AppText>
         <AppText tone="muted">{details}</AppText>
       </Column>
-      <Card title={t('summary.findings')}>
-        {findings.map(({ subject, text }) => (
-          <Column key={subject + text} gap="hair">
-            <AppText variant="strong">{subject}</AppText>
-            <AppText>{text}</AppText>
-          </Column>
-        ))}
-      </Card>
+      {[...story, questions].map((section) => (
+        <Section key={section.title} section={section} timeZone={period.timeZone} />
+      ))}
       <Row wrap style={styles.charts}>
-        {charts.map(({ trend, title, axis, figures, caveats }) => (
-          <Card key={title} title={title} style={styles.chart}>
-            <Caption text={figures.length > 0 ? axis : t('history.nothingInPeriod')} />
-            {figures.length > 0 && <SmallChart trend={trend} period={period} height={140} fontSize={13} />}
+        {charts.map(({ trend, trend: { measure }, figures, caveats }) => (
+          <Card key={measure.id} title={t(`tasks.${measure.taskType}`)} style={styles.chart}>
+            <AppText>{t(`measures.${measure.id}`)}</AppText>
+            <Caption text={figures.length > 0 ? scaleText(measure) : t('history.nothingInPeriod')} />
+            {figures.length > 0 && (
+              <SmallChart
+                {...{ trend, period }}
+                height={140}
+                fontSize={13}
+                lineAt={chosen?.at}
+                below={(scale) => (
+                  <TimelineStrip {...scale} entries={timeline} selectedId={chosen?.id} onChoose={choose} />
+                )}
+              />
+            )}
             {figures.map((text, index) => (
               <SeriesLabel key={text} index={index} text={text} />
             ))}
@@ -51,20 +87,21 @@ export function SummaryPreview({ summary }: { summary: Summary }) {
           </Card>
         ))}
       </Row>
-      <Card title={t('summary.key')}>
-        <ChartKey entries={key} />
-        <Caption text={t('summary.figures')} />
-      </Card>
+      {key.length + timeline.length > 0 && (
+        <Card title={t('summary.key')}>
+          <ChartKey entries={key} />
+          <TimelineKey entries={timeline} />
+        </Card>
+      )}
       <Card title={t('summary.adherence')}>
         <Table
           label={t('summary.adherence')}
-          columns={adherence.columns}
-          rows={adherence.rows.map(({ cells }) => cells.map((text) => ({ text })))}
+          columns={attendance.columns}
+          rows={attendance.rows.map((cells) => cells.map((text) => ({ text })))}
         />
-        {adherence.rows.map(
-          ({ cells: [task = ''], quality }) =>
-            quality !== '' && <Caption key={task} text={t('common.labelled', { label: task, value: quality })} />,
-        )}
+        {attendance.notes.map((text) => (
+          <Caption key={text} text={text} />
+        ))}
       </Card>
       <Caption text={t('summary.method')} />
     </>

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useCourses } from '../../hooks/useCourses';
 import { printPage } from '../../services/device/print';
 import { ActionButton } from '../common/ActionButton';
 import { Notice } from '../common/Notice';
@@ -17,15 +18,22 @@ const ACTION =
     ? ({ label: 'summary.print', icon: 'print-outline' } as const)
     : ({ label: 'summary.sharePdf', icon: 'share-outline' } as const);
 
+interface VisitSummaryProps extends SummarySource {
+  /** Stands in place of the preview, for a patient whose scores are covered. */
+  cover?: ReactNode;
+  onClose: () => void;
+}
+
 /** The visit summary, as a sheet over the present screen. It is the same for patient and clinician. */
-export function VisitSummary({ onClose, ...source }: SummarySource & { onClose: () => void }) {
+export function VisitSummary({ onClose, cover, ...source }: VisitSummaryProps) {
   const { t } = useTranslation();
-  const { name, details, sessions, schedule, consentedAt, timeZone } = source;
-  const choice = usePeriodChoice(sessions, timeZone, 6);
+  const { name, details, sessions, story, schedule, consentedAt, timeZone } = source;
+  const choice = usePeriodChoice(sessions, timeZone, 6, story);
   const { period } = choice;
+  const courses = useCourses(sessions, timeZone);
   const summary = useMemo(
-    () => summaryOf({ name, details, sessions, schedule, consentedAt, timeZone }, period),
-    [name, details, sessions, schedule, consentedAt, timeZone, period],
+    () => summaryOf({ name, details, sessions, story, schedule, consentedAt, timeZone }, courses, choice),
+    [name, details, sessions, story, schedule, consentedAt, timeZone, courses, choice],
   );
   const printing = useMutation({
     mutationFn: () => printPage(summaryPage(summary), `visit-summary-${period.lastDay}`),
@@ -49,7 +57,8 @@ export function VisitSummary({ onClose, ...source }: SummarySource & { onClose: 
       }
     >
       <PeriodPicker choice={choice} />
-      <SummaryPreview summary={summary} />
+      {cover || <SummaryPreview summary={summary} />}
+      {cover && <Notice message={t('summary.holdsScores')} />}
     </Sheet>
   );
 }

@@ -26,5 +26,5 @@ export function svgOf({ width, height, paths, labels }: Drawing): Markup {
     ...paths.map((path) => markup`<path${attributes({ ...path })}/>`),
     ...labels.map(({ text, ...label }) => markup`<text${attributes(label)}>${text}</text>`),
   ];
-  return markup`<svg viewBox="0 0 ${width} ${height}" stroke-linecap="round" stroke-linejoin="round">${shapes}</svg>`;
+  return markup`<svg width="${width}" height="${height}" viewBox="0 0 ${width} ${height}" stroke-linecap="round" stroke-linejoin="round">${shapes}</svg>`;
 }

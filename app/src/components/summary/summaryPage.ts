@@ -1,104 +1,92 @@
-import { sum } from '@ms-monitoring/core/statistics';
-import { PALETTES } from '../../constants/palette';
+import type { TimelineEntry } from '@ms-monitoring/core/reports/timeline';
+import i18next from 'i18next';
 import { t } from '../../locales/i18n';
-import { drawChart } from '../charts/drawChart';
-import { drawKeySwatch, drawSeriesSwatch } from '../charts/drawKey';
-import type { Drawing } from '../charts/shapes';
-import type { SummaryLine } from './findings';
-import { markup, Markup, svgOf } from './markup';
-import type { Summary, SummaryChart } from './summaryOf';
+import { drawKeySwatch } from '../charts/drawKey';
+import { dateText, sentence } from '../findings/phrases';
+import { fitPage, type FittedSection } from './fitPage';
+import { markup, Markup } from './markup';
+import { FONT_SIZE, keyed, PAPER, printedChart } from './printedChart';
+import type { SummaryEntry } from './sections';
+import type { Summary } from './summaryOf';
 
-const colors = PALETTES.light;
-const CHART = { width: 216, fontSize: 8.5, colors };
-const LEAST_CHART_HEIGHT = 70;
-/** A line of text that is not needed is shared out among the three rows of charts. */
-const CHART_GAIN_PER_LINE = 4;
-const MOST_FINDING_LINES = 12;
-/** Characters that fit one line, in a wide font. */
-const LINE_LENGTH = { finding: 120, quality: 75 };
+/** Lines of text that are not needed are shared out between the two rows of charts. */
+const CHART_HEIGHT = { least: 78, perSpareLine: 7, most: 170 };
+const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
-// Every block has a bounded height, so that any history fits one A4 or Letter page.
 const STYLE = new Markup(`
   @page { margin: 10mm; }
   * { box-sizing: border-box; margin: 0; padding: 0; }
-  body { max-width: 700px; margin: 0 auto; font: 10px/13px system-ui, sans-serif; color: ${colors.text}; }
+  body { max-width: 700px; margin: 0 auto; font: ${FONT_SIZE}px/15px system-ui, sans-serif; color: ${PAPER.text}; overflow-wrap: anywhere; }
   header { display: flex; gap: 16px; align-items: baseline; justify-content: space-between; }
-  h1 { font-size: 18px; line-height: 24px; }
+  h1 { font-size: 19px; line-height: 24px; }
   header p { flex: none; }
-  h2, header p { font-size: 10px; font-weight: bold; letter-spacing: 0.6px; text-transform: uppercase; color: ${colors.accent}; }
-  h2 { margin: 9px 0 3px; }
-  h3 { font-size: 11px; line-height: 14px; }
-  .details { padding-bottom: 5px; border-bottom: 1.5px solid ${colors.gold}; }
-  .charts { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 7px 14px; margin-top: 8px; font-size: 9px; line-height: 12px; }
-  .plot { display: flex; align-items: center; justify-content: center; }
-  .plot svg { width: 100%; height: 100%; }
+  h2, header p { font-size: 1em; font-weight: bold; letter-spacing: 0.6px; text-transform: uppercase; color: ${PAPER.accent}; }
+  h2 { margin: 8px 0 2px; }
+  h2 span { float: right; font-weight: normal; letter-spacing: 0; text-transform: none; }
+  h3 { font-size: 13px; }
+  .details { padding-bottom: 4px; border-bottom: 1.5px solid ${PAPER.gold}; }
+  .entry { display: grid; grid-template-columns: 88px 14px 1fr; }
+  .charts { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 6px 14px; margin: 10px 0 4px; }
+  svg { display: block; }
+  .key { display: flex; flex-wrap: wrap; column-gap: 12px; }
   .keyed { display: flex; gap: 3px; }
-  .keyed svg { flex: none; width: 16px; height: 12px; }
-  .muted, th { color: ${colors.muted}; }
+  .keyed svg { flex: none; width: 20px; height: 15px; }
+  .muted, th { color: ${PAPER.muted}; }
   .line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
-  .two-lines { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
-  table { width: 100%; table-layout: fixed; border-collapse: collapse; }
-  th, td { width: 9%; padding: 1px 6px 1px 0; text-align: left; vertical-align: top; font-weight: normal; }
-  th:last-child { width: 64%; }
-  td { border-top: 1px solid ${colors.track}; }
-  footer { margin-top: 8px; font-size: 8.5px; line-height: 11px; }
+  table { width: 100%; table-layout: fixed; border-collapse: collapse; margin-bottom: 2px; }
+  th, td { text-align: left; font-weight: normal; border-bottom: 1px solid ${PAPER.track}; }
+  footer { margin-top: 6px; }
 `);
 
-const keyed = (swatch: Drawing, text: string) => markup`<p class="keyed">${svgOf(swatch)}<span>${text}</span></p>`;
+const heading = (title: string, leftOff: number) =>
+  markup`<h2>${title}${leftOff > 0 ? markup` <span>${t('summary.more', { count: leftOff })}</span>` : ''}</h2>`;
 
-function chartBlock(
-  { trend, title, axis, figures, caveats }: SummaryChart,
-  { period }: Summary,
-  height: number,
-): Markup {
-  const plot =
-    figures.length > 0 ? svgOf(drawChart(trend, period, { ...CHART, height })) : t('history.nothingInPeriod');
-  return markup`<section>
-    <h3>${t('common.labelled', { label: t(`tasks.${trend.measure.taskType}`), value: title.toLowerCase() })}</h3>
-    <p class="muted">${axis}</p>
-    <div class="plot muted" style="height: ${height}px">${plot}</div>
-    ${figures.map((text, index) => keyed(drawSeriesSwatch(colors, index), text))}
-    ${caveats.slice(0, 2).map((text) => markup`<p class="muted caveat">${text}</p>`)}
-  </section>`;
+function entryText({ lines }: SummaryEntry): Markup[] {
+  return lines.map(({ title, facts, isOngoing }) => {
+    const lead = lines.length > 1 || facts.length > 0 ? sentence(title) : title;
+    return markup`${isOngoing ? markup`<b>${lead}</b>` : lead} ${facts.join(' ')} `;
+  });
 }
 
-const linesOf = (findings: SummaryLine[]) =>
-  sum(findings.map(({ subject, text }) => Math.ceil((subject.length + text.length) / LINE_LENGTH.finding)));
-
-function findingsBlock(shown: SummaryLine[], leftOff: number): Markup[] {
-  return [
-    ...shown.map(({ subject, text }) => markup`<p><b>${subject}.</b> ${text}</p>`),
-    ...(leftOff > 0 ? [markup`<p>${t('summary.more', { count: leftOff })}</p>`] : []),
-  ];
+function sectionBlock(section: FittedSection, letters: ReadonlyMap<TimelineEntry, string>, timeZone: string): Markup[] {
+  const { title, entries, whenEmpty, leftOff } = section;
+  if (entries.length + leftOff === 0) return whenEmpty ? [heading(title, 0), markup`<p>${whenEmpty}</p>`] : [];
+  const rows = entries.map((entry) => {
+    const letter = (entry.event && letters.get(entry.event)) ?? '';
+    return markup`<div class="entry"><p class="muted">${dateText(entry.at, timeZone)}</p><b>${letter}</b><p>${entryText(entry)}</p></div>`;
+  });
+  return [heading(title, leftOff), ...rows];
 }
 
-function adherenceBlock({ adherence: { columns, rows } }: Summary): Markup {
-  const head = [...columns, t('summary.quality')].map((column) => markup`<th>${column}</th>`);
-  const body = rows.map(
-    ({ cells, quality }) =>
-      markup`<tr>${cells.map((cell) => markup`<td class="line">${cell}</td>`)}<td><p class="two-lines">${quality}</p></td></tr>`,
+/** Tasks run across, which takes four lines in place of seven. */
+function attendanceTable({ attendance: { columns, rows } }: Summary): Markup {
+  const cell = (text: string, isHead: boolean) => (isHead ? markup`<th>${text}</th>` : markup`<td>${text}</td>`);
+  const lines = columns.map(
+    (column, index) => markup`<tr>${cell(column, true)}${rows.map((row) => cell(row[index] ?? '', index === 0))}</tr>`,
   );
-  return markup`<table><tr>${head}</tr>${body}</table>`;
+  return markup`<table>${lines}</table>`;
 }
 
 /** A page that needs no script, font or image. Its title, which printers and files show, names nobody. */
 export function summaryPage(summary: Summary): string {
-  const findings = summary.findings.filter((_, index, all) => linesOf(all.slice(0, index + 1)) < MOST_FINDING_LINES);
-  const shortRows = summary.adherence.rows.filter(({ quality }) => quality.length <= LINE_LENGTH.quality);
-  const spareLines = MOST_FINDING_LINES - linesOf(findings) + shortRows.length;
-  const chartHeight = LEAST_CHART_HEIGHT + CHART_GAIN_PER_LINE * spareLines;
-  const key = summary.key.map((entry) => keyed(drawKeySwatch(entry, colors), t(`chart.key.${entry}`)));
-  return markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
+  const { period, charts } = summary;
+  const { sections, notes, notesLeftOff, spareLines } = fitPage(summary);
+  const height = Math.min(CHART_HEIGHT.most, CHART_HEIGHT.least + CHART_HEIGHT.perSpareLine * Math.floor(spareLines));
+  const events = sections.flatMap(({ entries }) => entries.flatMap(({ event }) => event ?? []));
+  const letters = new Map(events.sort((a, b) => a.at - b.at).map((event, index) => [event, LETTERS.charAt(index)]));
+  const key = summary.key.map((entry) => keyed(drawKeySwatch(entry, PAPER), t(`chart.key.${entry}`)));
+  const caveats = charts.flatMap(({ trend, caveats }) =>
+    caveats.map((value) => t('common.labelled', { label: t(`tasks.${trend.measure.taskType}`), value })),
+  );
+  return markup`<!doctype html><html lang="${i18next.language}"><head><meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${t('summary.title')}</title><style>${STYLE}</style></head><body>
     <header><h1 class="line">${summary.name}</h1><p>${t('summary.title')} · ${t('common.appName')}</p></header>
     <p class="details line">${summary.details}</p>
-    <h2>${t('summary.findings')}</h2>${findingsBlock(findings, summary.findings.length - findings.length)}
-    <div class="charts">
-      ${summary.charts.map((chart) => chartBlock(chart, summary, chartHeight))}
-      <section><h3>${t('summary.key')}</h3>${key}<p class="muted">${t('summary.figures')}</p></section>
-    </div>
-    <h2>${t('summary.adherence')}</h2>${adherenceBlock(summary)}
-    <footer class="muted">${t('summary.method')}</footer>
+    ${sections.flatMap((section) => sectionBlock(section, letters, period.timeZone))}
+    <div class="charts">${charts.map((chart) => printedChart(chart, period, letters, height))}</div>
+    <div class="key muted">${key}</div>
+    ${heading(t('summary.adherence'), notesLeftOff)}${attendanceTable(summary)}${notes.map((note) => markup`<p>${note}</p>`)}
+    <footer class="muted">${t('summary.method')} ${caveats.join(' ')}</footer>
   </body></html>`.source;
 }

@@ -2,7 +2,7 @@ import type { Measure } from '@ms-monitoring/core/measures';
 import { roundTo } from '@ms-monitoring/core/statistics';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatNumber } from '../../utils/format';
+import { valueText } from '../../utils/wording';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
@@ -18,9 +18,7 @@ export function ChangeLine({ measure, value, before }: { measure: Measure; value
   return (
     <Row gap="tight" style={styles.line}>
       <Icon name={ARROWS[direction]} tone="muted" size={22} />
-      <AppText tone="muted">
-        {t(`result.${direction}`, { amount: formatNumber(Math.abs(change), measure.decimals) })}
-      </AppText>
+      <AppText tone="muted">{t(`result.${direction}`, { amount: valueText(measure, Math.abs(change)) })}</AppText>
     </Row>
   );
 }

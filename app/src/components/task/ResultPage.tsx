@@ -1,72 +1,87 @@
-import { previousCompleted } from '@ms-monitoring/core/session/previous';
 import type { Session } from '@ms-monitoring/core/session/schema';
+import { previousComparable } from '@ms-monitoring/core/trends/comparable';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePatient } from '../../contexts/PatientContext';
 import { useSessions } from '../../hooks/useSessions';
-import { formatInstant } from '../../utils/format';
 import { feelDone } from '../../services/device/haptics';
 import { flagText } from '../../utils/wording';
-import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
 import { IconLine } from '../common/IconLine';
-import { Notice } from '../common/Notice';
+import { Row } from '../common/Layout';
 import { Page } from '../common/Page';
 import { LoadingCards } from '../common/States';
-import { StepHeading } from '../common/StepHeading';
-import { ChangeNote } from '../history/ChangeNote';
+import { ResultNote } from '../findings/ResultNote';
+import { ScoreCover, useScoreCover } from '../findings/ScoreCover';
 import { DeliveryLine } from './DeliveryLine';
+import { ResultActions } from './ResultActions';
 import { Scores } from './Scores';
 
 interface ResultPageProps {
   session: Session;
-  /** The task's own cards, above and below the scores. */
-  lead?: ReactNode;
+  /** The task's own words, which show even while scores are covered. */
+  advice?: ReactNode;
+  /** The task's own figures. */
   details?: ReactNode;
   onDone: () => void;
 }
 
-export function ResultPage({ session, lead, details, onDone }: ResultPageProps) {
+export function ResultPage({ session, advice, details, onDone }: ResultPageProps) {
   const { t } = useTranslation();
-  const { timeZone } = usePatient().scheduleFacts;
+  const {
+    scheduleFacts: { timeZone },
+    history,
+  } = usePatient();
+  const { covered, uncover } = useScoreCover();
   const sessions = useSessions(session.taskType);
-  const previous = sessions && previousCompleted(sessions, session);
   const sharing = sessions?.find(({ id }) => id === session.id)?.sharing;
   useEffect(feelDone, []);
 
+  const words = (
+    <>
+      {sessions && <ResultNote {...{ session, sessions, timeZone, covered }} hasWholeHistory={history === 'known'} />}
+      {advice}
+      {sharing && <DeliveryLine sharing={sharing} />}
+      <IconLine icon="people-outline" tone="muted" text={t('result.discuss')} />
+    </>
+  );
   return (
     <Page
       title={t('result.title', { task: t(`tasks.${session.taskType}`) })}
-      footer={<ActionButton label={t('common.done')} onPress={onDone} />}
+      footer={<ResultActions after={session.taskType} onDone={onDone} />}
     >
-      {sessions ? (
+      <Row gap="small" centred>
+        <Icon name="checkmark-circle" />
+        <AppText variant="heading" tone="accent" level={2}>
+          {t('result.completed')}
+        </AppText>
+      </Row>
+      {covered || !sessions ? (
         <>
-          <StepHeading
-            centred
-            title={t('result.completed')}
-            subtitle={
-              previous
-                ? t('result.comparedWith', { date: formatInstant(previous.startedAt, 'medium', timeZone) })
-                : t('result.first')
-            }
-          />
-          {lead}
-          <Scores session={session} previous={previous} />
-          <ChangeNote session={session} sessions={sessions} timeZone={timeZone} />
+          {covered ? <ScoreCover onUncover={uncover} /> : <LoadingCards count={1} />}
+          {words}
         </>
       ) : (
-        <LoadingCards />
+        <>
+          <Scores
+            {...{ session, timeZone }}
+            previous={previousComparable(sessions, session)}
+            withoutPrevious={t(history === 'known' ? 'result.first' : 'history.notFetched')}
+          >
+            {words}
+          </Scores>
+          {details}
+          {session.flags.length > 0 && (
+            <Card title={t('result.notes')}>
+              {session.flags.map((flag) => (
+                <IconLine key={flag} icon="flag-outline" text={flagText(flag)} />
+              ))}
+            </Card>
+          )}
+        </>
       )}
-      <Notice icon="people-outline" message={t('result.discuss')} />
-      {details}
-      {session.flags.length > 0 && (
-        <Card title={t('result.notes')}>
-          {session.flags.map((flag) => (
-            <IconLine key={flag} icon="flag-outline" text={flagText(flag)} />
-          ))}
-        </Card>
-      )}
-      {sharing && <DeliveryLine sharing={sharing} />}
     </Page>
   );
 }

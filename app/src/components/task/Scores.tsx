@@ -1,10 +1,16 @@
-import { measuresOf, type Measure, type Series } from '@ms-monitoring/core/measures';
+import type { Measure, Series } from '@ms-monitoring/core/measures';
 import type { Session } from '@ms-monitoring/core/session/schema';
+import { followedMeasures, setupChange } from '@ms-monitoring/core/trends/comparable';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../utils/format';
+import { formatInstant, formatNumber } from '../../utils/format';
 import { unitText } from '../../utils/wording';
+import { scaleText, validationNotes } from '../charts/wording';
+import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { Column } from '../common/Layout';
 import { Stat, StatCell, StatGrid, StatTile } from '../common/Stat';
+import { seriesName } from '../findings/names';
 import { ChangeLine } from './ChangeLine';
 
 const ABSENT_TEXTS = {
@@ -13,10 +19,22 @@ const ABSENT_TEXTS = {
   notMeasured: 'common.notMeasured',
 } as const;
 
-/** Every measure of a session, each with its change from `previous`. */
-export function Scores({ session, previous }: { session: Session; previous?: Session }) {
+interface ScoresProps {
+  session: Session;
+  previous?: Session;
+  /** Says why there is nothing to compare with. */
+  withoutPrevious?: string;
+  timeZone: string;
+  /** Stands between the lead measure and the others. */
+  children?: ReactNode;
+}
+
+/** Every measure of a session, each with its change from `previous`. A hand is compared with the same hand. */
+export function Scores({ session, previous, withoutPrevious, timeZone, children }: ScoresProps) {
   const { t } = useTranslation();
-  const measures = measuresOf(session.taskType);
+  const measures = followedMeasures(session.taskType);
+  const [lead, ...others] = measures;
+  if (!lead) return null;
 
   function statOf(measure: Measure, series: Series) {
     const value = series.read(session);
@@ -32,35 +50,55 @@ export function Scores({ session, previous }: { session: Session; previous?: Ses
       children: previous && <ChangeLine measure={measure} value={value} before={series.read(previous)} />,
     };
   }
+  const sideBySide = (measure: Measure) => (
+    <StatGrid>
+      {measure.series.map((series) => (
+        <StatCell key={series.id} label={seriesName(session.taskType, series.id)} {...statOf(measure, series)} />
+      ))}
+    </StatGrid>
+  );
 
-  const [lead, ...others] = measures.filter((measure) => measure.series.length === 1);
+  const [only, second] = lead.series;
+  const differs = previous && setupChange(previous, session);
+  const captions = [
+    scaleText(lead),
+    ...validationNotes([session]),
+    previous
+      ? t('comparison.lastTime', { date: formatInstant(previous.endedAt, 'medium', timeZone) })
+      : withoutPrevious,
+    differs && t(`comparison.setupDiffers.${differs}`),
+  ];
   return (
     <>
-      {lead?.series.map((series) => (
-        <Card key={lead.id} title={t(`measures.${lead.id}`)}>
-          <Stat large {...statOf(lead, series)} />
-        </Card>
-      ))}
-      {others.length > 0 && (
-        <StatGrid>
-          {others.flatMap((measure) =>
-            measure.series.map((series) => (
-              <StatTile key={measure.id} label={t(`measures.${measure.id}`)} {...statOf(measure, series)} />
-            )),
+      <Card title={t(`measures.${lead.id}`)}>
+        {only && !second ? <Stat large {...statOf(lead, only)} /> : sideBySide(lead)}
+        <Column gap="hair">
+          {captions.map(
+            (text) =>
+              text && (
+                <AppText key={text} variant="caption" tone="muted">
+                  {text}
+                </AppText>
+              ),
           )}
-        </StatGrid>
-      )}
-      {measures
-        .filter((measure) => measure.series.length > 1)
-        .map((measure) => (
-          <Card key={measure.id} title={t(`measures.${measure.id}`)}>
+        </Column>
+      </Card>
+      {children}
+      {second
+        ? others.map((measure) => (
+            <Card key={measure.id} title={t(`measures.${measure.id}`)}>
+              {sideBySide(measure)}
+            </Card>
+          ))
+        : others.length > 0 && (
             <StatGrid>
-              {measure.series.map((series) => (
-                <StatCell key={series.id} label={t(`series.${series.id}`)} {...statOf(measure, series)} />
-              ))}
+              {others.flatMap((measure) =>
+                measure.series.map((series) => (
+                  <StatTile key={measure.id} label={t(`measures.${measure.id}`)} {...statOf(measure, series)} />
+                )),
+              )}
             </StatGrid>
-          </Card>
-        ))}
+          )}
     </>
   );
 }

@@ -26,7 +26,7 @@ interface TaskFrameProps<Task extends TaskType> extends Preparation {
   keepsDraft?: boolean;
   /** Draws a whole page, afresh for each attempt. */
   test: (run: Run<Task>) => ReactNode;
-  resultLead?: (session: SessionOf<Task>) => ReactNode;
+  resultAdvice?: (session: SessionOf<Task>) => ReactNode;
   resultDetails?: (session: SessionOf<Task>) => ReactNode;
   attemptAdvice?: (session: SessionOf<Task>) => string | undefined;
   /** Replaces the page that follows an attempt without a score, if it returns one. */
@@ -66,7 +66,7 @@ export function TaskFrame<Task extends TaskType>(props: TaskFrameProps<Task>) {
     return session.status === 'completed' ? (
       <ResultPage
         session={session}
-        lead={props.resultLead?.(session)}
+        advice={props.resultAdvice?.(session)}
         details={props.resultDetails?.(session)}
         onDone={goHome}
       />

@@ -1,13 +1,15 @@
-import type { Finding } from '@ms-monitoring/core/trends/finding';
-import type { BreakKind } from '@ms-monitoring/core/trends/setup';
+import type { BreakKind } from '@ms-monitoring/core/trends/comparable';
 
-// Outside `note`, patients and clinicians read the same words, so these address neither.
+// Patients and clinicians read the same words, so these address neither.
 export const chart = {
-  better: { higher: 'Higher is better', lower: 'Lower is better' },
-  axis: 'In {{unit}}. {{better}}.',
+  better: {
+    higher: 'The higher, the better.',
+    lower: 'The lower, the better.',
+    symptoms: 'A higher score means a harder time.',
+  },
+  scale: 'From 0 to {{highest, number}}. {{direction}}',
   span: '{{from}} – {{to}}',
   range: '{{low}}–{{high}}',
-  subject: '{{measure}}, {{series}}',
   described_one: '{{subject}}: one result, {{latest}}.',
   described_other: '{{subject}}: {{count, number}} results from {{lowest}} to {{highest}}. The latest is {{latest}}.',
   earlier: 'Earlier result',
@@ -17,8 +19,8 @@ export const chart = {
   key: {
     band: 'Usual range',
     learning: 'Learning the test',
-    context: 'Unusual day',
-    drop: 'Unconfirmed drop',
+    baseline: 'First baseline',
+    drop: 'Not confirmed',
     change: 'Confirmed change',
     break: 'Setup changed',
     gap: 'No results',
@@ -30,23 +32,23 @@ export const chart = {
     hand: 'Hand changed',
     instrument: 'New questions',
   } satisfies Record<BreakKind, string>,
-  findings: {
-    largeDrop: 'Large drop, not confirmed',
+  standings: {
+    drop: 'Large change, not confirmed',
     changedWorse: 'Confirmed change',
+    suspect: 'Worth checking again',
+    afterBreak: 'After a long break',
+    returning: 'May be recovering',
+    recovered: 'Recovered',
+    newSetup: 'Not judged yet',
+    building: 'No usual range yet',
+    learning: 'Learning the test',
     changedBetter: 'Confirmed improvement',
-    returning: 'Near the earlier level again',
-    recovered: 'Back in usual range',
     above: 'Above usual range',
     below: 'Below usual range',
     usual: 'In usual range',
-    building: 'No usual range yet',
-    learning: 'Learning the test',
+    needsHelp: 'Support offered',
   },
-  change: {
-    sudden: 'Confirmed change on {{date}}: from about {{from}} to about {{to}}.',
-    gradual: 'Gradual change, confirmed on {{date}}: from about {{from}} to about {{to}}.',
-    recovered: 'Back in the usual range on {{date}}.',
-  },
+  laterThatDay: '{{value}} later that day',
 } as const;
 
 export const history = {
@@ -57,6 +59,13 @@ export const history = {
   nothingInPeriod: 'No results in this period',
   lastResult: 'The last result was on {{date}}.',
   takeTest: 'Take this test',
+  overview: 'Overview',
+  noResults: 'No results yet',
+  support: 'Things have been hard. Open this for help.',
+  notFetched: 'Your earlier results have not reached this phone yet.',
+  centred: 'Centred on {{date}}: {{event}}',
+  backToToday: 'Back to today',
+  repeat: "A repeat on the same day. Only a day's first result is charted.",
   tasks: 'Tests and questionnaires',
   period: 'Period',
   months: '{{count, number}} months',
@@ -64,17 +73,18 @@ export const history = {
   reviewed: 'Your care team last reviewed your results on {{date}}.',
   openChart: 'Open the full chart',
   unvalidatedQuestions: '{{name}} is not validated.',
-  changes: 'Confirmed changes',
+  changes: 'Earlier changes',
   showTable: 'View as table',
   hideTable: 'Hide table',
   date: 'Date',
   column: '{{name}} ({{unit}})',
   stats: {
     range: 'Usual range',
-    rangeNote: 'Where most earlier results lie',
-    heldRangeNote: 'From before the change',
-    baseline: 'Since baseline',
+    rangeNote: 'Where the latest result was expected',
+    newRange: 'Range since the change',
+    baseline: 'Against first baseline',
     baselineNote: 'About {{baseline}} from {{date}}, about {{recent}} lately',
+    setupNote: 'The setup has changed since',
     practiceNote: 'Scores rise with practice',
     average: 'Average',
     results_one: 'Of one result',
@@ -118,55 +128,4 @@ export const history = {
     answers: 'Answers and their scores',
     answer: '{{label}} ({{score, number}})',
   },
-} as const;
-
-/** The sentence on the newest result. It never names a cause. */
-export const note = {
-  subject: '{{subject}}: {{value}}, usually {{range}}.',
-  titles: {
-    largeDrop: 'One low result, not confirmed',
-    changedWorse: 'A confirmed change',
-    changedBetter: 'A confirmed improvement',
-    returning: 'Near the earlier level again',
-    recovered: 'Back in the usual range',
-    worse: 'Outside the usual range',
-    better: 'Outside the usual range',
-    usual: 'In the usual range',
-    building: 'No usual range yet',
-    learning: 'Still learning the test',
-  } satisfies Record<Finding, string>,
-  patient: {
-    largeDrop:
-      'One result can be an off day. Please take the test again in a day or two. If you have new or worse symptoms, contact your care team now.',
-    changedWorse:
-      'Several results agree that this is lower than usual for you. That can have many causes, so please talk it over with your care team.',
-    changedBetter: 'Several results agree that this is higher than it used to be for you.',
-    returning: 'Your latest result is like the ones from before the change. A few more will show whether that lasts.',
-    recovered: 'Your last few results are like the ones from before the change.',
-    worse: 'This happens now and then, and one result says little. If it keeps happening, tell your care team.',
-    better: 'This happens now and then, and one result says little.',
-    usual: 'Your latest result is like your recent ones. Small ups and downs are normal.',
-    building: 'After a few more results taken the same way, you will see what is usual for you.',
-    learning: 'Early results often rise as you get used to the test, so they are not judged.',
-  } satisfies Record<Finding, string>,
-  clinician: {
-    largeDrop: 'A single large drop. The app has invited the patient to retest early.',
-    changedWorse: "Several results agree, beyond this patient's own variation.",
-    changedBetter: "Several results agree, beyond this patient's own variation.",
-    returning: 'The latest result is near the level from before a confirmed change. A return is not confirmed yet.',
-    recovered: 'The last three results are back at the level from before the change.',
-    worse: 'No change is confirmed.',
-    better: 'No change is confirmed.',
-    usual: "The latest result is within this patient's own variation.",
-    building: 'There are too few comparable results.',
-    learning: 'Early results are not judged.',
-  } satisfies Record<Finding, string>,
-  practice: 'Scores on this test also rise with practice.',
-  rangeOnly: 'This measure has no published size of change, so only its range is shown.',
-  unableTitle: 'No score lately',
-  unable_one: 'On {{date}} this test could not be done or was too short.',
-  unable_other: 'This test could not be done or was too short {{count, number}} times in a row, last on {{date}}.',
-  unableAdvice: 'If that is new for you, please tell your care team.',
-  repeatTitle: 'Another result today',
-  repeat: "It is saved. Only a day's first result goes on your chart.",
 } as const;

@@ -8,6 +8,7 @@ export * from './consent';
 export * from './dexterity';
 export * from './errors';
 export * from './events';
+export * from './findings';
 export * from './flags';
 export * from './history';
 export * from './home';

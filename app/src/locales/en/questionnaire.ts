@@ -28,16 +28,12 @@ export const questionnaire = {
   gaps_one: 'Answer {{count, number}} skipped question before you submit.',
   gaps_other: 'Answer {{count, number}} skipped questions before you submit.',
   gap: 'Question {{number, number}}',
-  range: {
-    fatigue: 'The total runs from 0 to 84. Higher means that tiredness affected you more.',
-    mood: 'Each subtotal runs from 0 to 21. Higher means that these feelings were more present.',
-  },
   notLive: 'Nobody watches your results live. If you need help, please ask for it and do not wait for a reply.',
   openHelp: 'Where to get help',
   supportTitle: 'It sounds like things have been hard',
   support:
     'Thank you for answering. You do not have to manage this alone, so please get in touch with your care team or your doctor. If you feel unsafe, call emergency services now.',
-  marked: 'This result will be marked for your care team, but they may not see it soon.',
+  marked: 'A result like this is marked for your care team, but they may not see it soon.',
   notLinked: 'You are not linked to a care team, so nobody will see this result.',
   notSeen: 'Sharing is off, so your care team will not see this result.',
 } as const;

@@ -75,7 +75,7 @@ export const walk = {
   result: {
     perPeriod: 'Steps per 30 seconds',
     rest: 'Rest time: {{seconds}} s',
-    speedNote: 'Speed is estimated from your steps and a typical step length, so it may read high.',
+    speedNote: 'Speed is estimated from the steps and a typical step length, so it may read high.',
     turns_one: '{{count, number}} U-turn',
     turns_other: '{{count, number}} U-turns',
     fewTurns_one: '{{count, number}} U-turn. Turning speed needs at least {{needed, number}}.',

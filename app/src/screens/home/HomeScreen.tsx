@@ -7,6 +7,7 @@ import { AppText } from '../../components/common/AppText';
 import { Column } from '../../components/common/Layout';
 import { Page } from '../../components/common/Page';
 import { Agenda } from '../../components/home/Agenda';
+import { CheckAgainCard } from '../../components/home/CheckAgainCard';
 import { HomeNotices } from '../../components/home/HomeNotices';
 import { MonitoringOff } from '../../components/task/MonitoringOff';
 import { taskScript } from '../../config/tasks';
@@ -39,6 +40,7 @@ export function HomeScreen() {
         </AppText>
       </Column>
       <HomeNotices />
+      {consent.monitoring && <CheckAgainCard now={now} />}
       {consent.monitoring ? <Agenda now={now} /> : <MonitoringOff />}
     </Page>
   );

@@ -7,6 +7,7 @@ import { Column } from '../../components/common/Layout';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
 import { PickOne } from '../../components/common/Pills';
+import { ScoresSetting } from '../../components/profile/ScoresSetting';
 import { SignOutRow } from '../../components/profile/SignOutRow';
 import { PROFILE_MENU } from '../../config/profileMenu';
 import { RADIUS, SPACE } from '../../constants/metrics';
@@ -57,6 +58,7 @@ export function ProfileScreen() {
                 onPress={() => navigation.navigate(screen)}
               />
             ))}
+          {role === 'patient' && group === 'you' && <ScoresSetting />}
         </Column>
       ))}
       <Column gap="small" style={styles.group}>

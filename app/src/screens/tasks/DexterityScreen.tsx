@@ -102,7 +102,7 @@ export function DexterityScreen() {
           <ScaleLost run={run} />
         )
       }
-      resultDetails={({ results }) => <DropsCard results={results} />}
+      resultDetails={(session) => <DropsCard session={session} />}
       attemptAdvice={adviceOn}
     />
   );
