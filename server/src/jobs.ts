@@ -1,6 +1,6 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
-import { summaryJob } from './clinic/refresh';
+import { marksJob } from './marks/refresh';
 import { worklistMailJob } from './dailyMail/worklistMail';
 import { checkpointJob, expiryJob, vacuumJob } from './db/upkeep';
 import type { Job } from './job';
@@ -13,7 +13,7 @@ const JOBS: Job[] = [
   checkpointJob,
   vacuumJob,
   expiryJob,
-  summaryJob,
+  marksJob,
   erasureJob,
   receiptsJob,
   retentionJob,

@@ -10,6 +10,7 @@ import { GRACE_MS } from './http/drain';
 import { runJob } from './job';
 import { startJobs } from './jobs';
 import { codeOf } from './logging';
+import { outdateOlderMarks } from './marks/refresh';
 import { OperatorError } from './operatorError';
 import { receiptsJob } from './privacy/erasure';
 import { createServices, type Services } from './services';
@@ -62,6 +63,7 @@ export async function startServer(
     const services = await createServices(settings, db);
     // Before the first request, in case the database has been put back to an earlier time.
     await runJob(receiptsJob, services);
+    await outdateOlderMarks(services);
     const app = await buildApp(services);
     undo.push(() => app.close());
     await extend?.(app, services);

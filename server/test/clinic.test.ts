@@ -4,7 +4,7 @@ import { DEFAULT_SCHEDULE } from '@ms-monitoring/core/schedule';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { summaryJob } from '../src/clinic/refresh';
+import { marksJob } from '../src/marks/refresh';
 import { accessLog, patients, schedules } from '../src/db/schema';
 import { MINUTE_MS } from '../src/time';
 import { ALL_ON } from './support/people';
@@ -113,9 +113,9 @@ describe('the patient list', () => {
     await upload(patient, 'moodQ', { score: [14, 0] });
     const row = async () =>
       (await db.direct((tx) => tx.select().from(patients).where(eq(patients.userId, patient.id))))[0];
-    expect(await row()).toMatchObject({ summaryStale: true, attention: [] });
-    for (let runs = 0; runs < 100 && (await row()).summaryStale; runs++) await summaryJob.run(server.services);
-    expect(await row()).toMatchObject({ summaryStale: false, attention: [{ kind: 'highMood' }] });
+    expect(await row()).toMatchObject({ marksStale: true, attention: [] });
+    for (let runs = 0; runs < 100 && (await row()).marksStale; runs++) await marksJob.run(server.services);
+    expect(await row()).toMatchObject({ marksStale: false, attention: [{ kind: 'highMood' }] });
   });
 });
 

@@ -1,17 +1,11 @@
 import { z } from 'zod';
 import { reportMarkSchema } from '../reports/marks';
 import { instantSchema } from '../session/schema';
-import { TASK_TYPES } from '../tasks';
 import { testRequestSchema } from '../testRequests';
 import { scheduleSchema } from './account';
 import { textField } from './fields';
+import { markSchema } from './marks';
 import { reviewSchema } from './reviews';
-
-/** Why a patient needs a clinician's attention, most pressing first. */
-export const ATTENTION_KINDS = ['highMood', 'confirmedChange', 'largeDrop', 'repeatedlyUnable', 'newAid'] as const;
-
-export const attentionMarkSchema = z.object({ kind: z.enum(ATTENTION_KINDS), taskType: z.enum(TASK_TYPES) });
-export type AttentionMark = z.infer<typeof attentionMarkSchema>;
 
 export const PATIENT_PAGE_SIZE = 50;
 export const PATIENT_SORTS = ['attention', 'name'] as const;
@@ -48,7 +42,7 @@ export const patientRowSchema = z.object({
   /** Something has arrived that `attention` does not reflect yet. */
   updating: z.boolean(),
   reports: z.array(reportMarkSchema),
-  attention: z.array(attentionMarkSchema),
+  attention: z.array(markSchema),
 });
 export type PatientRow = z.infer<typeof patientRowSchema>;
 

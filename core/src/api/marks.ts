@@ -5,7 +5,6 @@ import { TASK_TYPES } from '../tasks';
 
 /** What a clinician can be told of. Marks of one kind are ordered by whether they go on: see `rankOf`. */
 export const MARK_KINDS = [
-  'report',
   'highMood',
   'unwell',
   'confirmedChange',
@@ -22,8 +21,7 @@ const seriesIds = [...new Set(MEASURES.flatMap(({ series }) => series.map(({ id 
 
 export const markSchema = z.object({
   kind: z.enum(MARK_KINDS),
-  /** Null for a patient's report. */
-  taskType: z.enum(TASK_TYPES).nullable(),
+  taskType: z.enum(TASK_TYPES),
   measureId: z.enum(measureIds).nullable(),
   /** The hand or eye, as `left` or `right`, or the subscale. */
   seriesId: z.enum(seriesIds).nullable(),
@@ -41,17 +39,16 @@ export const markSchema = z.object({
   unvalidated: z.boolean(),
   /** `from` and `now` were measured under different setups, such as another phone or aid. */
   acrossSetup: z.boolean(),
-  /** The place, in order of receipt, of the session or report that raised it. A review up to there clears it. */
+  /** The place, in order of receipt, of the session that raised it. A review up to there clears it. */
   position: z.int(),
   /** When that one was received. */
   raisedAt: instantSchema,
 });
 export type Mark = z.infer<typeof markSchema>;
 
-type Essentials = Pick<Mark, 'kind' | 'since' | 'position' | 'raisedAt'>;
+type Essentials = Pick<Mark, 'kind' | 'taskType' | 'since' | 'position' | 'raisedAt'>;
 
 export const markOf = (facts: Essentials & Partial<Mark>): Mark => ({
-  taskType: null,
   measureId: null,
   seriesId: null,
   from: null,

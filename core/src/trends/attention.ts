@@ -1,9 +1,9 @@
-import { ATTENTION_KINDS, type AttentionMark } from '../api/clinic';
+import type { Mark } from '../api/marks';
 import { measuresOf } from '../measures';
 import { suggestsHelp } from '../questionnaire/schema';
 import { isUnableReason } from '../session/flags';
-import { isSessionOf, type ReceivedSession, type Session } from '../session/schema';
-import { TASK_TYPES, type TaskType } from '../tasks';
+import { isSessionOf, type Session } from '../session/schema';
+import { type TaskType } from '../tasks';
 import { inTimeOrder, type Timed } from './timeline';
 import { taskTrends } from './trend';
 
@@ -12,7 +12,8 @@ const UNABLE_IN_A_ROW = 2;
 const AID_MEMORY_WALKS = 8;
 
 /** Something to tell a clinician. Two events of one subject that overlap in time are the same event. */
-export interface AttentionEvent extends AttentionMark {
+export interface AttentionEvent extends Pick<Mark, 'taskType'> {
+  kind: 'highMood' | 'confirmedChange' | 'largeDrop' | 'repeatedlyUnable' | 'newAid';
   subject: string;
   from: number;
   to: number;
@@ -87,35 +88,4 @@ export function attentionEvents(taskType: TaskType, sessions: readonly Session[]
     ...newAids(timeline),
     ...highMoods(timeline),
   ].map((event) => ({ ...event, taskType }));
-}
-
-const isSameEvent = (a: AttentionEvent, b: AttentionEvent) =>
-  a.kind === b.kind && a.subject === b.subject && a.from <= b.to && b.from <= a.to;
-
-/**
- * What one patient's sessions show that the first `reviewedCount` of them, in order of receipt, did not.
- * Going by receipt means that a result which arrives late is never taken as reviewed. Most pressing first.
- */
-export function attentionMarks(
-  sessions: readonly ReceivedSession[],
-  reviewedCount: number,
-  timeZone: string,
-): AttentionMark[] {
-  const byReceipt = sessions
-    .map((session) => ({ session, receivedAt: Date.parse(session.receivedAt) }))
-    .sort((a, b) => a.receivedAt - b.receivedAt)
-    .map(({ session }) => session);
-  const reviewed = byReceipt.slice(0, reviewedCount);
-  const tasksWithNews = new Set(byReceipt.slice(reviewedCount).map(({ taskType }) => taskType));
-
-  const fresh = TASK_TYPES.filter((taskType) => tasksWithNews.has(taskType)).flatMap((taskType) => {
-    const events = attentionEvents(taskType, byReceipt, timeZone);
-    const seen = events.length > 0 ? attentionEvents(taskType, reviewed, timeZone) : [];
-    return events.filter((event) => !seen.some((other) => isSameEvent(event, other)));
-  });
-  return ATTENTION_KINDS.flatMap((kind) =>
-    TASK_TYPES.filter((taskType) => fresh.some((event) => event.kind === kind && event.taskType === taskType)).map(
-      (taskType) => ({ kind, taskType }),
-    ),
-  );
 }

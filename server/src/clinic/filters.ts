@@ -1,10 +1,10 @@
 import { SILENT_AFTER_DAYS, type PatientFilter } from '@ms-monitoring/core/api/clinic';
+import { NO_ATTENTION_RANK } from '@ms-monitoring/core/api/marks';
 import { addDays, dayIn, type Day } from '@ms-monitoring/core/calendar';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { eq, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { one, prepared, type Tx } from '../db/queries';
 import { facilities, patients } from '../db/schema';
-import { NEW_RESULTS_RANK } from './summary';
 
 export interface FacilityDay {
   today: Day;
@@ -27,7 +27,7 @@ export async function dayAt(tx: Tx, facilityId: string, now: Date): Promise<Faci
 }
 
 const hasReported = sql`${patients.reportedAt} is not null`;
-const isMarked = lt(patients.attentionRank, NEW_RESULTS_RANK);
+const isMarked = lt(patients.attentionRank, NO_ATTENTION_RANK);
 export const needsAttention = sql`(${hasReported} or ${isMarked})`;
 export const isFollowUpDue = (today: Day): SQL => lte(patients.lookAgainOn, today);
 
@@ -48,5 +48,5 @@ export const filtersOn = ({ today, silentBefore }: FacilityDay, clinicianId: str
 export const priorityOn = ({ today }: FacilityDay) => sql<number>`case
   when ${hasReported} then -1
   when ${isMarked} then ${patients.attentionRank}
-  when ${isFollowUpDue(today)} then ${NEW_RESULTS_RANK}
-  else ${NEW_RESULTS_RANK + 1} end`;
+  when ${isFollowUpDue(today)} then ${NO_ATTENTION_RANK}
+  else ${NO_ATTENTION_RANK + 1} end`;

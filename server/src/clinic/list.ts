@@ -76,7 +76,7 @@ export async function listPatients(
   const { updating, ...counts } = await countEach(tx, listed, {
     ...filters,
     all: sql`true`,
-    updating: sql`${patients.summaryStale}`,
+    updating: sql`${patients.marksStale}`,
   });
   return {
     patients: rows.map((row) => toPatientRow(row, day)),

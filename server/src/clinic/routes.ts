@@ -10,7 +10,7 @@ import { addReview, undoReview } from '../reviews/write';
 import { readDetail } from './detail';
 import { listPatients } from './list';
 import { openRecord } from './openRecord';
-import { refreshFacility, refreshPatient } from './refresh';
+import { refreshFacility, refreshPatient } from '../marks/refresh';
 import { recordKeyOf } from './search';
 import { setTestRequest } from './testRequests';
 import type { Visit } from './visit';

@@ -1,8 +1,8 @@
 import type { PatientRow } from '@ms-monitoring/core/api/clinic';
+import { NO_ATTENTION_RANK } from '@ms-monitoring/core/api/marks';
 import { patients } from '../db/schema';
 import { isoOrNull } from '../time';
 import type { FacilityDay } from './filters';
-import { NEW_RESULTS_RANK } from './summary';
 
 export const rowColumns = {
   userId: patients.userId,
@@ -18,7 +18,7 @@ export const rowColumns = {
   reviewedCount: patients.reviewedCount,
   lookAgainOn: patients.lookAgainOn,
   assigneeId: patients.assigneeId,
-  summaryStale: patients.summaryStale,
+  marksStale: patients.marksStale,
 };
 
 type StoredRow = Pick<typeof patients.$inferSelect, keyof typeof rowColumns>;
@@ -32,12 +32,12 @@ export function toPatientRow(row: StoredRow, { today, silentBefore }: FacilityDa
     overdue: row.overdueFrom <= today,
     silent: (row.lastSessionAt ?? row.firstConsentAt) < silentBefore,
     hasNewResults: row.lastResultPosition > row.reviewedCount,
-    needsAttention: row.reportMarks.length > 0 || row.attentionRank < NEW_RESULTS_RANK,
+    needsAttention: row.reportMarks.length > 0 || row.attentionRank < NO_ATTENTION_RANK,
     reports: row.reportMarks,
     attention: row.attention,
     lookAgainOn: row.lookAgainOn,
     followUpDue: row.lookAgainOn !== null && row.lookAgainOn <= today,
     assigneeId: row.assigneeId,
-    updating: row.summaryStale,
+    updating: row.marksStale,
   };
 }

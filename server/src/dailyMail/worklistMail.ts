@@ -4,7 +4,7 @@ import { dayIn } from '@ms-monitoring/core/calendar';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { and, eq, ne, notExists, or } from 'drizzle-orm';
 import { isFollowUpDue, needsAttention } from '../clinic/filters';
-import { refreshFacility } from '../clinic/refresh';
+import { refreshFacility } from '../marks/refresh';
 import type { Tx } from '../db/queries';
 import { facilities, mailChoices, patients, users } from '../db/schema';
 import type { Job } from '../job';
@@ -49,7 +49,7 @@ async function mailIfNeeded(services: Services, { userId, email, facilityId, zon
   const occasion = { userId, kind: 'worklist', day: dayIn(zone, now()) } as const;
   if (Number(formatInTimeZone(now(), zone, 'H')) < DAILY_MAIL_FROM_HOUR) return;
   if (await db.direct((tx) => wasMailed(tx, occasion))) return;
-  await refreshFacility(services, facilityId);
+  await refreshFacility(services, facilityId, Infinity);
   if (!(await db.direct((tx) => isAnyoneWaiting(tx, facilityId, occasion)))) return;
   await sendOncePerDay(services, occasion, worklistMail(email, publicUrl));
 }

@@ -20,7 +20,7 @@ export async function followReviews(
       reviewedAt: latest?.at ?? null,
       reviewedBy: latest?.authorName || null,
       lookAgainOn: latest?.lookAgainOn ?? null,
-      summaryStale: true,
+      marksStale: true,
     })
     .where(eq(patients.userId, patientId));
   await refreshReportMarks(tx, patientId);

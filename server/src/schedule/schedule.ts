@@ -61,6 +61,6 @@ export async function editSchedule(
   }
   await tx
     .update(patients)
-    .set({ scheduleRevision: revision + 1, summaryStale: true })
+    .set({ scheduleRevision: revision + 1, marksStale: true })
     .where(ofPatient);
 }

@@ -1,7 +1,9 @@
-import { ATTENTION_KINDS, type PatientRow } from '@ms-monitoring/core/api/clinic';
+import type { PatientRow } from '@ms-monitoring/core/api/clinic';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../common/Badge';
 import { Row } from '../common/Layout';
+
+const ATTENTION_KINDS = ['highMood', 'confirmedChange', 'largeDrop', 'repeatedlyUnable', 'newAid'] as const;
 
 export function Marks({ patient: { attention, hasNewResults, overdue } }: { patient: PatientRow }) {
   const { t } = useTranslation();

@@ -7,3 +7,4 @@ export * from './patients';
 export * from './privacy';
 export * from './reports';
 export * from './reviews';
+export * from './watches';

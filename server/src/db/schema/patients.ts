@@ -1,4 +1,4 @@
-import type { AttentionMark } from '@ms-monitoring/core/api/clinic';
+import type { Mark } from '@ms-monitoring/core/api/marks';
 import type { ScheduleSpell } from '@ms-monitoring/core/schedule';
 import type { ReportMark } from '@ms-monitoring/core/reports/marks';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
@@ -76,15 +76,19 @@ export const patients = pgTable(
     reportMarks: jsonb('report_marks').$type<ReportMark[]>().notNull().default([]),
     reportedAt: instant('reported_at'),
 
-    /** Set in the transaction that outdates the summary below, so a crash cannot lose it. */
-    summaryStale: boolean('summary_stale').notNull().default(true),
+    /** Set in the transaction that outdates the columns below, so a crash cannot lose it. */
+    marksStale: boolean('marks_stale').notNull().default(true),
+    /** How many sessions `task_watches` has taken in, by which version of the model, and in which time zone. */
+    watchedCount: integer('watched_count').notNull().default(0),
+    watchedBy: integer('watched_by').notNull().default(0),
+    watchedIn: text('watched_in').notNull().default(''),
     lastSessionAt: instant('last_session_at'),
     /** The position of the newest completed session. */
     lastResultPosition: integer('last_result_position').notNull().default(0),
     /** When the session that raised the newest urgent mark arrived. */
     markedAt: instant('marked_at'),
     overdueFrom: date('overdue_from').notNull().default(NEVER),
-    attention: jsonb('attention').$type<AttentionMark[]>().notNull().default([]),
+    attention: jsonb('attention').$type<Mark[]>().notNull().default([]),
     /** Lower is more pressing. */
     attentionRank: integer('attention_rank').notNull().default(0),
   },
@@ -92,9 +96,9 @@ export const patients = pgTable(
     index('patients_by_name').on(table.facilityId, table.sortKey, table.userId),
     index('patients_by_urgency').on(table.facilityId, sql`greatest(reported_at, marked_at)`),
     index('patients_by_assignee').on(table.assigneeId),
-    index('patients_to_summarise')
+    index('patients_to_refresh')
       .on(table.facilityId)
-      .where(sql`summary_stale and sharing`),
+      .where(sql`marks_stale and sharing`),
     mayRead(isOwnOrShared),
     mayUpdate(isOwnOrShared),
   ],
