@@ -23,7 +23,7 @@ export const cognition = defineTask({
       decimals: 0,
       better: 'higher',
       realChange: { points: 8 },
-      rule: { size: { points: 8 }, source: 'published', noise: 0.42, dropFrom: 1.1, practice: 0.25 },
+      rule: { size: { points: 8 }, source: 'published', noise: 0.42, dropFrom: 1.25, practice: 0.3 },
       minChartSpan: 30,
       read: ([row]) => row?.correct,
     },

@@ -27,7 +27,7 @@ export const dexterity = defineTask({
       ucum: '{pinches}',
       decimals: 0,
       better: 'higher',
-      rule: { size: { points: 4, fraction: 0.3 }, source: 'ours', noise: 0.5, dropFrom: 1.4, practice: 0.6 },
+      rule: { size: { points: 4, fraction: 0.3 }, source: 'ours', noise: 0.58, dropFrom: 1.6, practice: 0.6 },
       minChartSpan: 16,
       read: (rows, hand) => rows.find((row) => row.hand === hand)?.pinches,
     },

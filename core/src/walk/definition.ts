@@ -6,7 +6,13 @@ import { walkFlags, walkPace, walkProblem } from './rules';
 import { WALK_DURATION_S, walkConditionsSchema, walkResultSchema } from './schema';
 
 const TYPICAL_STEPS = 210;
-const STEPS_RULE: ChangeRule = { size: { points: 8, fraction: 0.2 }, source: 'published', noise: 0.35, dropFrom: 1.35 };
+const STEPS_RULE: ChangeRule = {
+  size: { points: 8, fraction: 0.2 },
+  source: 'published',
+  noise: 0.38,
+  dropFrom: 1.5,
+  sameDropDays: 90,
+};
 
 export const walk = defineTask({
   exportName: 'Two-minute walking test',

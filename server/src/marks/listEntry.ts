@@ -21,7 +21,10 @@ export function listEntryOf(patient: StalePatient, changed: StoredWatch[], now: 
   const unchanged = patient.watches.filter((watch) => !changed.some(({ taskType }) => taskType === watch.taskType));
   const watches = [...changed, ...unchanged];
   const digests = watches.map(({ digest }) => digest);
-  const attention = openMarks(digests.flatMap(({ raised }) => raised), patient.reviewedCount);
+  const attention = openMarks(
+    digests.flatMap(({ raised }) => raised),
+    patient.reviewedCount,
+  );
   return {
     lastSessionAt: newest(digests.flatMap(({ last }) => last?.at ?? [])),
     lastResultPosition: Math.max(0, ...digests.map(({ lastResultPosition }) => lastResultPosition)),

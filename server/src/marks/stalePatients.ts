@@ -84,7 +84,11 @@ const HISTORY = {
 };
 
 /** Every session of some tasks that had been received when the patient was found stale. */
-export async function historyOf(db: Database, patient: StalePatient, tasks: readonly TaskType[]): Promise<Positioned[]> {
+export async function historyOf(
+  db: Database,
+  patient: StalePatient,
+  tasks: readonly TaskType[],
+): Promise<Positioned[]> {
   const query = { ...HISTORY, values: [patient.id, patient.receivedCount, tasks] };
   const { rows } = await db.direct((_tx, client) => client.query<{ position: number; document: string }>(query));
   return rows.map(({ position, document }) => ({ ...JSON.parse(document), position }));

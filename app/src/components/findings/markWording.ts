@@ -11,9 +11,9 @@ export function markText(mark: Mark, timeZone: string): string {
   const { kind, taskType, percent } = mark;
   const [measure, seriesId] = [measureOf(mark), mark.seriesId ?? 'all'];
   const [since, end] = [Date.parse(mark.since), mark.endedAt ? Date.parse(mark.endedAt) : undefined];
-  const named = { subject: taskType ? seriesName(taskType, seriesId) : '', date: dateText(since, timeZone) };
+  const named = { subject: seriesName(taskType, seriesId), date: dateText(since, timeZone) };
 
-  if (kind === 'report' || kind === 'unwell' || kind === 'newAid') return t(`findings.${kind}`, named);
+  if (kind === 'unwell' || kind === 'newAid') return t(`findings.${kind}`, named);
   if (kind === 'sideSkipped' || kind === 'repeatedlyUnable') {
     const what = t(kind === 'sideSkipped' ? 'findings.skipped' : 'findings.unable', {
       ...named,

@@ -6,8 +6,6 @@ import { openEpisode, presentValue, type Landmark, type Reading, type SeriesStat
 
 /** A level is compared with an older one once it rests on so many results. */
 const SETTLED_RESULTS = 5;
-/** In meaningful sizes. The filter lags behind a slow decline, so a little under one size already shows one. */
-const GRADUAL_SIZES = 0.8;
 /** Within so many meaningful sizes, a level has not left another, or is back at it. */
 const NEAR_SIZES = 1 / 3;
 
@@ -50,7 +48,7 @@ function onsetOf(measure: Measure, state: SeriesState, { at, value }: Reading, s
   const agrees = (origin: Landmark, direction: Direction) =>
     [value, presentValue(state, -Infinity)].every((shown) => isAway(measure, shown, origin, direction));
 
-  if (sizesAbove(measure, model.estimate.level, best) <= -GRADUAL_SIZES && agrees(best, 'worse')) {
+  if (sizesAbove(measure, model.estimate.level, best) <= -1 && agrees(best, 'worse')) {
     const isBaseline = Math.abs(sizesAbove(measure, best.score, baseline)) <= NEAR_SIZES;
     return { direction: 'worse', pace: 'gradual', since: best.leftAt ?? at, origin: isBaseline ? baseline : best };
   }

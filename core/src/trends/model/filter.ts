@@ -12,14 +12,21 @@ export interface Estimate {
   covariance: number;
 }
 
-/** The person's own noise: a variance in meaningful sizes, and the number of results that it rests on. */
+/** The person's own noise, as variances in meaningful sizes, and the number of results that it rests on. */
 export interface Noise {
-  variance: number;
+  /** Of results that are not strays. Steps are judged by it. */
+  ordinary: number;
+  /** Of all results. It sets the usual range. */
+  overall: number;
+  /** The share of results that are one-off lows. */
+  lows: number;
   results: number;
 }
 
-export const populationNoise = (rule: ChangeRule): Noise => ({
-  variance: rule.noise ** 2,
+export const populationNoise = ({ noise }: ChangeRule): Noise => ({
+  ordinary: noise ** 2,
+  overall: noise ** 2,
+  lows: MODEL.strayLow,
   results: MODEL.noisePriorResults,
 });
 
@@ -50,25 +57,26 @@ const normalDensity = (distance: number, variance: number) =>
   Math.exp(-(distance ** 2) / (2 * variance)) / Math.sqrt(2 * Math.PI * variance);
 
 /** Half a Cauchy distribution on each side, so that no result is so far out that it proves anything alone. */
-function strayDensity(surprise: number, size: number): number {
+function strayDensity(surprise: number, size: number, lows: number): number {
   const spread = MODEL.straySpread * size;
-  const share = surprise < 0 ? MODEL.strayLow : MODEL.strayHigh;
+  const share = surprise < 0 ? lows : MODEL.strayHigh;
   return (2 * share) / (Math.PI * spread * (1 + (surprise / spread) ** 2));
 }
 
 /** Takes in a score as far as it is likely not to be a stray, and says how well the estimate foresaw it. */
-export function updated(estimate: Estimate, score: number, noiseVariance: number, size: number) {
+export function updated(estimate: Estimate, score: number, noiseVariance: number, size: number, lows: number) {
   const { level, gain, levelVariance, gainVariance, covariance } = estimate;
   const surprise = score - level;
   const variance = levelVariance + noiseVariance;
-  const ordinary = (1 - MODEL.strayLow - MODEL.strayHigh) * normalDensity(surprise, variance);
-  const density = ordinary + strayDensity(surprise, size);
+  const ordinary = (1 - lows - MODEL.strayHigh) * normalDensity(surprise, variance);
+  const density = ordinary + strayDensity(surprise, size, lows);
   const weight = ordinary / density / variance;
   return {
+    trust: ordinary / density,
     logLikelihood: Math.log(density),
     estimate: {
       level: level + weight * levelVariance * surprise,
-      gain: gain + weight * covariance * surprise,
+      gain: Math.max(0, gain + weight * covariance * surprise),
       levelVariance: levelVariance - weight * levelVariance ** 2,
       gainVariance: gainVariance - weight * covariance ** 2,
       covariance: covariance - weight * levelVariance * covariance,
@@ -76,14 +84,18 @@ export function updated(estimate: Estimate, score: number, noiseVariance: number
   };
 }
 
-/** A stray counts as no more than so many SDs, as in Huber's estimate of scale. */
-const NOISE_CLIP_SDS = 2.5;
+/** As in Huber's estimate of scale, a stray counts as no further out than this. */
+const NOISE_CLIP_SIZES = 2;
+/** Lows are rare, so the population's share of them counts for so many results more than its noise does. */
+const LOWS_PRIOR_RESULTS = 10;
 
-/** `sds` is how far a result lay from its prediction, in predictive SDs. */
-export function withResidual({ variance, results }: Noise, sds: number): Noise {
-  const seen = variance * Math.min(Math.abs(sds), NOISE_CLIP_SDS) ** 2;
+/** `residual` is in meaningful sizes, and `trust` the chance that the result is no stray. */
+export function withResidual({ ordinary, overall, lows, results }: Noise, residual: number, trust: number): Noise {
+  const seen = Math.min(Math.abs(residual), NOISE_CLIP_SIZES) ** 2;
   return {
-    variance: (results * variance + seen) / (results + 1),
+    ordinary: ordinary + (trust * (seen - ordinary)) / (results + 1),
+    overall: overall + (seen - overall) / (results + 1),
+    lows: lows + ((residual < 0 ? 1 - trust : 0) - lows) / (results + LOWS_PRIOR_RESULTS),
     results: Math.min(results + 1, MODEL.noiseMemoryResults),
   };
 }

@@ -10,10 +10,8 @@ import { MODEL } from './settings';
 import { followBaseline, openEpisode, RECENT_RESULTS, type Reading, type SeriesState } from './state';
 
 const RESULTS_FOR_A_RANGE = 3;
-/** A drop that is not large must also be so many predictive SDs. */
-const DROP_SDS = 2.5;
-/** A drop like one in the last so many days is the same news. */
-const SAME_DIP_DAYS = 21;
+/** A drop like one in the last so many days is the same news, unless its measure says otherwise. */
+const SAME_DROP_DAYS = 21;
 /** A break matters if it is expected to cost so many meaningful sizes. */
 const BREAK_SIZES = 0.2;
 
@@ -30,8 +28,9 @@ export const firstVerdict = (measure: Measure): Verdict => unjudged(measure.lear
 function rangeOf(measure: Measure, { estimate, sd }: Forecast, shift: number): UsualRange {
   const centre = oriented(measure, estimate.level + shift);
   const scale = 10 ** measure.decimals;
-  const shown = (edge: number) => clamp(Math.round(edge * scale) / scale, 0, measure.highest ?? Infinity);
-  return { low: shown(centre - MODEL.rangeSds * sd), high: shown(centre + MODEL.rangeSds * sd) };
+  const shown = (edge: number, inwards: typeof Math.ceil) =>
+    clamp(inwards(edge * scale) / scale, 0, measure.highest ?? Infinity);
+  return { low: shown(centre - MODEL.rangeSds * sd, Math.ceil), high: shown(centre + MODEL.rangeSds * sd, Math.floor) };
 }
 
 /** Holds one result against the level before it, and changes nothing. */
@@ -50,15 +49,18 @@ function compare(measure: Measure, state: SeriesState, { value, at, setupKey }: 
   const sizes = fall.direction === 'worse' && rule.source !== 'none' ? sizesOf(measure, fall) : 0;
   const hasRange = state.results >= Math.max(RESULTS_FOR_A_RANGE, measure.learningResults);
   const isBreak = forecast.faded >= BREAK_SIZES * meaningfulSize(rule, expected);
-  const isBeyondNoise = (!hasRange && !isBreak) || setup.shift - distance >= DROP_SDS * forecast.sd;
-  const isDrop = sizes >= LARGE_SIZES || (sizes >= rule.dropFrom && isBeyondNoise);
+  // Someone who varies more than most needs a drop that is larger by as much.
+  const widening = Math.max(1, Math.sqrt(state.model.noise.overall) / rule.noise);
+  const isDrop =
+    sizes >= Math.min(LARGE_SIZES, rule.dropFrom * widening + forecast.faded / meaningfulSize(rule, expected));
   const range = hasRange && !setup.excused ? rangeOf(measure, forecast, setup.shift) : null;
   return { forecast, setup, fall, sizes, isDrop, isBreak, range };
 }
 
 /** Notes a drop, and says whether it is news: the first lately, or the first large one. */
-function noteDrop(state: SeriesState, at: number, sizes: number): boolean {
-  const earlier = state.dip && at - state.dip.at <= SAME_DIP_DAYS * DAY_MS ? state.dip.sizes : 0;
+function noteDrop({ rule }: Measure, state: SeriesState, at: number, sizes: number): boolean {
+  const { sameDropDays = SAME_DROP_DAYS } = rule;
+  const earlier = state.dip && at - state.dip.at <= sameDropDays * DAY_MS ? state.dip.sizes : 0;
   state.dip = { at, sizes: Math.max(sizes, earlier) };
   return earlier === 0 || (sizes >= LARGE_SIZES && earlier < LARGE_SIZES);
 }
@@ -66,7 +68,9 @@ function noteDrop(state: SeriesState, at: number, sizes: number): boolean {
 /** A day's later results are not charted and do not move the level, but a drop among them is told. */
 export function judgeRepeat(measure: Measure, state: SeriesState, reading: Reading): Verdict | null {
   const { fall, sizes, isDrop, range } = compare(measure, state, reading);
-  return isDrop ? { standing: 'drop', range, confirmed: null, marked: noteDrop(state, reading.at, sizes), fall } : null;
+  return isDrop
+    ? { standing: 'drop', range, confirmed: null, marked: noteDrop(measure, state, reading.at, sizes), fall }
+    : null;
 }
 
 function calmStanding(measure: Measure, state: SeriesState, value: number, range: UsualRange | null): Standing {
@@ -97,7 +101,7 @@ export function judge(measure: Measure, state: SeriesState, reading: Reading): V
 
   const verdict = { range, confirmed, marked: confirmed === 'worse', fall: null };
   if (confirmed === 'worse') return { ...verdict, standing: 'changedWorse' };
-  if (isDrop) return { ...verdict, standing: 'drop', marked: noteDrop(state, at, sizes), fall };
+  if (isDrop) return { ...verdict, standing: 'drop', marked: noteDrop(measure, state, at, sizes), fall };
   if (state.change && openEpisode(state)?.direction === 'worse') {
     const { episode, origin } = state.change;
     const isLow = [value, episode.now].every((shown) => isAway(measure, shown, origin, 'worse'));

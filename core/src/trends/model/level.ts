@@ -1,5 +1,6 @@
 import { DAY_MS } from '../../calendar';
 import { meaningfulSize, type ChangeRule } from '../../task/changeRule';
+import { LARGE_SIZES } from '../verdict';
 import {
   fadedShare,
   firstEstimate,
@@ -18,9 +19,10 @@ import { MODEL } from './settings';
 export interface Step {
   /** -1 for a fall. */
   sign: number;
-  /** When its first result was taken, and the level before that. */
+  /** When its first result was taken, and the level and noise before that. */
   since: number;
   from: number;
+  noise: Noise;
   results: number;
   logRatio: number;
   estimate: Estimate;
@@ -35,7 +37,10 @@ export interface LevelModel {
   rivals: Step[];
 }
 
-const LONGEST_STEP_RESULTS = 8;
+/** A step is proved by up to so many results, and must have moved the level by this many meaningful sizes. */
+const STEP = { results: 4, leastSizes: 0.5 };
+/** Part of a person's scatter is slow wandering, and with practice more of it, so this share is their noise in a step. */
+const OWN_NOISE_SHARE = { withPractice: 0.75, without: 0.9 };
 /** Nobody is steadier than this share of the population's noise, whatever a run of equal scores suggests. */
 const LEAST_NOISE_SHARE = 0.4;
 
@@ -57,7 +62,7 @@ export interface Forecast {
   sd: number;
 }
 
-const noiseVarianceAt = (rule: ChangeRule, { variance }: Noise, level: number, least: number) =>
+const noiseVarianceAt = (rule: ChangeRule, variance: number, level: number, least: number) =>
   Math.max(variance, least ** 2) * meaningfulSize(rule, level) ** 2;
 
 export function forecastOf(rule: ChangeRule, model: LevelModel, at: number): Forecast {
@@ -65,45 +70,64 @@ export function forecastOf(rule: ChangeRule, model: LevelModel, at: number): For
   const days = (at - model.at) / DAY_MS;
   const faded = (fadedShare(days) * model.practised * Math.abs(model.estimate.level) * practice) / (1 + practice);
   const estimate = predicted(rule, model.estimate, days, faded);
-  const noiseVariance = noiseVarianceAt(rule, model.noise, estimate.level, LEAST_NOISE_SHARE * rule.noise);
+  const noiseVariance = noiseVarianceAt(rule, model.noise.overall, estimate.level, LEAST_NOISE_SHARE * rule.noise);
   return { at, days, faded, estimate, sd: Math.sqrt(estimate.levelVariance + noiseVariance) };
 }
 
-function newRival(rule: ChangeRule, from: number, { at, estimate }: Forecast, score: number): Step {
+function newRival(rule: ChangeRule, model: LevelModel, { at, estimate }: Forecast, score: number): Step {
   const size = meaningfulSize(rule, estimate.level);
   const sign = score < estimate.level ? -1 : 1;
   const beyond = Math.max(0, Math.abs(score - estimate.level) - size);
   const levelVariance = estimate.levelVariance + Math.max(MODEL.stepSpread * size, beyond) ** 2;
   const stepped = { ...estimate, level: estimate.level + sign * size, levelVariance };
-  return { sign, since: at, from, results: 0, logRatio: 0, estimate: stepped };
+  return {
+    sign,
+    since: at,
+    from: model.estimate.level,
+    noise: model.noise,
+    results: 0,
+    logRatio: 0,
+    estimate: stepped,
+  };
+}
+
+/** Fewer results need a higher ratio, as in O'Brien and Fleming's boundary, since bad days come in pairs. */
+function isProved(rule: ChangeRule, { sign, from, estimate, results, logRatio }: Step): boolean {
+  const sizes = (sign * (estimate.level - from)) / meaningfulSize(rule, from);
+  const boundary = sign < 0 && sizes >= LARGE_SIZES ? 1 : STEP.results / results;
+  return results > 1 && sizes >= STEP.leastSizes && logRatio >= boundary * (sign < 0 ? MODEL.fallAt : MODEL.riseAt);
 }
 
 /** The model after one more score, and the step that this score proves, if any. */
 export function withScore(rule: ChangeRule, model: LevelModel, forecast: Forecast, score: number) {
-  const { at, days, faded } = forecast;
-  const size = meaningfulSize(rule, forecast.estimate.level);
+  const { at, days, faded, sd } = forecast;
+  const { level, levelVariance } = forecast.estimate;
+  const size = meaningfulSize(rule, level);
+  const own = model.noise.ordinary * OWN_NOISE_SHARE[rule.practice ? 'withPractice' : 'without'] ** 2;
   const take = (estimate: Estimate) =>
-    updated(estimate, score, noiseVarianceAt(rule, model.noise, estimate.level, MODEL.leastStepNoise), size);
+    updated(estimate, score, noiseVarianceAt(rule, own, estimate.level, rule.noise), size, model.noise.lows);
 
   const steady = take(forecast.estimate);
   const rivals = [
     ...model.rivals.map((rival) => ({ ...rival, estimate: predicted(rule, rival.estimate, days, faded) })),
-    newRival(rule, model.estimate.level, forecast, score),
+    newRival(rule, model, forecast, score),
   ]
     .map((rival): Step => {
       const { estimate, logLikelihood } = take(rival.estimate);
       const logRatio = rival.logRatio + logLikelihood - steady.logLikelihood;
       return { ...rival, estimate, logRatio, results: rival.results + 1 };
     })
-    .filter(({ logRatio, results }) => logRatio > 0 && results <= LONGEST_STEP_RESULTS)
+    .filter(({ logRatio, results }) => logRatio > 0 && results <= STEP.results)
     .sort((a, b) => b.logRatio - a.logRatio);
 
-  const step = rivals.find(({ logRatio, results }) => logRatio >= MODEL.acceptAt && results > 1);
+  const step = rivals.find((rival) => isProved(rule, rival));
+  // The part of a surprise that comes from not knowing the level is not the person's noise.
+  const residual = ((score - level) / size) * Math.sqrt(1 - levelVariance / sd ** 2);
   const kept = model.practised * (1 - fadedShare(days));
   const next: LevelModel = {
     at,
     estimate: (step ?? steady).estimate,
-    noise: step ? model.noise : withResidual(model.noise, (score - forecast.estimate.level) / forecast.sd),
+    noise: step?.noise ?? withResidual(model.noise, residual, steady.trust),
     practised: kept + MODEL.practiceRate * (1 - kept),
     rivals: step ? [] : rivals,
   };
