@@ -1,5 +1,6 @@
 import { CONTEXT_TAGS, UNABLE_REASONS } from '@ms-monitoring/core/session/flags';
 import { STORIES } from '@ms-monitoring/core/synthetic/history';
+import { syntheticEvent, syntheticReport } from '@ms-monitoring/core/synthetic/reports';
 import { button, enter, openTab, press, text } from './support/browser';
 import { sessionRowsOf } from './support/dashboard';
 import { expect, test } from './support/fixtures';
@@ -8,7 +9,8 @@ import { upload, uploadStory } from './support/sessions';
 
 test.beforeEach(({ page }) => followSystemTheme(page));
 
-const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
+const startedAt = Date.now();
+const daysAgo = (days) => new Date(startedAt - days * 86_400_000).toISOString();
 const chartOf = (page) => page.getByRole('slider').last();
 
 /** The page that the browser is asked to print. */
@@ -23,18 +25,20 @@ test('check 2: with no sessions, History shows the empty message', async ({ page
   await openTab(page, 'History');
   await expect(text(page, 'Complete your first test to see trends')).toBeVisible();
   await inspect(page, 'history-empty');
-  await press(page, 'Take this test');
-  await expect(text(page, 'Walk for 2 minutes')).toBeVisible();
 });
 
 test('a period without results says so, and a longer one shows them', async ({ page, server, patient }) => {
   await upload(patient, 'cognition', { score: 44, endedAt: daysAgo(250) });
   await enter(page, server, patient, '/app/history');
+  await openTab(page, 'Cognition');
   await expect(text(page, 'No results in this period')).toBeVisible();
   await inspect(page, 'history-nothing-in-period');
   await page.getByRole('radio', { name: '12 months' }).click();
   await expect(chartOf(page)).toHaveAccessibleName(/one result, 44 answers/);
   await inspect(page, 'history-one-point');
+  await openTab(page, 'Walking');
+  await press(page, 'Take this test');
+  await expect(text(page, 'Walk for 2 minutes')).toBeVisible();
 });
 
 test('points stand by date and answer to keyboard, mouse and touch; attempts are only listed', async ({
@@ -45,10 +49,12 @@ test('points stand by date and answer to keyboard, mouse and touch; attempts are
   const steps = { 170: 200, 160: 200, 150: 200, 140: 200, 130: 200, 90: 60, 1: 204 };
   for (const [days, score] of Object.entries(steps)) await upload(patient, 'walk', { score, endedAt: daysAgo(days) });
   await upload(patient, 'walk', { score: 25, endedAt: daysAgo(3) });
+  await upload(patient, 'walk', { score: 199, endedAt: new Date(Date.parse(daysAgo(1)) + 1).toISOString() });
   await enter(page, server, patient, '/app/history');
+  await openTab(page, 'Walking');
   const chart = chartOf(page);
   const shows = (value) => expect(chart).toHaveAttribute('aria-valuetext', new RegExp(`, ${value} steps`));
-  await expect(chart).toHaveAccessibleName(/7 results from 60 to 204.*Higher is better/);
+  await expect(chart).toHaveAccessibleName(/7 results from 60 to 204.*The higher, the better/);
   await shows(204);
   await inspect(page, 'history-outlier');
 
@@ -64,25 +70,66 @@ test('points stand by date and answer to keyboard, mouse and touch; attempts are
 
   await press(page, 'View as table');
   await expect(page.getByRole('row')).toHaveCount(8);
-  await expect(sessionRowsOf(page).nth(1)).toContainText('Attempt, not scored');
+  await expect(sessionRowsOf(page).first()).toContainText(/^199 steps.*A repeat on the same day/);
+  await expect(sessionRowsOf(page).nth(2)).toContainText('Attempt, not scored');
 });
 
 test('a year of results can be read offline, down to one session', async ({ page, context, server, patient }) => {
   await uploadStory(patient, 'relapse', 52);
   await enter(page, server, patient, '/app/history');
-  await expect(text(page, /^Confirmed change on/)).toBeVisible();
+  await expect(page.getByTestId(/^overview-/)).toHaveCount(6);
+  await inspect(page, 'history-overview');
+  await page.getByTestId('overview-walk').click();
+  await expect(text(page, /^Walking was down .* recovered on/)).toBeVisible();
   await inspect(page, 'history');
   await context.setOffline(true);
   for (const task of ['Dexterity', 'Cognition', 'Fatigue', 'Mood', 'Vision']) {
     await openTab(page, task);
     await expect(page.getByRole('tabpanel', { name: task }).getByRole('slider')).toBeVisible();
   }
-  await press(page, /^Letters at 2.5% contrast/i);
-  await expect(chartOf(page)).toHaveAccessibleName(/2.5% contrast, right eye.*left eye/);
+  await press(page, /^Letters at 1.25% contrast/i);
+  await expect(chartOf(page)).toHaveAccessibleName(/Right eye at 1.25% contrast.*Left eye/);
   await inspect(page, 'history-chart');
   await chartOf(page).press('Enter');
   await expect(text(page, 'Synced')).toBeVisible();
   await inspect(page, 'history-session');
+});
+
+/** A visit, a report, its treatment, and questions for the next visit. */
+async function addStory(patient, clinician, questions) {
+  const day = (days) => daysAgo(days).slice(0, 10);
+  const [patientId, madeAt] = [patient.id, daysAgo(0)];
+  for (const fields of [
+    { kind: 'visit', day: day(150) },
+    { kind: 'steroidCourse', day: day(115), lastDay: day(111) },
+    { kind: 'episode', judgement: 'relapse', day: day(126) },
+    { kind: 'treatmentStarted', name: 'Ocrelizumab <i>', day: day(70) },
+  ]) {
+    await clinician.ok('addEvent', { body: syntheticEvent({ patientId, ...fields }) });
+  }
+  await patient.ok('uploadReport', { body: syntheticReport({ patientId, madeAt: daysAgo(124), since: day(127) }) });
+  for (const text of questions) {
+    await patient.ok('uploadReport', { body: syntheticReport({ patientId, madeAt, kind: 'question', text }) });
+  }
+}
+
+test('choosing an event centres every chart on it', async ({ page, server, patient, clinician }) => {
+  await uploadStory(patient, 'relapse', 52);
+  await addStory(patient, clinician, []);
+  await enter(page, server, patient, '/app/history');
+  await openTab(page, 'Walking');
+  await page.getByRole('radio', { name: '3 months' }).click();
+  await press(page, /^Show \d+ events?/);
+  await press(page, /^Started Ocrelizumab <i>/);
+  await inspect(page, 'history-centred');
+  await openTab(page, 'Cognition');
+  await expect(text(page, /^Centred on .*Started Ocrelizumab/)).toBeVisible();
+  const [chart, line] = [chartOf(page), chartOf(page).locator('path[stroke="#FFFFFF"][stroke-width="2"]').first()];
+  const [whole, { x }] = [await chart.boundingBox(), await line.boundingBox()];
+  expect((x - whole.x) / whole.width).toBeCloseTo(0.52, 1);
+  await expect(page.getByTestId('timeline-strip')).toContainText('Ocrelizumab <i>');
+  await press(page, 'Back to today');
+  await expect(text(page, /^Centred on/)).toHaveCount(0);
 });
 
 test('patient and clinician get the same summary, in which a name stays text', async ({
@@ -99,6 +146,9 @@ test('patient and clinician get the same summary, in which a name stays text', a
   const own = await printed(page);
   await page.keyboard.press('Shift');
   await inspect(page, 'visit-summary');
+  await page.setViewportSize({ width: 320, height: 568 });
+  const lineCount = (cell) => Math.round(cell.clientHeight / parseFloat(getComputedStyle(cell).lineHeight));
+  await expect.poll(() => page.getByRole('table').getByText('Dexterity').evaluate(lineCount)).toBe(1);
   const desk = await anotherPage();
   await enter(desk, server, clinician, `/app/patients/${patient.id}`);
   expect((await printed(desk)).replace(/, Ref\. \w+/, '')).toBe(own);
@@ -119,15 +169,19 @@ async function uploadTurbulentYear(patient) {
 }
 
 for (const story of [...STORIES, 'turbulent']) {
-  test(`the summary of a year (${story}) prints on one page`, async ({ page, anotherPage, server, patient }) => {
+  test(`the summary of a year (${story}) prints on one page`, async ({ page, anotherPage, server, patient, clinician }) => {
     await (story === 'turbulent' ? uploadTurbulentYear(patient) : uploadStory(patient, story, 52));
+    const question = 'Can I have the flu jab, and does the new treatment change <b>when</b>?';
+    await addStory(patient, clinician, story === 'turbulent' ? Array(4).fill(question.repeat(7)) : [question]);
     await enter(page, server, patient, '/app/history');
     await press(page, 'Open the visit summary');
     await page.getByRole('dialog').getByRole('radio', { name: '12 months' }).click();
     await button(page, 'Print').click();
     const paper = await anotherPage();
     await paper.setContent(await page.locator('iframe').getAttribute('srcdoc'));
-    await expect(text(paper, /more, shown in the app/)).toHaveCount(story === 'turbulent' ? 1 : 0);
+    await expect(paper.locator('body')).toContainText(question);
+    await expect(paper.locator('body')).toContainText(story === 'turbulent' ? /more, shown in the app/ : /Since last visit.*Reported.*Relapse.*Steroid.*Ocrelizumab <i>/s);
+    if (process.env.SCREENSHOTS) await paper.pdf({ format: 'Letter', path: `${process.env.SCREENSHOTS}/summary-${story}.pdf` });
     for (const format of ['A4', 'Letter']) {
       expect((await paper.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g), format).toHaveLength(1);
     }
