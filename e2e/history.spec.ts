@@ -169,7 +169,13 @@ async function uploadTurbulentYear(patient) {
 }
 
 for (const story of [...STORIES, 'turbulent']) {
-  test(`the summary of a year (${story}) prints on one page`, async ({ page, anotherPage, server, patient, clinician }) => {
+  test(`the summary of a year (${story}) prints on one page`, async ({
+    page,
+    anotherPage,
+    server,
+    patient,
+    clinician,
+  }) => {
     await (story === 'turbulent' ? uploadTurbulentYear(patient) : uploadStory(patient, story, 52));
     const question = 'Can I have the flu jab, and does the new treatment change <b>when</b>?';
     await addStory(patient, clinician, story === 'turbulent' ? Array(4).fill(question.repeat(7)) : [question]);
@@ -180,8 +186,13 @@ for (const story of [...STORIES, 'turbulent']) {
     const paper = await anotherPage();
     await paper.setContent(await page.locator('iframe').getAttribute('srcdoc'));
     await expect(paper.locator('body')).toContainText(question);
-    await expect(paper.locator('body')).toContainText(story === 'turbulent' ? /more, shown in the app/ : /Since last visit.*Reported.*Relapse.*Steroid.*Ocrelizumab <i>/s);
-    if (process.env.SCREENSHOTS) await paper.pdf({ format: 'Letter', path: `${process.env.SCREENSHOTS}/summary-${story}.pdf` });
+    await expect(paper.locator('body')).toContainText(
+      story === 'turbulent'
+        ? /more, shown in the app/
+        : /Since last visit.*Reported.*Relapse.*Steroid.*Ocrelizumab <i>/s,
+    );
+    if (process.env.SCREENSHOTS)
+      await paper.pdf({ format: 'Letter', path: `${process.env.SCREENSHOTS}/summary-${story}.pdf` });
     for (const format of ['A4', 'Letter']) {
       expect((await paper.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g), format).toHaveLength(1);
     }
