@@ -127,6 +127,43 @@ for (const [name, interrupt, ending] of [
   });
 }
 
+test('turning the phone interrupts a hand, and the finished one carries over to the retry', async ({
+  page,
+  server,
+  patient,
+}) => {
+  const upright = page.viewportSize();
+  await enter(page, server, patient);
+  const hand = await reachFirstHand(page);
+  await press(page, 'Start right hand');
+  await hand.pinch(1);
+  await press(page, 'Stop');
+  await expect(target(page)).toHaveCount(0);
+  await answerDialog(page, 'Keep going');
+  await hand.pinch(1);
+  await runOutHand(page);
+  await expect(text(page, 'stay in the app')).toBeVisible();
+
+  await press(page, 'Start left hand');
+  await untilTarget(page);
+  await page.setViewportSize({ width: upright.height, height: upright.width });
+  await expect(text(page, 'Your right hand is done')).toBeVisible();
+  await page.setViewportSize(upright);
+  await press(page, 'Retry');
+  await inspect(page, 'dexterity-carry-over');
+  await press(page, 'Start');
+  await press(page, "I can't use this hand");
+  await page.getByRole('switch', { name: 'Always leave this hand out' }).click();
+  await inspect(page, 'dexterity-skip');
+  await answerDialog(page, 'Skip this hand');
+  await expect
+    .poll(() => sessionsOf(patient))
+    .toMatchObject([
+      { status: 'invalid', reason: 'timedPartInterrupted', results: [] },
+      { flags: ['paused', 'handCarriedOver'], conditions: { untestable: ['left'] }, results: [{ pinches: 2 }] },
+    ]);
+});
+
 test('a half-second flicker in the middle of a hand is only noted', async ({ page, server, patient }) => {
   await enter(page, server, patient);
   const hand = await reachFirstHand(page);

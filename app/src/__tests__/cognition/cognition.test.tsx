@@ -1,7 +1,11 @@
 import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
+import { createProcessLocks } from '../../data/processLocks';
 import { CognitionScreen } from '../../screens/tasks/CognitionScreen';
+import { describeOnAndroid, letDialogsBlur, pressBack, setShade } from '../support/androidWindow';
+import { storage } from '../support/fakeDevice';
+import { launch, openPatient } from '../support/phone';
 import { renderScreen, setAppState } from '../support/renderScreen';
 import { pass, pressButton, stopClockInEachTest, untilText } from '../support/stillClock';
 
@@ -9,6 +13,7 @@ const KEYPAD = { x: 10, y: 400, width: 300, height: 210 };
 const PALM = { pageX: 300, pageY: 30 };
 
 stopClockInEachTest();
+letDialogsBlur();
 beforeEach(async () => {
   await setAppState('active');
   View.prototype.measure.mockImplementation((report) => report(0, 0, KEYPAD.width, KEYPAD.height, KEYPAD.x, KEYPAD.y));
@@ -175,4 +180,115 @@ test('a score over 110 is invalid and offers a retry', async () => {
   await pressButton('Skip this part');
   expect(await saved()).toMatchObject({ status: 'invalid', reason: 'scoreTooHigh' });
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+describe('the Stop question', () => {
+  const STOPPED = { status: 'aborted', reason: 'stopped', results: [] };
+
+  async function pauseFor(ms) {
+    const saved = await startTest();
+    await answer(3);
+    await pressButton('Stop');
+    expect(screen.queryByLabelText(/^(Match|leaf): /)).toBeNull();
+    await pass(ms);
+    return saved;
+  }
+
+  test('stops the clock and takes no answers, and the test then goes on, flagged', async () => {
+    const saved = await pauseFor(9000);
+    await pressButton('Keep going');
+    await pass(250);
+    touch(pointOf(5));
+    await pass(2750);
+    await answer(4);
+    await pass(85_500);
+    await answer(1);
+    await runOut();
+    await pressButton('Skip this part');
+    expect(await saved()).toMatchObject({
+      flags: ['longPause', 'paused'],
+      results: [{ correct: 8, errors: 0, medianResponseMs: 500 }],
+    });
+  });
+
+  test('aborts the test after 10 s of hesitation', async () => {
+    const saved = await pauseFor(10_001);
+    expect(await saved()).toMatchObject(STOPPED);
+  });
+
+  test('aborts the test the second time', async () => {
+    const saved = await pauseFor(1000);
+    await pressButton('Keep going');
+    await pass(3000);
+    await pressButton('Stop');
+    expect(await saved()).toMatchObject(STOPPED);
+  });
+
+  test('waits without a limit or a flag before the clock has started', async () => {
+    const saved = await openReadyStep([syntheticSession('cognition')]);
+    await pressButton('Start');
+    await pressButton('Stop');
+    await pass(60_000);
+    await pressButton('Keep going');
+    await pass(3000);
+    await answer(1);
+    await runOut();
+    await pressButton('Skip this part');
+    expect(await saved()).toMatchObject({ flags: ['longPause'], results: [{ correct: 1 }] });
+  });
+});
+
+test('a score that is called final survives the app being closed', async () => {
+  await startTest();
+  await answer(3);
+  await runOut();
+  await untilText(/already final/);
+
+  // A new process holds none of the old one's locks.
+  const relaunched = await openPatient(await launch({ locks: createProcessLocks() }));
+  const { store } = relaunched;
+  await store.sessions.loadAll();
+  expect(store.sessions.sessionsOf('cognition').at(-1)).toMatchObject({
+    status: 'completed',
+    results: [{ correct: 3 }],
+  });
+  relaunched.close();
+});
+
+test('a score that cannot be stored is not called final', async () => {
+  await startTest();
+  storage.full = true;
+  await runOut();
+  await untilText('Your result is not saved yet');
+  storage.full = false;
+});
+
+test('a returning patient can read the whole intro, and go back to the Ready page', async () => {
+  await openReadyStep([syntheticSession('cognition')]);
+  await pressButton('How it works');
+  expect(screen.getByText('Each symbol has a number')).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
+});
+
+describeOnAndroid('on Android', () => {
+  test('Back asks before it ends the test', async () => {
+    await startTest();
+    await pressBack();
+    expect(screen.getByText('Stop this test?')).toBeOnTheScreen();
+    await pressButton('Stop the test');
+    await untilText('Home screen');
+  });
+
+  test.each([
+    [20_000, 'inBackground'],
+    [3000, 'timedPartInterrupted'],
+  ])('%i ms under the notification shade give no score', async (ms, reason) => {
+    const saved = await startTest();
+    await answer(2);
+    await setShade(true);
+    await pass(ms);
+    await setShade(false);
+    expect(await saved()).toMatchObject({ reason, results: [] });
+  });
 });

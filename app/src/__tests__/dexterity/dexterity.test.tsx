@@ -3,6 +3,7 @@ import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { PinchSurface } from '../../components/dexterity/PinchSurface';
+import { UNTESTABLE } from '../../components/sides/useUntestable';
 import { DOMINANT_HAND } from '../../config/profileSettings';
 import { DexterityScreen } from '../../screens/tasks/DexterityScreen';
 import { measuredScreen, POINTS_PER_MM } from '../support/measuredScreen';
@@ -33,11 +34,14 @@ async function takeHand(side, pinches) {
   await pass(2000);
 }
 
-test('both hands are scored from gesture events, dominant first, and saved', async () => {
-  const { savedSessions } = await renderScreen(DexterityScreen, {
-    sessions: [syntheticSession('dexterity', { score: [3, 3] })],
+const openAsLeftHander = () =>
+  renderScreen(DexterityScreen, {
+    sessions: [syntheticSession('dexterity', { score: [3, 3], conditions: { dominantHand: 'left' } })],
     settings: [measuredScreen(), [DOMINANT_HAND, 'left']],
   });
+
+test('both hands are scored from gesture events, dominant first, and saved', async () => {
+  const { savedSessions } = await openAsLeftHander();
   await pressButton('Start');
   await takeHand('left', 5);
   await takeHand('right', 2);
@@ -46,4 +50,23 @@ test('both hands are scored from gesture events, dominant first, and saved', asy
     { hand: 'dominant', pinches: 5, drops: 0 },
     { hand: 'nonDominant', pinches: 2, drops: 0 },
   ]);
+});
+
+test('skipping both hands is recorded as unable, and a hand that is left out for good is not asked for again', async () => {
+  const { savedSessions, data } = await openAsLeftHander();
+  await pressButton('Start');
+  await pressButton("I can't use this hand");
+  fireEvent.press(screen.getByRole('switch', { name: 'Always leave this hand out' }));
+  await pressButton('Skip this hand');
+  await pressButton('Stop');
+  await pressButton('Stop the test');
+  await pressButton('Retry');
+  await untilText('Your left hand is left out, as you asked.');
+  await pressButton('Start');
+  await untilText('Start right hand');
+  await pressButton("I can't use this hand");
+  await pressButton('Skip this hand');
+  await untilText('Unable to use either hand');
+  expect(savedSessions('dexterity').at(-1)).toMatchObject({ status: 'aborted', reason: 'neitherHand' });
+  expect(data.store.settings.get(UNTESTABLE.hand)).toEqual(['left']);
 });

@@ -4,6 +4,7 @@ import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Questionnaire } from '../../components/questionnaire/Questionnaire';
 import { storage } from '../support/fakeDevice';
+import { accountOf } from '../support/fakeServer';
 import { renderScreen, setAppState } from '../support/renderScreen';
 import { pressButton, stopClockInEachTest, until, untilText } from '../support/stillClock';
 
@@ -155,6 +156,13 @@ describe('after the mood questionnaire', () => {
     expect(screen.getByText('Care team: 020 7946 0000')).toBeOnTheScreen();
     expect(screen.getByText('Emergency: 999')).toBeOnTheScreen();
     expect(screen.getByText(/marked for your care team/)).toBeOnTheScreen();
+  });
+
+  test('11 without a facility still gives a number to call', async () => {
+    const linked = accountOf({ consent: { sharing: false } });
+    await scoring('subA', 11, { account: { ...linked, facility: null, user: { ...linked.user, facilityId: null } } });
+    expect(screen.getByRole('link', { name: /Emergency: 112/ })).toBeOnTheScreen();
+    expect(screen.getByText(/not linked to a care team/)).toBeOnTheScreen();
   });
 
   test('11 with sharing off says that the team will not see it', async () => {

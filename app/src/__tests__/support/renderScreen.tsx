@@ -23,12 +23,16 @@ export function renderScreen(Screen, seed = {}, params = undefined) {
   );
 }
 
-/** Moves the app to the foreground ('active') or out of it. */
-export async function setAppState(state) {
+export function sendAppStateEvent(name, state = undefined) {
   const { calls, results } = AppState.addEventListener.mock;
   const listening = calls.filter(
-    ([event], index) => event === 'change' && results[index].value.remove.mock.calls.length === 0,
+    ([event], index) => event === name && results[index].value.remove.mock.calls.length === 0,
   );
+  listening.forEach(([, listener]) => listener(state));
+}
+
+/** Moves the app to the foreground ('active') or out of it. */
+export async function setAppState(state) {
   AppState.currentState = state;
-  await act(async () => listening.forEach(([, listener]) => listener(state)));
+  await act(async () => sendAppStateEvent('change', state));
 }
