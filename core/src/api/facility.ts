@@ -27,3 +27,12 @@ export const facilityOverviewSchema = z.object({
 });
 
 export const facilityNumbersSchema = z.object({ phone: phoneField, emergencyPhone: phoneField });
+export const FACILITY_NUMBERS = facilityNumbersSchema.keyof().options;
+
+export const numbersChangeSchema = facilityNumbersSchema
+  .partial()
+  .extend({
+    /** The numbers that the sender saw. A change to one that someone else has changed since is then refused. */
+    was: facilitySchema.pick({ phone: true, emergencyPhone: true }).optional(),
+  })
+  .refine((change) => FACILITY_NUMBERS.some((name) => change[name]), 'must hold phone or emergencyPhone');

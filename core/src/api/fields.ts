@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PHONE_NUMBER } from '../phoneNumber';
 
 // Messages are keys of `fieldErrors` in the app's texts, so one rule serves the form and the server.
 
@@ -35,7 +36,4 @@ export const textField = (maxLength: number) =>
 
 export const nameField = textField(100).min(1, 'nameRequired');
 
-export const phoneField = textField(40).regex(
-  /^\+?[\d ()./\u2010-\u2015-]*\d{2}[\d ()./\u2010-\u2015-]*$/,
-  'phoneInvalid',
-);
+export const phoneField = textField(40).regex(PHONE_NUMBER, 'phoneInvalid');

@@ -1,6 +1,5 @@
-import { eq } from 'drizzle-orm';
 import { findOrCreateUser } from '../account/account';
-import { tokens } from '../db/schema';
+import { endAccess } from '../endings/endAccess';
 import { OK, type Api } from '../http/api';
 import { applicantOf } from './allowances';
 import { withDeviceProof } from './deviceProof';
@@ -22,8 +21,8 @@ export function authRoutes(api: Api): void {
     return withDeviceProof(services, signedIn, body.deviceProofs);
   });
 
-  api.handle('signOut', async ({ caller, data }) => {
-    await data.asSystem((tx) => tx.delete(tokens).where(eq(tokens.hash, caller.tokenHash)));
+  api.handle('signOut', async ({ caller: { userId, tokenHash }, data }) => {
+    await data.asSystem((tx) => endAccess(services, tx, { kind: 'signedOut', userId, tokenHash }));
     return OK;
   });
 }

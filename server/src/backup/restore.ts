@@ -9,7 +9,7 @@ import type { Tx } from '../db/queries';
 import { holdsAccounts, markDataDir, markPostgres, removeMark } from '../db/restoreMark';
 import { facilities, sessions, tokens, users } from '../db/schema';
 import { OperatorError } from '../operatorError';
-import { erasureJob, reconcileReceipts } from '../privacy/erasure';
+import { erasureJob, receiptsJob } from '../privacy/erasure';
 import { markerName, receiptsFolder } from '../privacy/receipts';
 import { createServices } from '../services';
 import type { Settings } from '../settings';
@@ -54,7 +54,7 @@ async function load(db: Database, settings: Settings, path: string, { migrations
 /** Should this be cut short, the server does it again before it takes a request. */
 async function applyReceipts(db: Database, settings: Settings): Promise<RowCounts> {
   const services = await createServices(settings, db);
-  await db.asSystem((tx) => reconcileReceipts(services, tx));
+  await receiptsJob.run(services);
   await erasureJob.run(services);
   return db.direct(async (tx) => {
     await tx.execute(sql`analyze`);
@@ -70,7 +70,7 @@ function assertReceiptsAreHere(settings: Settings, header: Header): void {
   const folder = receiptsFolder(settings);
   if (existsSync(join(folder, markerName(header.databaseMark)))) return;
   throw new OperatorError(
-    `${folder} does not hold this database's erasure receipts, so people erased since the backup would come back. ` +
+    `${folder} does not hold this database's erasure receipts, so people erased and access ended since the backup would come back. ` +
       "Copy the server's current receipts there, or set RECEIPTS_DIR. If they are lost, add --without-receipts.",
   );
 }

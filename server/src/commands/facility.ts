@@ -36,6 +36,7 @@ export function facilityCommand(): Command {
     .requiredOption('--timezone <zone>', 'the zone of due dates, such as Europe/Paris')
     .requiredOption('--phone <number>', "the care team's number")
     .requiredOption('--emergency-phone <number>', 'the number to call in an emergency')
+    .option('--allow-same-name', 'go ahead although another facility has this name')
     .action(async ({ json, ...options }) => {
       const created = await perform(createFacility, options);
       print(json, created, [

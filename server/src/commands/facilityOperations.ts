@@ -8,25 +8,7 @@ import { createCode, invitationMail } from '../enrolment/codes';
 import { OperatorError } from '../operatorError';
 import type { Services } from '../services';
 import { defineOperation } from './operation';
-
-const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
-const countryField = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .refine((code) => /^[A-Z]{2}$/.test(code) && regionNames.of(code), 'must be a two-letter country code such as FR');
-
-const timezoneField = z.string().transform((typed, context) => {
-  try {
-    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed.trim() }).resolvedOptions();
-    // Abbreviations such as BST or IST each stand for several zones.
-    if (typed.includes('/') || timeZone === 'UTC') return timeZone;
-  } catch {
-    // Reported below.
-  }
-  context.addIssue('must be an IANA time zone such as Europe/Paris');
-  return z.NEVER;
-});
+import { countryField, timezoneField } from './placeFields';
 
 const staffFields = { admin: z.array(emailField).default([]), clinician: z.array(emailField).default([]) };
 type Staff = Record<keyof typeof staffFields, string[]>;
@@ -67,13 +49,19 @@ function mailInvitations({ settings, sendMail }: Services, codes: EnrolmentCode[
 export const createFacility = defineOperation(
   'createFacility',
   facilityNumbersSchema
-    .extend({ name: nameField, country: countryField, timezone: timezoneField, ...staffFields })
+    .extend({ name: nameField, country: countryField, timezone: timezoneField, allowSameName: z.boolean().optional(), ...staffFields })
     .refine(({ admin, clinician }) => !admin.some((email) => clinician.includes(email)), {
       path: ['clinician'],
       error: 'an account has one role, so the administrator needs another address',
     }),
-  async (services, { admin, clinician, ...fields }) => {
+  async (services, { admin, clinician, allowSameName, ...fields }) => {
     const { codes, ...created } = await services.db.asSystem(async (tx) => {
+      const namesake = (await allFacilities(tx)).find((other) => isNamed(other, fields.name));
+      if (namesake && !allowSameName) {
+        throw new OperatorError(
+          `${namesake.name} (${namesake.id}) exists already. Choose another name, or add --allow-same-name.`,
+        );
+      }
       const facility = one(await tx.insert(facilities).values(fields).returning());
       return {
         facility,

@@ -4,10 +4,11 @@ import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Tx } from '../db/queries';
 import { patientNames, patients, users } from '../db/schema';
-import { unlinkPatient } from '../enrolment/unlink';
+import { endAccess } from '../endings/endAccess';
 import { decodeCursor, encodeCursor } from '../http/cursor';
 import { Refusal } from '../http/refusal';
 import { matchesSearch } from '../patients/names';
+import type { Services } from '../services';
 
 /** A count of rows, since the list is in order of name and a cursor must hold none. */
 const cursorSchema = z.int32().min(0);
@@ -27,7 +28,7 @@ export async function listMembers(tx: Tx, page: { query?: string; after?: string
 }
 
 /** Needs a system transaction. Whoever the list would not show is not found. */
-export async function unlinkMember(tx: Tx, facilityId: string, userId: string, now: Date): Promise<void> {
+export async function unlinkMember(services: Services, tx: Tx, facilityId: string, userId: string): Promise<void> {
   const [member] = await tx
     .select({ id: users.id })
     .from(users)
@@ -42,5 +43,5 @@ export async function unlinkMember(tx: Tx, facilityId: string, userId: string, n
     )
     .for('no key update', { of: users });
   if (!member) throw new Refusal('notFound');
-  await unlinkPatient(tx, userId, now);
+  await endAccess(services, tx, { kind: 'patientUnlinked', userId: member.id, facilityId });
 }

@@ -1,8 +1,11 @@
 import type { Member } from '@ms-monitoring/core/api/facility';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Tx } from '../db/queries';
-import { enrolmentCodes, facilities, patients, users } from '../db/schema';
+import { facilities, users } from '../db/schema';
+import { endAccess } from '../endings/endAccess';
 import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import { invitationsTo, revokeAll } from './codes';
 
 export async function listStaff(tx: Tx, facilityId: string): Promise<Member[]> {
   const rows = await tx
@@ -14,15 +17,8 @@ export async function listStaff(tx: Tx, facilityId: string): Promise<Member[]> {
     .sort((a, b) => a.displayName.localeCompare(b.displayName, 'en') || a.email.localeCompare(b.email, 'en'));
 }
 
-export async function revokeInvitations(tx: Tx, facilityId: string, email: string): Promise<void> {
-  await tx
-    .update(enrolmentCodes)
-    .set({ revoked: true })
-    .where(and(eq(enrolmentCodes.facilityId, facilityId), eq(enrolmentCodes.invitedEmail, email)));
-}
-
 /** Needs a system transaction. */
-export async function removeStaff(tx: Tx, facilityId: string, userId: string): Promise<void> {
+export async function removeStaff(services: Services, tx: Tx, facilityId: string, userId: string): Promise<void> {
   // Removals take turns, or two administrators could remove each other and leave none.
   await tx.select().from(facilities).where(eq(facilities.id, facilityId)).for('no key update');
   const staff = await listStaff(tx, facilityId);
@@ -31,8 +27,7 @@ export async function removeStaff(tx: Tx, facilityId: string, userId: string): P
   if (leaver.role === 'admin' && !staff.some((other) => other !== leaver && other.role === 'admin')) {
     throw new Refusal('lastAdministrator');
   }
-  await tx.update(users).set({ facilityId: null }).where(eq(users.id, leaver.id));
-  await tx.update(patients).set({ assigneeId: null }).where(eq(patients.assigneeId, leaver.id));
+  await endAccess(services, tx, { kind: 'staffRemoved', userId: leaver.id, facilityId });
   // A spare invitation would let them back in.
-  await revokeInvitations(tx, facilityId, leaver.email);
+  await revokeAll(services, tx, await invitationsTo(tx, facilityId, leaver.email));
 }

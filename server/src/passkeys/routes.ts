@@ -1,6 +1,5 @@
-import { eq } from 'drizzle-orm';
 import { withDeviceProof } from '../auth/deviceProof';
-import { passkeys } from '../db/schema';
+import { endAccess } from '../endings/endAccess';
 import { OK, type Api } from '../http/api';
 import { networkOf } from '../http/network';
 import { enforceLimit } from '../http/rateLimit';
@@ -43,9 +42,12 @@ export function passkeyRoutes(api: Api): void {
     passkeys: (await data.asCaller((tx) => passkeysOf(tx, caller.userId))).map(toPasskey),
   }));
 
-  api.handle('removePasskey', async ({ data, params }) => {
-    const [removed] = await data.asCaller((tx) => tx.delete(passkeys).where(eq(passkeys.id, params.id)).returning());
-    if (!removed) throw new Refusal('notFound');
+  api.handle('removePasskey', async ({ caller: { userId }, data, params }) => {
+    const passkeyId = params.id.toLowerCase();
+    await data.asSystem(async (tx) => {
+      if (!(await passkeysOf(tx, userId)).some(({ id }) => id === passkeyId)) throw new Refusal('notFound');
+      await endAccess(services, tx, { kind: 'passkeyRemoved', userId, passkeyId });
+    });
     return OK;
   });
 }

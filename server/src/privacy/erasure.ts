@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Tx } from '../db/queries';
 import { deletionRequests, tokens, users } from '../db/schema';
+import { reconcileEndings } from '../endings/reconcile';
 import type { Job } from '../job';
 import type { Services } from '../services';
 import { MINUTE_MS } from '../time';
@@ -59,7 +60,7 @@ export const databaseMark = ({ keyedHash }: Services): string => keyedHash('eras
  * Erases whoever has a receipt in the folder but none in the database, which has then been put back to an earlier
  * time, and copies into the folder the receipts that other machines took. Needs a system transaction.
  */
-export async function reconcileReceipts(services: Services, tx: Tx): Promise<void> {
+async function reconcileReceipts(services: Services, tx: Tx): Promise<void> {
   const folder = receiptsFolder(services.settings);
   await markFolder(folder, databaseMark(services));
   const onlyInFolder = new Set(await userIdsWithReceipt(folder));
@@ -73,5 +74,8 @@ export async function reconcileReceipts(services: Services, tx: Tx): Promise<voi
 export const receiptsJob: Job = {
   name: 'receipts',
   everyMs: 10 * MINUTE_MS,
-  run: (services) => services.db.asSystem((tx) => reconcileReceipts(services, tx)),
+  async run(services) {
+    await services.db.asSystem((tx) => reconcileReceipts(services, tx));
+    await reconcileEndings(services);
+  },
 };

@@ -1,6 +1,8 @@
 import { PATIENT_PAGE_SIZE } from '@ms-monitoring/core/api/clinic';
 import { DAY_MS } from '@ms-monitoring/core/calendar';
 import { describe, expect, test, vi } from 'vitest';
+import { createFacility } from '../../src/commands/facilityOperations';
+import { countryField } from '../../src/commands/placeFields';
 import { ALL_ON, newEmail } from '../support/people';
 import { refusalOf, standInForFile, upload } from '../support/suite';
 
@@ -56,6 +58,13 @@ describe('invitations', () => {
     expect(refusalOf(await invite(email))).toBe('409 alreadyEnrolled');
   });
 
+  test('revoking a used invitation is refused, since it would not end the access', async () => {
+    const { admin, invite } = await newClinic();
+    const { code, invitedEmail } = (await invite(newEmail())).body;
+    await enrolWith(code, invitedEmail);
+    expect(refusalOf(await admin.call('revokeCode', { params: { code } }))).toBe('410 codeUsed');
+  });
+
   test('inviting an address does not show whether it belongs to a patient', async () => {
     const { facility, invite } = await newClinic();
     expect((await invite((await server.addPatient(facility)).email)).status).toBe(200);
@@ -64,7 +73,7 @@ describe('invitations', () => {
   test('an invitation that could not be mailed is reported and not kept', async () => {
     const { facility, invite, codes } = await newClinic();
     vi.spyOn(server.services, 'sendMail').mockRejectedValueOnce(new Error('refused'));
-    expect(refusalOf(await invite(newEmail()))).toBe('503 unavailable');
+    expect(refusalOf(await invite(newEmail()))).toBe('503 mailUnavailable');
     expect(await codes()).toEqual([facility.patientCode]);
   });
 });
@@ -150,4 +159,24 @@ test("new phone numbers reach the facility's patients, and bad ones are refused 
   expect((await theirs.admin.ok('getFacility')).facility.emergencyPhone).toBe('112');
   const refused = await admin.call('setFacilityNumbers', { body: { ...body, emergencyPhone: 'soon' } });
   expect(refused.body.message).toBe('emergencyPhone: must be a phone number');
+});
+
+test("two administrators never undo each other's numbers", async () => {
+  const { facility: was, admin } = await newClinic();
+  const save = (change) => admin.call('setFacilityNumbers', { body: { was, ...change } });
+  await save({ emergencyPhone: '15' });
+  expect((await save({ phone: '01 99 00 56 78 ext 23' })).body).toMatchObject({ emergencyPhone: '15' });
+  expect(refusalOf(await save({ emergencyPhone: '18' }))).toBe('409 editConflict');
+  expect((await save({ emergencyPhone: '15' })).status).toBe(200);
+  expect(refusalOf(await save({}))).toBe('400 badRequest');
+});
+
+test('a new facility needs an ISO country code and a name of its own', async () => {
+  const problemOf = (country) => countryField.safeParse(country).error?.issues[0].message;
+  expect(problemOf('uk')).toBe('must be an ISO code, which for United Kingdom is GB');
+  expect(['EU', 'ZZ', 'XX', 'GBR', 'DD', ' gb ', 'CH'].filter((country) => !problemOf(country))).toEqual([' gb ', 'CH']);
+
+  const { id, patientCode, ...fields } = await server.addFacility({ name: 'Hôpital Synthétique' });
+  const again = createFacility.input.parse({ ...fields, name: ' hôpital  SYNTHÉTIQUE' });
+  await expect(createFacility.run(server.services, again)).rejects.toThrow(`(${id}) exists already`);
 });

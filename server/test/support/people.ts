@@ -30,6 +30,7 @@ export function peopleOf(services: Services, url: string) {
       emergencyPhone: '112',
       admin: [],
       clinician: [],
+      allowSameName: true,
       ...fields,
     });
     return { ...facility, patientCode: patientCode.code };

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { facilitySchema } from '../account';
 import { patientDetailSchema, patientQuerySchema } from '../clinic';
-import { enrolmentCodeSchema, facilityNumbersSchema, facilityOverviewSchema } from '../facility';
+import { enrolmentCodeSchema, facilityOverviewSchema, numbersChangeSchema } from '../facility';
 import { emailField } from '../fields';
 import { route } from '../route';
 import { done, byId, byCode, next } from './shapes';
 
 export const FACILITY_ROUTES = {
   getFacility: route('GET', '/facility', ['admin'], 'Codes and staff', { reply: facilityOverviewSchema }),
-  setFacilityNumbers: route('PATCH', '/facility', ['admin'], 'Set the phone and emergency numbers', {
-    body: facilityNumbersSchema,
+  setFacilityNumbers: route('PATCH', '/facility', ['admin'], 'Set the phone number, the emergency number or both', {
+    body: numbersChangeSchema,
     reply: facilitySchema,
   }),
   createCode: route('POST', '/facility/codes', ['admin'], 'Create a patient code', { reply: enrolmentCodeSchema }),
