@@ -2,8 +2,9 @@ import { setTimeout as wait } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { marksJob } from './marks/refresh';
 import { worklistMailJob } from './dailyMail/worklistMail';
+import { DatabasePaused } from './db/engine';
 import { checkpointJob, expiryJob, vacuumJob } from './db/upkeep';
-import type { Job } from './job';
+import { runJob, type Job } from './job';
 import { loggable } from './logging';
 import { erasureJob, receiptsJob } from './privacy/erasure';
 import { retentionJob } from './privacy/retention';
@@ -27,9 +28,12 @@ const FIRST_RUN_WITHIN_MS = 60_000;
 export function startJobs(services: Services, log: FastifyBaseLogger): () => Promise<void> {
   const stopping = new AbortController();
   const waited = (ms: number) => wait(ms, true, { signal: stopping.signal }).catch(() => false);
-  const loops = JOBS.map(async ({ name, everyMs, run }) => {
+  const loops = JOBS.map(async (job) => {
+    const { name, everyMs } = job;
     for (let ms = Math.min(everyMs, FIRST_RUN_WITHIN_MS); await waited(ms); ms = everyMs) {
-      await run(services).catch((error: unknown) => log.error({ job: name, fault: loggable(error) }, 'job failed'));
+      await runJob(job, services).catch((error: unknown) => {
+        if (!(error instanceof DatabasePaused)) log.error({ job: name, fault: loggable(error) }, 'job failed');
+      });
     }
   });
   return async () => {

@@ -49,7 +49,13 @@ function mailInvitations({ settings, sendMail }: Services, codes: EnrolmentCode[
 export const createFacility = defineOperation(
   'createFacility',
   facilityNumbersSchema
-    .extend({ name: nameField, country: countryField, timezone: timezoneField, allowSameName: z.boolean().optional(), ...staffFields })
+    .extend({
+      name: nameField,
+      country: countryField,
+      timezone: timezoneField,
+      allowSameName: z.boolean().optional(),
+      ...staffFields,
+    })
     .refine(({ admin, clinician }) => !admin.some((email) => clinician.includes(email)), {
       path: ['clinician'],
       error: 'an account has one role, so the administrator needs another address',

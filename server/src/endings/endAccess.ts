@@ -12,5 +12,7 @@ export async function endAccess({ settings, now }: Services, tx: Tx, ending: End
   await applyEnding(tx, ending, receipt.at);
   await tx.insert(accessEndings).values({ ...receipt, userId: subjectOf(ending) });
   // Access must end even if the folder cannot be written to. The job then reports that, and writes the receipt later.
-  await endingReceipts(settings).write(receipt.id, receipt).catch(() => {});
+  await endingReceipts(settings)
+    .write(receipt.id, receipt)
+    .catch(() => {});
 }

@@ -25,7 +25,11 @@ export async function usableCodes(services: Services, tx: Tx, facilityId: string
 
 /** Used ones too, since a restore could make them unused again. */
 export const invitationsTo = (tx: Tx, facilityId: string, email: string): Promise<CodeRow[]> =>
-  tx.select().from(enrolmentCodes).where(and(isAt(facilityId), eq(invitedEmail, email), eq(revoked, false))).orderBy(code);
+  tx
+    .select()
+    .from(enrolmentCodes)
+    .where(and(isAt(facilityId), eq(invitedEmail, email), eq(revoked, false)))
+    .orderBy(code);
 
 /** Needs a system transaction. */
 export async function revokeAll(services: Services, tx: Tx, rows: CodeRow[]): Promise<void> {
@@ -34,15 +38,25 @@ export async function revokeAll(services: Services, tx: Tx, rows: CodeRow[]): Pr
 
 /** Needs a system transaction. */
 export async function revokeCode(services: Services, tx: Tx, facilityId: string, typed: string): Promise<void> {
-  const [found] = await tx.select().from(enrolmentCodes).where(and(isAt(facilityId), eq(code, typed))).for('no key update');
+  const [found] = await tx
+    .select()
+    .from(enrolmentCodes)
+    .where(and(isAt(facilityId), eq(code, typed)))
+    .for('no key update');
   if (!found) throw new Refusal('notFound');
   if (found.revoked) return;
-  if (found.usedAt) throw new Refusal('codeUsed', 'This invitation has been used. Remove that member of staff instead.');
+  if (found.usedAt)
+    throw new Refusal('codeUsed', 'This invitation has been used. Remove that member of staff instead.');
   await revokeAll(services, tx, [found]);
 }
 
 /** An earlier invitation holds until the new one has been mailed. */
-export async function invite(services: Services, data: DataAccess, invitee: Invitee & { email: string }, log: FastifyBaseLogger): Promise<EnrolmentCode> {
+export async function invite(
+  services: Services,
+  data: DataAccess,
+  invitee: Invitee & { email: string },
+  log: FastifyBaseLogger,
+): Promise<EnrolmentCode> {
   const facilityId = facilityIdOf(data.caller);
   const { earlier, invitation } = await data.asCaller(async (tx) => ({
     earlier: await invitationsTo(tx, facilityId, invitee.email),

@@ -6,7 +6,11 @@ import { one, type Tx } from '../db/queries';
 import { facilities } from '../db/schema';
 import { Refusal } from '../http/refusal';
 
-export async function setNumbers(tx: Tx, facilityId: string, { was, ...wanted }: RequestOf<'setFacilityNumbers'>['body']): Promise<Facility> {
+export async function setNumbers(
+  tx: Tx,
+  facilityId: string,
+  { was, ...wanted }: RequestOf<'setFacilityNumbers'>['body'],
+): Promise<Facility> {
   const own = eq(facilities.id, facilityId);
   const stored = one(await tx.select().from(facilities).where(own).for('no key update'));
   const overwritesUnseen = FACILITY_NUMBERS.some(

@@ -27,7 +27,11 @@ const kindsIn = (texts) => new Set(texts.map((text) => JSON.parse(text).ending.k
 const kindsAbout = async ({ id }) => kindsIn((await receipts()).filter((text) => text.includes(id)));
 
 test('every ending of access survives a restore, and is applied only once', async () => {
-  const [admin, staying, removed] = [await source.addAdmin(facility), await source.addClinician(facility), await source.addClinician(facility)];
+  const [admin, staying, removed] = [
+    await source.addAdmin(facility),
+    await source.addClinician(facility),
+    await source.addClinician(facility),
+  ];
   const [withdrawing, unlinked] = [await source.addPatient(facility), await source.addPatient(facility)];
   const sharer = await addBusyPatient(source, facility, staying);
   const lostPhone = await source.addUser(sharer.email);

@@ -174,7 +174,10 @@ test("two administrators never undo each other's numbers", async () => {
 test('a new facility needs an ISO country code and a name of its own', async () => {
   const problemOf = (country) => countryField.safeParse(country).error?.issues[0].message;
   expect(problemOf('uk')).toBe('must be an ISO code, which for United Kingdom is GB');
-  expect(['EU', 'ZZ', 'XX', 'GBR', 'DD', ' gb ', 'CH'].filter((country) => !problemOf(country))).toEqual([' gb ', 'CH']);
+  expect(['EU', 'ZZ', 'XX', 'GBR', 'DD', ' gb ', 'CH'].filter((country) => !problemOf(country))).toEqual([
+    ' gb ',
+    'CH',
+  ]);
 
   const { id, patientCode, ...fields } = await server.addFacility({ name: 'Hôpital Synthétique' });
   const again = createFacility.input.parse({ ...fields, name: ' hôpital  SYNTHÉTIQUE' });
