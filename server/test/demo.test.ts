@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { EVENT_KINDS, JUDGEMENTS } from '@ms-monitoring/core/reports/event';
 import { STORIES } from '@ms-monitoring/core/synthetic/history';
 import { afterAll, expect, test } from 'vitest';
 import { clientOf } from './support/client';
@@ -38,6 +39,16 @@ test('a patient has a year of results, each received when it was taken', async (
   expect(sessions.filter(({ taskType, status }) => taskType === 'walk' && status === 'completed')).toHaveLength(52);
   expect(sessions[0].receivedAt).toBe(sessions[0].endedAt);
   expect((await patient.ok('getAccount')).firstConsentAt < sessions[0].startedAt).toBe(true);
+});
+
+test('the stories use every kind of report and event', async () => {
+  const kinds = new Set();
+  for (const story of STORIES) {
+    const patient = await enter(story);
+    const entries = [...(await patient.ok('listReports')).reports, ...(await patient.ok('listEvents')).events];
+    for (const { kind, judgement } of entries) kinds.add(kind).add(judgement ?? kind);
+  }
+  expect(kinds).toEqual(new Set(['change', 'question', 'takenBack', ...EVENT_KINDS, ...JUDGEMENTS]));
 });
 
 test('a new patient starts at enrolment, with a code that works', async () => {
