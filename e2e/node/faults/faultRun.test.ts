@@ -8,7 +8,7 @@ const TESTS_EACH = 100;
 const MUST_HAPPEN = [
   ...NETWORK_FAULTS,
   ...['offline', 'restart', 'killedInTest', 'crashInWrite', 'expiredToken', 'serverRefusal'],
-  ...['withdrawal', 'keptAsNotShared', 'repeatRecognised'],
+  ...['withdrawal', 'keptAsNotShared', 'repeatRecognised', 'reports'],
 ];
 
 test('under faults, no session is lost, stored twice or sent without consent', SIZE.options, async () => {

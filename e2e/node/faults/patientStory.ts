@@ -1,23 +1,24 @@
 import { seededRandom } from '@ms-monitoring/core/random';
-import type { Session } from '@ms-monitoring/core/session/schema';
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
 import type { AxiosAdapter } from 'axios';
+import type { Entry } from '../../../app/src/data/storedRecord';
 import { isApiError } from '../../../app/src/services/api/ApiError';
 import { tokens } from '../../../server/src/db/schema';
 import { plusMs } from '../../../server/src/time';
 import type { StandIn } from '../../../server/test/support/standIn';
-import { compare, sessionsOnServer } from './ledger';
+import { compare, sessionsAndReportsOnServer } from './ledger';
 import { adapterTo, FaultyNetwork } from './network';
 import { Phone } from './phone';
 
 export type Tally = (event: string, count?: number) => void;
 
 const ALL_ON = { monitoring: true, sharing: true, reminders: true };
+const UPLOADS = ['uploadSession', 'uploadReport'] as const;
 const MINUTE_MS = 60_000;
 
 /**
- * One patient with two phones takes tests while everything goes wrong. What may be sent is judged from the patient's
- * actions and the traffic alone, never from the app's own state.
+ * One patient with two phones tests and reports while everything goes wrong. What may be sent is judged from the
+ * patient's actions and the traffic alone, never from the app's own state.
  */
 export async function livePatientStory(server: StandIn, email: string, seed: number, tests: number, tally: Tally) {
   const random = seededRandom(seed);
@@ -44,23 +45,29 @@ export async function livePatientStory(server: StandIn, email: string, seed: num
     };
     const network = new FaultyNetwork(seed * 2 + index, watched, () => side.phone, tally);
     const leaving: AxiosAdapter = (config) => {
-      const isUpload = config.method === 'post' && config.url === '/sessions';
+      const isUpload = config.method === 'post' && ['/sessions', '/reports'].includes(config.url);
       if (isUpload && (!mayShare(side) || side.unshared.has(JSON.parse(config.data).id))) tally('sentWithoutConsent');
       return network.adapter(config);
     };
     const phone = new Phone(leaving, signIn);
-    const side = { phone, network, saved: [] as Session[], unshared: new Set<string>(), withdrawalUntold: false };
+    const side = { phone, network, saved: [] as Entry[], unshared: new Set<string>(), withdrawalUntold: false };
     return side;
   });
   type Side = (typeof sides)[number];
   const mayShare = (side: Side) => serverShares && !side.withdrawalUntold;
 
-  async function takeTest(side: Side) {
+  const saving = (make: (side: Side) => Promise<Entry>) => async (side: Side) => {
     const shared = mayShare(side);
-    const session = await side.phone.takeTest(pick(TASK_TYPES), 5 + random() * 100);
-    side.saved.push(session);
-    if (!shared) side.unshared.add(session.id);
-  }
+    const entry = await make(side);
+    side.saved.push(entry);
+    if (!shared) side.unshared.add(entry.id);
+  };
+  const takeTest = saving(({ phone }) => phone.takeTest(pick(TASK_TYPES), 5 + random() * 100));
+  const report = saving(({ phone, saved }) => {
+    const last = saved.findLast((entry) => 'since' in entry);
+    return phone.report(pick([{}, { kind: 'question', text: 'Why?' }, last && { kind: 'takenBack', reportId: last.id }]));
+  });
+  const sessionCount = () => sides.flatMap(({ saved }) => saved).filter((entry) => 'taskType' in entry).length;
 
   async function shareAgain(side: Side, sendNotShared: boolean) {
     const before = side.unshared;
@@ -85,6 +92,7 @@ export async function livePatientStory(server: StandIn, email: string, seed: num
 
   const events: [weight: number, name: string, act: (side: Side) => unknown][] = [
     [50, 'test', takeTest],
+    [10, 'report', report],
     [10, 'wait', ({ phone }) => phone.clock.advance(pick([1, 5, 30, 60, 1440]) * MINUTE_MS)],
     [3, 'offline', ({ network }) => (network.online = false)],
     [8, 'reconnect', ({ network, phone }) => ((network.online = true), phone.data.refresh())],
@@ -92,7 +100,7 @@ export async function livePatientStory(server: StandIn, email: string, seed: num
     [2, 'killedInTest', ({ phone }) => phone.data.startSession('walk', []).then(() => phone.kill())],
     [4, 'crashInWrite', ({ phone }) => (phone.storage.changesUntilCrash = 1 + Math.floor(random() * 8))],
     [2, 'expiredToken', expireTokens],
-    [4, 'serverRefusal', () => server.injectFault({ route: 'uploadSession', status: pick([429, 500, 503]), times: 1 })],
+    [4, 'serverRefusal', () => server.injectFault({ route: pick(UPLOADS), status: pick([429, 500, 503]), times: 1 })],
     // A third of patients never touch consent, so all that they save must arrive with no help.
     [seed % 3 === 0 ? 0 : 6, 'consentChange', toggleSharing],
   ];
@@ -105,7 +113,7 @@ export async function livePatientStory(server: StandIn, email: string, seed: num
     }
   }
 
-  while (sides[0].saved.length + sides[1].saved.length < tests) {
+  while (sessionCount() < tests) {
     const side = sides[random() < 0.7 ? 0 : 1];
     await bringUp(side);
     const [, name, act] = pick(deck);
@@ -128,9 +136,9 @@ export async function livePatientStory(server: StandIn, email: string, seed: num
     side.phone.clock.advance(60 * MINUTE_MS);
     await side.phone.idle();
   }
-  const arrived = await sessionsOnServer(await server.addUser(email));
+  const arrived = await sessionsAndReportsOnServer(await server.addUser(email));
   for (const { phone, saved } of sides) {
-    const onPhone = await phone.sessions();
+    const onPhone = await phone.sessionsAndReports();
     const kept = new Set(onPhone.filter(({ sharing }) => everWithdrew && sharing === 'notShared').map(({ id }) => id));
     const shareable = saved.filter(({ id }) => !kept.has(id));
     tally('lost', compare(saved, onPhone).lost + compare(shareable, arrived).lost);
@@ -146,11 +154,12 @@ export async function livePatientStory(server: StandIn, email: string, seed: num
   }
   await sides[0].phone.data.refresh();
   const saved = sides.flatMap((side) => side.saved);
-  const holders = [sessionsOnServer(await server.addUser(email)), ...sides.map(({ phone }) => phone.sessions())];
+  const holders = [sessionsAndReportsOnServer(await server.addUser(email)), ...sides.map(({ phone }) => phone.sessionsAndReports())];
   for (const found of await Promise.all(holders)) {
     const { lost, twice } = compare(saved, found);
     tally('lost', lost);
     tally('storedTwice', twice);
   }
-  tally('sessions', saved.length);
+  tally('sessions', sessionCount());
+  tally('reports', saved.length - sessionCount());
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SignedIn } from '@ms-monitoring/core/api/account';
 import type { TaskType } from '@ms-monitoring/core/tasks';
+import { syntheticReport } from '@ms-monitoring/core/synthetic/reports';
 import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
 import type { AxiosAdapter } from 'axios';
 import { ManualClock } from '../../../app/src/__tests__/support/manualClock';
@@ -68,6 +69,13 @@ export class Phone {
     return session;
   }
 
+  async report(fields: Parameters<typeof syntheticReport>[0]) {
+    const { store, save, nowMs } = this.data;
+    const report = syntheticReport({ patientId: store.vault.userId, madeAt: new Date(nowMs()).toISOString(), ...fields });
+    await save(store.reports, report);
+    return report;
+  }
+
   idle() {
     return untilIdle(this.data);
   }
@@ -75,6 +83,11 @@ export class Phone {
   async sessions() {
     await this.data.store.sessions.loadAll();
     return this.data.store.sessions.items();
+  }
+
+  async sessionsAndReports() {
+    await this.data.store.reports.loadAll();
+    return [...(await this.sessions()), ...this.data.store.reports.items()];
   }
 
   private device(isAlive: () => boolean): Device {
