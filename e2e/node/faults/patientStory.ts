@@ -65,7 +65,9 @@ export async function livePatientStory(server: StandIn, email: string, seed: num
   const takeTest = saving(({ phone }) => phone.takeTest(pick(TASK_TYPES), 5 + random() * 100));
   const report = saving(({ phone, saved }) => {
     const last = saved.findLast((entry) => 'since' in entry);
-    return phone.report(pick([{}, { kind: 'question', text: 'Why?' }, last && { kind: 'takenBack', reportId: last.id }]));
+    return phone.report(
+      pick([{}, { kind: 'question', text: 'Why?' }, last && { kind: 'takenBack', reportId: last.id }]),
+    );
   });
   const sessionCount = () => sides.flatMap(({ saved }) => saved).filter((entry) => 'taskType' in entry).length;
 
@@ -154,7 +156,10 @@ export async function livePatientStory(server: StandIn, email: string, seed: num
   }
   await sides[0].phone.data.refresh();
   const saved = sides.flatMap((side) => side.saved);
-  const holders = [sessionsAndReportsOnServer(await server.addUser(email)), ...sides.map(({ phone }) => phone.sessionsAndReports())];
+  const holders = [
+    sessionsAndReportsOnServer(await server.addUser(email)),
+    ...sides.map(({ phone }) => phone.sessionsAndReports()),
+  ];
   for (const found of await Promise.all(holders)) {
     const { lost, twice } = compare(saved, found);
     tally('lost', lost);

@@ -71,7 +71,11 @@ export class Phone {
 
   async report(fields: Parameters<typeof syntheticReport>[0]) {
     const { store, save, nowMs } = this.data;
-    const report = syntheticReport({ patientId: store.vault.userId, madeAt: new Date(nowMs()).toISOString(), ...fields });
+    const report = syntheticReport({
+      patientId: store.vault.userId,
+      madeAt: new Date(nowMs()).toISOString(),
+      ...fields,
+    });
     await save(store.reports, report);
     return report;
   }

@@ -25,6 +25,7 @@ function Details({ session }: { session: SessionOf<'dexterity'> }) {
 export const dexterity: TaskRecord<'dexterity'> = {
   icon: 'hand-left-outline',
   minutes: 3,
+  offeredFor: ['weakness', 'numbness'],
   loadScreen: async () => (await import('../../screens/tasks/DexterityScreen')).DexterityScreen,
   conditionFacts: ({ dominantHand, untestable }) => [
     [t('history.session.dominantHand'), t(`profile.sides.${dominantHand}`)],

@@ -9,14 +9,14 @@ export type ReportContent = WithoutIdentity<Report>;
 
 /** Saves one report, however often it is called. Its `data` is the report, once that is on disk. */
 export function useSaveReport() {
-  const { save, store } = usePatientData();
+  const { save, store, nowMs } = usePatientData();
   const [id] = useState(() => randomUUID());
   return useMutation({
     async mutationFn(content: ReportContent) {
       const report = reportSchema.parse({
         id,
         patientId: store.vault.userId,
-        madeAt: new Date().toISOString(),
+        madeAt: new Date(nowMs()).toISOString(),
         ...content,
       });
       await save(store.reports, report);

@@ -9,6 +9,8 @@ import { Page } from '../../components/common/Page';
 import { Agenda } from '../../components/home/Agenda';
 import { CheckAgainCard } from '../../components/home/CheckAgainCard';
 import { HomeNotices } from '../../components/home/HomeNotices';
+import { ReportEntry } from '../../components/home/ReportEntry';
+import { VisitLinks } from '../../components/home/VisitLinks';
 import { MonitoringOff } from '../../components/task/MonitoringOff';
 import { taskScript } from '../../config/tasks';
 import { SPACE } from '../../constants/metrics';
@@ -39,9 +41,11 @@ export function HomeScreen() {
           {formatInstant(now, 'weekday', scheduleFacts.timeZone)}
         </AppText>
       </Column>
+      <ReportEntry />
       <HomeNotices />
       {consent.monitoring && <CheckAgainCard now={now} />}
       {consent.monitoring ? <Agenda now={now} /> : <MonitoringOff />}
+      <VisitLinks />
     </Page>
   );
 }
