@@ -9,6 +9,7 @@ import { facilityRoutes } from './facility/routes';
 import type { Api } from './http/api';
 import { instrumentRoutes } from './instruments/routes';
 import { passkeyRoutes } from './passkeys/routes';
+import { syncRoutes } from './patients/routes';
 import { privacyRoutes } from './privacy/routes';
 import { reportRoutes } from './reports/routes';
 import { scheduleRoutes } from './schedule/routes';
@@ -21,6 +22,7 @@ export const SUBJECTS: ((api: Api) => void)[] = [
   consentRoutes,
   scheduleRoutes,
   sessionRoutes,
+  syncRoutes,
   reportRoutes,
   clinicRoutes,
   dailyMailRoutes,

@@ -11,6 +11,7 @@ import { REPORTS_ACCESS } from './access/reports';
 import { CALLERS, everyone } from './access/rows';
 import { SESSIONS_ACCESS } from './access/sessions';
 import { SIGN_IN_ACCESS } from './access/signIn';
+import { SYNC_ACCESS } from './access/sync';
 import { NOW, standInForFile, upload } from './support/suite';
 
 const server = await standInForFile();
@@ -49,6 +50,7 @@ const MATRIX = {
   ...SIGN_IN_ACCESS,
   ...ACCOUNT_ACCESS,
   ...SESSIONS_ACCESS,
+  ...SYNC_ACCESS,
   ...REPORTS_ACCESS,
   ...CLINIC_ACCESS,
   ...FACILITY_ACCESS,

@@ -27,6 +27,12 @@ export function AuthProvider({ children }: { children: ReactNode }) {
   useEffect(() => clearSharedFiles(), [status]);
   useWakeUps(retry, retry);
 
+  useEffect(() => {
+    if (status !== 'starting') void auth.withdrawals.send();
+    return () => auth.withdrawals.stop();
+  }, [auth, status]);
+  useWakeUps(auth.withdrawals.send, auth.withdrawals.send);
+
   return (
     <AuthContext value={auth}>
       <ServerContext value={auth.server}>{children}</ServerContext>

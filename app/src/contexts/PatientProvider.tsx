@@ -1,4 +1,6 @@
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useForeground } from '../hooks/useForeground';
+import { POLL_MS } from '../hooks/usePolling';
 import { useWakeUps } from '../hooks/useWakeUps';
 import { PatientData } from '../services/sync/patientData';
 import { useAuthSession } from './AuthContext';
@@ -31,6 +33,13 @@ export function PatientProvider({ children, fallback = null }: { children: React
     data?.store.sessions.loadAll().catch(() => undefined);
   }, [data]);
   useWakeUps(data?.sync, data?.refresh);
+
+  const inForeground = useForeground();
+  useEffect(() => {
+    if (!data || !inForeground) return;
+    const timer = setInterval(() => void data.poll(), POLL_MS);
+    return () => clearInterval(timer);
+  }, [data, inForeground]);
 
   return data ? <PatientContext value={data}>{children}</PatientContext> : fallback;
 }

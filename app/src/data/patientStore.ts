@@ -1,4 +1,4 @@
-import type { Purpose } from '@ms-monitoring/core/api/account';
+import type { Details } from '@ms-monitoring/core/api/details';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import { DEFAULT_SCHEDULE, type ScheduleEntry } from '@ms-monitoring/core/schedule';
 import type { ClockReading } from '../services/api/serverFacts';
@@ -9,6 +9,7 @@ import type { RecordStore } from './recordStore';
 import { SettingStore } from './settings';
 import { StoredValue } from './storedValue';
 import type { Vault } from './vault';
+import { withdrawalsIn } from './withdrawals';
 
 interface ClockCheck {
   reading?: ClockReading;
@@ -23,12 +24,14 @@ export const patientStoreIn = (vault: Vault) => {
   return {
     vault,
     ...kinds,
+    kinds,
     everyKind,
     openSessions: new OpenSessions(vault),
     lastCompleted: new LastCompletedCache(vault, kinds.sessions),
     settings: new SettingStore(vault),
-    /** Consent withdrawn on this phone that the server has not confirmed yet. */
-    withdrawn: new StoredValue<(Purpose | 'unknown')[]>(vault, 'withdrawn', [], ['unknown']),
+    withdrawn: withdrawalsIn(vault),
+    /** The height and hand that the server last had. */
+    agreedDetails: new StoredValue<Details | null>(vault, 'agreedDetails', null),
     schedule: new StoredValue<ScheduleEntry[]>(vault, 'schedule', DEFAULT_SCHEDULE),
     instruments: new StoredValue<Instrument[]>(vault, 'instruments', []),
     clockCheck: new StoredValue<ClockCheck>(vault, 'clockCheck', { unsettled: {} }),

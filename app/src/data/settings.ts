@@ -39,6 +39,17 @@ export class SettingStore extends Observable {
     return this.checked.get(name) as Value;
   }
 
+  /** Takes in what another tab has saved. */
+  reload({ name }: Setting<unknown>): Promise<void> {
+    return this.vault.exclusive(SHELF, async () => {
+      const value = await this.vault.read(`${SHELF}/${name}`);
+      if (value === undefined || JSON.stringify(value) === JSON.stringify(this.stored.get(name))) return;
+      this.stored.set(name, value);
+      this.checked.delete(name);
+      this.notify();
+    });
+  }
+
   async save<Value>({ name, schema }: Setting<Value>, value: Value): Promise<void> {
     const valid = schema.parse(value);
     await this.vault.exclusive(SHELF, () => this.vault.write(`${SHELF}/${name}`, valid));

@@ -19,6 +19,12 @@ export class Vault {
     return new Vault(device, userId, await device.keyring.cipherFor(userId));
   }
 
+  /** The users who have a store on this device. */
+  static async owners(device: Device): Promise<string[]> {
+    const keys = await device.storage.getAllKeys();
+    return [...new Set(keys.flatMap((key) => /^ms\/([\da-f-]{36})\//.exec(key)?.[1] ?? []))];
+  }
+
   async names(): Promise<string[]> {
     const prefix = prefixOf(this.userId);
     const keys = await this.device.storage.getAllKeys();

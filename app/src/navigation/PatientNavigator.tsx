@@ -10,6 +10,7 @@ import { DeletionScreen } from '../screens/profile/DeletionScreen';
 import { HelpScreen } from '../screens/profile/HelpScreen';
 import { MyDataScreen } from '../screens/profile/MyDataScreen';
 import { RemindersScreen } from '../screens/profile/RemindersScreen';
+import { RemovalScreen } from '../screens/profile/RemovalScreen';
 import { OwnReportsScreen } from '../screens/reports/OwnReportsScreen';
 import { QuestionScreen } from '../screens/reports/QuestionScreen';
 import { ReportScreen } from '../screens/reports/ReportScreen';
@@ -39,6 +40,7 @@ function PatientStack() {
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="MyData" component={MyDataScreen} />
       <Stack.Screen name="Consent" component={ConsentTextScreen} />
+      <Stack.Screen name="Removal" component={RemovalScreen} />
       <Stack.Screen name="Deletion" component={DeletionScreen} />
       <Stack.Screen name="Help" component={HelpScreen} />
     </RoleStack>

@@ -30,6 +30,7 @@ export const linking: LinkingOptions<StackParams> = {
 
       MyData: 'my-data',
       Consent: 'consent',
+      Removal: 'remove',
       Deletion: 'deletion',
 
       Reminders: 'reminders',

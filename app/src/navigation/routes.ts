@@ -25,6 +25,7 @@ export type StackParams = {
 
   MyData: undefined;
   Consent: undefined;
+  Removal: undefined;
   Deletion: undefined;
 
   Reminders: undefined;

@@ -4,6 +4,7 @@ import { receivedReportSchema } from '../reports/report';
 import { instantSchema, receivedSessionSchema } from '../session/schema';
 import { testRequestSchema } from '../testRequests';
 import { consentSchema, facilitySchema, passkeySchema, scheduleSchema, userSchema } from './account';
+import { detailsSchema } from './details';
 import { reviewSchema } from './reviews';
 
 export const accessEntrySchema = z.object({
@@ -39,6 +40,7 @@ export const exportSchema = z.object({
   assigneeId: z.uuid().nullable(),
   reviews: z.array(reviewSchema),
   testRequests: z.array(testRequestSchema),
+  details: detailsSchema.optional(),
   consents: z.array(consentSchema),
   schedule: scheduleSchema,
   sessions: z.array(receivedSessionSchema),

@@ -10,6 +10,8 @@ export interface RouteSchemas {
   /** Of a successful reply; 200 unless given. */
   status?: number;
   reply: z.ZodType;
+  /** The app hands this reply on as it came, with whatever it does not know. */
+  keptWhole?: boolean;
 }
 
 export interface RouteHead {

@@ -8,6 +8,7 @@ import { REPORTS_ROUTES } from './subjects/reports';
 import { SESSIONS_ROUTES } from './subjects/sessions';
 import { done } from './subjects/shapes';
 import { SIGN_IN_ROUTES } from './subjects/signIn';
+import { SYNC_ROUTES } from './subjects/sync';
 
 /** The whole API. The server validates and documents it from this table, and the app's client is typed by it. */
 export const ROUTES = {
@@ -15,6 +16,7 @@ export const ROUTES = {
   ...SIGN_IN_ROUTES,
   ...ACCOUNT_ROUTES,
   ...SESSIONS_ROUTES,
+  ...SYNC_ROUTES,
   ...REPORTS_ROUTES,
   ...CLINIC_ROUTES,
   ...FACILITY_ROUTES,

@@ -20,11 +20,11 @@ export async function closeAccount(services: Services, tx: Tx, { id, userId }: R
   const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
   if (!user) return;
   await tx.update(users).set({ authSubject: userId, facilityId: null }).where(eq(users.id, userId));
+  await tx.update(tokens).set({ deletionId: id }).where(eq(tokens.userId, userId));
   await tx
     .update(patients)
     .set({ facilityId: null, monitoring: false, sharing: false })
     .where(eq(patients.userId, userId));
-  await tx.update(tokens).set({ deletionId: id }).where(eq(tokens.userId, userId));
   await tx.delete(passkeys).where(eq(passkeys.userId, userId));
   await tx.delete(enrolmentCodes).where(eq(enrolmentCodes.invitedEmail, user.authSubject));
   await tx.delete(signInCodes).where(eq(signInCodes.addressHash, addressHashOf(services, user.authSubject)));
@@ -33,13 +33,9 @@ export async function closeAccount(services: Services, tx: Tx, { id, userId }: R
 /** Needs a system transaction. The receipt is on disk before the commit, so no acknowledged request lacks one. */
 export async function requestDeletion(services: Services, tx: Tx, userId: string): Promise<DeletionRequest> {
   await lockUser(tx, userId);
-  const request = one(
-    await tx
-      .insert(deletionRequests)
-      .values({ id: randomUUID(), userId, requestedAt: services.now(), state: 'received' })
-      .onConflictDoUpdate({ target: deletionRequests.userId, set: { userId } })
-      .returning(),
-  );
+  // A repeat takes no lock on the request, which the erasure job holds while it waits for the user.
+  await tx.insert(deletionRequests).values({ id: randomUUID(), userId, requestedAt: services.now(), state: 'received' }).onConflictDoNothing();
+  const request = one(await tx.select().from(deletionRequests).where(eq(deletionRequests.userId, userId)));
   await closeAccount(services, tx, request);
   await writeReceipt(receiptsFolder(services.settings), await receiptOf(tx, request));
   return { ...request, requestedAt: request.requestedAt.toISOString() };

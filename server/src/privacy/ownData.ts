@@ -5,6 +5,7 @@ import { toConsent } from '../consent/records';
 import type { Tx } from '../db/queries';
 import { accessLog, consents, deviceRegistrations, events, patients, reports } from '../db/schema';
 import { passkeysOf, toPasskey } from '../passkeys/stored';
+import { readDetails } from '../patients/details';
 import { reviewsOf } from '../reviews/read';
 import { entriesOf } from '../reports/ledger';
 import { readSchedule } from '../schedule/schedule';
@@ -34,6 +35,7 @@ export async function everythingAbout(tx: Tx, userId: string, now: Date): Promis
     assigneeId: patient?.assigneeId ?? null,
     reviews: await reviewsOf(tx, userId),
     testRequests: patient?.testRequests ?? [],
+    details: await readDetails(tx, userId),
     consents: records.map(toConsent),
     schedule: await readSchedule(tx, userId),
     sessions: await allSessionsOf(tx, userId),

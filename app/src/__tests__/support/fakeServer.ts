@@ -1,5 +1,6 @@
 import { CONSENT_VERSION, type Account } from '@ms-monitoring/core/api/account';
 import { consentCovers } from '@ms-monitoring/core/api/consentText';
+import { NO_DETAILS } from '@ms-monitoring/core/api/details';
 import { ERROR_STATUS, type ErrorCode } from '@ms-monitoring/core/api/errors';
 import { ROUTES, type RouteName } from '@ms-monitoring/core/api/routes';
 import { DEFAULT_SCHEDULE } from '@ms-monitoring/core/schedule';
@@ -78,6 +79,8 @@ const usualHandlers = {
   registerDevice: () => OK,
   getAccount: ({ account }) => account,
   listInstruments: () => ({ instruments: server.instruments }),
+  getDetails: () => server.details,
+  changeDetails: ({ body }) => (server.details = { ...server.details, ...body }),
   accessLog: () => ({ entries: [] }),
   getSchedule: ({ account }) => ({
     patientId: account.user.id,
@@ -113,6 +116,7 @@ const fresh = () => ({
   events: [],
   schedule: DEFAULT_SCHEDULE,
   instruments: [],
+  details: NO_DETAILS,
   /** Every request that arrived: `{ name, params, query, body, headers, account }`. */
   requests: [],
   /** Replace or add a route's handler. It gets the request and returns the reply. */

@@ -16,6 +16,8 @@ export interface Question {
   destructive?: boolean;
   /** Makes declining the main button. */
   defaultsToNo?: boolean;
+  /** A third way out, which also declines. */
+  instead?: { label: string; onPress: () => void };
 }
 
 interface ConfirmDialogProps {
@@ -28,7 +30,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog({ question, onAnswer, children }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive, defaultsToNo } = question;
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive, defaultsToNo, instead } = question;
   const confirmKind = destructive ? 'destructive' : defaultsToNo ? 'secondary' : 'main';
   useLayoutEffect(noteOwnDialog, []);
   return (
@@ -46,6 +48,7 @@ export function ConfirmDialog({ question, onAnswer, children }: ConfirmDialogPro
             onPress={() => onAnswer(false)}
           />
           <ActionButton kind={confirmKind} label={confirmLabel} onPress={() => onAnswer(true)} />
+          {instead && <ActionButton kind="quiet" label={instead.label} onPress={() => { onAnswer(false); instead.onPress(); }} />}
         </View>
       </ScrollView>
       <SwitcherCover />

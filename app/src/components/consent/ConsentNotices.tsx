@@ -7,6 +7,7 @@ import { ActionButton } from '../common/ActionButton';
 import { FailureText } from '../common/FailureText';
 import { Notice } from '../common/Notice';
 import { useConsentChange } from '../privacy/useConsentChange';
+import { WithdrawalNotice } from '../privacy/WithdrawalNotice';
 import { TEXT_PUT_OFF } from './textPutOff';
 
 function SharingQuestion() {
@@ -44,7 +45,7 @@ export function ConsentNotices() {
   if (sharingUnknown && isTakingPart && account.consent?.sharing) return <SharingQuestion />;
   return (
     <>
-      {teamStillSees && <Notice icon="cloud-offline-outline" message={t('leaving.withdrawalWaits')} />}
+      {teamStillSees && <WithdrawalNotice />}
       {isTakingPart && !consent.sharing && <Notice icon="phone-portrait-outline" message={t('home.notSharing')} />}
       {isTakingPart && isNewTextDue && (
         <Notice icon="document-text-outline" title={t('consent.offerTitle')} message={t('consent.offer')}>

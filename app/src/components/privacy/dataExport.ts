@@ -1,5 +1,5 @@
 import type { ServerExport } from '@ms-monitoring/core/api/privacy';
-import { TASK_TYPES } from '@ms-monitoring/core/tasks';
+import type { RecordStore } from '../../data/recordStore';
 import { shareFile } from '../../services/device/files';
 import type { PatientData } from '../../services/sync/patientData';
 
@@ -7,8 +7,15 @@ const FORMAT = 'ms-monitoring export 1';
 
 /** Offers one JSON file with the server's part, or null for none, and whatever only this phone holds. */
 export async function shareExport(data: PatientData, server: ServerExport | null): Promise<void> {
-  const { sessions, settings } = data.store;
-  await sessions.loadAll();
+  const { kinds, settings } = data.store;
+
+  async function onlyHere([name, records]: [string, RecordStore]) {
+    await records.loadAll();
+    const onServer = new Set(server?.[name as keyof typeof kinds]?.map(({ id }) => id));
+    // A refused entry may share its id with a different one on the server.
+    return [name, records.all()?.filter(({ id, sharing }) => sharing === 'refused' || !onServer.has(id))] as const;
+  }
+
   const { account, consent, scheduleFacts, unreadableCount } = data.view;
   const onServer = new Set(server?.sessions.map(({ id }) => id));
   const phone = {
@@ -16,10 +23,7 @@ export async function shareExport(data: PatientData, server: ServerExport | null
     consent,
     schedule: scheduleFacts.schedule,
     settings: settings.all(),
-    // A refused session may share its id with a different one on the server.
-    sessions: TASK_TYPES.flatMap((taskType) => sessions.sessionsOf(taskType) ?? []).filter(
-      ({ id, sharing }) => sharing === 'refused' || !onServer.has(id),
-    ),
+    ...Object.fromEntries(await Promise.all(Object.entries(kinds).map(onlyHere))),
     unreadableCount,
   };
   const exportedAt = new Date().toISOString();

@@ -13,9 +13,8 @@ export function useConsentChange() {
   const { account, notSharedCount } = usePatient();
   const { confirm, dialog } = useConfirm();
   const change = useMutation({
-    // Consent may have changed elsewhere while a question was open, so it is read afresh.
     mutationFn: ({ sendNotShared, acceptsNewText, ...choices }: Change) =>
-      data.changeConsent({ ...data.view.consent, ...choices }, { sendNotShared, acceptsNewText }),
+      data.changeConsent(choices, { sendNotShared, acceptsNewText }),
   });
 
   const askToSend = () =>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAuth } from '../../contexts/AuthContext';
@@ -8,19 +9,21 @@ import { MenuRow } from '../common/MenuRow';
 
 export function SignOutRow() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { signOut } = useAuth();
   const patient = useOptionalPatientData();
   const { confirm, dialog } = useConfirm();
   const leave = useMutation({ mutationFn: () => signOut() });
 
   async function ask() {
-    const { unsentCount = 0, notSharedCount = 0, refusedCount = 0 } = patient?.view ?? {};
-    const count = unsentCount + notSharedCount + refusedCount;
+    const count = patient?.view.onlyHereCount ?? 0;
+    const whatStays = count > 0 ? t('profile.signOutUnsent', { count }) : t('profile.signOutKept');
     const confirmed = await confirm({
       title: t('profile.signOutTitle'),
-      message: count > 0 ? t('profile.signOutUnsent', { count }) : t('profile.signOutMessage'),
+      message: patient ? whatStays : t('profile.signOutMessage'),
       confirmLabel: t('common.signOut'),
       destructive: true,
+      instead: patient ? { label: t('leaving.remove'), onPress: () => navigation.navigate('Removal') } : undefined,
     });
     if (confirmed) leave.mutate();
   }

@@ -16,7 +16,7 @@ export const leaving = {
   remove: 'Remove from this device',
   removeHint: 'Signs you out and wipes your results here',
   removal: {
-    heading: 'Leave nothing of yours here',
+    action: 'Sign out and remove',
     device: 'You are signed out, and your results, settings and their key are wiped from this device.',
     account: 'Your account stays. What your care team has received comes back when you sign in again.',
     title: 'Remove from this device?',
@@ -25,7 +25,8 @@ export const leaving = {
   onlyHere_one: '{{count, number}} result or report is held nowhere else, and would be lost.',
   onlyHere_other: '{{count, number}} results or reports are held nowhere else, and would be lost.',
   noneOnlyHere: 'No result is waiting to be sent or kept only here.',
-  signInToExport: 'To keep a copy, sign in and export it first.',
+  onlyHereSignedOut_one: '{{count, number}} result or report is held nowhere else, and would be lost. To keep a copy, sign in and export first.',
+  onlyHereSignedOut_other: '{{count, number}} results or reports are held nowhere else, and would be lost. To keep a copy, sign in and export first.',
   leftBehind: 'This device still holds data from an earlier sign-in, encrypted.',
   leftBehindBy: 'This device still holds data of {{address}}, encrypted.',
 } as const;

@@ -60,7 +60,7 @@ export const deletion = {
   title: 'Request deletion',
   heading: 'Delete your account and data',
   access: 'Your care team loses access at once, and you are signed out everywhere.',
-  phone: 'This phone is wiped now, and your other devices when they next connect.',
+  phone: 'This phone is wiped now, and other devices where you are signed in when they next connect. On one where you are signed out, choose “Remove from this device” on its Welcome screen.',
   server: 'The server erases your data within 30 days.',
   care: 'Your usual care is not affected. Copies that your facility has put in its own records stay there.',
   exportFirst: 'This cannot be undone, so you may want a copy first. Check that it opens before you delete.',
@@ -69,17 +69,15 @@ export const deletion = {
     title: 'Delete everything?',
     message: 'Your account and all your results will be erased for good.',
     confirm: 'Delete everything',
-    done: 'Your deletion request was received, and this device has been wiped.',
   },
   offlineTitle: 'The server has not confirmed your request',
   offline:
-    'Try again with a connection. Meanwhile you can wipe this phone only: the server would keep your data, and your care team their access.',
+    'It may not have arrived, so try again with a connection. You can wipe this phone meanwhile, but that deletes nothing on the server.',
   thisPhone: {
     action: 'Wipe this phone only',
     title: 'Wipe this phone?',
     message:
-      'You will be signed out. Results and withdrawals of consent that have not reached the server will be lost.',
+      'You will be signed out. No result is waiting to be sent or kept only here.',
     confirm: 'Wipe it',
-    done: 'This device has been wiped. Sign in again to have the rest deleted.',
   },
 } as const;

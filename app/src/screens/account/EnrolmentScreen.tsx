@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Enrolment } from '../../components/account/Enrolment';
+import { SignedOutNotices } from '../../components/account/SignedOutNotices';
 import { SignOutButton } from '../../components/account/SignOutButton';
 import { Column } from '../../components/common/Layout';
 import { Page } from '../../components/common/Page';
@@ -15,6 +16,7 @@ export function EnrolmentScreen(props: ComponentProps<typeof Enrolment>) {
   return (
     <Page maxWidth={460}>
       <Column gap="page" style={styles.top}>
+        <SignedOutNotices />
         <StepHeading level={1} title={t('enrolment.title')} subtitle={t('enrolment.signedInAs', { email })} />
         <Enrolment {...props} />
         <SignOutButton kind="quiet" />

@@ -9,32 +9,30 @@ import { Notice } from '../../components/common/Notice';
 import { Page } from '../../components/common/Page';
 import { StepHeading } from '../../components/common/StepHeading';
 import { ExportRow } from '../../components/privacy/ExportRow';
-import { useAuth } from '../../contexts/AuthContext';
+import { WithdrawalNotice } from '../../components/privacy/WithdrawalNotice';
+import { useAuthSession } from '../../contexts/AuthContext';
+import { usePatient } from '../../contexts/PatientContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import type { ScreenProps } from '../../navigation/routes';
-import { api, isOutage } from '../../services/api';
-import { notify } from '../../components/common/notify';
+import { isOutage } from '../../services/api';
+import { deleteAccount } from '../../services/auth/deleteAccount';
 
 type Reach = 'everything' | 'thisPhone';
 
 export function DeletionScreen({ navigation }: ScreenProps<'Deletion'>) {
   const { t } = useTranslation();
-  const { wipeDevice } = useAuth();
+  const auth = useAuthSession();
+  const count = usePatient().onlyHereCount;
   const { confirm, dialog } = useConfirm();
   const erase = useMutation({
-    async mutationFn(reach: Reach) {
-      // The server's receipt comes first: a wiped phone could not ask again.
-      if (reach === 'everything') await api('requestDeletion');
-      await wipeDevice();
-      notify(t(`deletion.${reach}.done`));
-    },
+    mutationFn: (reach: Reach) => (reach === 'everything' ? deleteAccount(auth) : auth.wipeDevice('deletionUnconfirmed')),
   });
   const unconfirmed = isOutage(erase.error);
 
   function buttonFor(reach: Reach) {
     const question = {
       title: t(`deletion.${reach}.title`),
-      message: t(`deletion.${reach}.message`),
+      message: reach === 'thisPhone' && count > 0 ? t('leaving.onlyHere', { count }) : t(`deletion.${reach}.message`),
       confirmLabel: t(`deletion.${reach}.confirm`),
       destructive: true,
     };
@@ -65,6 +63,7 @@ export function DeletionScreen({ navigation }: ScreenProps<'Deletion'>) {
           {buttonFor('thisPhone')}
         </Notice>
       )}
+      {unconfirmed && <WithdrawalNotice />}
       <StepHeading title={t('deletion.heading')} />
       <Card>
         <IconLine icon="people-outline" text={t('deletion.access')} />

@@ -3,7 +3,7 @@ import type { RouteHead, RouteSchemas } from '@ms-monitoring/core/api/route';
 import { ROUTES, type ReplyOf, type RequestOf, type RouteName } from '@ms-monitoring/core/api/routes';
 import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 import type { Clock } from '../../data/device';
-import { ApiError } from './ApiError';
+import { ApiError, isApiError } from './ApiError';
 import { readReply } from './readReply';
 import type { ServerFacts } from './serverFacts';
 
@@ -86,9 +86,7 @@ export function createApi(transport: Transport, token?: string, onTokenRefused?:
     try {
       return (await call(ROUTES[name], (request ?? {}) as RequestParts)) as ReplyOf<Name>;
     } catch (error) {
-      if (error instanceof ApiError && (error.code === 'unauthenticated' || error.code === 'accountDeleted')) {
-        await onTokenRefused?.(error);
-      }
+      if (isApiError(error, 'unauthenticated', 'accountDeleted', 'forbidden')) await onTokenRefused?.(error);
       throw error;
     }
   };

@@ -41,8 +41,9 @@ export function readReply(route: RouteSchemas, response: AxiosResponse<string>):
     const fileType = route.reply.def.type === 'string' && /csv|json/.exec(String(headers['content-type']))?.[0];
     // Decoding drops the byte order mark, without which Excel misreads accents.
     if (fileType === 'csv') return data.replace(/^\ufeff?/, '\ufeff');
-    const reply = readKnownPart(route.reply, fileType ? data : parseJson(data));
-    if (reply !== undefined) return reply;
+    const json = fileType ? data : parseJson(data);
+    const reply = readKnownPart(route.reply, json);
+    if (reply !== undefined) return route.keptWhole ? json : reply;
   }
   throw errorOf(response);
 }

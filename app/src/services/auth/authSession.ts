@@ -1,6 +1,7 @@
 import type { Account, SignedIn } from '@ms-monitoring/core/api/account';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Device } from '../../data/device';
+import { ACCOUNT } from '../../data/leftBehind';
 import { migrate } from '../../data/migrations';
 import { Observable } from '../../data/observable';
 import { Vault } from '../../data/vault';
@@ -8,14 +9,8 @@ import type { ApiError } from '../api/ApiError';
 import { createApi, type Api, type Transport } from '../api/client';
 import { ServerFacts } from '../api/serverFacts';
 import { dropToken, findToken, keepToken, type KeptToken } from './tokenKeeper';
-
-const ACCOUNT = 'account';
-
-export interface AuthState {
-  /** `unavailable`: the keychain, the store or the server could not be read, and a later try may work. */
-  status: 'starting' | 'unavailable' | 'signedOut' | 'signedIn';
-  account: Account | null;
-}
+import type { AuthState, Ending, PatientLink } from './types';
+import { WithdrawalOutbox } from './withdrawalOutbox';
 
 /** One token, from sign-in to sign-out. */
 interface Visit {
@@ -25,22 +20,14 @@ interface Visit {
   vault?: Vault;
 }
 
-/** What a patient's store and sync need of the sign-in. It goes dead at sign-out. */
-export interface PatientLink {
-  api: Api;
-  server: ServerFacts;
-  vault: Vault;
-  account(): Account;
-  setAccount(account: Account): Promise<void>;
-  subscribe(listener: () => void): () => void;
-  isSignedIn(): boolean;
-}
+const isStaff = (account?: Account | null) => account?.user.role === 'clinician' || account?.user.role === 'admin';
 
 /** Who is signed in on this device. */
 export class AuthSession extends Observable {
   state: AuthState = { status: 'starting', account: null };
   private visit?: Visit;
   readonly server = new ServerFacts();
+  readonly withdrawals: WithdrawalOutbox;
   private readonly transport: Transport;
   private readonly publicApi: Api;
 
@@ -51,6 +38,7 @@ export class AuthSession extends Observable {
     super();
     this.transport = { ...transport, server: this.server };
     this.publicApi = createApi(this.transport);
+    this.withdrawals = new WithdrawalOutbox(device, this.publicApi, () => this.visit?.vault?.userId);
   }
 
   get api(): Api {
@@ -86,18 +74,17 @@ export class AuthSession extends Observable {
   };
 
   /** Works offline too. A patient's data stays on the device for their next sign-in. */
-  readonly signOut = async (): Promise<void> => {
-    const { visit } = this;
-    if (!visit) return;
-    visit.api('signOut').catch(() => undefined);
-    await this.end(visit);
-  };
+  readonly signOut = (): Promise<void> => this.leave();
 
   /** Erases this patient's data from the device and signs out. The token goes last, so a crash cannot hide a deletion. */
-  readonly wipeDevice = async (): Promise<void> => {
+  readonly wipeDevice = async (ending: Ending): Promise<void> => {
     await this.visit?.vault?.wipe();
-    await this.signOut();
+    await this.leave(ending);
   };
+
+  explainEnding(ending: Ending): void {
+    if (this.state.status === 'signedOut') this.show('signedOut', null, ending);
+  }
 
   patientLink(): PatientLink {
     const { visit } = this;
@@ -106,6 +93,7 @@ export class AuthSession extends Observable {
     return {
       api: visit.api,
       server: this.server,
+      withdrawals: this.withdrawals,
       vault: visit.vault,
       account: () => visit.account ?? first,
       setAccount: (next) => this.adopt(visit, next),
@@ -142,7 +130,8 @@ export class AuthSession extends Observable {
 
   private enter(visit: Visit, account: Account): void {
     visit.account = account;
-    if (this.visit === visit) this.show('signedIn', account);
+    const ending = isStaff(account) && !account.facility ? 'removedFromFacility' : undefined;
+    if (this.visit === visit) this.show('signedIn', account, ending);
   }
 
   private async openVault(patientId: string): Promise<Vault> {
@@ -152,22 +141,37 @@ export class AuthSession extends Observable {
   }
 
   private async refused(visit: Visit, { code }: ApiError): Promise<void> {
-    if (code === 'accountDeleted') await visit.vault?.wipe();
-    await this.end(visit);
+    if (code === 'forbidden') return this.checkForRemoval(visit);
+    if (code !== 'accountDeleted') return this.end(visit, 'signInEnded');
+    await visit.vault?.wipe();
+    if (visit.vault) await this.withdrawals.remove(visit.vault.userId);
+    await this.end(visit, 'accountDeleted');
   }
 
-  private async end(visit: Visit): Promise<void> {
+  private async checkForRemoval(visit: Visit): Promise<void> {
+    const account = isStaff(visit.account) && (await visit.api('getAccount').catch(() => undefined));
+    if (account) await this.adopt(visit, account);
+  }
+
+  private async leave(ending?: Ending): Promise<void> {
+    const { visit } = this;
+    if (!visit) return;
+    visit.api('signOut').catch(() => undefined);
+    await this.end(visit, ending);
+  }
+
+  private async end(visit: Visit, ending?: Ending): Promise<void> {
     if (this.visit !== visit) return;
     this.visit = undefined;
     try {
       await dropToken(this.device, visit.token);
     } finally {
-      if (!this.visit) this.show('signedOut');
+      if (!this.visit) this.show('signedOut', null, ending);
     }
   }
 
-  private show(status: AuthState['status'], account: Account | null = null): void {
-    this.state = replaceEqualDeep(this.state, { status, account });
+  private show(status: AuthState['status'], account: Account | null = null, ending?: Ending): void {
+    this.state = replaceEqualDeep(this.state, { status, account, ending });
     this.notify();
   }
 }

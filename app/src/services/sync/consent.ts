@@ -17,7 +17,7 @@ import {
   type RecordKind,
   type StoredRecord,
 } from '../../data/storedRecord';
-import type { PatientLink } from '../auth/authSession';
+import type { PatientLink } from '../auth/types';
 
 const choicesWhere = (isOn: (purpose: Purpose) => boolean): ConsentChoices => ({
   monitoring: isOn('monitoring'),
@@ -61,7 +61,15 @@ export class ConsentKeeper {
   /** Needs no connection. */
   async withdraw(purposes: Purpose[]): Promise<void> {
     await this.store.withdrawn.update((earlier) => [...new Set([...earlier, ...purposes])]);
+    await this.handOver();
     await this.holdBack();
+  }
+
+  /** Sees to it that a withdrawal is sent even if the patient is signed out first. */
+  async handOver(): Promise<void> {
+    const { user, withdrawalSecret: secret } = this.link.account();
+    const purposes = this.untold();
+    if (secret && purposes.length > 0) await this.link.withdrawals.put(user.id, { secret, purposes });
   }
 
   /** Before each upload, since another tab may have withdrawn a moment ago. */
@@ -80,6 +88,7 @@ export class ConsentKeeper {
       const body = { ...choices, version: this.versionInForce(), withdrawOnly: true };
       await link.setAccount(await link.api('putConsent', { body }));
       await this.forget(choices.sharing ? withdrawn : [...withdrawn, 'unknown']);
+      if (this.untold().length === 0) await link.withdrawals.remove(link.vault.userId);
     } else {
       const before = link.account();
       const account = await link.api('getAccount');

@@ -1,6 +1,6 @@
 import type { Device } from '../../data/device';
 import type { PatientStore } from '../../data/patientStore';
-import type { PatientLink } from '../auth/authSession';
+import type { PatientLink } from '../auth/types';
 import type { ConsentKeeper } from './consent';
 import type { TrueTime } from './trueTime';
 

@@ -9,10 +9,12 @@ import { Observable } from '../../data/observable';
 import { patientStoreIn, type PatientStore } from '../../data/patientStore';
 import type { RecordStore } from '../../data/recordStore';
 import type { Entry } from '../../data/storedRecord';
-import type { PatientLink } from '../auth/authSession';
+import type { PatientLink } from '../auth/types';
 import { ConsentKeeper } from './consent';
+import { hasDetailsToSend } from './details';
 import type { SyncParts } from './parts';
 import { patientViewOf, type PatientView } from './patientView';
+import { createPoll } from './poll';
 import { SyncLoop } from './syncLoop';
 import { TrueTime } from './trueTime';
 
@@ -20,6 +22,8 @@ import { TrueTime } from './trueTime';
 export class PatientData extends Observable {
   view: PatientView;
   readonly store: PatientStore;
+  /** For an app that is open: fetches what has changed, if anything has. Never rejects. */
+  readonly poll: () => Promise<void>;
   private readonly consent: ConsentKeeper;
   private readonly parts: SyncParts;
   private readonly loop: SyncLoop;
@@ -40,6 +44,7 @@ export class PatientData extends Observable {
       time: new TrueTime(link, this.store, device.clock),
     };
     this.loop = new SyncLoop(this.parts);
+    this.poll = createPoll(this.parts, this.loop);
     this.view = patientViewOf(this.parts, false);
   }
 
@@ -60,6 +65,7 @@ export class PatientData extends Observable {
     for (const source of [link, data.loop, ...everyKind, ...values]) {
       data.stopWatching.push(source.subscribe(() => data.publish()));
     }
+    data.stopWatching.push(settings.subscribe(() => hasDetailsToSend(data.parts) && data.sync()));
     data.publish();
     return data;
   }
@@ -113,11 +119,12 @@ export class PatientData extends Observable {
 
   /** What is switched off holds at once, even offline. Switching on needs the server, and rejects without it. */
   readonly changeConsent = async (
-    choices: ConsentChoices,
+    choices: Partial<ConsentChoices>,
     { sendNotShared = false, acceptsNewText = false } = {},
   ): Promise<void> => {
     const before = this.consent.inForce();
-    const withdrawn = PURPOSES.filter((purpose) => before[purpose] && !choices[purpose]);
+    const mayBeOn = { ...before, sharing: before.sharing || this.view.sharingUnknown };
+    const withdrawn = PURPOSES.filter((purpose) => mayBeOn[purpose] && choices[purpose] === false);
     const granted = PURPOSES.filter((purpose) => !before[purpose] && choices[purpose]);
     try {
       if (withdrawn.length > 0) await this.consent.withdraw(withdrawn);
@@ -131,10 +138,10 @@ export class PatientData extends Observable {
   };
 
   /** For launch and foreground: sends what is due, and fetches what has changed. Never rejects. */
-  readonly sync = (): Promise<void> => this.loop.run({ download: true, ignoreBackOff: false });
+  readonly sync = (): Promise<unknown> => this.loop.run({ download: true, ignoreBackOff: false });
 
   /** For reconnection and pull-to-refresh: as `sync`, without waiting for any back-off. */
-  readonly refresh = (): Promise<void> => this.loop.run({ download: true, ignoreBackOff: true });
+  readonly refresh = (): Promise<unknown> => this.loop.run({ download: true, ignoreBackOff: true });
 
   private keep<Item extends Entry>(records: RecordStore<Item>, item: Item): Promise<void> {
     return records.change(() => (records.has(item.id) ? [] : [this.consent.place(records.kind, item)]));
@@ -142,10 +149,11 @@ export class PatientData extends Observable {
 
   private async tidyUp(names: readonly string[]): Promise<void> {
     const { sessions, openSessions } = this.store;
+    await this.consent.handOver();
     await this.consent.holdBack();
     for (const ending of await openSessions.abandoned(names)) {
       if (sessions.has(ending.id)) await openSessions.forget(ending.id);
-      else await this.keep(sessions, ending);
+      else await this.keep(sessions, await this.parts.time.date(ending));
     }
   }
 

@@ -28,6 +28,8 @@ export interface PatientView {
   notSharedCount: number;
   refusedCount: number;
   unreadableCount: number;
+  /** Entries that the server does not have. */
+  onlyHereCount: number;
 }
 
 export function patientViewOf({ device, link, store, consent, time }: SyncParts, downloadFailed: boolean): PatientView {
@@ -54,6 +56,7 @@ export function patientViewOf({ device, link, store, consent, time }: SyncParts,
     unsentTooLong: pending.some(({ ticket }) => ticket && nowMs - ticket.queuedAtMs >= UNSENT_TOO_LONG_MS),
     notSharedCount: total(({ count }) => count('notShared')),
     refusedCount: total(({ count }) => count('refused')),
+    onlyHereCount: total(({ count }) => count('pending') + count('notShared') + count('refused')),
     unreadableCount: total(({ unreadableCount }) => unreadableCount()),
   };
 }

@@ -1,13 +1,14 @@
 import { installationId } from '../../data/installation';
 import { Observable } from '../../data/observable';
 import { MINUTE_MS, waitLeftMs } from './backOff';
+import { exchangeDetails } from './details';
 import { downloadInstruments, downloadSchedule } from './download';
 import { downloadRecords } from './downloadRecords';
 import { offerRefusedAgain } from './offerAgain';
 import type { SyncParts } from './parts';
 import { uploadPending } from './upload';
 
-/** How often an app that is left open looks for schedule edits and other phones' results. */
+/** How often an app that is left open makes a full pass, whatever the poll says. */
 const IDLE_PASS_MS = 15 * MINUTE_MS;
 /** A new device can show little until it has the history, so it soon tries again. */
 const FIRST_DOWNLOAD_WAITS_MS = [2000, 5000, 15_000, 30_000];
@@ -21,7 +22,7 @@ export interface PassOptions {
 export class SyncLoop extends Observable {
   /** Passes that should have brought a new device its history, and did not. */
   failedFirstDownloads = 0;
-  private next?: { options: PassOptions; done: Promise<void> };
+  private next?: { options: PassOptions; done: Promise<boolean> };
   private cancelTimer?: () => void;
   private registered = false;
   private stopped = false;
@@ -30,8 +31,8 @@ export class SyncLoop extends Observable {
     super();
   }
 
-  /** Never rejects: what failed stays pending and has its timer. */
-  run(options: PassOptions): Promise<void> {
+  /** Resolves to whether all was downloaded. Never rejects: what failed stays pending and has its timer. */
+  run(options: PassOptions): Promise<boolean> {
     if (this.next) {
       this.next.options.download ||= options.download;
       this.next.options.ignoreBackOff ||= options.ignoreBackOff;
@@ -42,12 +43,12 @@ export class SyncLoop extends Observable {
       this.next = undefined;
       return this.pass(shared).finally(() => this.afterPass(shared));
     });
-    const done = pass.catch(() => undefined);
+    const done = pass.catch(() => false);
     this.next = { options: shared, done };
     return done;
   }
 
-  whileNoPassRuns(work: () => Promise<void>): Promise<void> {
+  whileNoPassRuns<Result>(work: () => Promise<Result>): Promise<Result> {
     return this.parts.store.vault.exclusive('sync', work);
   }
 
@@ -60,22 +61,23 @@ export class SyncLoop extends Observable {
     return this.stopped || !this.parts.link.isSignedIn();
   }
 
-  private async pass({ download, ignoreBackOff }: PassOptions): Promise<void> {
+  private async pass({ download, ignoreBackOff }: PassOptions): Promise<boolean> {
     const { parts } = this;
-    if (this.isOver()) return;
+    if (this.isOver()) return false;
     const { sessions, everyKind, historyKnown } = parts.store;
     await Promise.all(everyKind.map((records) => records.scan()));
     await uploadPending(parts, ignoreBackOff);
-    if (!download || this.isOver()) return;
+    if (!download || this.isOver()) return false;
     const history = [downloadSchedule(parts), downloadRecords(parts, sessions)];
-    await Promise.allSettled([
+    const outcomes = await Promise.allSettled([
       ...history,
       Promise.all(history).then(() => historyKnown.update(() => true)),
       ...everyKind.filter((records) => records !== sessions).map((records) => downloadRecords(parts, records)),
       downloadInstruments(parts),
-      offerRefusedAgain(parts),
-      this.register(),
+      exchangeDetails(parts),
+      Promise.allSettled([offerRefusedAgain(parts), this.register()]),
     ]);
+    return outcomes.every(({ status }) => status === 'fulfilled');
   }
 
   private async register(): Promise<void> {

@@ -3,7 +3,7 @@ import { bestKnownMs, CLOCK_TOLERANCE_MS, redated } from '@ms-monitoring/core/se
 import type { Session } from '@ms-monitoring/core/session/schema';
 import type { Clock } from '../../data/device';
 import type { PatientStore } from '../../data/patientStore';
-import type { PatientLink } from '../auth/authSession';
+import type { PatientLink } from '../auth/types';
 
 /** The phone's clock, corrected by what the server's replies have shown of it. */
 export class TrueTime {
