@@ -8,7 +8,8 @@ export const ACCOUNT = 'account';
 /** How many of a store's entries, of every kind, the server does not have. */
 function onlyHereCount(names: string[]): number {
   const places = names.map((name) => name.split('/').slice(-2));
-  const idsOn = (shelves: readonly string[]) => new Set(places.flatMap(([shelf = '', id]) => (shelves.includes(shelf) ? [id] : [])));
+  const idsOn = (shelves: readonly string[]) =>
+    new Set(places.flatMap(([shelf = '', id]) => (shelves.includes(shelf) ? [id] : [])));
   return idsOn(SHELVES).size - idsOn(['synced']).size;
 }
 

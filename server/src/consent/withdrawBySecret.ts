@@ -4,13 +4,19 @@ import { lockUser } from '../account/account';
 import type { Tx } from '../db/queries';
 import { consents, deletionRequests } from '../db/schema';
 import { Refusal } from '../http/refusal';
-import { changeConsent } from './change';
+import type { Services } from '../services';
+import { changeConsentLastingly } from './lastingChange';
 
 /**
  * Ends those purposes that have held without a break since the secret's record. Resolves to whether all that were
  * asked for are now off. Needs a system transaction.
  */
-export async function withdrawBySecret(tx: Tx, secret: string, purposes: Purpose[], now: Date): Promise<boolean> {
+export async function withdrawBySecret(
+  services: Services,
+  tx: Tx,
+  secret: string,
+  purposes: Purpose[],
+): Promise<boolean> {
   const [given] = await tx.select().from(consents).where(eq(consents.withdrawalSecret, secret));
   if (!given) throw new Refusal('notFound');
   const { userId, position, version } = given;
@@ -24,6 +30,7 @@ export async function withdrawBySecret(tx: Tx, secret: string, purposes: Purpose
   const ending = purposes.filter((purpose) => since.every((record) => record[purpose]));
   const stays = (purpose: Purpose) => !ending.includes(purpose) && !ending.includes('monitoring');
   const choices = { monitoring: stays('monitoring'), sharing: stays('sharing'), reminders: stays('reminders') };
-  if (ending.length > 0) await changeConsent(tx, userId, { ...choices, version, withdrawOnly: true }, now);
+  if (ending.length > 0)
+    await changeConsentLastingly(services, tx, userId, { ...choices, version, withdrawOnly: true });
   return purposes.every((purpose) => !stays(purpose) || !since.at(-1)?.[purpose]);
 }

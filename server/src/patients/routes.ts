@@ -10,9 +10,11 @@ export function syncRoutes(api: Api): void {
 
   api.handle('getDetails', ({ caller, data }) => data.asCaller((tx) => readDetails(tx, caller.userId)));
 
-  api.handle('changeDetails', ({ caller, data, body }) => data.asCaller((tx) => changeDetails(tx, caller.userId, body)));
+  api.handle('changeDetails', ({ caller, data, body }) =>
+    data.asCaller((tx) => changeDetails(tx, caller.userId, body)),
+  );
 
-  api.handlePublic('withdrawBySecret', async ({ body: { secret, purposes }, now }) => ({
-    withdrawn: await api.services.db.asSystem((tx) => withdrawBySecret(tx, secret, purposes, now)),
+  api.handlePublic('withdrawBySecret', async ({ body: { secret, purposes } }) => ({
+    withdrawn: await api.services.db.asSystem((tx) => withdrawBySecret(api.services, tx, secret, purposes)),
   }));
 }

@@ -34,7 +34,10 @@ export async function closeAccount(services: Services, tx: Tx, { id, userId }: R
 export async function requestDeletion(services: Services, tx: Tx, userId: string): Promise<DeletionRequest> {
   await lockUser(tx, userId);
   // A repeat takes no lock on the request, which the erasure job holds while it waits for the user.
-  await tx.insert(deletionRequests).values({ id: randomUUID(), userId, requestedAt: services.now(), state: 'received' }).onConflictDoNothing();
+  await tx
+    .insert(deletionRequests)
+    .values({ id: randomUUID(), userId, requestedAt: services.now(), state: 'received' })
+    .onConflictDoNothing();
   const request = one(await tx.select().from(deletionRequests).where(eq(deletionRequests.userId, userId)));
   await closeAccount(services, tx, request);
   await writeReceipt(receiptsFolder(services.settings), await receiptOf(tx, request));

@@ -25,14 +25,17 @@ test.each([
   expect([auth.state.ending, hasData()]).toEqual([ending, keepsData]);
 });
 
-test.each(['clinician', 'admin'])('a removed %s loses their screens at the next request, and hears why', async (role) => {
-  const account = accountOf({ role });
-  await signInOnPhone(account);
-  server.on.listPatients = server.on.getFacility = () => {
-    account.facility = account.user.facilityId = null;
-    return refusal('forbidden');
-  };
-  renderApp();
-  await screen.findByText(/^An administrator has removed you/, {}, { timeout: 60_000 });
-  expect(screen.queryByText('Profile')).toBeNull();
-});
+test.each(['clinician', 'admin'])(
+  'a removed %s loses their screens at the next request, and hears why',
+  async (role) => {
+    const account = accountOf({ role });
+    await signInOnPhone(account);
+    server.on.listPatients = server.on.getFacility = () => {
+      account.facility = account.user.facilityId = null;
+      return refusal('forbidden');
+    };
+    renderApp();
+    await screen.findByText(/^An administrator has removed you/, {}, { timeout: 60_000 });
+    expect(screen.queryByText('Profile')).toBeNull();
+  },
+);

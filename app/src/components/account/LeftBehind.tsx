@@ -14,7 +14,11 @@ export function LeftBehind() {
   const { t } = useTranslation();
   const { device } = useAuthSession();
   const { confirm, dialog } = useConfirm();
-  const { data: stores = [], refetch } = useQuery({ queryKey: ['leftBehind'], queryFn: () => storesLeftBehind(device), gcTime: 0 });
+  const { data: stores = [], refetch } = useQuery({
+    queryKey: ['leftBehind'],
+    queryFn: () => storesLeftBehind(device),
+    gcTime: 0,
+  });
   const wipe = useMutation({ mutationFn: (vault: Vault) => vault.wipe(), onSettled: () => refetch() });
 
   async function askToRemove({ vault, onlyHereCount: count }: (typeof stores)[number]) {
@@ -32,7 +36,9 @@ export function LeftBehind() {
       {stores.map((store) => (
         <Column key={store.vault.userId} gap="hair">
           <AppText variant="caption" tone="muted" centred>
-            {stores.length > 1 && store.addressHint ? t('leaving.leftBehindBy', { address: store.addressHint }) : t('leaving.leftBehind')}
+            {stores.length > 1 && store.addressHint
+              ? t('leaving.leftBehindBy', { address: store.addressHint })
+              : t('leaving.leftBehind')}
           </AppText>
           <ActionButton kind="quiet" label={t('leaving.remove')} onPress={() => askToRemove(store)} />
         </Column>

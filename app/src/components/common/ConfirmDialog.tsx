@@ -30,7 +30,15 @@ interface ConfirmDialogProps {
 export function ConfirmDialog({ question, onAnswer, children }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive, defaultsToNo, instead } = question;
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = t('common.cancel'),
+    destructive,
+    defaultsToNo,
+    instead,
+  } = question;
   const confirmKind = destructive ? 'destructive' : defaultsToNo ? 'secondary' : 'main';
   useLayoutEffect(noteOwnDialog, []);
   return (
@@ -48,7 +56,16 @@ export function ConfirmDialog({ question, onAnswer, children }: ConfirmDialogPro
             onPress={() => onAnswer(false)}
           />
           <ActionButton kind={confirmKind} label={confirmLabel} onPress={() => onAnswer(true)} />
-          {instead && <ActionButton kind="quiet" label={instead.label} onPress={() => { onAnswer(false); instead.onPress(); }} />}
+          {instead && (
+            <ActionButton
+              kind="quiet"
+              label={instead.label}
+              onPress={() => {
+                onAnswer(false);
+                instead.onPress();
+              }}
+            />
+          )}
         </View>
       </ScrollView>
       <SwitcherCover />

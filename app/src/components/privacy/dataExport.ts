@@ -16,14 +16,14 @@ export async function shareExport(data: PatientData, server: ServerExport | null
     return [name, records.all()?.filter(({ id, sharing }) => sharing === 'refused' || !onServer.has(id))] as const;
   }
 
+  const entries = Object.fromEntries(await Promise.all(Object.entries(kinds).map(onlyHere)));
   const { account, consent, scheduleFacts, unreadableCount } = data.view;
-  const onServer = new Set(server?.sessions.map(({ id }) => id));
   const phone = {
     user: account.user,
     consent,
     schedule: scheduleFacts.schedule,
     settings: settings.all(),
-    ...Object.fromEntries(await Promise.all(Object.entries(kinds).map(onlyHere))),
+    ...entries,
     unreadableCount,
   };
   const exportedAt = new Date().toISOString();

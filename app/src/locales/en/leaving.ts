@@ -25,8 +25,10 @@ export const leaving = {
   onlyHere_one: '{{count, number}} result or report is held nowhere else, and would be lost.',
   onlyHere_other: '{{count, number}} results or reports are held nowhere else, and would be lost.',
   noneOnlyHere: 'No result is waiting to be sent or kept only here.',
-  onlyHereSignedOut_one: '{{count, number}} result or report is held nowhere else, and would be lost. To keep a copy, sign in and export first.',
-  onlyHereSignedOut_other: '{{count, number}} results or reports are held nowhere else, and would be lost. To keep a copy, sign in and export first.',
+  onlyHereSignedOut_one:
+    '{{count, number}} result or report is held nowhere else, and would be lost. To keep a copy, sign in and export first.',
+  onlyHereSignedOut_other:
+    '{{count, number}} results or reports are held nowhere else, and would be lost. To keep a copy, sign in and export first.',
   leftBehind: 'This device still holds data from an earlier sign-in, encrypted.',
   leftBehindBy: 'This device still holds data of {{address}}, encrypted.',
 } as const;

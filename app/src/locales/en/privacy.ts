@@ -60,7 +60,8 @@ export const deletion = {
   title: 'Request deletion',
   heading: 'Delete your account and data',
   access: 'Your care team loses access at once, and you are signed out everywhere.',
-  phone: 'This phone is wiped now, and other devices where you are signed in when they next connect. On one where you are signed out, choose “Remove from this device” on its Welcome screen.',
+  phone:
+    'This phone is wiped now, and other devices where you are signed in when they next connect. On one where you are signed out, choose “Remove from this device” on its Welcome screen.',
   server: 'The server erases your data within 30 days.',
   care: 'Your usual care is not affected. Copies that your facility has put in its own records stay there.',
   exportFirst: 'This cannot be undone, so you may want a copy first. Check that it opens before you delete.',
@@ -76,8 +77,7 @@ export const deletion = {
   thisPhone: {
     action: 'Wipe this phone only',
     title: 'Wipe this phone?',
-    message:
-      'You will be signed out. No result is waiting to be sent or kept only here.',
+    message: 'You will be signed out. No result is waiting to be sent or kept only here.',
     confirm: 'Wipe it',
   },
 } as const;

@@ -21,8 +21,10 @@ export const profile = {
   signOutTitle: 'Sign out?',
   signOutMessage: 'You can sign in again with a one-time code or a passkey.',
   signOutKept: 'Your results stay on this device, encrypted, for your next sign-in here.',
-  signOutUnsent_one: '{{count, number}} result or report has not been sent. It stays on this device with the rest, encrypted, for your next sign-in here.',
-  signOutUnsent_other: '{{count, number}} results or reports have not been sent. They stay on this device with the rest, encrypted, for your next sign-in here.',
+  signOutUnsent_one:
+    '{{count, number}} result or report has not been sent. It stays on this device with the rest, encrypted, for your next sign-in here.',
+  signOutUnsent_other:
+    '{{count, number}} results or reports have not been sent. They stay on this device with the rest, encrypted, for your next sign-in here.',
   detailsNote: 'Earlier results keep the hand and height that they used.',
 } as const;
 

@@ -25,7 +25,8 @@ export function DeletionScreen({ navigation }: ScreenProps<'Deletion'>) {
   const count = usePatient().onlyHereCount;
   const { confirm, dialog } = useConfirm();
   const erase = useMutation({
-    mutationFn: (reach: Reach) => (reach === 'everything' ? deleteAccount(auth) : auth.wipeDevice('deletionUnconfirmed')),
+    mutationFn: (reach: Reach) =>
+      reach === 'everything' ? deleteAccount(auth) : auth.wipeDevice('deletionUnconfirmed'),
   });
   const unconfirmed = isOutage(erase.error);
 

@@ -25,7 +25,12 @@ export function MyDataScreen({ navigation }: ScreenProps<'MyData'>) {
       )}
       <AccessLogCard />
       <ExportRow />
-      <MenuRow icon="phone-portrait-outline" label={t('leaving.remove')} hint={t('leaving.removeHint')} onPress={() => navigation.navigate('Removal')} />
+      <MenuRow
+        icon="phone-portrait-outline"
+        label={t('leaving.remove')}
+        hint={t('leaving.removeHint')}
+        onPress={() => navigation.navigate('Removal')}
+      />
       {consent.monitoring && (
         <MenuRow
           destructive

@@ -20,7 +20,12 @@ export function RemovalScreen({ navigation }: ScreenProps<'Removal'>) {
   const { confirm, dialog } = useConfirm();
   const wipe = useMutation({ mutationFn: () => wipeDevice('deviceWiped') });
   const loss = count > 0 ? t('leaving.onlyHere', { count }) : t('leaving.noneOnlyHere');
-  const question = { title: t('leaving.removal.title'), message: loss, confirmLabel: t('leaving.removal.confirm'), destructive: true };
+  const question = {
+    title: t('leaving.removal.title'),
+    message: loss,
+    confirmLabel: t('leaving.removal.confirm'),
+    destructive: true,
+  };
 
   return (
     <Page

@@ -73,7 +73,9 @@ export class WithdrawalOutbox extends Observable {
     // Or their next sign-in here would repeat it, over any consent given elsewhere since.
     if (withdrawn && (await Vault.owners(this.device)).includes(patientId)) {
       const told: string[] = body.purposes;
-      await withdrawalsIn(await Vault.open(this.device, patientId)).update((all) => all.filter((one) => !told.includes(one)));
+      await withdrawalsIn(await Vault.open(this.device, patientId)).update((all) =>
+        all.filter((one) => !told.includes(one)),
+      );
     }
     await this.remove(patientId);
   }

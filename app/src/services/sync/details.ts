@@ -13,7 +13,11 @@ const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(
 /** Whether a height or hand has been set here that the patient's other devices should hear of. */
 export function hasDetailsToSend({ store: { settings, agreedDetails }, consent }: SyncParts): boolean {
   const agreed = agreedDetails.value;
-  return consent.inForce().sharing && !!agreed && FIELDS.some((field) => !isSame(settings.get(SETTINGS[field]), agreed[field]));
+  return (
+    consent.inForce().sharing &&
+    !!agreed &&
+    FIELDS.some((field) => !isSame(settings.get(SETTINGS[field]), agreed[field]))
+  );
 }
 
 /** What was changed here since the last agreement goes to the server. Everything else comes from it. */
@@ -22,9 +26,14 @@ export async function exchangeDetails({ link, store: { settings, agreedDetails }
   await Promise.all([agreedDetails.reload(), ...FIELDS.map((field) => settings.reload(SETTINGS[field]))]);
   const agreed = agreedDetails.value;
   const here = Object.fromEntries(FIELDS.map((field) => [field, settings.get(SETTINGS[field])]));
-  const changed = FIELDS.filter((field) => here[field] !== null && (served[field] === null || (agreed && !isSame(here[field], agreed[field]))));
+  const changed = FIELDS.filter(
+    (field) => here[field] !== null && (served[field] === null || (agreed && !isSame(here[field], agreed[field]))),
+  );
   const isSent = changed.length > 0 && consent.inForce().sharing;
-  if (isSent) served = await link.api('changeDetails', { body: Object.fromEntries(changed.map((field) => [field, here[field]])) });
+  if (isSent)
+    served = await link.api('changeDetails', {
+      body: Object.fromEntries(changed.map((field) => [field, here[field]])),
+    });
 
   for (const field of FIELDS.filter((one) => !changed.includes(one) && !isSame(here[one], served[one]))) {
     // It may have been edited while the request was on its way.

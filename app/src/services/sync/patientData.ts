@@ -117,6 +117,12 @@ export class PatientData extends Observable {
     this.store.openSessions.end(session.id);
   };
 
+  /** Sends these entries at once, also those that were kept back while sharing was off. */
+  readonly sendNow = async (records: RecordStore, ids: string[]): Promise<void> => {
+    await this.consent.requeue(records, 'notShared', (id) => ids.includes(id));
+    await this.refresh();
+  };
+
   /** What is switched off holds at once, even offline. Switching on needs the server, and rejects without it. */
   readonly changeConsent = async (
     choices: Partial<ConsentChoices>,

@@ -8,7 +8,10 @@ export const PRIVACY_ROUTES = {
   accessLog: route('GET', '/access-log', ['patient'], 'Who has opened my record, newest first', {
     reply: z.object({ entries: z.array(accessEntrySchema) }),
   }),
-  exportData: route('GET', '/export', ['patient'], 'Everything held about me', { reply: exportSchema, keptWhole: true }),
+  exportData: route('GET', '/export', ['patient'], 'Everything held about me', {
+    reply: exportSchema,
+    keptWhole: true,
+  }),
   requestDeletion: route('POST', '/deletion', ['patient'], 'Erase my account and data', {
     status: 202,
     reply: deletionRequestSchema,
