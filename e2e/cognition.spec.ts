@@ -92,7 +92,7 @@ test('check 5: 52 correct and 3 errors show 52 and the difference from the previ
   await answer(page, 3, wrongDigit);
   await finishWithoutBaseline(page);
   await expect(text(page, /^52$/)).toBeVisible();
-  await expect(text(page, /^5 higher than last time/)).toBeVisible();
+  await expect(text(page, /^5 answers higher than last time/)).toBeVisible();
   await expect.poll(() => latestOf(patient)).toMatchObject({ results: [{ correct: 52, errors: 3 }] });
   await inspect(page, 'cognition-result-compared');
 });

@@ -63,8 +63,8 @@ test('both hands are scored from two-finger touches, at true size, and compared 
   await expect(text(page, 'Did you try with your right hand?')).toBeVisible();
   await inspect(page, 'dexterity-no-touch');
   await press(page, 'I tried, but could not');
-  await expect(text(page, /^1 higher than last time/)).toBeVisible();
-  await expect(text(page, /^5 lower than last time/)).toBeVisible();
+  await expect(text(page, /^1 pinch higher than last time/)).toBeVisible();
+  await expect(text(page, /^5 pinches lower than last time/)).toBeVisible();
   await inspect(page, 'dexterity-result');
   await expect.poll(() => sessionsOf(patient)).toHaveLength(2);
   const [, { conditions, results }] = await sessionsOf(patient);
@@ -104,7 +104,7 @@ test('check 7: dexterity taken offline goes from pending to synced, and the clin
   await page.waitForRequest((request) => request.method() === 'GET' && HISTORY.test(request.url()));
   await poll(desk);
   await openTab(desk, 'Dexterity');
-  await expect(sessionRowsOf(desk)).toHaveText([/^Dominant hand\s2/]);
+  await expect(sessionRowsOf(desk)).toHaveText([/^Right hand\s2/]);
 });
 
 for (const [name, interrupt, ending] of [

@@ -97,7 +97,7 @@ test('the test and its baseline end in a saved result with its pace', async () =
     results: [{ correct: 6, errors: 1, correctPer30s: [4, 2, 0], baselineCorrect: 3, baselineMedianResponseMs: 500 }],
   });
   expect(screen.getByLabelText('30–60 s: 2')).toBeOnTheScreen();
-  expect(screen.getByText('4 lower than last time')).toBeOnTheScreen();
+  expect(screen.getByText('4 answers lower than last time')).toBeOnTheScreen();
 });
 
 test('a palm on the header, a bounce and a screen reader each give the true count', async () => {

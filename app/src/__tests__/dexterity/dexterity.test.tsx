@@ -45,7 +45,7 @@ test('both hands are scored from gesture events, dominant first, and saved', asy
   await pressButton('Start');
   await takeHand('left', 5);
   await takeHand('right', 2);
-  await untilText('2 higher than last time');
+  await untilText('2 pinches higher than last time');
   expect(savedSessions('dexterity')[1].results).toMatchObject([
     { hand: 'dominant', pinches: 5, drops: 0 },
     { hand: 'nonDominant', pinches: 2, drops: 0 },
