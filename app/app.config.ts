@@ -74,6 +74,7 @@ const config: ExpoConfig = {
       ...androidPermissions(
         'READ_EXTERNAL_STORAGE',
         'WRITE_EXTERNAL_STORAGE',
+        'READ_MEDIA_IMAGES',
         'SYSTEM_ALERT_WINDOW',
         'WRITE_SETTINGS',
         'ACCESS_WIFI_STATE',
@@ -85,6 +86,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle is reported to crash at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GOLD }],
     ['expo-sensors', { motionPermission: 'Counts your steps during the walking test.' }],
     ['expo-audio', { microphonePermission: MICROPHONE_USE, enableBackgroundPlayback: false }],

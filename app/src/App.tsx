@@ -13,6 +13,7 @@ import { AppearanceProvider, useAppearance } from './contexts/AppearanceContext'
 import { AuthProvider, useAuth } from './contexts/AuthContext';
 import { QueryProvider } from './contexts/QueryProvider';
 import { Entrance } from './navigation/Entrance';
+import { usePrivateWindow } from './services/device/privateWindow';
 import './locales/i18n';
 
 void preventAutoHideAsync();
@@ -44,6 +45,7 @@ function Shell() {
 }
 
 export function App() {
+  usePrivateWindow();
   const [fontsLoaded, fontError] = useFonts({
     AtkinsonRegular: AtkinsonHyperlegibleNext_400Regular,
     AtkinsonBold: AtkinsonHyperlegibleNext_700Bold,

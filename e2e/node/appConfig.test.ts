@@ -58,6 +58,8 @@ describe('a release build', () => {
     expect(kept.map((name) => name.replace('android.permission.', '')).sort()).toEqual([
       'ACCESS_NETWORK_STATE',
       'ACTIVITY_RECOGNITION',
+      // On Android 14 expo-screen-capture registers for screenshots as it loads, which needs this.
+      'DETECT_SCREEN_CAPTURE',
       'HIGH_SAMPLING_RATE_SENSORS',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',

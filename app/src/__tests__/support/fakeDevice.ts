@@ -49,7 +49,9 @@ export const cryptoModule = {
     const decipher = createDecipheriv('aes-256-gcm', key.bytes, sealed.subarray(0, 12)).setAuthTag(
       sealed.subarray(-16),
     );
-    return Uint8Array.from(Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]));
+    // The whole output buffer comes back, which Android 7 to 8.1 make longer by the tag.
+    const unused = Buffer.alloc(Platform.OS === 'android' ? 16 : 0);
+    return Uint8Array.from(Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final(), unused]));
   },
 };
 

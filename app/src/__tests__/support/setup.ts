@@ -11,6 +11,7 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: () => ({ seekTo: async () => undefined, play: () => undefined }),
   setAudioModeAsync: async () => undefined,
 }));
+jest.mock('expo-screen-capture', () => require('./fakeWindow').screenCaptureModule);
 jest.mock('expo-brightness', () => require('../vision/fakes').brightnessModule);
 jest.mock('expo-speech-recognition', () => require('../vision/fakes').speechModule);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));

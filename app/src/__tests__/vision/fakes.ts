@@ -16,11 +16,35 @@ export const brightnessModule = {
 };
 
 const listeners = new Set();
-export const voice = { onDevice: true, locales: [], allowed: true, asked: 0, open: false, starts: [] };
+const unusedVoice = () => ({
+  onDevice: true,
+  locales: ['en-GB', 'en-US'],
+  allowed: true,
+  asked: 0,
+  open: false,
+  starts: [],
+  beeps: 0,
+  /** The mode of iOS's audio session, which outlasts the recognition. */
+  audioMode: 'default',
+});
+export const voice = unusedVoice();
 
 export function emit(event, payload = null) {
   if (event === 'end') voice.open = false;
   [...listeners].filter((each) => each.event === event).forEach(({ listener }) => listener(payload));
+}
+
+const isContinuous = () => voice.starts.at(-1).continuous;
+
+/** Only Android announces speech. Both send partial results, if asked. */
+export function beginSpeaking(transcript) {
+  if (Platform.OS === 'android') emit('speechstart');
+  if (voice.starts.at(-1).interimResults) emit('result', { isFinal: false, results: [{ transcript, confidence: 0 }] });
+}
+
+/** A continuous session goes on after a result. */
+export function fallSilent() {
+  if (voice.open && !isContinuous()) emit('end');
 }
 
 export const speechModule = {
@@ -39,6 +63,8 @@ export const speechModule = {
     start(options) {
       voice.starts.push(options);
       voice.open = true;
+      if (Platform.OS === 'ios') voice.audioMode = options.iosCategory?.mode ?? 'measurement';
+      else if (!isContinuous()) voice.beeps++;
     },
     abort() {
       emit('error', { error: 'aborted' });
@@ -49,12 +75,5 @@ export const speechModule = {
 
 export function resetFakes() {
   Object.assign(light, { system: 0.3, window: null, fails: false });
-  Object.assign(voice, {
-    onDevice: true,
-    locales: ['en-GB', 'en-US'],
-    allowed: true,
-    asked: 0,
-    open: false,
-    starts: [],
-  });
+  Object.assign(voice, unusedVoice());
 }

@@ -4,7 +4,7 @@ import { canRecogniseSpeech } from '../../services/device/speech';
 import { setAppState } from '../support/renderScreen';
 import { pass, untilText } from '../support/stillClock';
 import { lettersShown, openIntro, showLetters, skipEye, startTest, tap } from './drive';
-import { emit, voice } from './fakes';
+import { beginSpeaking, emit, fallSilent, voice } from './fakes';
 
 const final = (transcript, confidence = 0.9) =>
   emit('result', { isFinal: true, results: [{ transcript, confidence }] });
@@ -14,11 +14,15 @@ async function utterance(events) {
   await pass(1000);
   await act(async () => {
     events();
-    emit('end');
+    fallSilent();
   });
 }
 
-const say = (...heard) => utterance(() => final(...heard));
+const say = (words, confidence?) =>
+  utterance(() => {
+    beginSpeaking(words);
+    final(words, confidence);
+  });
 
 async function startAloud() {
   const view = await startTest({ answers: 'I say them aloud' });
@@ -70,10 +74,22 @@ test('a letter counts once when it is reported twice, or tapped while it is bein
     final('C');
   });
   expectAsked(2);
-  await act(async () => emit('speechstart'));
+  await act(async () => beginSpeaking('D'));
   await tap('D');
   await say('D');
   expectAsked(3);
+});
+
+test('a letter said after a tapped one counts, silence is no mistake, and the sounds of the phone are left alone', async () => {
+  await startAloud();
+  await tap('D');
+  await say('C');
+  expectAsked(3);
+  await utterance(() => emit('nomatch'));
+  expect(screen.getByText('Listening')).toBeTruthy();
+  await say('K');
+  expectAsked(4);
+  expect(voice).toMatchObject({ beeps: 0, audioMode: 'default' });
 });
 
 test('the microphone is asked for only when speech is chosen', async () => {

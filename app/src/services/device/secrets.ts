@@ -6,6 +6,7 @@ import { createProcessLocks } from '../../data/processLocks';
 
 // Readable while the screen is locked, and never copied to a backup or another phone.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const NONCE_AND_TAG_BYTES = 12 + 16;
 
 const slot = (name: string): SecretSlot => ({
   read: () => SecureStore.getItemAsync(name, OPTIONS),
@@ -25,9 +26,13 @@ async function keyOf(owner: string): Promise<AESEncryptionKey> {
 
 const cipherWith = (key: AESEncryptionKey): Cipher => ({
   seal: async (text) => (await aesEncryptAsync(new TextEncoder().encode(text), key)).combined('base64'),
-  // Android's fromCombined takes bytes only, whatever its types say.
-  unseal: async (sealed) =>
-    new TextDecoder().decode(await aesDecryptAsync(AESSealedData.fromCombined(fromBase64(sealed)), key)),
+  async unseal(sealed) {
+    // Android's fromCombined takes bytes only, whatever its types say.
+    const bytes = fromBase64(sealed);
+    const opened = await aesDecryptAsync(AESSealedData.fromCombined(bytes), key);
+    // Android 7 to 8.1 add zeros to the end.
+    return new TextDecoder().decode(opened.subarray(0, bytes.length - NONCE_AND_TAG_BYTES));
+  },
 });
 
 export function createSecrets(): Pick<Device, 'keyring' | 'lastingToken' | 'tabToken' | 'locks'> {

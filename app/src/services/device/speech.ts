@@ -4,6 +4,8 @@ import { ExpoSpeechRecognitionModule as recogniser } from 'expo-speech-recogniti
 import { Platform } from 'react-native';
 
 const SILENCE_ERRORS = ['no-speech', 'speech-timeout', 'aborted'];
+/** About how long after speech begins its first partial result comes. */
+const PARTIAL_LAG_MS = 400;
 
 export interface Listener {
   expectedWords: readonly string[];
@@ -40,7 +42,10 @@ export const askForMicrophone = async (): Promise<boolean> =>
 export function listen({ expectedWords, onHeard, onFailed }: Listener): () => void {
   let stopped = false;
   let opened = false;
+  let reported = false;
   let spokenAtMs: number | null = null;
+  // Android beeps at each start and end unless it is continuous; iOS then waits for ever to call a result final.
+  const continuous = Platform.OS === 'android';
 
   function stop() {
     if (stopped) return;
@@ -60,29 +65,43 @@ export function listen({ expectedWords, onHeard, onFailed }: Listener): () => vo
     if (stopped) return;
     if (!lang) return fail();
     opened = true;
-    spokenAtMs = performance.now();
+    reported = false;
+    spokenAtMs = null;
     recogniser.start({
       lang,
       requiresOnDeviceRecognition: true,
-      continuous: false,
-      interimResults: false,
+      continuous,
+      // On iOS they are the only sign that speech has begun.
+      interimResults: true,
       maxAlternatives: 3,
       contextualStrings: [...expectedWords],
       iosTaskHint: 'confirmation',
+      // The library's own choice, 'measurement', stays on afterwards and quietens the walk's cues.
+      iosCategory: {
+        category: 'playAndRecord',
+        categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+        mode: 'default',
+      },
     });
   }
 
-  // iOS 18 can report one utterance as final twice.
-  function reportOnce(guesses: Guess[]) {
-    const atMs = spokenAtMs;
-    spokenAtMs = null;
-    if (atMs !== null) onHeard(guesses, atMs);
+  function report(guesses: Guess[]) {
+    // iOS 18 can report one utterance as final twice.
+    if (reported) return;
+    reported = true;
+    onHeard(guesses, spokenAtMs ?? performance.now());
+    if (continuous && !stopped) recogniser.abort();
   }
 
   const subscriptions = [
-    recogniser.addListener('speechstart', () => (spokenAtMs &&= performance.now())),
-    recogniser.addListener('result', ({ isFinal, results }) => isFinal && reportOnce(results)),
-    recogniser.addListener('nomatch', () => reportOnce([])),
+    recogniser.addListener('speechstart', () => (spokenAtMs ??= performance.now())),
+    recogniser.addListener('result', ({ isFinal, results }) => {
+      if (results.length === 0) return;
+      spokenAtMs ??= performance.now() - PARTIAL_LAG_MS;
+      if (isFinal) report(results);
+    }),
+    // Silence arrives as this too.
+    recogniser.addListener('nomatch', () => spokenAtMs !== null && report([])),
     recogniser.addListener('error', ({ error }) => SILENCE_ERRORS.includes(error) || fail()),
     recogniser.addListener('end', () => opened && open().catch(fail)),
   ];
