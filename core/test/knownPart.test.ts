@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { isPartial, readKnownPart } from '../src/api/knownPart';
 import { ROUTES } from '../src/api/routes';
+import { BUILT_IN_INSTRUMENTS } from '../src/questionnaire/builtIn';
 import { syntheticSession } from '../src/synthetic/session';
 import { TASK_TYPES } from '../src/tasks';
 
@@ -38,6 +39,18 @@ test('an unknown mark costs neither the patient nor their other marks', () => {
   expect(readKnownPart(schema, { patients: [{ id: 'a', attention }] })).toEqual({
     patients: [{ id: 'a', attention: [known] }],
   });
+  // From an older server.
+  expect(readKnownPart(schema, { patients: [{ id: 'a' }] })).toBeUndefined();
+});
+
+test('a questionnaire with an unknown kind of item is left out whole', () => {
+  const { mood, fatigue } = BUILT_IN_INSTRUMENTS;
+  const items = mood.items.map((item) => ({
+    ...item,
+    options: [...item.options, { ...item.options[0], score: 'n/a' }],
+  }));
+  const reply = readKnownPart(ROUTES.listInstruments.reply, { instruments: [{ ...mood, items }, fatigue] });
+  expect(reply).toEqual({ instruments: [fatigue] });
 });
 
 test('outside a list, the nearest field that may be empty gives way', () => {

@@ -19,14 +19,19 @@ const isHolder = (value: unknown): value is Holder => typeof value === 'object' 
 const valueAt = (root: unknown, path: Path): unknown =>
   path.reduce((value, key) => (isHolder(value) ? value[key] : undefined), root);
 
-/** A session or other record goes whole, since its numbers would mislead with a row or an answer missing. */
+/** A stored record or a questionnaire would mislead with a row, an answer or an item missing. */
+const goesWhole = (item: unknown) => isHolder(item) && ('receivedAt' in item || 'version' in item);
+
 function pathsToDrop(root: unknown, issue: z.core.$ZodIssue): Path[] {
   const { path } = issue;
   if (issue.code === 'unrecognized_keys') return issue.keys.map((key) => [...path, key]);
   const isTag = issue.code === 'invalid_value' && typeof path.at(-1) === 'number';
   if (issue.code === 'invalid_key' || (isTag && typeof valueAt(root, path) === 'string')) return [path];
   const listItems = path.flatMap((key, depth) => (typeof key === 'number' ? [path.slice(0, depth + 1)] : []));
-  return [listItems.find((item) => valueAt(root, [...item, 'receivedAt'])) ?? listItems.at(-1) ?? path];
+  const whole = listItems.find((item) => goesWhole(valueAt(root, item)));
+  if (whole || listItems.length === 0) return [whole ?? path];
+  // An item that only lacks a field is from an older server, whose list must not pass for an empty one.
+  return valueAt(root, path) === undefined ? [] : listItems.slice(-1);
 }
 
 /** An item leaves its list. A field becomes null, then absent, and if it may be neither, its holder goes. */
@@ -56,7 +61,8 @@ export function readKnownPart<Schema extends z.ZodType>(schema: Schema, json: un
   for (let round = 0; !parsed.success; round++) {
     const paths = parsed.error.issues.flatMap((issue) => pathsToDrop(rest, issue));
     const distinct = new Map(paths.map((path) => [path.join('/'), path]));
-    if (round === MAX_ROUNDS || ![...distinct.values()].every((path) => drop(rest, path))) return undefined;
+    if (round === MAX_ROUNDS || paths.length === 0 || ![...distinct.values()].every((path) => drop(rest, path)))
+      return undefined;
     rest = withoutGone(rest);
     parsed = schema.safeParse(rest);
   }

@@ -33,6 +33,7 @@ test('every ending of access survives a restore, and is applied only once', asyn
     await source.addClinician(facility),
   ];
   const [withdrawing, unlinked] = [await source.addPatient(facility), await source.addPatient(facility)];
+  const signedOut = await source.addPatient(facility);
   const sharer = await addBusyPatient(source, facility, staying);
   const lostPhone = await source.addUser(sharer.email);
   await share(sharer, false);
@@ -42,6 +43,8 @@ test('every ending of access survives a restore, and is applied only once', asyn
   await backUp.run(source.services, { path });
 
   await share(withdrawing, false);
+  const { withdrawalSecret: secret } = await signedOut.ok('getAccount');
+  await source.nobody.ok('withdrawBySecret', { body: { secret, purposes: ['sharing'] } });
   await admin.ok('unlinkPatient', { params: { id: unlinked.id } });
   const locum = await source.addUser(invitation.invitedEmail);
   await locum.ok('enrol', { body: { code: invitation.code, displayName: 'Synthetic locum' } });

@@ -17,13 +17,14 @@ export const home = {
   paused: 'Paused by your care team',
   unsentTitle: 'Not sent for over 7 days',
   unsent_one:
-    '{{count, number}} result has not reached your care team. It is safe on this phone. Connect to the internet to send it.',
+    '{{count, number}} result or report has not reached your care team. It is safe on this phone. Connect to the internet to send it.',
   unsent_other:
-    '{{count, number}} results have not reached your care team. They are safe on this phone. Connect to the internet to send them.',
+    '{{count, number}} results or reports have not reached your care team. They are safe on this phone. Connect to the internet to send them.',
   sendNow: 'Send now',
-  refused_one: 'The server did not accept {{count, number}} result. It is kept in History; please tell your care team.',
+  refused_one:
+    'The server did not accept {{count, number}} result or report. It is kept here and offered again after an update. Please tell your care team.',
   refused_other:
-    'The server did not accept {{count, number}} results. They are kept in History; please tell your care team.',
+    'The server did not accept {{count, number}} results or reports. They are kept here and offered again after an update. Please tell your care team.',
   unreadable_one: '{{count, number}} stored record could not be read and was set aside. The rest are safe.',
   unreadable_other: '{{count, number}} stored records could not be read and were set aside. The rest are safe.',
   notSharing: 'Sharing is off. Results stay on this phone and have no backup.',

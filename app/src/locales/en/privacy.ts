@@ -3,8 +3,9 @@ export const myData = {
   purposes: { monitoring: 'Monitoring', sharing: 'Sharing with the care team', reminders: 'Reminders' },
   lastChanged: 'Last changed {{date}}',
   withdrawalPending: 'Your withdrawal holds on this phone. The server is told as soon as there is a connection.',
-  notShared_one: '{{count, number}} result is not shared. It is only on this phone and has no backup.',
-  notShared_other: '{{count, number}} results are not shared. They are only on this phone and have no backup.',
+  notShared_one: '{{count, number}} result or report is not shared. It is only on this phone and has no backup.',
+  notShared_other:
+    '{{count, number}} results or reports are not shared. They are only on this phone and have no backup.',
   sendNow: 'Send to my care team',
   switchOn: {
     monitoring: {
@@ -38,9 +39,9 @@ export const myData = {
       confirm: 'Stop sharing',
     },
   },
-  sendTitle_one: 'Send {{count, number}} result that is not shared?',
-  sendTitle_other: 'Send {{count, number}} results that are not shared?',
-  sendMessage: 'What you took while sharing was off stays on this phone unless you send it.',
+  sendTitle_one: 'Send {{count, number}} result or report that is not shared?',
+  sendTitle_other: 'Send {{count, number}} results or reports that are not shared?',
+  sendMessage: 'What you saved while sharing was off stays on this phone unless you send it.',
   send: 'Yes, send',
   keep: 'No, keep on this phone',
 

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/common/IconButton';
 import { IconLine } from '../../components/common/IconLine';
 import { MenuRow } from '../../components/common/MenuRow';
-import { Notice } from '../../components/common/Notice';
 import { Page } from '../../components/common/Page';
 import { LoadingCards } from '../../components/common/States';
 import { PatientNote } from '../../components/findings/PatientNote';
@@ -18,6 +17,7 @@ import { PeriodPicker } from '../../components/history/PeriodPicker';
 import { TaskHistory } from '../../components/history/TaskHistory';
 import { usePeriodChoice } from '../../components/history/usePeriodChoice';
 import { VisitSummary } from '../../components/summary/VisitSummary';
+import { HistoryFailure } from '../../components/sync/OnceHistoryIsKnown';
 import { usePatient } from '../../contexts/PatientContext';
 import type { LocalSession } from '../../data/localSession';
 import { useCourses } from '../../hooks/useCourses';
@@ -96,7 +96,7 @@ export function HistoryScreen() {
       onRefresh={refresh}
       action={hasSummary && <IconButton icon="document-text-outline" label={t('summary.open')} onPress={showSummary} />}
     >
-      {history === 'failed' && <Notice icon="cloud-offline-outline" message={t('history.notFetched')} />}
+      {history === 'failed' && <HistoryFailure />}
       {content()}
       {hasSummary && (
         <MenuRow

@@ -8,9 +8,11 @@ import { Column } from '../../components/common/Layout';
 import { Page } from '../../components/common/Page';
 import { Agenda } from '../../components/home/Agenda';
 import { CheckAgainCard } from '../../components/home/CheckAgainCard';
+import { AnyTest } from '../../components/home/AnyTest';
 import { HomeNotices } from '../../components/home/HomeNotices';
 import { ReportEntry } from '../../components/home/ReportEntry';
 import { VisitLinks } from '../../components/home/VisitLinks';
+import { OnceHistoryIsKnown } from '../../components/sync/OnceHistoryIsKnown';
 import { MonitoringOff } from '../../components/task/MonitoringOff';
 import { taskScript } from '../../config/tasks';
 import { SPACE } from '../../constants/metrics';
@@ -44,7 +46,13 @@ export function HomeScreen() {
       <ReportEntry />
       <HomeNotices />
       {consent.monitoring && <CheckAgainCard now={now} />}
-      {consent.monitoring ? <Agenda now={now} /> : <MonitoringOff />}
+      {consent.monitoring ? (
+        <OnceHistoryIsKnown meanwhile={<AnyTest />}>
+          <Agenda now={now} />
+        </OnceHistoryIsKnown>
+      ) : (
+        <MonitoringOff />
+      )}
       <VisitLinks />
     </Page>
   );

@@ -15,7 +15,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
   const { t } = useTranslation();
   const { consent, changeConsent } = usePatient();
   const { permission } = useReminderStatus();
-  const master = useMutation({ mutationFn: (reminders: boolean) => changeConsent({ ...consent, reminders }) });
+  const master = useMutation({ mutationFn: (reminders: boolean) => changeConsent({ reminders }) });
   const isOn = consent.monitoring && consent.reminders;
 
   return (
