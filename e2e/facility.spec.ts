@@ -52,6 +52,51 @@ test('an administrator manages codes, staff, numbers and patients', async ({
   await inspect(page, 'facility-patients');
 });
 
+test("the screen follows other people's changes, and never undoes them", async ({ page, server, facility }) => {
+  const other = await server.addAdmin(facility);
+  const invite = () => other.ok('inviteStaff', { body: { email: newEmail(), role: 'clinician' } });
+  const accept = async ({ code, invitedEmail }, displayName) =>
+    (await server.addUser(invitedEmail)).ok('enrol', { body: { code, displayName } });
+  const [first, second] = [await invite(), await invite()];
+  const emergencyNumber = page.getByLabel('Emergency number');
+  await page.clock.install();
+  await followSystemTheme(page);
+  await enter(page, server, await server.addAdmin(facility));
+  await expect(text(page, first.code)).toBeVisible();
+
+  await accept(first, 'Synthetic First');
+  await page.clock.fastForward(31_000);
+  await expect(text(page, 'Synthetic First')).toBeVisible();
+  await expect(text(page, first.code)).toHaveCount(0);
+
+  const codeCount = async () => (await other.ok('getFacility')).codes.length;
+  const before = await codeCount();
+  await page.getByRole('button', { name: 'Create a code' }).dblclick({ delay: 120 });
+
+  await other.ok('setFacilityNumbers', { body: { emergencyPhone: '15' } });
+  await page.getByLabel('Facility phone').fill('01 99 00 56 78 ext 23');
+  await press(page, 'Save numbers');
+  await expect(emergencyNumber).toHaveValue('15');
+  expect(await codeCount()).toBe(before + 1);
+
+  await emergencyNumber.fill('18');
+  await other.ok('setFacilityNumbers', { body: { emergencyPhone: '114' } });
+  await page.clock.fastForward(31_000);
+  await press(page, 'Save numbers');
+  await expect(text(page, 'the emergency number is 114')).toBeVisible();
+  await inspect(page, 'facility-clash');
+  await press(page, 'Save numbers');
+  await expect
+    .poll(async () => (await other.ok('getFacility')).facility)
+    .toMatchObject({ phone: '01 99 00 56 78 ext 23', emergencyPhone: '18' });
+
+  await press(page, `Revoke: ${second.code}`);
+  await accept(second, 'Synthetic Second');
+  await answerDialog(page, 'Revoke');
+  await expect(text(page, 'has already joined')).toBeVisible();
+  await expect(text(page, 'Synthetic Second')).toBeVisible();
+});
+
 test('an unlinked patient joins another facility and is asked for consent again', async ({
   page,
   server,

@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { SIGN_IN_CODE_MINUTES } from '@ms-monitoring/core/api/fields';
 import { ROUTES } from '@ms-monitoring/core/api/routes';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAuth } from '../../contexts/AuthContext';
 import { api } from '../../services/api';
+import { requestCode, withDeviceProofs } from '../../services/auth/deviceProofs';
 import { notify } from '../common/notify';
 import { ActionButton } from '../common/ActionButton';
 import { FailureText } from '../common/FailureText';
@@ -19,17 +21,17 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
     defaultValues: { email, code: '' },
   });
   const verify = useMutation({
-    mutationFn: async (body: { email: string; code: string }) => completeSignIn(await api('verifyCode', { body })),
+    mutationFn: async (body: { email: string; code: string }) => completeSignIn(await withDeviceProofs((deviceProofs) => api('verifyCode', { body: { ...body, deviceProofs } }))),
   });
   const resend = useMutation({
-    mutationFn: () => api('requestCode', { body: { email } }),
+    mutationFn: () => requestCode(email),
     onSuccess: () => notify(t('signIn.resent')),
   });
-  const submit = handleSubmit((body) => verify.mutate(body));
+  const submit = handleSubmit((body) => verify.isPending || verify.mutate(body));
 
   return (
     <>
-      <StepHeading level={1} centred title={t('signIn.codeTitle')} subtitle={t('signIn.codeSubtitle', { email })} />
+      <StepHeading level={1} centred title={t('signIn.codeTitle')} subtitle={t('signIn.codeSubtitle', { email, minutes: SIGN_IN_CODE_MINUTES })} />
       <FormField
         control={control}
         name="code"

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAuth } from '../../contexts/AuthContext';
-import { api } from '../../services/api';
+import { requestCode } from '../../services/auth/deviceProofs';
 import { signInWithPasskey } from '../../services/device/passkeys';
 import { ActionButton } from '../common/ActionButton';
 import { FailureText } from '../common/FailureText';
@@ -19,11 +19,11 @@ export function EmailForm({ email, onSent }: { email: string; onSent: (email: st
     defaultValues: { email },
   });
   const send = useMutation({
-    mutationFn: (body: { email: string }) => api('requestCode', { body }),
+    mutationFn: (body: { email: string }) => requestCode(body.email),
     onSuccess: (_, body) => onSent(body.email),
   });
   const passkey = useMutation({ mutationFn: async () => completeSignIn(await signInWithPasskey()) });
-  const submit = handleSubmit((body) => send.mutate(body));
+  const submit = handleSubmit((body) => send.isPending || send.mutate(body));
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { dialString } from '@ms-monitoring/core/phoneNumber';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from './ActionButton';
@@ -11,8 +12,6 @@ interface DialButtonProps {
 
 export function DialButton({ number, ...look }: DialButtonProps) {
   const { t } = useTranslation();
-  // In "+44 (0)20 ..." the bracketed zero is not dialled.
-  const digits = number.replace(/^(\+[\d ]+)\(0\)/, '$1').replace(/[^\d+]/g, '');
-  const dial = () => openURL(`tel:${digits}`).catch(() => notify(t('help.callFailed'), 'error'));
+  const dial = () => openURL(`tel:${dialString(number)}`).catch(() => notify(t('help.callFailed'), 'error'));
   return <ActionButton {...look} role="link" icon="call-outline" onPress={dial} />;
 }

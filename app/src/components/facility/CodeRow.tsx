@@ -1,7 +1,7 @@
 import type { EnrolmentCode } from '@ms-monitoring/core/api/facility';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../services/api';
+import { api, isApiError } from '../../services/api';
 import { formatInstant } from '../../utils/format';
 import { notify } from '../common/notify';
 import { ActionButton } from '../common/ActionButton';
@@ -14,6 +14,12 @@ export function CodeRow({ code: { code, link, role, invitedEmail, expiresAt } }:
     (await setStringAsync(text).catch(() => false))
       ? notify(t('facility.copied'))
       : notify(t('errors.unexpected'), 'error');
+  const revoke = () =>
+    api('revokeCode', { params: { code } }).catch((error: unknown) => {
+      if (!invitedEmail || !isApiError(error, 'codeUsed')) throw error;
+      // This row is about to leave the list, so it cannot show the message.
+      notify(t('facility.alreadyJoined', { email: invitedEmail }), 'error');
+    });
   const invitee = invitedEmail ? [t('facility.invited', { email: invitedEmail, role: t(`roles.${role}`) })] : [];
   return (
     <EntryRow
@@ -24,7 +30,7 @@ export function CodeRow({ code: { code, link, role, invitedEmail, expiresAt } }:
         message: t('facility.revokeMessage'),
         confirmLabel: t('facility.revoke'),
       }}
-      onRemove={() => api('revokeCode', { params: { code } })}
+      onRemove={revoke}
     >
       <Row gap="hair" wrap>
         <ActionButton kind="quiet" icon="copy-outline" label={t('facility.copyCode')} onPress={() => copy(code)} />

@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { FACILITY_KEY } from '../../hooks/useFacilityChange';
+import { usePolling } from '../../hooks/usePolling';
 import { useSearch } from '../../hooks/useSearch';
 import { api } from '../../services/api';
 import { ActionButton } from '../common/ActionButton';
@@ -19,7 +20,7 @@ export function MembersCard() {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     placeholderData: keepPreviousData,
-    gcTime: 0,
+    ...usePolling(),
   });
   const members = list.data?.pages.flatMap((page) => page.patients);
 

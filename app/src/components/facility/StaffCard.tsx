@@ -29,7 +29,7 @@ export function StaffCard({ staff, invitations }: { staff: Member[]; invitations
     reset();
     notify(t('facility.invitationSent'));
   });
-  const submit = handleSubmit((body) => invite.mutate(body));
+  const submit = handleSubmit((body) => invite.isPending || invite.mutate(body));
 
   async function remove(id: string) {
     await api('removeStaff', { params: { id } });

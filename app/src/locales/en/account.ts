@@ -6,7 +6,7 @@ export const signIn = {
   sendCode: 'Send me a code',
   withPasskey: 'Sign in with a passkey',
   codeTitle: 'Check your e-mail',
-  codeSubtitle: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  codeSubtitle: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
   code: 'One-time code',
   submit: 'Sign in',
   resend: 'Send a new code',

@@ -75,6 +75,7 @@ export const facility = {
   inviteEmail: 'E-mail address to invite',
   inviteRole: 'Role',
   invite: 'Send invitation',
+  alreadyJoined: '{{email}} has already joined. To end their access, remove them under Staff.',
   invitationSent: 'Invitation created',
   remove: 'Remove',
   removeTitle: 'Remove {{name}}?',
@@ -86,6 +87,8 @@ export const facility = {
   unlinkMessage: 'Your clinicians lose access to their results at once. The patient keeps their history.',
   numbers: 'Numbers shown to patients',
   phone: 'Facility phone',
+  phoneHint: 'You can add an extension, such as “ext 23”.',
   emergencyPhone: 'Emergency number',
+  numbersClash: 'Not saved: someone else has just changed this. The phone is now {{phone}}, and the emergency number is {{emergencyPhone}}. Save again to use yours.',
   saveNumbers: 'Save numbers',
 } as const;

@@ -7,12 +7,13 @@ import { MembersCard } from '../../components/facility/MembersCard';
 import { NumbersCard } from '../../components/facility/NumbersCard';
 import { StaffCard } from '../../components/facility/StaffCard';
 import { FACILITY_KEY } from '../../hooks/useFacilityChange';
+import { usePolling } from '../../hooks/usePolling';
 import { api } from '../../services/api';
 
 export function FacilityScreen() {
   const { t } = useTranslation();
   const client = useQueryClient();
-  const { data, error, isPending, refetch } = useQuery({ queryKey: [FACILITY_KEY], queryFn: () => api('getFacility') });
+  const { data, error, isPending, refetch } = useQuery({ queryKey: [FACILITY_KEY], queryFn: () => api('getFacility'), ...usePolling() });
   return (
     <Page
       title={data?.facility.name ?? t('tabs.Facility')}

@@ -1,6 +1,7 @@
 import type { SignedIn } from '@ms-monitoring/core/api/account';
 import type * as Passkeys from 'react-native-passkeys';
 import { api } from '../api';
+import { withDeviceProofs } from '../auth/deviceProofs';
 
 /** Loaded on demand: the native module is missing in Expo Go, where the rest of the app must still open. */
 async function onDevice<Answer>(ask: (passkeys: typeof Passkeys) => Promise<Answer | null>): Promise<Answer> {
@@ -18,5 +19,5 @@ export async function addPasskey(): Promise<void> {
 export async function signInWithPasskey(): Promise<SignedIn> {
   const { options } = await api('passkeySignInOptions');
   const response = await onDevice(({ get }) => get(options as unknown as Parameters<typeof get>[0]));
-  return api('passkeySignIn', { body: { response: { ...response } } });
+  return withDeviceProofs((deviceProofs) => api('passkeySignIn', { body: { response: { ...response }, deviceProofs } }));
 }
