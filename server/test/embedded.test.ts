@@ -9,6 +9,8 @@ import { openDatabase } from '../src/db/open';
 import { checkpointJob, vacuumJob } from '../src/db/upkeep';
 import { createServices } from '../src/services';
 import { readSettings } from '../src/settings';
+import { serve } from './backup/target';
+import { clientOf } from './support/client';
 
 const root = await mkdtemp(join(tmpdir(), 'ms-embedded-'));
 afterAll(() => rm(root, { recursive: true }));
@@ -38,6 +40,35 @@ test('a commit syncs the write-ahead log to disk before it returns, and upkeep s
   await checkpointJob.run(services);
   expect(synced).toContain(inodeOf(await ask(sql`select pg_relation_filepath('rate_limits') as answer`)));
   expect(await ask(sql`select reltuples as answer from pg_class where relname = 'rate_limits'`)).toBe(1);
+});
+
+test('a nearly full disk is named once, makes the server unhealthy until there is room, and stops a start', async () => {
+  const settings = readSettings({ PORT: '0', DATA_DIR: root });
+  const { url, services, close } = await serve(settings);
+  const health = async () => (await clientOf(url).call('health')).status;
+  const [printed, exit] = [vi.spyOn(console, 'error'), vi.spyOn(process, 'exit')].map((spy) =>
+    spy.mockImplementation(() => {}),
+  );
+  onTestFinished(() => vi.restoreAllMocks());
+  const fillDisk = () => vi.spyOn(fs, 'statfsSync').mockReturnValue({ bavail: 13_000, bsize: 1000 });
+
+  const disk = fillDisk();
+  expect([await health(), await health()]).toEqual([503, 503]);
+  expect(printed.mock.calls).toEqual([[expect.stringContaining('has 13 MB left')]]);
+  disk.mockRestore();
+  expect(await health()).toBe(200);
+
+  // Only growing a table fails here, which the database survives now that the process does not end.
+  await services.db.direct((tx) => tx.execute(sql`create temporary table filler (n int)`));
+  vi.spyOn(fs, 'writeSync').mockImplementationOnce(() => {
+    throw Object.assign(new Error(), { code: 'ENOSPC' });
+  });
+  await expect(services.db.direct((tx) => tx.execute(sql`insert into filler values (1)`))).rejects.toThrow();
+  expect([exit.mock.calls, printed.mock.lastCall]).toEqual([[[1]], [expect.stringContaining('ENOSPC')]]);
+
+  await close();
+  fillDisk();
+  await expect(serve(settings)).rejects.toThrow(/^The disk of DATA_DIR .* has 13 MB left.*$/);
 });
 
 test('contenders for one directory hold it one at a time, however long its path', async () => {

@@ -20,7 +20,7 @@ export const instrumentSchema = z.object({
   language: text(20).min(2),
   rightsHolder: wording,
   validated: z.boolean(),
-  instructions: z.string().trim().min(1).max(2000),
+  instructions: text(2000),
   items: z
     .array(
       z.object({

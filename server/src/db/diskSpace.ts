@@ -1,4 +1,4 @@
-import { statfsSync } from 'node:fs';
+import fs from 'node:fs';
 import { OperatorError } from '../operatorError';
 import { DatabasePaused } from './engine';
 
@@ -6,7 +6,7 @@ import { DatabasePaused } from './engine';
 const RESERVE_MB = 64;
 
 function shortageOn(dataDir: string): string | undefined {
-  const { bavail, bsize } = statfsSync(dataDir);
+  const { bavail, bsize } = fs.statfsSync(dataDir);
   const freeMb = Math.floor((bavail * bsize) / 1e6);
   if (freeMb >= RESERVE_MB) return undefined;
   return `The disk of DATA_DIR (${dataDir}) has ${freeMb} MB left, and the database needs ${RESERVE_MB}. Free some space.`;

@@ -7,6 +7,7 @@ import { one, RowMissing, type Tx } from '../db/queries';
 import { events, facilities, patients, reports, sessions, users } from '../db/schema';
 import type { DataAccess } from '../http/dataAccess';
 import { entriesOf } from '../reports/ledger';
+import { printable } from '../sessions/printable';
 import type { PatientRecord } from './record';
 
 export const SESSIONS_AT_A_TIME = 200;
@@ -25,7 +26,7 @@ async function sessionsAt(tx: Tx, id: string, positions: number[]): Promise<Rece
     .where(and(eq(patientId, id), inArray(position, positions)))
     .orderBy(startedAt, position);
   if (rows.length < positions.length) throw new RowMissing();
-  return rows.map((row) => JSON.parse(row.document));
+  return rows.map((row) => JSON.parse(printable(row.document)));
 }
 
 async function namesOf(tx: Tx, id: string, facilityId: string): Promise<Pick<PatientRecord, 'patient' | 'facility'>> {

@@ -14,7 +14,9 @@ export const loadInstrument = defineOperation(
     db.asSystem(async (tx) => {
       const facility = await chooseFacility(tx, typed);
       const instrumentId = instrumentIdOf(instrument);
-      const loadedAt = now();
+      // Later than every earlier load, even one that was dated by a clock which ran ahead.
+      const afterTheRest = sql`(select max(loaded_at) + interval '1 millisecond' from instruments earlier)`;
+      const loadedAt = sql`greatest(${now().toISOString()}, ${afterTheRest})`;
       const [stored] = await tx
         .insert(instruments)
         .values({ facilityId: facility.id, instrumentId, kind: instrument.kind, definition: instrument, loadedAt })

@@ -4,6 +4,7 @@ import type { Session } from '@ms-monitoring/core/session/schema';
 import type { Database } from '../db/database';
 import { one } from '../db/queries';
 import { Refusal } from '../http/refusal';
+import { printable } from './printable';
 
 /** For one patient in a UTC day. It stops a runaway client, far above any backlog of real results. */
 export const MAX_UPLOADS_A_DAY = 10_000;
@@ -23,7 +24,14 @@ export interface Upload {
 export async function storeSession(db: Database, { sent, checked }: Upload, tokenHash: string, now: Date) {
   const { id, patientId, taskType, startedAt } = checked;
   const sentHash = createHash('sha256').update(JSON.stringify(sent)).digest('base64url');
-  const session = [id, patientId, taskType, new Date(startedAt).toISOString(), sentHash, JSON.stringify(checked)];
+  const session = [
+    id,
+    patientId,
+    taskType,
+    new Date(startedAt).toISOString(),
+    sentHash,
+    printable(JSON.stringify(checked)),
+  ];
   const { rows } = await db.direct((_tx, client) =>
     client.query<{ refusal: ErrorCode | null; receivedAt: string }>({
       ...STORE_SESSION,

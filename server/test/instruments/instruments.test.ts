@@ -60,3 +60,8 @@ test('the command names the item at fault in a bad file', async () => {
   });
   expect([exitCode, stderr]).toEqual([1, expect.stringContaining('was not loaded. Item 10: its options must score')]);
 });
+
+test.each(['\0', '\ud800'])('%j in the instructions is refused by name', async (character) => {
+  const file = JSON.stringify({ ...licensedFile('mood'), instructions: `Answer${character}` });
+  await expect(read(file)).rejects.toThrow('instructions: must hold no control characters');
+});

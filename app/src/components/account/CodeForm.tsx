@@ -21,7 +21,8 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
     defaultValues: { email, code: '' },
   });
   const verify = useMutation({
-    mutationFn: async (body: { email: string; code: string }) => completeSignIn(await withDeviceProofs((deviceProofs) => api('verifyCode', { body: { ...body, deviceProofs } }))),
+    mutationFn: async (body: { email: string; code: string }) =>
+      completeSignIn(await withDeviceProofs((deviceProofs) => api('verifyCode', { body: { ...body, deviceProofs } }))),
   });
   const resend = useMutation({
     mutationFn: () => requestCode(email),
@@ -31,7 +32,12 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
 
   return (
     <>
-      <StepHeading level={1} centred title={t('signIn.codeTitle')} subtitle={t('signIn.codeSubtitle', { email, minutes: SIGN_IN_CODE_MINUTES })} />
+      <StepHeading
+        level={1}
+        centred
+        title={t('signIn.codeTitle')}
+        subtitle={t('signIn.codeSubtitle', { email, minutes: SIGN_IN_CODE_MINUTES })}
+      />
       <FormField
         control={control}
         name="code"

@@ -89,6 +89,7 @@ export const facility = {
   phone: 'Facility phone',
   phoneHint: 'You can add an extension, such as “ext 23”.',
   emergencyPhone: 'Emergency number',
-  numbersClash: 'Not saved: someone else has just changed this. The phone is now {{phone}}, and the emergency number is {{emergencyPhone}}. Save again to use yours.',
+  numbersClash:
+    'Not saved: someone else has just changed this. The phone is now {{phone}}, and the emergency number is {{emergencyPhone}}. Save again to use yours.',
   saveNumbers: 'Save numbers',
 } as const;

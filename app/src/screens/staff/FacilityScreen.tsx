@@ -13,7 +13,11 @@ import { api } from '../../services/api';
 export function FacilityScreen() {
   const { t } = useTranslation();
   const client = useQueryClient();
-  const { data, error, isPending, refetch } = useQuery({ queryKey: [FACILITY_KEY], queryFn: () => api('getFacility'), ...usePolling() });
+  const { data, error, isPending, refetch } = useQuery({
+    queryKey: [FACILITY_KEY],
+    queryFn: () => api('getFacility'),
+    ...usePolling(),
+  });
   return (
     <Page
       title={data?.facility.name ?? t('tabs.Facility')}

@@ -19,5 +19,7 @@ export async function addPasskey(): Promise<void> {
 export async function signInWithPasskey(): Promise<SignedIn> {
   const { options } = await api('passkeySignInOptions');
   const response = await onDevice(({ get }) => get(options as unknown as Parameters<typeof get>[0]));
-  return withDeviceProofs((deviceProofs) => api('passkeySignIn', { body: { response: { ...response }, deviceProofs } }));
+  return withDeviceProofs((deviceProofs) =>
+    api('passkeySignIn', { body: { response: { ...response }, deviceProofs } }),
+  );
 }
