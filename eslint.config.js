@@ -33,7 +33,7 @@ export default defineConfig(
   },
   {
     files: ['core/src/**'],
-    rules: forbidImports('^(?!\\.|zod$|date-fns)|/(app|server)/', 'core is pure: only zod and date-fns.'),
+    rules: forbidImports('^(?!\\.|zod$|@?date-fns)|/(app|server)/', 'core is pure: only zod and date-fns.'),
   },
   {
     files: ['server/src/**', 'server/demo/**'],
