@@ -8,10 +8,14 @@ export const sessionRowsOf = (page: Page) => page.getByTestId('session-row').fil
 /** Brings on the next poll. The page's clock must be installed. */
 export const poll = (page: Page) => page.clock.fastForward(30_000);
 
-/** Leaves a patient's record open beside the list. */
-export async function watchRecord(desk: Page, server: { url: string }, clinician: Person, patient: Person) {
+/** Opens a task's full chart and sessions over the record. */
+export const openChart = (desk: Page, taskType: string) => desk.getByTestId(`lane-${taskType}`).getByRole('button').click();
+
+/** Leaves a patient's record open, and with a task its sessions. */
+export async function watchRecord(desk: Page, server: { url: string }, clinician: Person, patient: Person, taskType?: string) {
   await desk.clock.install();
   await enter(desk, server, clinician, `/app/patients/${patient.id}`);
-  await expect(text(desk, /^Updated /)).toHaveCount(2);
+  await expect(text(desk, /^Updated /)).toBeVisible();
+  if (taskType) await openChart(desk, taskType);
   return desk;
 }

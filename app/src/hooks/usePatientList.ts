@@ -1,31 +1,27 @@
+import type { PatientFilter, PatientSort } from '@ms-monitoring/core/api/clinic';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../services/api';
 import { inSteadyOrder } from '../utils/steadyOrder';
-import { usePolling } from './usePolling';
+import { deskQuery } from './useDeskPoll';
 
-const FILTERS = {
-  priority: { sort: 'attention' },
-  name: { sort: 'name' },
-  attention: { sort: 'attention', only: 'attention' },
-} as const;
-
-export type ListView = keyof typeof FILTERS;
-export const LIST_VIEWS = Object.keys(FILTERS) as ListView[];
-export const PATIENT_LIST_KEY = 'patients';
+export interface ListView {
+  only?: PatientFilter;
+  sort: PatientSort;
+  query?: string;
+}
 
 /** A poll updates rows where they stand, so that a click never lands on another patient. */
-export function usePatientList(view: ListView, query: string | undefined) {
+export function usePatientList(view: ListView) {
   const list = useInfiniteQuery({
-    queryKey: [PATIENT_LIST_KEY, view, query],
-    queryFn: ({ pageParam }) => api('listPatients', { query: { ...FILTERS[view], query, after: pageParam } }),
+    ...deskQuery('list', view),
+    queryFn: ({ pageParam }) => api('listPatients', { query: { ...view, after: pageParam } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     placeholderData: keepPreviousData,
-    ...usePolling(),
   });
 
-  const asked = `${view} ${query ?? ''}`;
+  const asked = JSON.stringify(view);
   const [shown, setShown] = useState({ asked, ids: [] as string[] });
   const fresh = inSteadyOrder([], list.data?.pages.flatMap((page) => page.patients) ?? []);
   const answers = list.isPlaceholderData ? shown.asked : asked;
@@ -33,10 +29,11 @@ export function usePatientList(view: ListView, query: string | undefined) {
   const ids = rows.map(({ id }) => id);
   if (shown.asked !== answers || ids.join() !== shown.ids.join()) setShown({ asked: answers, ids });
 
-  async function refreshAndSort() {
-    await list.refetch();
-    setShown((current) => ({ ...current, ids: [] }));
-  }
-
-  return { list, rows, outOfOrder: rows.some((row, index) => row !== fresh[index]), refreshAndSort };
+  return {
+    list,
+    rows,
+    overview: list.data?.pages[0],
+    outOfOrder: rows.some((row, index) => row !== fresh[index]),
+    sortAgain: () => setShown((current) => ({ ...current, ids: [] })),
+  };
 }

@@ -1,7 +1,7 @@
 import type { ScheduleEntry } from '@ms-monitoring/core/schedule';
 import { useTranslation } from 'react-i18next';
-import { recordOf } from '../../config/tasks';
-import { IconLine } from '../common/IconLine';
+import { recordOf } from '../../../config/tasks';
+import { IconLine } from '../../common/IconLine';
 
 export function ScheduleLines({ entries }: { entries: readonly ScheduleEntry[] }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { Schedule } from '@ms-monitoring/core/api/account';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../common/ActionButton';
-import { Card } from '../common/Card';
-import { Row } from '../common/Layout';
+import { ActionButton } from '../../common/ActionButton';
+import { Card } from '../../common/Card';
+import { Row } from '../../common/Layout';
 import { ScheduleForm } from './ScheduleForm';
 import { ScheduleLines } from './ScheduleLines';
 

@@ -4,10 +4,10 @@ import { ROUTES } from '@ms-monitoring/core/api/routes';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../services/api';
-import { ActionButton } from '../common/ActionButton';
-import { FormField } from '../common/FormField';
-import { Row } from '../common/Layout';
+import { api } from '../../../services/api';
+import { ActionButton } from '../../common/ActionButton';
+import { FormField } from '../../common/FormField';
+import { Row } from '../../common/Layout';
 
 interface RecordNumberFormProps {
   detail: PatientDetail;

@@ -1,13 +1,13 @@
 import type { PatientDetail } from '@ms-monitoring/core/api/clinic';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../services/api';
-import { shareFile } from '../../services/device/files';
-import { ActionButton } from '../common/ActionButton';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { FailureText } from '../common/FailureText';
-import { Row } from '../common/Layout';
+import { api } from '../../../services/api';
+import { shareFile } from '../../../services/device/files';
+import { ActionButton } from '../../common/ActionButton';
+import { AppText } from '../../common/AppText';
+import { Card } from '../../common/Card';
+import { FailureText } from '../../common/FailureText';
+import { Row } from '../../common/Layout';
 
 const FILES = [
   { format: 'csv', extension: 'csv', mimeType: 'text/csv' },

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatInstant } from '../../../utils/format';
+import { valueText } from '../../../utils/wording';
+import { SeriesLabel } from '../../charts/ChartKey';
+import type { Stop } from '../../charts/stops';
+import { numberText } from '../../charts/wording';
+import { AppText } from '../../common/AppText';
+import { Row } from '../../common/Layout';
+import { seriesName } from '../../findings/names';
+import type { Lane, LaneLayout } from './lanes';
+
+const NOT_TESTED = '–';
+
+interface LaneValuesProps {
+  lane: Lane;
+  layout: LaneLayout;
+  stop?: Stop;
+  isNew: boolean;
+}
+
+/** Tasks are taken on different days, so each value says its own. */
+export function LaneValues({ lane: { taskType, trend }, layout, stop, isNew }: LaneValuesProps) {
+  const { t } = useTranslation();
+  const { measure, series } = trend;
+  const date = stop && formatInstant(stop.at, 'medium', layout.period.timeZone);
+  const figure = series.length > 1 ? numberText : valueText;
+  return (
+    <View style={[styles.values, layout.isWide && { width: layout.valuesWidth }]}>
+      {stop &&
+        series.map(({ id }, index) => {
+          const point = stop.points[index];
+          return (
+            <Row key={id} gap="small">
+              {series.length > 1 && <SeriesLabel index={index} text={seriesName(taskType, id)} />}
+              <AppText variant="strong">{point ? figure(measure, point.value) : NOT_TESTED}</AppText>
+            </Row>
+          );
+        })}
+      <AppText variant="caption" tone={isNew ? 'accent' : 'muted'} style={styles.date}>
+        {isNew ? t('record.isNew', { date }) : (date ?? t('record.noneInPeriod'))}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  values: { maxWidth: '100%', alignItems: 'flex-end', justifyContent: 'center' },
+  date: { textAlign: 'right' },
+});

@@ -1,0 +1,102 @@
+import type { TaskType } from '@ms-monitoring/core/tasks';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SPACE, WIDEST_PAGE } from '../../../constants/metrics';
+import { themedStyles } from '../../../contexts/AppearanceContext';
+import { useDesk } from '../../../contexts/DeskContext';
+import { useAtDesk } from '../../../hooks/useAtDesk';
+import { useCourses } from '../../../hooks/useCourses';
+import type { PatientRecord } from '../../../hooks/usePatientRecord';
+import { useTextScale } from '../../../hooks/useTextScale';
+import { Row } from '../../common/Layout';
+import { Page } from '../../common/Page';
+import { Sheet } from '../../history/Sheet';
+import { TaskHistory } from '../../history/TaskHistory';
+import { usePeriodChoice } from '../../history/usePeriodChoice';
+import { Freshness, type FreshnessProps } from '../Freshness';
+import { nextToReview } from '../review/nextPatient';
+import { ReviewCard } from '../review/ReviewCard';
+import { useReview } from '../review/useReview';
+import { useReviewKeys } from '../review/useReviewKeys';
+import { ChartLanes } from './ChartLanes';
+import { Findings } from './Findings';
+import { PatientStepper } from './PatientStepper';
+import { RecordCards } from './RecordCards';
+import { RecordHeader } from './RecordHeader';
+import { RecordTools } from './RecordTools';
+
+const SIDE_WIDTH = 384;
+
+interface RecordViewProps extends Pick<FreshnessProps, 'query'> {
+  record: PatientRecord;
+  /** To another patient, or with none to the list. */
+  goTo: (patientId?: string) => void;
+}
+
+/** On a desk, what awaits review stands beside the charts. On a phone it comes first. */
+export function RecordView({ record, query, goTo }: RecordViewProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const atDesk = useAtDesk();
+  const sideWidth = SIDE_WIDTH * useTextScale();
+  const { facility, rows, view, refresh } = useDesk();
+  const { detail, sessions, story, cursor } = record;
+  const courses = useCourses(sessions, facility.timezone);
+  const choice = usePeriodChoice(sessions, facility.timezone, 12, story);
+  const [openedTask, openTask] = useState<TaskType>();
+  const opened = courses.find(({ taskType }) => taskType === openedTask);
+
+  const review = useReview(detail, { cursor, reportsCursor: story.reportsCursor });
+  const reviewAndNext = () => review.save(() => goTo(nextToReview(rows, detail.id, view.only)?.id));
+  const { keyArea, mainButton } = useReviewKeys(review.choose, () => record.isWhole && reviewAndNext());
+
+  const freshness = <Freshness query={query} onRefresh={refresh} />;
+  const findings = <Findings {...{ record, courses }} onOpen={openTask} />;
+  const reviewCard = <ReviewCard {...{ record, review, mainButton }} onReviewAndNext={reviewAndNext} />;
+  const awaitsReview = detail.needsAttention || detail.followUpDue;
+
+  return (
+    <View {...keyArea} style={styles.panes}>
+      <Page maxWidth={WIDEST_PAGE} header={<RecordHeader detail={detail} onBack={() => goTo()} />} onRefresh={refresh}>
+        {!atDesk && freshness}
+        {!atDesk && findings}
+        {!atDesk && awaitsReview && reviewCard}
+        <RecordTools {...{ record, courses, choice }} />
+        <ChartLanes {...{ record, courses, choice }} onOpen={openTask} />
+        {!atDesk && !awaitsReview && reviewCard}
+        <RecordCards {...{ record, choice }} />
+      </Page>
+      {atDesk && (
+        <SafeAreaView edges={['top', 'right', 'bottom']} style={[styles.side, { width: sideWidth }]}>
+          <Row style={styles.status}>
+            <PatientStepper id={detail.id} goTo={goTo} />
+            {freshness}
+          </Row>
+          <ScrollView tabIndex={Platform.OS === 'web' ? 0 : undefined} style={styles.findings} contentContainerStyle={styles.cards}>
+            {findings}
+          </ScrollView>
+          {reviewCard}
+        </SafeAreaView>
+      )}
+      {opened && (
+        <Sheet
+          title={t('common.labelled', { label: detail.displayName, value: t(`tasks.${opened.taskType}`) })}
+          maxWidth={1200}
+          onBack={() => openTask(undefined)}
+        >
+          <TaskHistory course={opened} {...{ sessions, choice }} audience="clinician" patientName={detail.displayName} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  side: { gap: SPACE.small, paddingTop: SPACE.small, paddingRight: SPACE.page, paddingBottom: SPACE.page },
+  status: { justifyContent: 'space-between' },
+  findings: { flexBasis: 0, minHeight: '22%' },
+  cards: { gap: SPACE.small },
+}));

@@ -1,0 +1,31 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RecordView } from '../../components/clinic/record/RecordView';
+import { Page } from '../../components/common/Page';
+import { EmptyState, LoadFailure, LoadingCards } from '../../components/common/States';
+import { WIDEST_PAGE } from '../../constants/metrics';
+import { useDesk } from '../../contexts/DeskContext';
+import { usePatientRecord } from '../../hooks/usePatientRecord';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function PatientScreen({ route, navigation }: ScreenProps<'Patient'>) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const query = usePatientRecord(id);
+  const takeNote = useEffectEvent(useDesk().newlyUrgent.takeNote);
+  useEffect(() => takeNote(id), [id]);
+  const goTo = (patientId?: string) => (patientId ? navigation.replace('Patient', { id: patientId }) : navigation.goBack());
+
+  if (query.data) return <RecordView key={id} record={query.data} query={query} goTo={goTo} />;
+  return (
+    <Page title={t('clinic.record.title')} onBack={() => goTo()} maxWidth={WIDEST_PAGE}>
+      {query.data === null ? (
+        <EmptyState icon="lock-closed-outline" title={t('clinic.record.goneTitle')} message={t('clinic.record.gone')} />
+      ) : query.isError ? (
+        <LoadFailure error={query.error} onRetry={query.refetch} />
+      ) : (
+        <LoadingCards count={6} />
+      )}
+    </Page>
+  );
+}
