@@ -77,7 +77,12 @@ test('a poll updates rows where they stand, and sorts only when asked', async ({
   await expect(text(page, 'Newly urgent')).toHaveCount(0);
 });
 
-test('a desk shows at least 14 patients at once, counts that filter, and further pages', async ({ page, server, facility, clinician }) => {
+test('a desk shows at least 14 patients at once, counts that filter, and further pages', async ({
+  page,
+  server,
+  facility,
+  clinician,
+}) => {
   const colleague = await server.addClinician(facility, { name: 'Synthetic Nurse' });
   await addCrowd(server.services, { facility, clinicianIds: [clinician.id, colleague.id] }, 53);
   const { counts } = await clinician.ok('listPatients');
@@ -89,7 +94,12 @@ test('a desk shows at least 14 patients at once, counts that filter, and further
   await press(page, 'Show more');
   await expect(rowsOf(page)).toHaveCount(53);
 
-  const labels = { followUp: 'Follow-up due', silent: 'Silent for 30 days', mine: 'Mine', attention: 'Needs attention' };
+  const labels = {
+    followUp: 'Follow-up due',
+    silent: 'Silent for 30 days',
+    mine: 'Mine',
+    attention: 'Needs attention',
+  };
   for (const [filter, label] of Object.entries(labels)) {
     await page.getByRole('radio', { name: `${counts[filter]} ${label}` }).click();
     await expect(rowsOf(page)).toHaveCount(counts[filter]);
@@ -130,4 +140,3 @@ test('a patient who withdraws leaves the open screen at the next poll', async ({
   await expect(page.getByTestId('patient-row')).toHaveCount(0);
   await expect(page.getByText('Synthetic Patient')).toHaveCount(0);
 });
-

@@ -1,6 +1,6 @@
-import { answerDialog, awayFor, button, enter, openTab, press, text } from './support/browser';
+import { answerDialog, awayFor, button, enter, press, text } from './support/browser';
 import { calibrate } from './support/calibration';
-import { poll, sessionRowsOf, watchRecord } from './support/dashboard';
+import { openChart, poll, sessionRowsOf, watchRecord } from './support/dashboard';
 import { feelSeveralFingers, handOn, reachFirstHand, runOutHand, target, untilTarget } from './support/dexterity';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
@@ -103,7 +103,7 @@ test('check 7: dexterity taken offline goes from pending to synced, and the clin
   // A launch sends whatever it takes to be pending before it asks for the history.
   await page.waitForRequest((request) => request.method() === 'GET' && HISTORY.test(request.url()));
   await poll(desk);
-  await openTab(desk, 'Dexterity');
+  await openChart(desk, 'dexterity');
   await expect(sessionRowsOf(desk)).toHaveText([/^Right hand\s2/]);
 });
 

@@ -60,7 +60,7 @@ test("a patient's walk reaches the open dashboard within 31 s, and survives a ki
     await desk.clock.install();
     await signInAndJoin(desk, server, 'clinician@example.org', invitations[0].code, 'Synthetic Clinician');
     await desk.getByTestId('patient-row').click();
-    await expect(text(desk, /^Updated /)).toHaveCount(2);
+    await expect(desk.getByTestId('charts')).toBeVisible();
     await desk.clock.pauseAt((await desk.evaluate(() => Date.now())) + 2000);
 
     const { samples, trueSteps } = walkToPlay();

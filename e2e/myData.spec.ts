@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { deletionRequests } from '../server/src/db/schema';
 import { answerDialog, enter, openTab, press, text } from './support/browser';
-import { poll, rowsOf, sessionRowsOf, watchRecord } from './support/dashboard';
+import { openChart, poll, sessionRowsOf, watchRecord } from './support/dashboard';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
 import { HISTORY, TASK_SCRIPTS, untilFetched } from './support/network';
@@ -66,7 +66,7 @@ test('check 10: after withdrawing sharing, a result is kept as "not shared" and 
   await expect(sessionRowsOf(page)).toHaveText([/not shared/]);
   await poll(desk);
   await expect(text(desk, 'This record is not available')).toBeVisible();
-  await expect(rowsOf(desk)).toHaveCount(0);
+  await expect(desk.getByTestId('patient-row')).toHaveCount(0);
 
   await openMyData(page);
   await sharingSwitch(page).click();
@@ -78,6 +78,7 @@ test('check 10: after withdrawing sharing, a result is kept as "not shared" and 
   await expect(sharingSwitch(page)).toBeChecked();
   await inspect(page, 'my-data-not-shared');
   await poll(desk);
+  await openChart(desk, 'walk');
   await expect(sessionRowsOf(desk)).toHaveText([/^210 steps/]);
   expect(await sessionsOf(patient)).toMatchObject([{ taskType: 'walk' }]);
 

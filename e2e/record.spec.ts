@@ -15,9 +15,17 @@ test.beforeEach(async ({ page }) => {
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
-test('a record opens on every task under one cursor, and can be numbered, copied and downloaded', async ({ page, server, patient, clinician }) => {
+test('a record opens on every task under one cursor, and can be numbered, copied and downloaded', async ({
+  page,
+  server,
+  patient,
+  clinician,
+}) => {
   const history = await uploadStory(patient, 'relapse', 30);
-  await clinician.ok('markReviewed', { params: { id: patient.id }, body: { cursor: String(history.length), outcome: 'watching' } });
+  await clinician.ok('markReviewed', {
+    params: { id: patient.id },
+    body: { cursor: String(history.length), outcome: 'watching' },
+  });
   await upload(patient, 'moodQ', { score: [14, 6] });
   await patient.ok('uploadReport', { body: syntheticReport({ patientId: patient.id, callBack: '06 39 98 12 34' }) });
   await enter(page, server, clinician, `/app/patients/${patient.id}`);
@@ -65,8 +73,16 @@ test('a record opens on every task under one cursor, and can be numbered, copied
   expect(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toContain(patient.id);
 });
 
-test('two keys clear a patient and open the next, a note outlasts a look elsewhere, and a review can be undone', async ({ page, server, facility, clinician }) => {
-  const [ada, bea] = [await server.addPatient(facility, { name: 'Ada A' }), await server.addPatient(facility, { name: 'Bea B' })];
+test('two keys clear a patient and open the next, a note outlasts a look elsewhere, and a review can be undone', async ({
+  page,
+  server,
+  facility,
+  clinician,
+}) => {
+  const [ada, bea] = [
+    await server.addPatient(facility, { name: 'Ada A' }),
+    await server.addPatient(facility, { name: 'Bea B' }),
+  ];
   for (const patient of [ada, bea]) await upload(patient, 'moodQ', { score: [14, 6] });
   const detailOf = ({ id }) => clinician.ok('getPatient', { params: { id } });
   await enter(page, server, clinician);
@@ -105,7 +121,13 @@ test('two keys clear a patient and open the next, a note outlasts a look elsewhe
   await expect(rowsOf(page)).toHaveText([/may need support/, /Reported: Numbness.*Look again/]);
 });
 
-test("a request for a test and a review show on the patient's Home, without the outcome", async ({ page, anotherPage, server, patient, clinician }) => {
+test("a request for a test and a review show on the patient's Home, without the outcome", async ({
+  page,
+  anotherPage,
+  server,
+  patient,
+  clinician,
+}) => {
   await enter(page, server, clinician, `/app/patients/${patient.id}`);
   await press(page, 'Assign');
   await page.getByRole('radio', { name: 'Synthetic clinician' }).click();

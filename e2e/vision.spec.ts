@@ -1,5 +1,5 @@
-import { answerDialog, button, enter, openTab, press, text } from './support/browser';
-import { poll, sessionRowsOf, watchRecord } from './support/dashboard';
+import { answerDialog, button, enter, press, text } from './support/browser';
+import { openChart, poll, sessionRowsOf, watchRecord } from './support/dashboard';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
 import { HISTORY, untilFetched } from './support/network';
@@ -94,7 +94,7 @@ test('a first vision test goes from Home to the dashboard, and a skipped eye is 
     { eye: 'right', contrast: 0.0125, correctLetters: 0 },
   ]);
   await poll(desk);
-  await openTab(desk, 'Vision');
+  await openChart(desk, 'vision');
   await expect(sessionRowsOf(desk)).toHaveText([/^Right eye\s15/]);
 });
 

@@ -9,10 +9,17 @@ export const sessionRowsOf = (page: Page) => page.getByTestId('session-row').fil
 export const poll = (page: Page) => page.clock.fastForward(30_000);
 
 /** Opens a task's full chart and sessions over the record. */
-export const openChart = (desk: Page, taskType: string) => desk.getByTestId(`lane-${taskType}`).getByRole('button').click();
+export const openChart = (desk: Page, taskType: string) =>
+  desk.getByTestId(`lane-${taskType}`).getByRole('button').click();
 
 /** Leaves a patient's record open, and with a task its sessions. */
-export async function watchRecord(desk: Page, server: { url: string }, clinician: Person, patient: Person, taskType?: string) {
+export async function watchRecord(
+  desk: Page,
+  server: { url: string },
+  clinician: Person,
+  patient: Person,
+  taskType?: string,
+) {
   await desk.clock.install();
   await enter(desk, server, clinician, `/app/patients/${patient.id}`);
   await expect(text(desk, /^Updated /)).toBeVisible();

@@ -30,7 +30,10 @@ test('only a patient who becomes urgent while the dashboard is open is announced
 
 test('a typed note is shown only to its author, for its patient', () => {
   reviewDrafts.set('author', 'patient', { note: 'Rang' });
-  expect([reviewDrafts.get('colleague', 'patient'), reviewDrafts.get('author', 'another')]).toEqual([NO_DRAFT, NO_DRAFT]);
+  expect([reviewDrafts.get('colleague', 'patient'), reviewDrafts.get('author', 'another')]).toEqual([
+    NO_DRAFT,
+    NO_DRAFT,
+  ]);
   expect(reviewDrafts.get('author', 'patient').note).toBe('Rang');
   reviewDrafts.set('colleague', 'another', { note: 'Mine' });
   expect(reviewDrafts.get('colleague', 'patient')).toEqual(NO_DRAFT);

@@ -35,7 +35,8 @@ function useDeskState(owner: DeskOwner) {
     ...{ ...owner, ...patients, view, setSort, searchField, justReviewed, setJustReviewed, colleagues },
     refresh: useDeskPoll(),
     newlyUrgent: useNewlyUrgent(patients.overview?.newestUrgent),
-    nameOf: (clinicianId: string | null) => colleagues.data?.clinicians.find(({ id }) => id === clinicianId)?.displayName,
+    nameOf: (clinicianId: string | null) =>
+      colleagues.data?.clinicians.find(({ id }) => id === clinicianId)?.displayName,
     showOnly(chosen?: PatientFilter) {
       searchField.onChangeText('');
       setFilter(chosen);

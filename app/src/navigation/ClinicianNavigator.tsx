@@ -2,7 +2,7 @@ import { useAuth } from '../contexts/AuthContext';
 import { DeskProvider } from '../contexts/DeskContext';
 import { PatientScreen } from '../screens/staff/PatientScreen';
 import { PatientsScreen } from '../screens/staff/PatientsScreen';
-import { RoleStack, RoleTabs, Stack, Tab } from './navigators';
+import { LoadingPage, RoleStack, RoleTabs, Stack, Tab } from './navigators';
 
 function ClinicianTabs() {
   return (
@@ -14,7 +14,7 @@ function ClinicianTabs() {
 
 export function ClinicianNavigator() {
   const { account } = useAuth();
-  if (!account?.facility) return null;
+  if (!account?.facility) return <LoadingPage />;
   return (
     <DeskProvider clinicianId={account.user.id} facility={account.facility}>
       <RoleStack>

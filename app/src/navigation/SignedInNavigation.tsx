@@ -8,20 +8,25 @@ import { useAppearance } from '../contexts/AppearanceContext';
 import { script } from '../utils/script';
 import { linking } from './linking';
 import { LoadingPage } from './navigators';
-import { StaffNavigator } from './StaffNavigator';
 
-const patientScript = script('patient', () => import('./PatientNavigator'));
+const NAVIGATORS = {
+  patient: script('patient', async () => ({ Navigator: (await import('./PatientNavigator')).PatientNavigator })),
+  clinician: script('clinician', async () => ({
+    Navigator: (await import('./ClinicianNavigator')).ClinicianNavigator,
+  })),
+  admin: script('admin', async () => ({ Navigator: (await import('./AdminNavigator')).AdminNavigator })),
+};
 
 export function SignedInNavigation({ role }: { role: Role }) {
   const { t } = useTranslation();
   const { colors, scheme } = useAppearance();
   const theme = { ...DarkTheme, dark: scheme === 'dark', colors: { ...DarkTheme.colors, background: colors.page } };
-  const patient = useQuery({ ...patientScript, enabled: role === 'patient' });
-  if (patient.isLoading) return <LoadingPage />;
-  if (patient.isError) {
+  const screens = useQuery(NAVIGATORS[role]);
+  if (screens.isPending) return <LoadingPage />;
+  if (screens.isError) {
     return (
       <Page>
-        <LoadFailure error={patient.error} onRetry={patient.refetch} />
+        <LoadFailure error={screens.error} onRetry={screens.refetch} />
       </Page>
     );
   }
@@ -29,7 +34,7 @@ export function SignedInNavigation({ role }: { role: Role }) {
   return (
     // The browser keeps titles in its history, so they never name a patient or a test.
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
-      {role === 'patient' ? patient.data && <patient.data.PatientNavigator /> : <StaffNavigator role={role} />}
+      <screens.data.Navigator />
     </NavigationContainer>
   );
 }

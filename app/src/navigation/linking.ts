@@ -14,7 +14,7 @@ export const linking: LinkingOptions<StackParams> = {
           Home: 'home',
           History: 'history',
 
-          Patients: 'patients/:id?',
+          Patients: 'patients',
           Facility: 'facility',
 
           Profile: 'profile',
@@ -27,6 +27,8 @@ export const linking: LinkingOptions<StackParams> = {
       Report: 'report',
       Question: 'question',
       OwnReports: 'my-reports',
+
+      Patient: 'patients/:id',
 
       MyData: 'my-data',
       Consent: 'consent',

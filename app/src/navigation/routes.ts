@@ -7,7 +7,7 @@ export type TabParams = {
   Home: undefined;
   History: undefined;
 
-  Patients: { id?: string } | undefined;
+  Patients: undefined;
   Facility: undefined;
 
   Profile: undefined;
@@ -22,6 +22,8 @@ export type StackParams = {
   Report: undefined;
   Question: undefined;
   OwnReports: undefined;
+
+  Patient: { id: string };
 
   MyData: undefined;
   Consent: undefined;

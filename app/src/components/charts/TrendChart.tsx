@@ -2,9 +2,10 @@ import type { SeriesId } from '@ms-monitoring/core/measures';
 import type { Period } from '@ms-monitoring/core/trends/period';
 import type { MeasureCourse } from '@ms-monitoring/core/trends/course';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useTextScale } from '../../hooks/useTextScale';
+import { pointing, stepping } from './cursorInput';
 import { drawChart, type ChartDrawing, type TimeScale } from './drawChart';
 import { DrawingView } from './DrawingView';
 import { markStyles, seriesStyle, upright, type Drawing } from './shapes';
@@ -13,15 +14,6 @@ import { useWidth } from './useWidth';
 
 const LABEL_SIZE = 13;
 const WIDE = 520;
-const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
-const KEY_STEPS: Record<string, number> = {
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  Home: -Infinity,
-  End: Infinity,
-};
 
 interface TrendChartProps {
   trend: MeasureCourse;
@@ -67,42 +59,19 @@ export function TrendChart(props: TrendChartProps) {
   );
   const stop = stops[selected];
 
-  function pointAt(x: number) {
+  function pointAt(x?: number) {
+    if (x === undefined) return;
     const distances = stops.map(({ at }) => Math.abs(drawing.plot.x(at) - x));
     onSelect(distances.lastIndexOf(Math.min(...distances)));
   }
-  const touch = ({ nativeEvent }: GestureResponderEvent) => pointAt(nativeEvent.locationX);
-  const keyboard = {
-    onKeyDown(event: { key: string; preventDefault: () => void }) {
-      const step = KEY_STEPS[event.key];
-      if (step) onSelect(selected + step);
-      else if (event.key === 'Enter') onOpen();
-      else return;
-      event.preventDefault();
-    },
-  };
 
   return (
     <>
       <View
         {...measured}
-        {...keyboard}
-        accessible
-        role="slider"
-        tabIndex={0}
+        {...stepping({ index: selected, count: stops.length, text: selectedText }, onSelect, onOpen)}
+        {...pointing(pointAt)}
         aria-label={description}
-        aria-valuemin={1}
-        aria-valuemax={stops.length}
-        aria-valuenow={selected + 1}
-        aria-valuetext={selectedText}
-        accessibilityActions={ADJUSTMENTS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onSelect(selected + (nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={touch}
-        onResponderMove={touch}
-        onPointerMove={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && pointAt(nativeEvent.offsetX)}
         style={[styles.chart, { height }]}
       >
         <DrawingView drawing={drawing} />

@@ -43,7 +43,12 @@ export function DeskNews() {
           <AppText variant="badge" numberOfLines={2}>
             {t('review.saved', { initials: justReviewed.patient.initials, reference: justReviewed.patient.reference })}
           </AppText>
-          <ActionButton kind="quiet" label={t('review.undo')} busy={undo.isPending} onPress={() => undo.mutate(justReviewed)} />
+          <ActionButton
+            kind="quiet"
+            label={t('review.undo')}
+            busy={undo.isPending}
+            onPress={() => undo.mutate(justReviewed)}
+          />
         </Row>
       )}
     </View>

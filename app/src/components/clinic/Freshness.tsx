@@ -30,11 +30,7 @@ export function Freshness({ query: { dataUpdatedAt, isError }, outOfOrder, updat
   return (
     <Row gap="small" style={styles.line}>
       {stale && <Icon name="warning" tone="bad" size={20} />}
-      <AppText
-        role={stale ? 'alert' : undefined}
-        variant={stale ? 'badge' : 'caption'}
-        tone={stale ? 'bad' : 'muted'}
-      >
+      <AppText role={stale ? 'alert' : undefined} variant={stale ? 'badge' : 'caption'} tone={stale ? 'bad' : 'muted'}>
         {dataUpdatedAt > 0 && (stale ? t('clinic.stale', { time }) : current)}
       </AppText>
       {outOfOrder && !stale ? (

@@ -28,11 +28,20 @@ export function MarkLine({ line, facts = [], numberOfLines }: MarkLineProps) {
     <Row gap="small" style={styles.line}>
       <Icon name={icon} tone={tone} size={18} />
       <View style={styles.words}>
-      <AppText variant="caption" tone={urgent ? 'text' : tone} numberOfLines={numberOfLines} style={urgent && styles.urgent}>
-        {line.text}
-      </AppText>
-{facts.length > 0 && <AppText variant="caption" tone="muted">{facts.join(' ')}</AppText>}
-</View>
+        <AppText
+          variant="caption"
+          tone={urgent ? 'text' : tone}
+          numberOfLines={numberOfLines}
+          style={urgent && styles.urgent}
+        >
+          {line.text}
+        </AppText>
+        {facts.length > 0 && (
+          <AppText variant="caption" tone="muted">
+            {facts.join(' ')}
+          </AppText>
+        )}
+      </View>
     </Row>
   );
 }

@@ -17,5 +17,11 @@ export function ToolButton({ icon, label, onPress }: { icon: IconName; label: st
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: SPACE.tight, paddingHorizontal: SPACE.small },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: SPACE.tight,
+    paddingHorizontal: SPACE.small,
+  },
 });

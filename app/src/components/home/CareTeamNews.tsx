@@ -22,7 +22,10 @@ export function RequestedTests() {
         key={taskType}
         icon={recordOf(taskType).icon}
         title={t('careTeam.requestTitle', { task: t(`tasks.${taskType}`) })}
-        message={t('careTeam.request', { name: requestedBy, date: formatInstant(requestedAt, 'medium', scheduleFacts.timeZone) })}
+        message={t('careTeam.request', {
+          name: requestedBy,
+          date: formatInstant(requestedAt, 'medium', scheduleFacts.timeZone),
+        })}
       >
         <ActionButton label={t('careTeam.takeIt')} onPress={() => navigation.navigate('Task', { taskType })} />
       </Notice>

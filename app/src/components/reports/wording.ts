@@ -4,7 +4,7 @@ import { formatDay } from '../../utils/format';
 
 type Change = ReportOf<'change'>;
 
-export const symptomsText = ({ symptoms }: Change): string =>
+export const symptomsText = ({ symptoms }: Pick<Change, 'symptoms'>): string =>
   symptoms
     .map(({ symptom, side }) => {
       const name = t(`symptoms.names.${symptom}`);

@@ -98,7 +98,8 @@ export const review = {
   more: 'Add a note or a date',
   note: 'Note (optional)',
   noteHint: 'The patient can read the note and the outcome in their data export.',
-  noNotes: 'No note can be kept yet: this patient has not accepted the consent text that covers notes. Their app offers it.',
+  noNotes:
+    'No note can be kept yet: this patient has not accepted the consent text that covers notes. Their app offers it.',
   lookAgain: 'Look again on (optional)',
   lookAgainOn: 'Look again on {{date}}.',
   save: 'Review',

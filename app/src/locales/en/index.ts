@@ -5,6 +5,7 @@ export * from './calibration';
 export * from './common';
 export * from './dates';
 export * from './consent';
+export * from './desk';
 export * from './dexterity';
 export * from './errors';
 export * from './events';

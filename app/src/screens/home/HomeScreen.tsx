@@ -7,6 +7,7 @@ import { AppText } from '../../components/common/AppText';
 import { Column } from '../../components/common/Layout';
 import { Page } from '../../components/common/Page';
 import { Agenda } from '../../components/home/Agenda';
+import { LastReview, RequestedTests } from '../../components/home/CareTeamNews';
 import { CheckAgainCard } from '../../components/home/CheckAgainCard';
 import { AnyTest } from '../../components/home/AnyTest';
 import { HomeNotices } from '../../components/home/HomeNotices';
@@ -45,6 +46,7 @@ export function HomeScreen() {
       </Column>
       <ReportEntry />
       <HomeNotices />
+      <RequestedTests />
       {consent.monitoring && <CheckAgainCard now={now} />}
       {consent.monitoring ? (
         <OnceHistoryIsKnown meanwhile={<AnyTest />}>
@@ -54,6 +56,7 @@ export function HomeScreen() {
         <MonitoringOff />
       )}
       <VisitLinks />
+      <LastReview now={now} />
     </Page>
   );
 }

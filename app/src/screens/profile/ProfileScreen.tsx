@@ -7,6 +7,7 @@ import { Column } from '../../components/common/Layout';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
 import { PickOne } from '../../components/common/Pills';
+import { DailyMailChoice } from '../../components/profile/DailyMailChoice';
 import { ScoresSetting } from '../../components/profile/ScoresSetting';
 import { SignOutRow } from '../../components/profile/SignOutRow';
 import { PROFILE_MENU } from '../../config/profileMenu';
@@ -59,6 +60,7 @@ export function ProfileScreen() {
               />
             ))}
           {role === 'patient' && group === 'you' && <ScoresSetting />}
+          {role === 'clinician' && group === 'you' && <DailyMailChoice />}
         </Column>
       ))}
       <Column gap="small" style={styles.group}>

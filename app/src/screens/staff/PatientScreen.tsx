@@ -14,7 +14,8 @@ export function PatientScreen({ route, navigation }: ScreenProps<'Patient'>) {
   const query = usePatientRecord(id);
   const takeNote = useEffectEvent(useDesk().newlyUrgent.takeNote);
   useEffect(() => takeNote(id), [id]);
-  const goTo = (patientId?: string) => (patientId ? navigation.replace('Patient', { id: patientId }) : navigation.goBack());
+  const goTo = (patientId?: string) =>
+    patientId ? navigation.replace('Patient', { id: patientId }) : navigation.goBack();
 
   if (query.data) return <RecordView key={id} record={query.data} query={query} goTo={goTo} />;
   return (

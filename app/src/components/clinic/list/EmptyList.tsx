@@ -9,8 +9,10 @@ export function EmptyList() {
   if (!overview || list.isPlaceholderData) {
     return list.isError ? <LoadFailure error={list.error} onRetry={refresh} /> : <LoadingCards />;
   }
-  if (view.query) return <EmptyState icon="search-outline" title={t('clinic.noMatchTitle')} message={t('clinic.noMatch')} />;
-  if (!view.only) return <EmptyState icon="people-outline" title={t('clinic.emptyTitle')} message={t('clinic.empty')} />;
+  if (view.query)
+    return <EmptyState icon="search-outline" title={t('clinic.noMatchTitle')} message={t('clinic.noMatch')} />;
+  if (!view.only)
+    return <EmptyState icon="people-outline" title={t('clinic.emptyTitle')} message={t('clinic.empty')} />;
   if (overview.updating > 0) return <EmptyState icon="sync" title={t('desk.updating', { count: overview.updating })} />;
   return (
     <EmptyState

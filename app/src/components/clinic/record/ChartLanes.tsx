@@ -18,14 +18,26 @@ import type { RecordParts } from './recordParts';
 import { useLaneLayout } from './useLaneLayout';
 
 /** Every task on one time axis, under one cursor, with the timeline below. */
-export function ChartLanes({ record, courses, choice, onOpen }: RecordParts & { onOpen: (taskType: TaskType) => void }) {
+export function ChartLanes({
+  record,
+  courses,
+  choice,
+  onOpen,
+}: RecordParts & { onOpen: (taskType: TaskType) => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { sessions, detail } = record;
   const { period, entries, centre, centreOn } = choice;
   const lanes = useMemo(() => lanesOf(courses, period), [courses, period]);
   const stops = useMemo(() => cursorStops(lanes), [lanes]);
-  const key = useMemo(() => keyEntriesOf(lanes.flatMap(({ trend }) => trend.series), period), [lanes, period]);
+  const key = useMemo(
+    () =>
+      keyEntriesOf(
+        lanes.flatMap(({ trend }) => trend.series),
+        period,
+      ),
+    [lanes, period],
+  );
   const [layout, measured] = useLaneLayout(period, lanes.length);
   const { x, width, isWide, nameWidth } = layout;
   const [pointedAt, setCursorAt] = useState<number>();
@@ -44,7 +56,9 @@ export function ChartLanes({ record, courses, choice, onOpen }: RecordParts & { 
           <LaneRow
             key={lane.taskType}
             {...{ lane, layout, cursorAt, reviewedAt }}
-            newResults={unreviewed.filter(({ taskType, status }) => taskType === lane.taskType && status === 'completed')}
+            newResults={unreviewed.filter(
+              ({ taskType, status }) => taskType === lane.taskType && status === 'completed',
+            )}
             lineAt={centre?.at}
             onPoint={point}
             onOpen={() => onOpen(lane.taskType)}

@@ -63,9 +63,9 @@ export function Findings({ record, courses, onOpen }: FindingsProps) {
               : t('review.none')}
           </AppText>
         </Row>
-        {Boolean(last?.note) && (
+        {last && last.note !== '' && (
           <AppText variant="caption" tone="muted" numberOfLines={3}>
-            {t('record.copy.note', { note: last?.note })}
+            {t('record.copy.note', { note: last.note })}
           </AppText>
         )}
       </Card>

@@ -14,8 +14,22 @@ import type { LaneLayout } from './lanes';
 
 export const Months = memo(function Months({ layout: { period, x, width, insets, fontSize } }: { layout: LaneLayout }) {
   const { colors } = useAppearance();
-  const label: Frame['label'] = (text, at, y, textAnchor) => ({ text, x: at, y, textAnchor, fontSize, fill: colors.muted });
-  const { labels } = drawTimeAxis(period, x, { left: insets.left, right: width - insets.right, top: 0, bottom: 0, fontSize, label });
+  const label: Frame['label'] = (text, at, y, textAnchor) => ({
+    text,
+    x: at,
+    y,
+    textAnchor,
+    fontSize,
+    fill: colors.muted,
+  });
+  const { labels } = drawTimeAxis(period, x, {
+    left: insets.left,
+    right: width - insets.right,
+    top: 0,
+    bottom: 0,
+    fontSize,
+    label,
+  });
   return <DrawingView drawing={{ width, height: 2 * fontSize, paths: [], labels }} />;
 });
 
@@ -35,7 +49,9 @@ export function LaneAxis({ layout, stops, cursorAt, reviewedAt, onMove, onPoint 
   const { isWide, nameWidth, period } = layout;
   const index = cursorAt === undefined ? stops.length - 1 : stops.indexOf(cursorAt);
   const shown = cursorAt === undefined ? t('record.latest') : formatInstant(cursorAt, 'medium', period.timeZone);
-  const slider = stepping({ index, count: stops.length, text: shown }, (to) => onMove(stops[clamp(to, 0, stops.length - 1)]));
+  const slider = stepping({ index, count: stops.length, text: shown }, (to) =>
+    onMove(stops[clamp(to, 0, stops.length - 1)]),
+  );
 
   return (
     <Row wrap={!isWide} style={styles.axis}>
@@ -49,7 +65,10 @@ export function LaneAxis({ layout, stops, cursorAt, reviewedAt, onMove, onPoint 
           </>
         )}
       </Row>
-      <View {...(stops.length > 0 && { ...slider, ...pointing(onPoint), 'aria-label': t('record.cursor') })} style={styles.months}>
+      <View
+        {...(stops.length > 0 && { ...slider, ...pointing(onPoint), 'aria-label': t('record.cursor') })}
+        style={styles.months}
+      >
         <Months layout={layout} />
       </View>
       {isWide && (

@@ -58,7 +58,9 @@ export function LaneRow(props: LaneRowProps) {
   const { lane, layout, newResults, cursorAt, reviewedAt, lineAt, onPoint, onOpen } = props;
   const { period, isWide, x, width, height, fontSize, insets } = layout;
   const stop = stopAt(lane, cursorAt);
-  const values = <LaneValues {...{ lane, layout, stop }} isNew={newResults.some(({ id }) => id === stop?.session.id)} />;
+  const values = (
+    <LaneValues {...{ lane, layout, stop }} isNew={newResults.some(({ id }) => id === stop?.session.id)} />
+  );
 
   return (
     <View testID={`lane-${lane.taskType}`} style={[styles.lane, !isWide && styles.stacked]}>
@@ -74,7 +76,9 @@ export function LaneRow(props: LaneRowProps) {
           <View style={[styles.through, styles.unreviewed, { left: x(reviewedAt), right: insets.right }]} />
         )}
         <SmallChart trend={lane.trend} lane={insets} {...{ period, height, fontSize, lineAt }} />
-        {cursorAt !== undefined && <View testID="cursor" style={[styles.through, styles.cursor, { left: x(cursorAt) }]} />}
+        {cursorAt !== undefined && (
+          <View testID="cursor" style={[styles.through, styles.cursor, { left: x(cursorAt) }]} />
+        )}
       </View>
       {isWide ? values : <Months layout={layout} />}
     </View>

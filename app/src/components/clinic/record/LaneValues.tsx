@@ -38,7 +38,7 @@ export function LaneValues({ lane: { taskType, trend }, layout, stop, isNew }: L
           );
         })}
       <AppText variant="caption" tone={isNew ? 'accent' : 'muted'} style={styles.date}>
-        {isNew ? t('record.isNew', { date }) : (date ?? t('record.noneInPeriod'))}
+        {date && isNew ? t('record.isNew', { date }) : (date ?? t('record.noneInPeriod'))}
       </AppText>
     </View>
   );

@@ -11,7 +11,12 @@ export function PatientStepper({ id, goTo }: { id: string; goTo: (patientId?: st
   const [previous, next] = [rows[index - 1], rows[index + 1]];
   return (
     <Row gap="hair">
-      <IconButton icon="chevron-up" label={t('record.previous')} disabled={!previous} onPress={() => goTo(previous?.id)} />
+      <IconButton
+        icon="chevron-up"
+        label={t('record.previous')}
+        disabled={!previous}
+        onPress={() => goTo(previous?.id)}
+      />
       <IconButton icon="chevron-down" label={t('record.next')} disabled={!next} onPress={() => goTo(next?.id)} />
     </Row>
   );

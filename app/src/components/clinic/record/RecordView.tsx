@@ -74,7 +74,11 @@ export function RecordView({ record, query, goTo }: RecordViewProps) {
             <PatientStepper id={detail.id} goTo={goTo} />
             {freshness}
           </Row>
-          <ScrollView tabIndex={Platform.OS === 'web' ? 0 : undefined} style={styles.findings} contentContainerStyle={styles.cards}>
+          <ScrollView
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            style={styles.findings}
+            contentContainerStyle={styles.cards}
+          >
             {findings}
           </ScrollView>
           {reviewCard}
@@ -86,7 +90,12 @@ export function RecordView({ record, query, goTo }: RecordViewProps) {
           maxWidth={1200}
           onBack={() => openTask(undefined)}
         >
-          <TaskHistory course={opened} {...{ sessions, choice }} audience="clinician" patientName={detail.displayName} />
+          <TaskHistory
+            course={opened}
+            {...{ sessions, choice }}
+            audience="clinician"
+            patientName={detail.displayName}
+          />
         </Sheet>
       )}
     </View>

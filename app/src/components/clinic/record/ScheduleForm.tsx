@@ -90,7 +90,11 @@ export function ScheduleForm({ schedule, reload, onClose }: ScheduleFormProps) {
                 control={control}
                 name={`entries.${index}.paused`}
                 render={({ field }) => (
-                  <ToggleRow label={t('clinic.schedule.pause', { task })} value={field.value} onChange={field.onChange} />
+                  <ToggleRow
+                    label={t('clinic.schedule.pause', { task })}
+                    value={field.value}
+                    onChange={field.onChange}
+                  />
                 )}
               />
             </View>
@@ -117,6 +121,12 @@ export function ScheduleForm({ schedule, reload, onClose }: ScheduleFormProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  task: { alignItems: 'flex-end', rowGap: 0, paddingBottom: SPACE.small, borderBottomWidth: 1, borderColor: colors.track },
+  task: {
+    alignItems: 'flex-end',
+    rowGap: 0,
+    paddingBottom: SPACE.small,
+    borderBottomWidth: 1,
+    borderColor: colors.track,
+  },
   pause: { paddingBottom: SPACE.tight },
 }));

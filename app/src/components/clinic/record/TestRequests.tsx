@@ -58,19 +58,26 @@ export function OpenRequests({ record: { detail, sessions } }: { record: Patient
   });
   return (
     <>
-      {openRequests(detail.testRequests, sessions, detail.schedule.entries).map(({ taskType, requestedAt, requestedBy }) => {
-        const task = t(`tasks.${taskType}`);
-        const date = formatInstant(requestedAt, 'short', facility.timezone);
-        return (
-          <Row key={taskType} gap="small">
-            <Icon name="hourglass-outline" size={18} />
-            <AppText variant="caption" style={{ flex: 1 }}>
-              {t('record.ask.waiting', { task, name: requestedBy, date })}
-            </AppText>
-            <IconButton icon="close" tone="muted" label={t('record.ask.cancel', { task })} onPress={() => cancel.mutate(taskType)} />
-          </Row>
-        );
-      })}
+      {openRequests(detail.testRequests, sessions, detail.schedule.entries).map(
+        ({ taskType, requestedAt, requestedBy }) => {
+          const task = t(`tasks.${taskType}`);
+          const date = formatInstant(requestedAt, 'short', facility.timezone);
+          return (
+            <Row key={taskType} gap="small">
+              <Icon name="hourglass-outline" size={18} />
+              <AppText variant="caption" style={{ flex: 1 }}>
+                {t('record.ask.waiting', { task, name: requestedBy, date })}
+              </AppText>
+              <IconButton
+                icon="close"
+                tone="muted"
+                label={t('record.ask.cancel', { task })}
+                onPress={() => cancel.mutate(taskType)}
+              />
+            </Row>
+          );
+        },
+      )}
       <FailureText error={cancel.error} />
     </>
   );

@@ -35,7 +35,13 @@ export const lanesOf = (courses: readonly TaskCourse[], period: Period): Lane[] 
     const { trend, tellings } = headlineOf(course, period.timeZone);
     if (!trend) return [];
     const stops = stopsOf(trend, period);
-    return { taskType: course.taskType, trend, tellings, stops, caveats: validationNotes(stops.map(({ session }) => session)) };
+    return {
+      taskType: course.taskType,
+      trend,
+      tellings,
+      stops,
+      caveats: validationNotes(stops.map(({ session }) => session)),
+    };
   });
 
 /** The result nearest to the cursor, or without one the latest. */

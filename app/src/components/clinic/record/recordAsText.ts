@@ -12,6 +12,7 @@ import { subjectName } from '../../findings/names';
 import { sentence } from '../../findings/phrases';
 import { tellTask } from '../../findings/wording';
 import { circumstancesText, symptomsText } from '../../reports/wording';
+import { identifiersOf } from './identifiers';
 
 /** A report is told while it awaits review, and for this long in any case. */
 const REPORT_TOLD_FOR_MS = 30 * DAY_MS;
@@ -22,7 +23,11 @@ function taskSentences(course: TaskCourse, timeZone: string): string[] {
     if (!finding) return [];
     const { value, at } = finding.latest;
     const subject = subjectName(lead.measure, id);
-    return t('record.copy.result', { subject, value: valueText(lead.measure, value), date: formatInstant(at, 'medium', timeZone) });
+    return t('record.copy.result', {
+      subject,
+      value: valueText(lead.measure, value),
+      date: formatInstant(at, 'medium', timeZone),
+    });
   });
   if (!lead || !results?.length) return [t('record.copy.noResult', { task: t(`tasks.${course.taskType}`) })];
   const told = tellTask(course, timeZone).flatMap(({ title, facts, isConcern, caveat }) => [
@@ -53,7 +58,10 @@ export function recordAsText(
 ): string {
   const dateOf = (instant: number | Date) => formatInstant(instant, 'medium', timeZone);
   const reports = standing('change', story.reports)
-    .filter((report) => detail.reports.some(({ id }) => id === report.id) || now.getTime() - toldAt(report) < REPORT_TOLD_FOR_MS)
+    .filter(
+      (report) =>
+        detail.reports.some(({ id }) => id === report.id) || now.getTime() - toldAt(report) < REPORT_TOLD_FOR_MS,
+    )
     .flatMap((report) => [
       t('record.copy.report', { date: dateOf(toldAt(report)), symptoms: symptomsText(report) }),
       circumstancesText(report),

@@ -50,8 +50,19 @@ export function ReviewCard({ record: { detail, isWhole }, review, mainButton, on
       </ScrollView>
       <FailureText error={review.failure} />
       <Row gap="small" wrap>
-        <ActionButton ref={mainButton} label={t('review.saveAndNext')} busy={review.isSaving} onPress={onReviewAndNext} style={styles.button} />
-        <ActionButton kind="secondary" label={t('review.save')} onPress={() => review.save(() => setUnfolded(false))} style={styles.button} />
+        <ActionButton
+          ref={mainButton}
+          label={t('review.saveAndNext')}
+          busy={review.isSaving}
+          onPress={onReviewAndNext}
+          style={styles.button}
+        />
+        <ActionButton
+          kind="secondary"
+          label={t('review.save')}
+          onPress={() => review.save(() => setUnfolded(false))}
+          style={styles.button}
+        />
       </Row>
     </Card>
   );

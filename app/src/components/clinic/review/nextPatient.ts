@@ -8,5 +8,7 @@ export function nextToReview(rows: readonly PatientRow[], currentId: string, onl
   const index = rows.findIndex(({ id }) => id === currentId);
   const later = rows.slice(index + 1);
   if (only === 'overdue' || only === 'silent') return later[0];
-  return [...later, ...rows].find(({ id, needsAttention, followUpDue }) => id !== currentId && (needsAttention || followUpDue));
+  return [...later, ...rows].find(
+    ({ id, needsAttention, followUpDue }) => id !== currentId && (needsAttention || followUpDue),
+  );
 }

@@ -1,5 +1,10 @@
 import type { PatientDetail } from '@ms-monitoring/core/api/clinic';
-import { MAX_LOOK_AGAIN_DAYS, reviewNoteField, type NewReview, type ReviewOutcome } from '@ms-monitoring/core/api/reviews';
+import {
+  MAX_LOOK_AGAIN_DAYS,
+  reviewNoteField,
+  type NewReview,
+  type ReviewOutcome,
+} from '@ms-monitoring/core/api/reviews';
 import { addDays, dayIn } from '@ms-monitoring/core/calendar';
 import { optionalDayField } from '@ms-monitoring/core/typedDay';
 import { useMutation } from '@tanstack/react-query';
