@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DOMINANT_HAND } from '../../config/profileSettings';
 import { useSetting } from '../../hooks/useSetting';
 import { useCalibrationSteps } from '../calibration/CalibrationStep';
+import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconLine } from '../common/IconLine';
 import { Notice } from '../common/Notice';
@@ -23,6 +24,7 @@ export function useIntroSteps(hasMultiTouch: boolean): IntroStep[] {
     subtitle: t('dexterity.howSubtitle'),
     ready: hasMultiTouch,
     firstTimeOnly: true,
+    recap: <AppText tone="muted">{t('dexterity.howSubtitle')}</AppText>,
     content: (
       <>
         {!hasMultiTouch && (

@@ -38,7 +38,7 @@ export function AttemptPage({ session, advice, onRetry, onDone }: AttemptPagePro
       }
     >
       <EmptyState icon={unable ? 'heart-outline' : 'refresh-outline'} title={unable ? t('result.unableTitle') : title}>
-        {session.reason && (
+        {session.reason && session.reason !== 'stopped' && (
           <AppText variant={unable ? 'strong' : 'body'} centred>
             {reasonText(session.reason)}
           </AppText>

@@ -16,7 +16,7 @@ interface ReadyStepProps {
   conditions: Condition[];
   context: ContextTag[];
   onContext: (context: ContextTag[]) => void;
-  /** Links, which stand under the conditions. */
+  /** Links, which stand last. */
   children: ReactNode;
 }
 
@@ -29,7 +29,6 @@ export function ReadyStep({ conditions, context, onContext, children }: ReadySte
           <IconLine key={condition.text} {...condition} />
         ))}
       </Card>
-      {children}
       <Card title={t('task.contextTitle')}>
         <AppText tone="muted">{t('task.contextHint')}</AppText>
         <PickMany
@@ -40,6 +39,7 @@ export function ReadyStep({ conditions, context, onContext, children }: ReadySte
           onChange={onContext}
         />
       </Card>
+      {children}
     </>
   );
 }

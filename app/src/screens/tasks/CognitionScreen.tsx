@@ -4,6 +4,7 @@ import { CognitionDetails } from '../../components/cognition/CognitionDetails';
 import { CognitionTest } from '../../components/cognition/CognitionTest';
 import { KeyPicture, TapPicture } from '../../components/cognition/Pictures';
 import { PracticeRound } from '../../components/cognition/PracticeRound';
+import { AppText } from '../../components/common/AppText';
 import { TaskFrame } from '../../components/task/TaskFrame';
 
 export function CognitionScreen() {
@@ -22,6 +23,7 @@ export function CognitionScreen() {
           title: t('cognition.tapTitle'),
           subtitle: t('cognition.tapSubtitle'),
           content: <TapPicture />,
+          recap: <AppText tone="muted">{t('cognition.tapSubtitle')}</AppText>,
           firstTimeOnly: true,
         },
       ]}
