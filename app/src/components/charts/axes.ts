@@ -1,17 +1,12 @@
 import type { Measure } from '@ms-monitoring/core/measures';
 import { clamp } from '@ms-monitoring/core/statistics';
 import type { Period } from '@ms-monitoring/core/trends/period';
-import type { Point } from '@ms-monitoring/core/trends/course';
 import { nice, ticks } from 'd3-array';
 
 const HEADROOM = 1.1;
 
-/** Covers the points, their ranges and the levels, never less than the measure's least span, and nothing that cannot be scored. */
-export function valueAxis(measure: Measure, points: readonly Point[], tickCount: number, levels: number[] = []) {
-  const { highest = Infinity, minChartSpan } = measure;
-  const values = points
-    .flatMap(({ value, range }) => (range ? [value, range.low, range.high] : [value]))
-    .concat(levels);
+/** Covers the values, never less than the measure's least span, and nothing that cannot be scored. */
+export function valueAxis({ highest = Infinity, minChartSpan }: Measure, values: readonly number[], tickCount: number) {
   const [least, most] = values.length > 0 ? [Math.min(...values), Math.max(...values)] : [0, 0];
   const span = Math.min(highest, Math.max(minChartSpan, (most - least) * HEADROOM));
   const low = clamp((least + most - span) / 2, 0, highest - span);

@@ -15,7 +15,7 @@ export interface ChartOptions {
   colors: Palette;
   /** Left out for a sparkline, which has no axes or labels. */
   fontSize?: number;
-  /** Only this series shows its usual range and baseline. */
+  /** Of two series, only this one shows its usual range and baseline: two bands would hide each other. */
   focus?: SeriesId;
   /** The date of a chosen event. */
   lineAt?: number;
@@ -36,12 +36,17 @@ export function drawChart({ measure, series }: MeasureCourse, period: Period, op
   const { width, height, colors, fontSize = 0, focus, lineAt, lane } = options;
   const shown = series.map(({ id, points, baseline }, index) => {
     const inPeriod = within(period, points);
-    const hasBaseline = baseline !== null && inPeriod.some(({ at }) => at >= baseline.since);
-    return { id, index, points: inPeriod, baselines: hasBaseline ? [baseline] : [] };
+    const isFocus = series.length === 1 || id === focus;
+    const hasBaseline =
+      (isFocus || (!focus && fontSize > 0)) && baseline !== null && inPeriod.some(({ at }) => at >= baseline.since);
+    return { index, isFocus, points: inPeriod, baselines: hasBaseline ? [baseline] : [] };
   });
   const points = shown.flatMap((one) => one.points);
-  const levels = shown.flatMap(({ baselines }) => baselines.map(({ level }) => level));
-  const axis = valueAxis(measure, points, height > 150 ? 4 : height > 110 ? 3 : 2, levels);
+  const levels = shown.flatMap((one) => [
+    ...one.baselines.map(({ level }) => level),
+    ...one.points.flatMap(({ value, range }) => (range && one.isFocus ? [value, range.low, range.high] : value)),
+  ]);
+  const axis = valueAxis(measure, levels, height > 150 ? 4 : height > 110 ? 3 : 2);
   const tickText = (tick: number) => formatNumber(tick, axis.ticks.every(Number.isInteger) ? 0 : 1);
   const namesBreaks = height > 110 && points.some(({ breakBefore }) => breakBefore);
   const frame: Frame = {
@@ -59,15 +64,13 @@ export function drawChart({ measure, series }: MeasureCourse, period: Period, op
   const plot = { x, y, top, bottom, colors, radius: clamp(spacing / 2.4, 1.5, height > 150 ? 4 : 2.5) };
 
   const marks = markStyles(colors);
-  const behind = shown
-    .filter(({ id }) => !focus || id === focus)
-    .flatMap((one) => [
-      drawBand(one.points, one.index, plot),
-      ...one.baselines.map(({ level, since }) => ({
-        d: across(y(level), x(since), right),
-        ...seriesStyle(colors, one.index).baseline,
-      })),
-    ]);
+  const behind = shown.flatMap((one) => [
+    drawBand(one.isFocus ? one.points : [], one.index, plot),
+    ...one.baselines.map(({ level, since }) => ({
+      d: across(y(level), x(since), right),
+      ...seriesStyle(colors, one.index).baseline,
+    })),
+  ]);
   const inFront = [
     { d: lineAt === undefined ? '' : upright(x(lineAt), top, bottom), ...marks.chosen },
     ...shown.flatMap((one) => drawSeries(one.points, one.index, plot)),

@@ -14,7 +14,10 @@ function withoutFigures(tellings: readonly Telling[]): Note[] {
 /** Findings as the patient gets them on Result and History: with advice, and the way to act on it. */
 export function PatientNote({ tellings, covered = false }: { tellings: readonly Telling[]; covered?: boolean }) {
   const needsHelp = tellings.some(({ kind }) => kind === 'needsHelp');
-  const others = tellings.filter(({ kind }) => kind !== 'needsHelp');
+  // The offer of help stands in place of its finding, unless there is also a rise to tell.
+  const others = tellings.filter(
+    ({ kind, finding }) => kind !== 'needsHelp' || (!covered && finding.shift?.direction === 'worse'),
+  );
   return (
     <>
       {needsHelp && <MoodSupport />}

@@ -23,12 +23,12 @@ export function Overview({ courses, choice, onOpen }: OverviewProps) {
   const { t } = useTranslation();
   const cards = courses.map((course) => {
     const { taskType } = course;
-    const { trend, tellings } = headlineOf(course, choice.period.timeZone);
+    const { trend, focus, tellings } = headlineOf(course, choice.period.timeZone);
     if (!trend) return null;
     const { id } = trend.measure;
     const latest = trend.series.flatMap(({ points }) => points.at(-1)?.session ?? []);
     const captions = [
-      ...(id in subjects && latest.length > 0 ? [t(`measures.${id}`)] : []),
+      ...(id in subjects && !focus && latest.length > 0 ? [t(`measures.${id}`)] : []),
       ...validationNotes(latest),
     ];
     const support = tellings.find(({ kind }) => kind === 'needsHelp');
@@ -39,7 +39,7 @@ export function Overview({ courses, choice, onOpen }: OverviewProps) {
         testID={`overview-${taskType}`}
         title={t(`tasks.${taskType}`)}
         icon={recordOf(taskType).icon}
-        {...{ trend, choice }}
+        {...{ trend, focus, choice }}
         style={styles.card}
         onPress={() => onOpen(taskType)}
       >

@@ -75,7 +75,10 @@ export function SeriesStats({ measure, series: { points, finding }, period }: Se
         <Tile
           label={t('history.stats.average')}
           value={numberText(measure, mean(values))}
-          notes={[t('history.stats.results', { count: values.length })]}
+          notes={[
+            t('history.stats.results', { count: values.length }),
+            values.length < shown.length && t('history.stats.sameSetup'),
+          ]}
         />
         <Tile
           label={t('history.stats.spread')}

@@ -1,3 +1,4 @@
+import type { SeriesId } from '@ms-monitoring/core/measures';
 import type { MeasureCourse } from '@ms-monitoring/core/trends/course';
 import { within } from '@ms-monitoring/core/trends/period';
 import type { ReactNode } from 'react';
@@ -20,6 +21,7 @@ interface SparklineCardProps extends Pick<TappableProps, 'testID' | 'style' | 'o
   title: string;
   icon?: IconName;
   trend: MeasureCourse;
+  focus?: SeriesId;
   choice: PeriodChoice;
   /** Its finding. */
   children?: ReactNode;
@@ -30,6 +32,7 @@ export function SparklineCard({
   title,
   icon,
   trend,
+  focus,
   choice: { period, centre },
   children,
   ...rest
@@ -67,7 +70,7 @@ export function SparklineCard({
         </Row>
       )}
       {series.some(({ points }) => within(period, points).length > 0) && (
-        <SmallChart trend={trend} period={period} lineAt={centre?.at} height={72} />
+        <SmallChart trend={trend} period={period} focus={focus} lineAt={centre?.at} height={72} />
       )}
       {children}
     </TappableCard>

@@ -63,13 +63,13 @@ export function SummaryPreview({ summary }: { summary: Summary }) {
         <Section key={section.title} section={section} timeZone={period.timeZone} />
       ))}
       <Row wrap style={styles.charts}>
-        {charts.map(({ trend, trend: { measure }, figures, caveats }) => (
-          <Card key={measure.id} title={t(`tasks.${measure.taskType}`)} style={styles.chart}>
+        {charts.map(({ trend, trend: { measure }, focus, title, figures, caveats }) => (
+          <Card key={measure.id} title={title} style={styles.chart}>
             <AppText>{t(`measures.${measure.id}`)}</AppText>
             <Caption text={figures.length > 0 ? scaleText(measure) : t('history.nothingInPeriod')} />
             {figures.length > 0 && (
               <SmallChart
-                {...{ trend, period }}
+                {...{ trend, period, focus }}
                 height={140}
                 fontSize={13}
                 lineAt={chosen?.at}

@@ -4,6 +4,7 @@ import type { Session } from '@ms-monitoring/core/session/schema';
 import { adherenceOf } from '@ms-monitoring/core/trends/adherence';
 import { within, type Period } from '@ms-monitoring/core/trends/period';
 import { inTimeOrder } from '@ms-monitoring/core/trends/timeline';
+import { wasUnable } from '@ms-monitoring/core/trends/watch';
 import { t } from '../../locales/i18n';
 import { formatNumber } from '../../utils/format';
 import { flagText, reasonText } from '../../utils/wording';
@@ -12,7 +13,7 @@ import { kindLabel } from '../timeline/wording';
 export interface Attendance {
   columns: string[];
   rows: string[][];
-  /** Unusual days, why attempts gave no score, and the quality notes on those that did. */
+  /** Unusual days, why each task could not be done, and the other attempts and quality notes. */
   notes: string[];
 }
 
@@ -39,17 +40,16 @@ export function attendanceOf(
     const missedText = missed === null ? t(entry.paused ? 'summary.paused' : 'summary.unknown') : formatNumber(missed);
     return [t(`tasks.${entry.taskType}`), formatNumber(done), formatNumber(couldNot), missedText];
   });
-  const reasons = schedule.flatMap(({ taskType }) => {
-    const own = inPeriod.filter((session) => session.taskType === taskType);
-    return tally(
-      t(`tasks.${taskType}`),
-      own.flatMap(({ reason, flags }) => (reason ? reasonText(reason) : flags.map(flagText))),
-    );
-  });
+  const notesOn = (some: Session[]) =>
+    some.flatMap(({ reason, flags }) => (reason ? reasonText(reason) : flags.map(flagText)));
+  const reasons = schedule.flatMap(({ taskType }) =>
+    tally(t(`tasks.${taskType}`), notesOn(inPeriod.filter((one) => one.taskType === taskType && wasUnable(one)))),
+  );
+  const others = tally(t('summary.quality'), notesOn(inPeriod.filter((one) => !wasUnable(one))));
   const tags = entriesWithin(period, timeline).filter((entry) => !('event' in entry || 'report' in entry));
   return {
     columns: (['task', 'done', 'couldNot', 'missed'] as const).map((column) => t(`summary.${column}`)),
     rows,
-    notes: [...tally(t('summary.context'), tags.map(kindLabel)), ...reasons],
+    notes: [...tally(t('summary.context'), tags.map(kindLabel)), ...reasons, ...others],
   };
 }

@@ -3,27 +3,31 @@ import { setupOf } from '@ms-monitoring/core/trends/comparable';
 import type { SeriesCourse, TaskCourse } from '@ms-monitoring/core/trends/course';
 import { LARGE_SIZES, sizesOf } from '@ms-monitoring/core/trends/verdict';
 import { t } from '../../locales/i18n';
-import { dateText, dropWords, episodeWords, scoreTitle, type Words } from '../findings/phrases';
+import { dateText, dropWords, episodeWords, scoreTitle, sentence, type Words } from '../findings/phrases';
 import { tellTask, type Telling } from '../findings/wording';
 
 /** Something that the results showed, from `at` until `until`. What goes on has no end. */
 export interface ChangeLine extends Words {
   at: number;
   until: number;
+  /** Where that was later than `at`. */
+  knownAt?: number;
 }
 
 /** Weightiest first. */
 const SOURCES = ['ongoing', 'high', 'episode', 'drop'] as const;
-type Sized = ChangeLine & { seriesId: string; source: (typeof SOURCES)[number]; sizes?: number };
+type Sized = ChangeLine & { seriesId: string; source: (typeof SOURCES)[number]; sizes?: number; isEpisode?: boolean };
 
 const weightiestFirst = (a: Sized, b: Sized) =>
   SOURCES.indexOf(a.source) - SOURCES.indexOf(b.source) || (b.sizes ?? 0) - (a.sizes ?? 0);
 
 function ongoingLine({ kind, title, facts, caveat, finding }: Telling): Sized {
-  const { run, shift, sinceBaseline, latest, seriesId } = finding;
-  const at = (kind === 'belowBaseline' ? sinceBaseline : (run ?? shift))?.since ?? latest.at;
+  const { run, shift, episode, latest, seriesId } = finding;
+  const at = (run ?? shift)?.since ?? latest.at;
+  const isEpisode = kind === 'changedWorse' || kind === 'returning';
+  const knownAt = isEpisode ? episode?.confirmedAt : Math.max(at, latest.at);
   const all = caveat ? [...facts, t('findings.notValidated')] : facts;
-  return { title, facts: all, at, until: Infinity, seriesId, source: 'ongoing' };
+  return { title, facts: all, at, until: Infinity, knownAt, seriesId, source: 'ongoing', isEpisode };
 }
 
 function pastLines(
@@ -36,7 +40,9 @@ function pastLines(
     ...episodeWords(subject, episode, timeZone),
     at: episode.since,
     until: episode.recoveredAt ?? Infinity,
+    knownAt: episode.confirmedAt,
     source: 'episode' as const,
+    isEpisode: true,
     sizes: sizesOf(measure, { from: episode.from, now: episode.furthest }),
   }));
   const drops = [...points, ...repeatDrops].flatMap(({ fall, at }) => {
@@ -56,7 +62,8 @@ function pastLines(
     const end = points.findIndex((_, index) => index > first && !isHigh(index));
     const run = points.slice(first, end < 0 ? undefined : end);
     const title = scoreTitle(subject, Math.max(...run.map(({ value }) => value)), 'reached');
-    return { title, facts: [], at, until: run.at(-1)?.at ?? at, source: 'high' as const };
+    const facts = [t('summary.highFrom', { count: run.length, date: dateText(at, timeZone) })];
+    return { title, facts, at, until: run.at(-1)?.at ?? at, source: 'high' as const };
   });
   return [...changes, ...drops, ...highs].map((line) => ({ ...line, seriesId }));
 }
@@ -79,9 +86,13 @@ export function changeLines(course: TaskCourse, timeZone: string): ChangeLine[] 
   );
   const told = ongoing.map(ongoingLine);
   for (const line of past.sort(weightiestFirst)) {
-    const overlaps = ({ seriesId, at, until }: Sized) =>
-      seriesId === line.seriesId && at <= line.until && line.at <= until;
+    // A confirmed change that goes on gives way only to another.
+    const isInForce = line.isEpisode && line.until === Infinity;
+    const overlaps = ({ seriesId, at, until, isEpisode }: Sized) =>
+      seriesId === line.seriesId &&
+      (isInForce ? isEpisode && until === Infinity : at <= line.until && line.at <= until);
     if (!told.some(overlaps)) told.push(line);
   }
-  return [...told, ...newAids(course, timeZone)];
+  const isNew = (fact: string) => !told.some(({ title }) => fact === sentence(title));
+  return [...told.map((line) => ({ ...line, facts: line.facts.filter(isNew) })), ...newAids(course, timeZone)];
 }

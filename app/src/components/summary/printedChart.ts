@@ -31,23 +31,23 @@ function withEvents(chart: ChartDrawing, letters: ReadonlyMap<TimelineEntry, str
   const spans = events.map(([{ at, until }]) => (until ? across(y + 4, x(at), x(until)) : ''));
   return {
     width: chart.width,
-    height: chart.height + FONT_SIZE,
+    height: chart.height + FONT_SIZE + 3,
     paths: [...chart.paths, { d: spans.join(''), ...markStyles(PAPER).chosen }],
     labels: [...chart.labels, ...labels],
   };
 }
 
 export function printedChart(
-  { trend, figures }: SummaryChart,
+  { trend, focus, title, figures }: SummaryChart,
   period: Period,
   letters: ReadonlyMap<TimelineEntry, string>,
   height: number,
 ): Markup {
-  const chart = drawChart(trend, period, { width: WIDTH, height, fontSize: FONT_SIZE, colors: PAPER });
+  const chart = drawChart(trend, period, { width: WIDTH, height, fontSize: FONT_SIZE, colors: PAPER, focus });
   const plot =
     figures.length > 0 ? svgOf(withEvents(chart, letters, period)) : markup`<p>${t('history.nothingInPeriod')}</p>`;
   return markup`<section>
-    <h3>${t(`tasks.${trend.measure.taskType}`)}</h3><p class="muted">${t(`measures.${trend.measure.id}`)}</p>
+    <h3>${title}</h3><p class="muted">${t(`measures.${trend.measure.id}`)}</p>
     ${plot}${figures.map((text, index) => keyed(drawSeriesSwatch(PAPER, index), text))}
   </section>`;
 }

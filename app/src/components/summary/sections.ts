@@ -1,11 +1,12 @@
-import { DAY_MS, dayIn, type Day } from '@ms-monitoring/core/calendar';
+import { DAY_MS, dayIn } from '@ms-monitoring/core/calendar';
 import { toldAt } from '@ms-monitoring/core/reports/report';
 import { lastVisitDay, openQuestions, type Story, type TimelineEntry } from '@ms-monitoring/core/reports/timeline';
 import type { TaskCourse } from '@ms-monitoring/core/trends/course';
 import type { Period } from '@ms-monitoring/core/trends/period';
 import { t } from '../../locales/i18n';
 import { formatDay } from '../../utils/format';
-import type { Words } from '../findings/phrases';
+import { sentence, type Words } from '../findings/phrases';
+import { circumstancesText } from '../reports/wording';
 import { entryText } from '../timeline/wording';
 import { changeLines, type ChangeLine } from './changeLines';
 
@@ -14,7 +15,9 @@ const ONE_SPELL_MS = 29 * DAY_MS;
 
 export interface SummaryEntry {
   at: number;
-  lines: (Words & { isOngoing: boolean })[];
+  /** When the last of it became known, where that was later. */
+  knownAt?: number;
+  lines: (Words & { isOngoing: boolean; at?: number })[];
   /** What it stands for under the charts. */
   event?: TimelineEntry;
 }
@@ -26,21 +29,30 @@ export interface SummarySection {
   whenEmpty?: string;
 }
 
+export const goesOn = ({ lines }: SummaryEntry): boolean => lines.some(({ isOngoing }) => isOngoing);
+
 const byDate = (a: { at: number }, b: { at: number }) => a.at - b.at;
 
 /** Changes that began together are one entry, since they are most likely one spell of being unwell. */
 function spellsOf(lines: ChangeLine[]): SummaryEntry[] {
   const spells: SummaryEntry[] = [];
-  for (const { at, until, title, facts } of lines.sort(byDate)) {
-    if (at - (spells.at(-1)?.at ?? -Infinity) > ONE_SPELL_MS) spells.push({ at, lines: [] });
-    spells.at(-1)?.lines.push({ title, facts, isOngoing: until === Infinity });
+  for (const { at, until, knownAt = at, title, facts } of lines.sort(byDate)) {
+    const open = spells.at(-1);
+    const spell: SummaryEntry = open && at - open.at <= ONE_SPELL_MS ? open : { at, lines: [] };
+    if (spell !== open) spells.push(spell);
+    spell.knownAt = Math.max(spell.knownAt ?? at, knownAt);
+    spell.lines.push({ at, title, facts, isOngoing: until === Infinity });
   }
   return spells;
 }
 
 function eventEntry(event: TimelineEntry): SummaryEntry {
-  const facts = event.lastDay === null ? [t('summary.stillTaken')] : [];
-  return { at: event.at, event, lines: [{ title: entryText(event), facts, isOngoing: false }] };
+  const facts = [
+    ...('report' in event ? [sentence(circumstancesText(event.report))] : []),
+    ...(event.lastDay === null ? [t('summary.stillTaken')] : []),
+  ];
+  const knownAt = 'report' in event ? toldAt(event.report) : undefined;
+  return { at: event.at, knownAt, event, lines: [{ title: entryText(event), facts, isOngoing: false }] };
 }
 
 /** What happened, before and since the last recorded visit. What began before the period and goes on is told too. */
@@ -51,31 +63,31 @@ export function storySections(
   { firstDay, lastDay: today, timeZone }: Period,
 ): SummarySection[] {
   const visit = lastVisitDay(story, today);
-  const changes = courses.flatMap((course) => changeLines(course, timeZone));
-  const events = timeline.filter((entry) => 'event' in entry || 'report' in entry);
-  /** Each is placed by the last day that it lasted, so that all that goes on stands together. */
-  const lasting = (wanted: (lastDay: Day) => boolean): SummaryEntry[] =>
-    [
-      ...events
-        .filter(({ kind, day, lastDay }) => wanted(lastDay ?? today) && !(kind === 'visit' && day === visit))
-        .map(eventEntry),
-      ...spellsOf(changes.filter(({ until }) => wanted(until === Infinity ? today : dayIn(timeZone, until)))),
-    ].sort(byDate);
+  const isInView = (lastDay: string | null) => !lastDay || lastDay >= firstDay || lastDay >= (visit ?? firstDay);
+  const changes = courses
+    .flatMap((course) => changeLines(course, timeZone))
+    .filter(({ until }) => until === Infinity || isInView(dayIn(timeZone, until)));
+  const events = timeline
+    .filter((entry) => 'event' in entry || 'report' in entry)
+    .filter(({ kind, day, lastDay }) => isInView(lastDay) && !(kind === 'visit' && day === visit));
+  const all = [...events.map(eventEntry), ...spellsOf(changes)].sort(byDate);
 
   const whenEmpty = t('summary.nothing');
   if (!visit) {
     return [
       { title: t('summary.sinceVisit'), entries: [], whenEmpty: t('summary.noVisit') },
-      { title: t('summary.findings'), entries: lasting((day) => day >= firstDay), whenEmpty },
+      { title: t('summary.findings'), entries: all, whenEmpty },
     ];
   }
+  const news = all.filter(({ at, knownAt = at }) => dayIn(timeZone, knownAt) >= visit);
+  const earlier = all.filter((entry) => !news.includes(entry));
   return [
     {
       title: t('summary.sinceVisitOn', { date: formatDay(visit) }),
-      entries: lasting((day) => day >= visit),
-      whenEmpty,
+      entries: news,
+      whenEmpty: earlier.some(goesOn) ? t('summary.nothingNew') : whenEmpty,
     },
-    { title: t('summary.beforeVisit'), entries: lasting((day) => day >= firstDay && day < visit) },
+    { title: t('summary.beforeVisit'), entries: earlier },
   ];
 }
 

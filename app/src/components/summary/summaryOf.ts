@@ -1,4 +1,4 @@
-import type { Measure } from '@ms-monitoring/core/measures';
+import type { Measure, SeriesId } from '@ms-monitoring/core/measures';
 import { entriesWithin, NO_STORY, type Story, type TimelineEntry } from '@ms-monitoring/core/reports/timeline';
 import type { ScheduleFacts } from '@ms-monitoring/core/schedule';
 import type { Session } from '@ms-monitoring/core/session/schema';
@@ -24,6 +24,8 @@ export interface SummarySource extends Pick<ScheduleFacts, 'schedule' | 'consent
 
 export interface SummaryChart {
   trend: MeasureCourse;
+  focus?: SeriesId;
+  title: string;
   /** A line for each series, or none when the period has no results. */
   figures: string[];
   caveats: string[];
@@ -42,25 +44,29 @@ export interface Summary {
   attendance: Attendance;
 }
 
-function figuresOf(measure: Measure, { id, points, baseline }: SeriesCourse, period: Period): string {
-  const latest = within(period, points).at(-1);
-  const value = latest
-    ? t(baseline ? 'summary.latestAndBaseline' : 'summary.latest', {
-        value: numberText(measure, latest.value),
-        date: dateText(latest.at, period.timeZone),
-        baseline: numberText(measure, baseline?.level ?? 0),
-      })
-    : t('common.notTested');
+function figuresOf(measure: Measure, { id, points, baseline }: SeriesCourse, latestAt: number): string {
+  const latest = points.at(-1);
+  const score = latest?.at === latestAt ? numberText(measure, latest.value) : t('common.notTested');
+  const value = baseline ? t('summary.withBaseline', { score, baseline: numberText(measure, baseline.level) }) : score;
   return id === 'all' ? value : t('common.labelled', { label: seriesName(measure.taskType, id), value });
 }
 
-function chartOf(trend: MeasureCourse, period: Period): SummaryChart {
+function chartOf(course: TaskCourse, period: Period): SummaryChart[] {
+  const { trend, focus } = headlineOf(course, period.timeZone);
+  if (!trend) return [];
   const shown = trend.series.flatMap(({ points }) => within(period, points));
-  return {
-    trend,
-    figures: shown.length > 0 ? trend.series.map((one) => figuresOf(trend.measure, one, period)) : [],
-    caveats: validationNotes(shown.map(({ session }) => session)),
-  };
+  const task = t(`tasks.${course.taskType}`);
+  if (shown.length === 0) return [{ trend, title: task, figures: [], caveats: [] }];
+  const latestAt = Math.max(...shown.map(({ at }) => at));
+  return [
+    {
+      trend,
+      focus,
+      title: t('summary.latest', { task, date: dateText(latestAt, period.timeZone) }),
+      figures: trend.series.map((one) => figuresOf(trend.measure, one, latestAt)),
+      caveats: validationNotes(shown.map(({ session }) => session)),
+    },
+  ];
 }
 
 export function summaryOf(
@@ -69,16 +75,16 @@ export function summaryOf(
   { period, entries }: Pick<PeriodChoice, 'period' | 'entries'>,
 ): Summary {
   const { name, details, sessions, story = NO_STORY } = source;
-  const trends = courses.flatMap((course) => headlineOf(course, period.timeZone).trend ?? []);
+  const charts = courses.flatMap((course) => chartOf(course, period));
   return {
     name,
     details: [details, periodText(period)].filter(Boolean).join(' · '),
     period,
     story: storySections(courses, entries, story, period),
     questions: questionSection(story, period),
-    charts: trends.map((trend) => chartOf(trend, period)),
+    charts,
     key: keyEntriesOf(
-      trends.flatMap(({ series }) => series),
+      charts.flatMap(({ trend }) => trend.series),
       period,
     ),
     timeline: entriesWithin(period, entries),

@@ -10,7 +10,7 @@ import type { SummaryEntry } from './sections';
 import type { Summary } from './summaryOf';
 
 /** Lines of text that are not needed are shared out between the two rows of charts. */
-const CHART_HEIGHT = { least: 78, perSpareLine: 7, most: 170 };
+const CHART_HEIGHT = { least: 88, perSpareLine: 7, most: 170 };
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 const STYLE = new Markup(`
@@ -38,13 +38,13 @@ const STYLE = new Markup(`
   footer { margin-top: 6px; }
 `);
 
-const heading = (title: string, leftOff: number) =>
-  markup`<h2>${title}${leftOff > 0 ? markup` <span>${t('summary.more', { count: leftOff })}</span>` : ''}</h2>`;
+const heading = (title: string, leftOff: number, more: 'more' | 'moreNotes' = 'more') =>
+  markup`<h2>${title}${leftOff > 0 ? markup` <span>${t(`summary.${more}`, { count: leftOff })}</span>` : ''}</h2>`;
 
 function entryText({ lines }: SummaryEntry): Markup[] {
   return lines.map(({ title, facts, isOngoing }) => {
-    const lead = lines.length > 1 || facts.length > 0 ? sentence(title) : title;
-    return markup`${isOngoing ? markup`<b>${lead}</b>` : lead} ${facts.join(' ')} `;
+    const lead = facts.length > 0 ? sentence(title) : title;
+    return markup`<p>${isOngoing ? markup`<b>${lead}</b>` : lead} ${facts.join(' ')}</p>`;
   });
 }
 
@@ -53,7 +53,7 @@ function sectionBlock(section: FittedSection, letters: ReadonlyMap<TimelineEntry
   if (entries.length + leftOff === 0) return whenEmpty ? [heading(title, 0), markup`<p>${whenEmpty}</p>`] : [];
   const rows = entries.map((entry) => {
     const letter = (entry.event && letters.get(entry.event)) ?? '';
-    return markup`<div class="entry"><p class="muted">${dateText(entry.at, timeZone)}</p><b>${letter}</b><p>${entryText(entry)}</p></div>`;
+    return markup`<div class="entry"><p class="muted">${dateText(entry.at, timeZone)}</p><b>${letter}</b><div>${entryText(entry)}</div></div>`;
   });
   return [heading(title, leftOff), ...rows];
 }
@@ -75,9 +75,12 @@ export function summaryPage(summary: Summary): string {
   const events = sections.flatMap(({ entries }) => entries.flatMap(({ event }) => event ?? []));
   const letters = new Map(events.sort((a, b) => a.at - b.at).map((event, index) => [event, LETTERS.charAt(index)]));
   const key = summary.key.map((entry) => keyed(drawKeySwatch(entry, PAPER), t(`chart.key.${entry}`)));
-  const caveats = charts.flatMap(({ trend, caveats }) =>
-    caveats.map((value) => t('common.labelled', { label: t(`tasks.${trend.measure.taskType}`), value })),
-  );
+  const caveats = [...new Set(charts.flatMap((chart) => chart.caveats))].map((value) => {
+    const tasks = charts
+      .filter((chart) => chart.caveats.includes(value))
+      .map(({ trend }) => t(`tasks.${trend.measure.taskType}`));
+    return t('common.labelled', { label: tasks.join(t('common.listSeparator')), value });
+  });
   return markup`<!doctype html><html lang="${i18next.language}"><head><meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${t('summary.title')}</title><style>${STYLE}</style></head><body>
@@ -86,7 +89,7 @@ export function summaryPage(summary: Summary): string {
     ${sections.flatMap((section) => sectionBlock(section, letters, period.timeZone))}
     <div class="charts">${charts.map((chart) => printedChart(chart, period, letters, height))}</div>
     <div class="key muted">${key}</div>
-    ${heading(t('summary.adherence'), notesLeftOff)}${attendanceTable(summary)}${notes.map((note) => markup`<p>${note}</p>`)}
+    ${heading(t('summary.adherence'), notesLeftOff, 'moreNotes')}${attendanceTable(summary)}${notes.map((note) => markup`<p>${note}</p>`)}
     <footer class="muted">${t('summary.method')} ${caveats.join(' ')}</footer>
   </body></html>`.source;
 }
