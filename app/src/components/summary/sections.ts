@@ -5,7 +5,7 @@ import type { TaskCourse } from '@ms-monitoring/core/trends/course';
 import type { Period } from '@ms-monitoring/core/trends/period';
 import { t } from '../../locales/i18n';
 import { formatDay } from '../../utils/format';
-import { sentence, type Words } from '../findings/phrases';
+import type { Words } from '../findings/phrases';
 import { circumstancesText } from '../reports/wording';
 import { entryText } from '../timeline/wording';
 import { changeLines, type ChangeLine } from './changeLines';
@@ -48,7 +48,7 @@ function spellsOf(lines: ChangeLine[]): SummaryEntry[] {
 
 function eventEntry(event: TimelineEntry): SummaryEntry {
   const facts = [
-    ...('report' in event ? [sentence(circumstancesText(event.report))] : []),
+    ...('report' in event ? [circumstancesText(event.report)] : []),
     ...(event.lastDay === null ? [t('summary.stillTaken')] : []),
   ];
   const knownAt = 'report' in event ? toldAt(event.report) : undefined;

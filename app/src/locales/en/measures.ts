@@ -15,15 +15,15 @@ export const measures = {
   cadence: 'Cadence',
   speed: 'Speed estimate',
   turnSpeed: 'Turning speed (not validated)',
-  pinches: 'Successful pinches',
+  pinches: 'Pinches in 30 seconds',
   pinchTime: 'Mean time per pinch',
-  correct: 'Correct answers',
+  correct: 'Correct answers in 90 seconds',
   errors: 'Errors',
   lettersFull: 'Letters at 100% contrast',
   lettersLow: 'Letters at 2.5% contrast',
   lettersFaint: 'Letters at 1.25% contrast',
-  fatigue: 'Fatigue total',
-  mood: 'Mood subtotals',
+  fatigue: 'Fatigue score',
+  mood: 'Mood scores',
 } as const satisfies Record<MeasureId, string>;
 
 export const series = {
