@@ -1,5 +1,5 @@
 import type { Session } from './session/schema';
-import type { MeasureFacts, Practice } from './task/definition';
+import type { MeasureFacts } from './task/definition';
 import { definitionOf, TASK_TYPES, type MeasureId, type SeriesId, type TaskType, type Unit } from './tasks';
 
 export type { MeasureId, SeriesId, Unit };
@@ -10,9 +10,10 @@ export interface Series {
   read: (session: Session) => number | undefined;
 }
 
-export interface Measure extends MeasureFacts<Unit>, Practice {
+export interface Measure extends MeasureFacts<Unit> {
   id: MeasureId;
   taskType: TaskType;
+  learningResults: number;
   series: Series[];
 }
 
@@ -28,7 +29,7 @@ export const MEASURES: readonly Measure[] = TASK_TYPES.flatMap((taskType) => {
       read: (session: Session) =>
         session.taskType === taskType ? (read(session.results, seriesId) ?? undefined) : undefined,
     }));
-    return { id, taskType, series, ...task.practice, ...facts };
+    return { id, taskType, series, learningResults: task.learningResults, ...facts };
   });
 });
 

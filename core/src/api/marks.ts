@@ -3,7 +3,7 @@ import { MEASURES, type MeasureId, type SeriesId } from '../measures';
 import { instantSchema } from '../session/schema';
 import { TASK_TYPES } from '../tasks';
 
-/** What a clinician can be told of. Marks of one kind are ordered by whether they go on: see `rankOf`. */
+/** What a clinician can be told of, most pressing first. */
 export const MARK_KINDS = [
   'highMood',
   'unwell',
@@ -69,10 +69,10 @@ export const ENDED_RANK = MARK_KINDS.length;
 /** Good news, and no mark at all. Every lower rank needs attention. */
 export const NO_ATTENTION_RANK = ENDED_RANK + 1;
 
-/** Lower is more pressing. */
+/** Lower is more pressing. One better form does not make a low mood any less so. */
 export function rankOf({ kind, endedAt }: Pick<Mark, 'kind' | 'endedAt'>): number {
   if (kind === 'improved') return NO_ATTENTION_RANK;
-  return endedAt ? ENDED_RANK : MARK_KINDS.indexOf(kind);
+  return endedAt && kind !== 'highMood' ? ENDED_RANK : MARK_KINDS.indexOf(kind);
 }
 
 export const needsAttention = (mark: Mark): boolean => rankOf(mark) < NO_ATTENTION_RANK;

@@ -22,7 +22,6 @@ export const cognition = defineTask({
       ucum: '{answers}',
       decimals: 0,
       better: 'higher',
-      realChange: { points: 8 },
       rule: { size: { points: 8 }, source: 'published', noise: 0.42, dropFrom: 1.25, practice: 0.3 },
       minChartSpan: 30,
       read: ([row]) => row?.correct,
@@ -38,8 +37,8 @@ export const cognition = defineTask({
       read: ([row]) => row?.errors,
     },
   },
-  practice: { learningResults: 4, risesWithPractice: true },
-  setup: () => ({}),
+  learningResults: 4,
+  setup: ({ conditions }) => ({ input: conditions?.input }),
   flagsOf: ({ correct }) => (correct > MAX_VALID_CORRECT ? ['scoreTooHigh'] : []),
   problemOf: (rows) =>
     rows.some((row) => sum(row.correctPer30s) !== row.correct) ? 'correctPer30s must add up to correct' : null,

@@ -10,7 +10,10 @@ const responseMs = z
   .min(0)
   .max(COGNITION_DURATION_S * 1000);
 
-export const cognitionConditionsSchema = z.object({ input: z.enum(['touch', 'keyboard']) });
+export const INPUTS = ['touch', 'keyboard', 'screenReader'] as const;
+
+/** `input` is the way in which most answers were given. A browser cannot tell a screen reader from a keyboard. */
+export const cognitionConditionsSchema = z.object({ input: z.enum(INPUTS) });
 export type CognitionConditions = z.infer<typeof cognitionConditionsSchema>;
 
 export const cognitionResultSchema = z.object({

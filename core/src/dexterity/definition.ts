@@ -43,7 +43,7 @@ export const dexterity = defineTask({
     },
   },
   seriesOnSide: (side, conditions) => (side === (conditions?.dominantHand ?? 'right') ? 'dominant' : 'nonDominant'),
-  practice: { learningResults: 4, risesWithPractice: true },
+  learningResults: 4,
   setup: ({ deviceModel, conditions }) => ({ phone: deviceModel, hand: conditions?.dominantHand }),
   problemOf: (rows) => {
     if (hasRepeats(rows.map((row) => row.hand))) return 'each hand may have one row';

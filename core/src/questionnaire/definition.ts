@@ -16,7 +16,7 @@ const questionnaire = {
   conditionsSchema: questionnaireConditionsSchema,
   maxRows: 1,
   flags: {},
-  practice: { learningResults: 0, risesWithPractice: false },
+  learningResults: 0,
   setup: ({ conditions }: { conditions: QuestionnaireConditions | null }) => ({ instrument: conditions?.instrumentId }),
   derive: ({ answers }: { answers: number[] }, _conditions: unknown, instrument?: Instrument) =>
     instrument ? scoreAnswers(instrument, answers) : {},

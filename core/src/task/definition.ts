@@ -13,8 +13,6 @@ export interface MeasureFacts<Unit extends string> {
   decimals: number;
   better: 'higher' | 'lower';
   rule: ChangeRule;
-  /** The published size of a real change. Measures without one show a usual range only. */
-  realChange?: { points: number } | { fraction: number };
   /** The top of the scale, where it has one. */
   highest?: number;
   /** A chart's y axis covers at least this much, so that a trivial change looks trivial. */
@@ -23,13 +21,6 @@ export interface MeasureFacts<Unit extends string> {
   repeatsLead?: boolean;
   /** What a missing value means when the series has other values. By default, that there was none to take. */
   absentAs?: 'notTested' | 'notMeasured';
-}
-
-export interface Practice {
-  /** So many first results are marked as learning. */
-  learningResults: number;
-  /** Practice lifts these scores for dozens of repeats, so a gain is never confirmed as a change. */
-  risesWithPractice: boolean;
 }
 
 /** How synthetic sessions of a task are made. */
@@ -72,7 +63,8 @@ export interface TaskDefinition<
   leadMeasure?: NoInfer<Measure>;
   /** Where series are not named by side: the one that holds a side's scores, so that a hand is compared with itself. */
   seriesOnSide?: (side: 'right' | 'left', conditions: NoInfer<Conditions> | null) => NoInfer<Series>;
-  practice: Practice;
+  /** So many first results are marked as learning. */
+  learningResults: number;
   /** What must be the same in two sessions, besides the method, for their scores to compare. */
   setup: (taken: {
     conditions: NoInfer<Conditions> | null;

@@ -1,6 +1,6 @@
-import { SIDES } from '../dexterity/schema';
 import { measuresOf, type Measure, type Series } from '../measures';
 import type { Session } from '../session/schema';
+import { SIDES } from '../task/sides';
 import { definitionOf, TASK_TYPES, type SetupPart, type TaskType } from '../tasks';
 import { inTimeOrder } from './timeline';
 

@@ -23,7 +23,7 @@ export interface SeriesCourse {
   episodes: Episode[];
   /** The first baseline, once it is fixed. */
   baseline: { level: number; since: number } | null;
-  /** Null without any result. */
+  /** Null without any result, and for a hand or eye that has long been given up. */
   finding: Finding | null;
 }
 
@@ -48,7 +48,8 @@ function gather(series: Gathered, seen: Observation, { session, at }: Timed): vo
   const { value, verdict, watch } = seen;
   const isRepeat = seen.kind === 'repeat';
   if (!verdict) {
-    if (watch.high && series.latest) series.latest = { ...series.latest, value, at, isRepeat };
+    if (watch.high && series.latest && value > series.latest.value)
+      series.latest = { ...series.latest, value, at, isRepeat };
     return;
   }
   series.latest = { ...verdict, value, at, isRepeat };

@@ -1,12 +1,23 @@
+import { DAY_MS } from '../calendar';
 import type { Measure, SeriesId } from '../measures';
 import { presentValue, RECENT_RESULTS } from './model/state';
-import { shiftOf, sizesOf, STANDINGS, type Episode, type Shift, type UsualRange, type Verdict } from './verdict';
+import {
+  LARGE_SIZES,
+  shiftOf,
+  sizesOf,
+  STANDINGS,
+  type Episode,
+  type Shift,
+  type Standing,
+  type UsualRange,
+  type Verdict,
+} from './verdict';
 import type { Run, SeriesWatch } from './watch';
 
 const [DROP, LOSS, ...MILDER] = STANDINGS;
 
 /** What can be said of a series now, most pressing first: its newest result's standing, unless more has happened. */
-export const FINDING_KINDS = ['needsHelp', 'unable', DROP, LOSS, 'skipped', ...MILDER] as const;
+export const FINDING_KINDS = ['needsHelp', 'unable', DROP, LOSS, 'belowBaseline', 'skipped', ...MILDER] as const;
 export type FindingKind = (typeof FINDING_KINDS)[number];
 
 /** The one account of a series that Result, History, the visit summary and the marks share. */
@@ -38,26 +49,46 @@ function sinceBaselineOf(measure: Measure, { state }: SeriesWatch): Shift | null
   return shiftOf(measure, { from: baseline.value, now, since: baseline.since, acrossSetup });
 }
 
+/** A loss, or what may be one. Nothing reassuring may be said beside it. */
+export const isConcern = ({ kind }: Pick<Finding, 'kind'>): boolean =>
+  FINDING_KINDS.indexOf(kind) < FINDING_KINDS.indexOf('recovered');
+
+/** A usual range follows a slow decline down, so the first baseline has the last word. */
+function standingOrBaseline(measure: Measure, kind: Standing, sinceBaseline: Shift | null): FindingKind {
+  if (isConcern({ kind }) || sinceBaseline?.direction !== 'worse') return kind;
+  return sizesOf(measure, sinceBaseline) >= (sinceBaseline.acrossSetup ? LARGE_SIZES : 1) ? 'belowBaseline' : kind;
+}
+
+/** For so long it is still news that a hand or eye can no longer be tested. */
+const GIVEN_UP_AFTER_DAYS = 90;
+
 export function findingOf(
   { measure, seriesId, watch }: { measure: Measure; seriesId: SeriesId; watch: SeriesWatch },
   { standing, fall, value, at, range, isRepeat }: Latest,
   unable: Run | null,
-): Finding {
+): Finding | null {
+  const { skipped } = watch;
+  if (skipped?.isForGood && skipped.at - skipped.since > GIVEN_UP_AFTER_DAYS * DAY_MS) return null;
+  const sinceBaseline = sinceBaselineOf(measure, watch);
   const episode = watch.state.change?.episode ?? null;
   const runs = [
     ['needsHelp', watch.high],
     ['unable', unable],
     ['skipped', watch.skipped],
   ] as const;
-  const [kind, run] = runs.find(([, happening]) => happening) ?? [standing, null];
+  const [kind, run] = runs.find(([, happening]) => happening) ?? [
+    standingOrBaseline(measure, standing, sinceBaseline),
+    null,
+  ];
+  const inForce = episode?.recoveredAt === null ? episode : null;
   return {
     kind,
     measure,
     seriesId,
     latest: { value, at, range, isRepeat },
-    shift: fall ?? (episode?.recoveredAt === null ? episode : null),
+    shift: kind === 'belowBaseline' ? sinceBaseline : (fall ?? inForce),
     episode,
-    sinceBaseline: sinceBaselineOf(measure, watch),
+    sinceBaseline,
     run: run && { since: run.since, count: run.count },
     unvalidated: measure.rule.source !== 'published',
   };

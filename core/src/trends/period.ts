@@ -1,6 +1,5 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { addDays, daysBetween, type Day } from '../calendar';
-import type { Change } from './tracker';
 
 /** Months, or everything. */
 export const PERIOD_LENGTHS = [3, 6, 12, 'all'] as const;
@@ -69,7 +68,3 @@ export function periodFor({ length, today, earliest, centre }: PeriodWanted, tim
 /** What a clock that ran ahead has dated in the future stays in view, with today. */
 export const within = <Item extends { at: number }>(period: Period, items: readonly Item[]): Item[] =>
   items.filter(({ at }) => at >= period.from && (period.isCurrent || at < period.to));
-
-/** Changes that were confirmed, or that ended, in the period. */
-export const changesWithin = (period: Period, changes: readonly Change[]): Change[] =>
-  changes.filter(({ confirmedAt, recoveredAt = confirmedAt }) => recoveredAt >= period.from);

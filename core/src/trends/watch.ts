@@ -3,7 +3,7 @@ import { isUnableReason } from '../session/flags';
 import type { Session } from '../session/schema';
 import { followedMeasures, scaleOf, setupKeyOf } from './comparable';
 import { firstVerdict, judge, judgeRepeat } from './model/judge';
-import { startSeries, type SeriesState } from './model/state';
+import { startSeries, type Reading, type SeriesState } from './model/state';
 import type { Timed } from './timeline';
 import type { Verdict } from './verdict';
 
@@ -22,7 +22,7 @@ export interface SeriesWatch {
   scale: string;
   state: SeriesState;
   /** Completed sessions, on days since the newest result, that left this hand or eye out. */
-  skipped: (Run & { at: number }) | null;
+  skipped: (Run & { at: number; isForGood: boolean }) | null;
   /** Scores at which help is offered. */
   high: Run | null;
 }
@@ -47,6 +47,15 @@ export type SameDay = (a: number, b: number) => boolean;
 
 export const wasUnable = ({ reason }: Session): boolean => isUnableReason(reason) || reason === 'tooFewSteps';
 
+const isUntestable = ({ conditions }: Session, id: SeriesId) =>
+  Boolean(conditions && 'untestable' in conditions && conditions.untestable?.some((side) => side === id));
+
+/** A lower score later the same day does not take back a high one. */
+function highRun({ rule }: Measure, before: Run | null, { value, at }: Reading, isRepeat: boolean): Run | null {
+  if (isRepeat && before) return before;
+  return value >= (rule.helpFrom ?? Infinity) ? extended(before, at) : null;
+}
+
 export const isJudged = ({ rule }: Measure): boolean => rule.source !== 'none';
 
 /** Takes a task's next session, in order of time, into its watch. */
@@ -68,17 +77,18 @@ export function observe(
       const value = read(session);
       if (value === undefined) {
         if (!known || isSameDay(known.skipped?.at ?? known.state.model.at, at)) return [];
-        known.skipped = { ...extended(known.skipped, at), at };
+        known.skipped = { ...extended(known.skipped, at), at, isForGood: isUntestable(session, seriesId) };
         return { kind: 'skipped', measure, seriesId, watch: known };
       }
 
       const reading = { value, at, setupKey };
-      const high = value >= (measure.rule.helpFrom ?? Infinity) ? extended(known?.high ?? null, at) : null;
+      const isRepeat = known !== undefined && isSameDay(known.state.model.at, at);
+      const high = highRun(measure, known?.high ?? null, reading, isRepeat);
       const watch = { scale, state: known?.state ?? startSeries(measure, reading), skipped: null, high };
       task.series[key] = watch;
       const seen = { measure, seriesId, watch, value };
       if (!known) return { ...seen, kind: 'charted', verdict: firstVerdict(measure) };
-      return isSameDay(watch.state.model.at, at)
+      return isRepeat
         ? { ...seen, kind: 'repeat', verdict: judgeRepeat(measure, watch.state, reading) }
         : { ...seen, kind: 'charted', verdict: judge(measure, watch.state, reading) };
     }),

@@ -22,9 +22,8 @@ const lettersAt = (contrast: Contrast) =>
     ucum: '{letters}',
     decimals: 0,
     better: 'higher',
-    realChange: { points: 7 },
     highest: ALL_LETTERS,
-    rule: { size: { points: 7 }, source: 'published', noise: 0.36, dropFrom: 1 },
+    rule: { size: { points: 7 }, source: 'published', noise: 0.36, dropFrom: 1.1 },
     minChartSpan: 30,
     absentAs: 'notTested',
     read: (rows: VisionResult[], eye: Eye) =>
@@ -33,7 +32,7 @@ const lettersAt = (contrast: Contrast) =>
 
 export const vision = defineTask({
   exportName: 'Low-contrast vision test',
-  methodVersion: 1,
+  methodVersion: 2,
   defaultEveryDays: 28,
   conditionsSchema: visionConditionsSchema,
   resultSchema: visionResultSchema,
@@ -47,7 +46,7 @@ export const vision = defineTask({
   series: { right: 'right eye', left: 'left eye' },
   measures: { lettersFull: lettersAt(1), lettersLow: lettersAt(0.025), lettersFaint: lettersAt(0.0125) },
   leadMeasure: 'lettersLow',
-  practice: { learningResults: 1, risesWithPractice: false },
+  learningResults: 1,
   setup: ({ deviceModel }) => ({ phone: deviceModel }),
   problemOf: (rows) =>
     hasRepeats(rows.map((row) => `${row.eye} ${row.contrast}`)) ? 'each eye and contrast may have one row' : null,

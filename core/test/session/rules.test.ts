@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { judgeInterruptions } from '../../src/session/interruption';
-import { previousCompleted } from '../../src/session/previous';
+import { previousComparable } from '../../src/trends/comparable';
 import { settleSession } from '../../src/session/settle';
 import { walkOutcome } from '../../src/walk/outcome';
 import { walkPace } from '../../src/walk/rules';
@@ -42,11 +42,11 @@ test('a result is compared with the previous completed session of its own type o
     syntheticSession(task, { endedAt: `2026-03-0${day}T10:00:00.000Z`, ...overrides });
   const [wanted, current] = [on(2, 'walk'), on(6, 'walk')];
   const others = [on(1, 'walk'), on(3, 'walk', { score: [20] }), on(4, 'cognition'), on(7, 'walk')];
-  expect(previousCompleted([wanted, current, ...others], current)).toBe(wanted);
+  expect(previousComparable([wanted, current, ...others], current)).toBe(wanted);
 
   const own = on(1, 'fatigueQ');
   const licensed = { ...on(2, 'fatigueQ'), conditions: { ...own.conditions, instrumentId: 'licensed@1' } };
-  expect(previousCompleted([own, licensed], licensed)).toBeUndefined();
+  expect(previousComparable([own, licensed], licensed)).toBeUndefined();
 });
 
 test("the count covers the two minutes only, whatever the sensor's clock reads and despite a 3 s stall", () => {

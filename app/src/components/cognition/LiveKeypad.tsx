@@ -18,7 +18,7 @@ export function LiveKeypad({ ref, live }: { ref: Ref<View>; live: LiveRound }) {
     return () => clearTimeout(timer);
   }, [answer]);
   const activate = useCallback(
-    (digit: Digit) => live.press({ digit, atMs: performance.now(), input: 'touch' }),
+    (digit: Digit) => live.press({ digit, atMs: performance.now(), input: 'screenReader' }),
     [live],
   );
   return <Keypad ref={ref} pressed={answer === released ? undefined : answer?.digit} onActivate={activate} />;

@@ -1,4 +1,4 @@
-import type { Finding, FindingKind } from '@ms-monitoring/core/trends/findings';
+import type { Finding } from '@ms-monitoring/core/trends/findings';
 import { oriented } from '@ms-monitoring/core/trends/verdict';
 import { findings } from '../../locales/en/findings';
 import { t } from '../../locales/i18n';
@@ -16,8 +16,6 @@ import {
   shiftTitle,
   type Words,
 } from './phrases';
-
-export type ToldKind = FindingKind | 'belowBaseline';
 
 const when = (holds: unknown, fact: string): string[] => (holds ? [fact] : []);
 
@@ -47,8 +45,8 @@ function runWords(finding: Finding, kind: 'unable' | 'skipped', timeZone: string
   };
 }
 
-function changeWords(finding: Finding, kind: ToldKind, timeZone: string): Words | null {
-  const { measure, seriesId, latest, shift, episode, sinceBaseline } = finding;
+function changeWords(finding: Finding, timeZone: string): Words | null {
+  const { kind, measure, seriesId, latest, shift, episode, sinceBaseline } = finding;
   const subject = subjectName(measure, seriesId);
   if (kind === 'belowBaseline' && sinceBaseline) {
     return {
@@ -77,8 +75,8 @@ function changeWords(finding: Finding, kind: ToldKind, timeZone: string): Words 
 }
 
 /** The title and facts of a finding. A calm one's first fact is its result. */
-export function findingWords(finding: Finding, kind: ToldKind, timeZone: string): Words {
-  const { measure, seriesId, latest } = finding;
+export function findingWords(finding: Finding, timeZone: string): Words {
+  const { kind, measure, seriesId, latest } = finding;
   if (kind === 'unable' || kind === 'skipped') return runWords(finding, kind, timeZone);
   if (kind === 'needsHelp') {
     // A score that is high every time must not be called usual.
@@ -88,7 +86,7 @@ export function findingWords(finding: Finding, kind: ToldKind, timeZone: string)
   }
   const result = resultFact(finding, timeZone);
   if (!isKeyOf(findings.calm, kind)) {
-    return changeWords(finding, kind, timeZone) ?? { title: subjectName(measure, seriesId), facts: [result] };
+    return changeWords(finding, timeZone) ?? { title: subjectName(measure, seriesId), facts: [result] };
   }
   return {
     title: t(`findings.calm.${kind}`),

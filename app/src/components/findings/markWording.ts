@@ -22,7 +22,7 @@ export function markText(mark: Mark, timeZone: string): string {
     return end ? t('findings.testedAgain', { what, end: dateText(end, timeZone) }) : what;
   }
   if (!measure || mark.now === null) return named.subject;
-  if (kind === 'highMood') return scoreTitle({ measure, seriesId }, mark.now, 'needsHelp');
+  if (kind === 'highMood') return scoreTitle({ measure, seriesId }, mark.now, end ? 'reached' : 'needsHelp');
   const shift = { from: mark.from ?? mark.now, now: mark.now, percent, since, end };
   const ended = kind === 'improved' ? 'over' : 'recovered';
   return shiftTitle({ measure, seriesId }, shift, end ? ended : 'since', timeZone);

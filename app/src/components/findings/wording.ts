@@ -1,11 +1,10 @@
 import type { Measure } from '@ms-monitoring/core/measures';
 import type { TaskCourse } from '@ms-monitoring/core/trends/course';
-import type { Finding } from '@ms-monitoring/core/trends/findings';
-import { LARGE_SIZES, sizesOf } from '@ms-monitoring/core/trends/verdict';
+import { isConcern, type Finding, type FindingKind } from '@ms-monitoring/core/trends/findings';
 import type { findings } from '../../locales/en/findings';
 import { t } from '../../locales/i18n';
 import type { IconName } from '../common/Icon';
-import { findingWords, type ToldKind } from './findingWords';
+import { findingWords } from './findingWords';
 import { seriesName, subjectName } from './names';
 import type { Words } from './phrases';
 
@@ -16,7 +15,7 @@ interface Manner {
   advice?: keyof typeof findings.advice;
 }
 
-const MANNERS: Record<ToldKind, Manner> = {
+const MANNERS: Record<FindingKind, Manner> = {
   needsHelp: { icon: 'heart-outline', concern: 'talk' },
   unable: { icon: 'remove-circle-outline', concern: 'tell', advice: 'tell' },
   drop: { icon: 'alert-circle-outline', concern: 'retest', advice: 'retest' },
@@ -38,7 +37,7 @@ const MANNERS: Record<ToldKind, Manner> = {
 
 /** A finding in words. */
 export interface Telling extends Words {
-  kind: ToldKind;
+  kind: FindingKind;
   finding: Finding;
   icon: IconName;
   isConcern: boolean;
@@ -50,21 +49,13 @@ export interface Telling extends Words {
   coveredTitle?: string;
 }
 
-/** A usual range follows a slow decline down, so the first baseline has the last word. */
-function kindOf({ kind, measure, sinceBaseline }: Finding): ToldKind {
-  if (MANNERS[kind].concern || sinceBaseline?.direction !== 'worse') return kind;
-  return sizesOf(measure, sinceBaseline) >= (sinceBaseline.acrossSetup ? LARGE_SIZES : 1) ? 'belowBaseline' : kind;
-}
-
-export const isConcern = (finding: Finding): boolean => MANNERS[kindOf(finding)].concern !== undefined;
-
 export function tell(finding: Finding, timeZone: string): Telling {
-  const kind = kindOf(finding);
+  const { kind } = finding;
   const { icon, concern, advice } = MANNERS[kind];
   const subject = seriesName(finding.measure.taskType, kind === 'skipped' ? finding.seriesId : 'all');
   const isSized = ['drop', 'changedWorse', 'belowBaseline', 'changedBetter'].includes(kind);
   return {
-    ...findingWords(finding, kind, timeZone),
+    ...findingWords(finding, timeZone),
     kind,
     finding,
     icon,

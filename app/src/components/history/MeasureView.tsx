@@ -1,4 +1,5 @@
 import type { MeasureCourse, TaskCourse } from '@ms-monitoring/core/trends/course';
+import { isConcern } from '@ms-monitoring/core/trends/findings';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChartCard } from '../charts/ChartCard';
@@ -11,7 +12,7 @@ import { Column } from '../common/Layout';
 import { seriesName } from '../findings/names';
 import { episodeWords } from '../findings/phrases';
 import { pointNotes } from '../findings/pointWording';
-import { isConcern, tellTask } from '../findings/wording';
+import { tellTask } from '../findings/wording';
 import { EmptyHistory } from './EmptyHistory';
 import { MeasureNote } from './MeasureNote';
 import { ResultsTable } from './ResultsTable';

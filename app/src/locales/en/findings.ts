@@ -33,7 +33,6 @@ export const findings = {
   suspect: '{{subject}}: worth checking again',
   afterBreak: '{{subject}}: lower after a long break',
   returning: '{{subject}}: may be recovering',
-  report: 'Reported a change since {{date}}',
   unwell: '{{subject}}: too unwell for the test on {{date}}',
   newAid: 'A new walking aid on {{date}}',
   calm: {
@@ -109,6 +108,7 @@ export const comparison = {
     aid: 'The walking aid has changed since, which can move scores a little.',
     phone: 'That was on a different phone, which can move scores a little.',
     hand: 'The other hand went first then, which can move scores a little.',
+    input: 'That was answered in a different way, which can move scores a little.',
     instrument: 'The questions were different then.',
   } satisfies Record<BreakKind, string>,
 } as const;

@@ -30,6 +30,7 @@ export const chart = {
     aid: 'Aid changed',
     phone: 'New phone',
     hand: 'Hand changed',
+    input: 'Input changed',
     instrument: 'New questions',
   } satisfies Record<BreakKind, string>,
   standings: {
@@ -122,7 +123,14 @@ export const history = {
     fingerLag: 'Median lag between fingers',
     dominantHand: 'Dominant hand',
     answeredBy: 'Answered by',
-    inputs: { touch: 'Touch', keyboard: 'Keyboard', keypad: 'Keypad', speech: 'Speech', companion: 'A companion' },
+    inputs: {
+      touch: 'Touch',
+      keyboard: 'Keyboard',
+      screenReader: 'Screen reader',
+      keypad: 'Keypad',
+      speech: 'Speech',
+      companion: 'A companion',
+    },
     linesShown: 'Lines this screen can draw',
     instrument: 'Questionnaire',
     answers: 'Answers and their scores',

@@ -2,7 +2,8 @@ import { markKey, rankOf, type Mark } from '../../api/marks';
 import type { ReceivedSession } from '../../session/schema';
 import { TASK_TYPES } from '../../tasks';
 import { inTimeOrder, sameDayTest } from '../timeline';
-import { emptyMarkedTask, isRetirable, markSession, type MarkedTask, type Placed, type RaisedMark } from './raise';
+import { isRetirable, type RaisedMark } from './follow';
+import { emptyMarkedTask, markSession, type MarkedTask, type Placed } from './raise';
 
 /** A session with its place in the patient's order of receipt, from 1. */
 export type Positioned = ReceivedSession & { position: number };

@@ -2,7 +2,7 @@ import { markOf, type Mark, type MarkKind } from '../../api/marks';
 import type { ReceivedSession } from '../../session/schema';
 import { followedMeasures, setupOf } from '../comparable';
 import type { Timed } from '../timeline';
-import { LARGE_SIZES, shiftOf, sizesOf, type Shift } from '../verdict';
+import { sizesOf } from '../verdict';
 import {
   emptyWatch,
   isJudged,
@@ -13,18 +13,11 @@ import {
   type SameDay,
   type TaskWatch,
 } from '../watch';
+import { follow, iso, shiftFacts, type RaisedMark } from './follow';
 
 const IN_A_ROW = 2;
 /** An aid is new when none of so many earlier walks used it. */
 const AID_MEMORY_WALKS = 8;
-
-export interface RaisedMark {
-  mark: Mark;
-  /** When the session that raised it was taken. */
-  at: number;
-  /** Its size in meaningful sizes, or 0 if it has none. */
-  sizes: number;
-}
 
 /** One task's watch with the marks that it has raised, reviewed or not. It is plain JSON. */
 export interface MarkedTask extends TaskWatch {
@@ -40,42 +33,7 @@ export const emptyMarkedTask = (): MarkedTask => ({ ...emptyWatch(), last: null,
 export type Placed = Timed<ReceivedSession> & { position: number };
 type Raise = (kind: MarkKind, facts?: Partial<Mark>, sizes?: number) => void;
 
-const iso = (at: number) => new Date(at).toISOString();
-const shiftFacts = ({ from, now, percent, since, acrossSetup }: Shift) => ({
-  from,
-  now,
-  percent,
-  since: iso(since),
-  acrossSetup,
-});
 const runFacts = ({ since, count }: Run) => ({ since: iso(since), count });
-
-export const isRetirable = ({ mark, sizes }: RaisedMark): boolean => mark.kind === 'largeDrop' && sizes < LARGE_SIZES;
-
-/** Brings a series' unended mark up to date with its newest result. False if that retires it. */
-function follow(raised: RaisedMark, seen: Observation, at: number): boolean {
-  const { mark } = raised;
-  const { measure, watch } = seen;
-  const episode = watch.state.change?.episode;
-  if (mark.kind === 'highMood' || mark.kind === 'sideSkipped') {
-    const run = mark.kind === 'highMood' ? watch.high : watch.skipped;
-    // A low mood is not over for a clinician because a later form says so.
-    if (run) mark.count = run.count;
-    else if (mark.kind === 'sideSkipped') mark.endedAt = iso(at);
-  } else if (mark.kind === 'largeDrop') {
-    if (seen.kind !== 'charted') return true;
-    if (seen.verdict.confirmed === 'worse') return false;
-    const remaining = shiftOf(measure, { from: mark.from ?? 0, now: seen.value, since: at, acrossSetup: false });
-    if (seen.verdict.fall || (remaining.direction === 'worse' && sizesOf(measure, remaining) >= 1)) return true;
-    mark.endedAt = iso(at);
-    return !isRetirable(raised);
-  } else if (episode && iso(episode.since) === mark.since) {
-    const shift = episode.recoveredAt === null ? episode : shiftOf(measure, { ...episode, now: episode.furthest });
-    Object.assign(mark, shiftFacts(shift), { endedAt: episode.recoveredAt === null ? null : iso(episode.recoveredAt) });
-    raised.sizes = sizesOf(measure, shift);
-  } else if (mark.kind === 'improved') return false;
-  return true;
-}
 
 function markSeries(task: MarkedTask, seen: Observation, at: number, raiseAny: Raise): void {
   const { measure, seriesId, watch } = seen;
@@ -86,10 +44,15 @@ function markSeries(task: MarkedTask, seen: Observation, at: number, raiseAny: R
   task.raised = task.raised.filter((raised) => !isUnended(raised) || follow(raised, seen, at));
 
   if (seen.kind === 'skipped') {
-    if (watch.skipped?.count === IN_A_ROW) raise('sideSkipped', { ...runFacts(watch.skipped), unvalidated: false });
+    const { skipped } = watch;
+    const isTold = task.raised.some((raised) => isUnended(raised) && raised.mark.kind === 'sideSkipped');
+    if (skipped && !isTold && (skipped.isForGood || skipped.count >= IN_A_ROW)) {
+      raise('sideSkipped', { ...runFacts(skipped), unvalidated: false });
+    }
     return;
   }
-  if (watch.high) raise('highMood', { ...runFacts(watch.high), now: seen.value });
+  if (watch.high && seen.value >= (measure.rule.helpFrom ?? 0))
+    raise('highMood', { ...runFacts(watch.high), now: seen.value });
   const { confirmed, marked, fall } = seen.verdict ?? {};
   const shift = confirmed ? watch.state.change?.episode : marked && fall;
   const kind = confirmed ? ({ worse: 'confirmedChange', better: 'improved' } as const)[confirmed] : 'largeDrop';

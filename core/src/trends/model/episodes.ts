@@ -16,7 +16,7 @@ const sizesAbove = ({ rule }: Measure, score: number, landmark: Landmark) =>
 const signOf = (direction: Direction) => (direction === 'worse' ? -1 : 1);
 
 /** True if a value, as it is shown, is still clearly on that side of a landmark. */
-export const isAway = (measure: Measure, value: number, landmark: Landmark, direction: Direction): boolean =>
+const isAway = (measure: Measure, value: number, landmark: Landmark, direction: Direction): boolean =>
   signOf(direction) * oriented(measure, value - landmark.value) >
   NEAR_SIZES * meaningfulSize(measure.rule, landmark.value);
 
@@ -38,22 +38,34 @@ function followLandmarks(measure: Measure, state: SeriesState, { at, setupKey }:
 type Onset = Pick<Episode, 'direction' | 'pace' | 'since'> & { origin: Landmark };
 
 function onsetOf(measure: Measure, state: SeriesState, { at, value }: Reading, step?: Step): Onset | undefined {
+  // The model sees through practice and setups. The results as they are shown must tell the same story.
+  const agrees = (origin: Landmark, direction: Direction, since: number) => {
+    const open = openEpisode(state)?.direction === direction ? state.change : null;
+    const shown = [value, presentValue(state, open?.episode.since ?? since)];
+    return [origin, open?.origin ?? origin].every((from) =>
+      shown.every((now) => isAway(measure, now, from, direction)),
+    );
+  };
+
   if (step && step.sign < 0) {
     const before = state.recent.findLast((result) => result.at < step.since) ?? state.best;
     const origin = landmarkAt(measure, state, step.from, before.setupKey);
-    return { direction: 'worse', pace: 'sudden', since: step.since, origin };
+    return agrees(origin, 'worse', step.since)
+      ? { direction: 'worse', pace: 'sudden', since: step.since, origin }
+      : undefined;
   }
   if (state.resultsAtLevel < SETTLED_RESULTS) return undefined;
   const { best, baseline, model } = state;
-  const agrees = (origin: Landmark, direction: Direction) =>
-    [value, presentValue(state, -Infinity)].every((shown) => isAway(measure, shown, origin, direction));
-
-  if (sizesAbove(measure, model.estimate.level, best) <= -1 && agrees(best, 'worse')) {
+  if (sizesAbove(measure, model.estimate.level, best) <= -1 && agrees(best, 'worse', best.leftAt ?? at)) {
     const isBaseline = Math.abs(sizesAbove(measure, best.score, baseline)) <= NEAR_SIZES;
     return { direction: 'worse', pace: 'gradual', since: best.leftAt ?? at, origin: isBaseline ? baseline : best };
   }
   const mayGain = !measure.rule.practice && !state.early && !openEpisode(state);
-  if (mayGain && sizesAbove(measure, model.estimate.level, baseline) >= 1 && agrees(baseline, 'better')) {
+  if (
+    mayGain &&
+    sizesAbove(measure, model.estimate.level, baseline) >= 1 &&
+    agrees(baseline, 'better', baseline.leftAt ?? at)
+  ) {
     return { direction: 'better', pace: 'gradual', since: baseline.leftAt ?? at, origin: baseline };
   }
   return undefined;
@@ -75,15 +87,25 @@ function followOpen(measure: Measure, state: SeriesState, { at, value, setupKey 
   const { direction, since, from } = episode;
   const acrossSetup = setupKey !== origin.setupKey;
   const { now, percent } = shiftOf(measure, { from, now: presentValue(state, since), since, acrossSetup });
-  Object.assign(episode, { now, percent, acrossSetup });
+  const isBack = (shown: number) => !isAway(measure, shown, origin, direction);
+  // Until a return is sure, the episode keeps the size that it last had.
+  if (!isBack(now) || at === episode.confirmedAt) Object.assign(episode, { now, percent, acrossSetup });
   if (signOf(direction) * oriented(measure, now - episode.furthest) > 0) episode.furthest = now;
 
-  const isBack = (shown: number) => !isAway(measure, shown, origin, direction);
   const level = landmarkAt(measure, state, state.model.estimate.level, setupKey);
   if (at > episode.confirmedAt && [value, now, level.value].every(isBack)) {
     const lastAway = state.recent.findLastIndex((result) => !isBack(result.value));
     episode.recoveredAt = state.recent[lastAway + 1]?.at ?? at;
   }
+}
+
+/** True while an episode goes on, and both the newest result and the last few together still show it. */
+export function showsEpisode(measure: Measure, state: SeriesState, value: number): boolean {
+  if (!state.change || !openEpisode(state)) return false;
+  const { episode, origin } = state.change;
+  return [value, presentValue(state, episode.since)].every((shown) =>
+    isAway(measure, shown, origin, episode.direction),
+  );
 }
 
 /** Opens, deepens and ends episodes, once the model has taken in a reading. Gives the direction that it confirms. */

@@ -70,7 +70,9 @@ export function forecastOf(rule: ChangeRule, model: LevelModel, at: number): For
   const days = (at - model.at) / DAY_MS;
   const faded = (fadedShare(days) * model.practised * Math.abs(model.estimate.level) * practice) / (1 + practice);
   const estimate = predicted(rule, model.estimate, days, faded);
-  const noiseVariance = noiseVarianceAt(rule, model.noise.overall, estimate.level, LEAST_NOISE_SHARE * rule.noise);
+  // Results that may be the start of a fall must not widen the range that the next one is held against.
+  const { overall } = (suspectedFall(model) ?? model).noise;
+  const noiseVariance = noiseVarianceAt(rule, overall, estimate.level, LEAST_NOISE_SHARE * rule.noise);
   return { at, days, faded, estimate, sd: Math.sqrt(estimate.levelVariance + noiseVariance) };
 }
 

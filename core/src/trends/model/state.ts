@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../calendar';
 import type { Measure } from '../../measures';
-import { median } from '../../statistics';
+import { median, sum } from '../../statistics';
 import { oriented, type Episode } from '../verdict';
 import { startLevel, type LevelModel } from './level';
 import { firstOffsets, type Offset } from './offsets';
@@ -37,8 +37,10 @@ export interface SeriesState {
   best: Landmark;
   /** The newest episode, and the level that it left. */
   change: { episode: Episode; origin: Landmark } | null;
-  /** The deepest of the recent single drops, in meaningful sizes. */
-  dip: { at: number; sizes: number } | null;
+  /** For the first results after a long break: the level before it, and how much of that may have faded. */
+  pause: { from: number; since: number; faded: number } | null;
+  /** The newest single drop, whether it went unmarked, and the deepest of the recent ones in meaningful sizes. */
+  dip: { at: number; sizes: number; awaitsRetest: boolean } | null;
 }
 
 export function startSeries(measure: Measure, reading: Reading): SeriesState {
@@ -54,15 +56,22 @@ export function startSeries(measure: Measure, reading: Reading): SeriesState {
     baseline: { ...first, since: at, results: 1 },
     best: first,
     change: null,
+    pause: null,
     dip: null,
   };
 }
 
 export const RECENT_RESULTS = 3;
+/** One more than a step can have, so that the result before it is known. */
+export const KEPT_RESULTS = 5;
 
-/** Where a series stands now: the middle one of its last three results, leaving out any from before `since`. */
-export const presentValue = ({ recent }: SeriesState, since: number): number =>
-  median(recent.filter(({ at }) => at >= since).map(({ value }) => value));
+/** Where a series stands: the middle one of its last three results from `since` on, or the last of four in a line. */
+export function presentValue({ recent }: SeriesState, since: number): number {
+  const values = recent.slice(-RECENT_RESULTS - 1).map(({ value }) => value);
+  const moves = values.slice(1).map((value, index) => Math.sign(value - (values[index] ?? value)));
+  const results = Math.abs(sum(moves)) === RECENT_RESULTS ? 1 : RECENT_RESULTS;
+  return median(recent.slice(-results).flatMap(({ value, at }) => (at >= since ? value : [])));
+}
 
 export const openEpisode = ({ change }: SeriesState): Episode | null =>
   change?.episode.recoveredAt === null ? change.episode : null;
