@@ -49,5 +49,7 @@ export const exportSchema = z.object({
   accessLog: z.array(accessEntrySchema),
   devices: z.array(deviceRegistrationSchema),
   passkeys: z.array(passkeySchema),
+  /** Withdrawals, sign-outs and the like, which are kept so that a restore cannot undo them. */
+  accessEndings: z.array(z.object({ kind: z.string(), at: instantSchema })).optional(),
 });
 export type ServerExport = z.infer<typeof exportSchema>;

@@ -1,6 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { currentConsent } from '../consent/records';
 import { deviceRegistrations } from '../db/schema';
+import { endingsOf } from '../endings/read';
 import { OK, RawJson, type Api } from '../http/api';
 import { enforceLimit } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
@@ -40,8 +41,10 @@ export function privacyRoutes(api: Api): void {
 
   api.handle('exportData', async ({ caller, data, now }) => {
     await enforceLimit(services, EXPORTS_PER_USER, caller.userId);
+    const own = await data.asCaller((tx) => everythingAbout(tx, caller.userId, now));
+    const accessEndings = await data.asSystem((tx) => endingsOf(tx, caller.userId));
     // Sessions go out as they were stored, whatever today's schema would make of them.
-    return new RawJson(JSON.stringify(await data.asCaller((tx) => everythingAbout(tx, caller.userId, now))));
+    return new RawJson(JSON.stringify({ ...own, accessEndings }));
   });
 
   api.handle('requestDeletion', ({ caller, data }) =>

@@ -84,6 +84,7 @@ test('access ends even while receipts cannot be written, and the job writes them
   await writeFile(FOLDER, '');
   expect((await share(patient, false)).consent.sharing).toBe(false);
   await expect(receiptsJob.run(source.services)).rejects.toThrow();
+  expect((await patient.ok('exportData')).accessEndings).toMatchObject([{ kind: 'consentWithdrawn' }]);
   await rm(FOLDER);
   await receiptsJob.run(source.services);
   expect(await kindsAbout(patient)).toEqual(new Set(['consentWithdrawn']));
