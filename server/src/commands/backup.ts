@@ -29,9 +29,14 @@ export function backupCommand(): Command {
 
 export function restoreCommand(): Command {
   return new Command('restore')
-    .description('load a backup into a new database, embedded or PostgreSQL, without the people erased and the access ended since')
+    .description(
+      'load a backup into a new database, embedded or PostgreSQL, without the people erased and the access ended since',
+    )
     .argument('<file>', 'a file that the backup command wrote')
-    .option('--without-receipts', 'go ahead although the receipts are lost, so erased people and ended access may come back')
+    .option(
+      '--without-receipts',
+      'go ahead although the receipts are lost, so erased people and ended access may come back',
+    )
     .action(async (file: string, options: { withoutReceipts?: boolean }) => {
       const { createdAt, counts } = await restore(readSettings(process.env), resolve(file), options);
       console.log(`Restored the backup of ${createdAt}. ${summary(counts)}`);

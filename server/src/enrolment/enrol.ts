@@ -39,7 +39,11 @@ export async function enrol(tx: Tx, userId: string, form: { code: string; displa
   if (isStaff(role)) {
     displayName = form.displayName ?? displayName;
     if (!displayName) throw new Refusal('badRequest', 'displayName: is needed to join as staff');
-    const [used] = await tx.update(enrolmentCodes).set({ usedAt: now }).where(eq(enrolmentCodes.code, code.code)).returning();
+    const [used] = await tx
+      .update(enrolmentCodes)
+      .set({ usedAt: now })
+      .where(eq(enrolmentCodes.code, code.code))
+      .returning();
     // An administrator may have revoked it since it was checked.
     if (!used || used.revoked) throw new Refusal('codeRevoked');
     await limitTokensToStaffLife(tx, userId, now);
