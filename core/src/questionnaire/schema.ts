@@ -11,6 +11,10 @@ export const SHAPES = {
 export const KIND_OF_TASK = { fatigueQ: 'fatigue', moodQ: 'mood' } as const;
 export type QuestionnaireTask = keyof typeof KIND_OF_TASK;
 
+export const isQuestionnaire = <Taken extends { taskType: string }>(
+  session: Taken,
+): session is Taken & { taskType: QuestionnaireTask } => session.taskType in KIND_OF_TASK;
+
 /** A mood subtotal from which the app offers help and marks the patient for the clinician. */
 export const MOOD_HELP_FROM = 11;
 

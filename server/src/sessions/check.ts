@@ -1,5 +1,5 @@
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
-import { KIND_OF_TASK } from '@ms-monitoring/core/questionnaire/schema';
+import { isQuestionnaire, KIND_OF_TASK } from '@ms-monitoring/core/questionnaire/schema';
 import { CLOCK_TOLERANCE_MS } from '@ms-monitoring/core/session/clock';
 import { sessionProblem } from '@ms-monitoring/core/session/consistency';
 import type { Session } from '@ms-monitoring/core/session/schema';
@@ -13,7 +13,7 @@ type FindInstrument = (instrumentId: string) => Promise<Instrument | undefined>;
 const invalid = (problem: string) => new Refusal('sessionInvalid', problem);
 
 async function settle(session: Session, findLicensed: FindInstrument): Promise<Session> {
-  if (session.taskType !== 'fatigueQ' && session.taskType !== 'moodQ') return settleSession(session);
+  if (!isQuestionnaire(session)) return settleSession(session);
   const [response] = session.results;
   if (!response) return settleSession(session);
 
