@@ -1,4 +1,5 @@
 import { answerDialog, button, enter, press, text } from './support/browser';
+import { calibrate } from './support/calibration';
 import { openChart, poll, sessionRowsOf, watchRecord } from './support/dashboard';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
@@ -27,7 +28,7 @@ async function startAfter(page, server, patient, letters) {
   await upload(patient, 'vision', { score: Array(6).fill(letters), endedAt: LONG_AGO });
   await enter(page, server, patient, '/app/task/vision');
   await untilFetched(page, HISTORY);
-  const pointsPerMm = await passVisionIntro(page);
+  const pointsPerMm = await calibrate(page);
   await press(page, 'Start');
   return pointsPerMm;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { mayCarryOver } from '../session/carryOver';
 import { isSessionOf, type Session } from '../session/schema';
 import type { VisionPlan } from './run';
-import { CHARTS, finishedChartSchema, isSameChart, type FinishedChart } from './schema';
+import { finishedChartSchema, type FinishedChart } from './schema';
 
 export const keptChartSchema = finishedChartSchema.extend({ finishedAtMs: z.number() });
 export type KeptChart = z.infer<typeof keptChartSchema>;
@@ -10,13 +10,11 @@ export type KeptChart = z.infer<typeof keptChartSchema>;
 const completedTests = (sessions: readonly Session[]) =>
   sessions.filter((session) => isSessionOf('vision', session)).filter((session) => session.status === 'completed');
 
-/** Each chart's latest score, from sessions given oldest first. An eye skipped last time keeps its older score. */
-export function lastScores(sessions: readonly Session[]): VisionPlan['lastScores'] {
-  const newestFirst = completedTests(sessions)
+/** Takes sessions oldest first. */
+export const earlierCharts = (sessions: readonly Session[]): VisionPlan['earlier'] =>
+  completedTests(sessions)
     .flatMap((session) => session.results)
     .reverse();
-  return CHARTS.flatMap((chart) => newestFirst.find((row) => isSameChart(row, chart)) ?? []);
-}
 
 /** Stamps newly finished charts. A carried chart keeps its first time, so that retries cannot stretch the hour. */
 export const keepCharts = (finished: readonly FinishedChart[], kept: readonly KeptChart[], nowMs: number) =>

@@ -23,6 +23,7 @@ const PHRASES: Record<Key, string[]> = {
   V: ['v', 'vee', 'victor'],
   Z: ['z', 'zed', 'zee', 'zulu'],
   cannotSee: ['cant see', 'cannot see', 'can not see', 'i cant see', 'cant see it', 'i cant see it', 'pass'],
+  cannotSeeAny: ['cant see any', 'i cant see any', 'cannot see any', 'i cant see anything'],
   undo: ['undo', 'go back'],
   next: ['next', 'next line'],
 };

@@ -2,7 +2,7 @@ import { normal, seededRandom, type Random } from '../../src/random';
 import { mean, standardDeviation, sum } from '../../src/statistics';
 import { LETTERS } from '../../src/vision/letters';
 import type { Key } from '../../src/vision/line';
-import { beginRun, currentChart, stepRun, type VisionPlan, type VisionRun } from '../../src/vision/run';
+import { beginRun, currentChart, stepRun, visionOutcome, type VisionPlan, type VisionRun } from '../../src/vision/run';
 import { CHARTS, LINE_COUNT, type ChartId } from '../../src/vision/schema';
 import { logMarOf } from '../../src/vision/stimulus';
 
@@ -21,7 +21,8 @@ export const planOf = (changes: Partial<VisionPlan> = {}): VisionPlan => ({
   seed: 1,
   pointsPerMm: 6,
   linesShown: LINE_COUNT,
-  lastScores: [],
+  earlier: [],
+  untestable: [],
   carried: [],
   ...changes,
 });
@@ -43,33 +44,37 @@ export function takeTest(start: VisionRun, readsLetter: (chart: ChartId, line: n
     press('next');
     answers += letters.length;
   }
-  return { run, answers, scores: run.finished.map((chart) => chart.correctLetters) };
+  const { results } = visionOutcome(run)!;
+  const charts = [...results, ...run.plan.earlier];
+  return { run, answers, charts, scores: results.map((chart) => chart.correctLetters) };
 }
 
 /** Every figure compares tests that start near the last score with tests read from the top. Scores are per chart. */
-export function simulateObservers(seed: number, count: number, linesShown = LINE_COUNT) {
+export function simulateObservers(seed: number, count: number, slips = 0) {
   const random = seededRandom(seed);
-  const sit = (observer: Observer, last?: VisionRun) =>
+  const sit = (observer: Observer, earlier: VisionPlan['earlier'] = []) =>
     takeTest(
-      beginRun(planOf({ seed: Math.floor(random() * 2 ** 31), linesShown, lastScores: last?.finished ?? [] })),
-      (chart, line) => random() < chanceOfReading(observer[CHARTS.indexOf(chart)]!, line),
+      beginRun(planOf({ seed: Math.floor(random() * 2 ** 31), earlier })),
+      (chart, line) => random() < (1 - slips) * chanceOfReading(observer[CHARTS.indexOf(chart)]!, line),
     );
 
   const people = Array.from({ length: count }, () => {
     const observer = drawObserver(random);
     const worse = observer.map((threshold) => threshold + 0.3);
     const full = sit(observer);
-    const repeat = sit(observer, full.run);
+    const repeat = sit(observer, full.charts);
     return {
       full,
       fullAgain: sit(observer),
       repeat,
-      repeatAgain: sit(observer, repeat.run),
+      repeatAgain: sit(observer, repeat.charts),
+      // Method 1 credited in full and counted no slips.
+      afterMethod1: sit(observer, repeat.run.finished.map(({ eye, contrast, correctLetters }) => ({ eye, contrast, correctLetters }))),
       fullAfterLoss: sit(worse),
-      repeatAfterLoss: sit(worse, repeat.run),
+      repeatAfterLoss: sit(worse, repeat.charts),
       guessing: sit(
         CHARTS.map(() => Infinity),
-        repeat.run,
+        repeat.charts,
       ),
     };
   });
@@ -94,6 +99,7 @@ export function simulateObservers(seed: number, count: number, linesShown = LINE
     answersFromTop: answers('fullAgain') / count,
     answersOnRepeat: answers('repeat') / count,
     biasLetters: mean(differences('repeat', 'fullAgain')),
+    biasAfterMethod1: mean(differences('afterMethod1', 'fullAgain')),
     biasByContrast: [1, 0.025, 0.0125].map(biasAt),
     retestSdFromTop: standardDeviation(differences('full', 'fullAgain')),
     retestSdOnRepeat: standardDeviation(differences('repeat', 'repeatAgain')),

@@ -21,11 +21,11 @@ export async function tap(name, role = 'button') {
   await act(async () => fireEvent.press(screen.getByRole(role, { name })));
 }
 
-/** Opens the intro of a patient who scored 0 last time, so no practice is due, as far as the choice of how to answer. */
-export async function openIntro(Screen = VisionScreen) {
+/** Opens the Ready page of a patient who scored 0 last time, so no practice is due. */
+export async function openIntro(Screen = VisionScreen, settings = []) {
   const sessions = [syntheticSession('vision', { score: [0, 0, 0, 0, 0, 0] })];
-  const view = await renderScreen(Screen, { sessions, settings: [measuredScreen()] });
-  for (let step = 0; step < 3; step++) await tap('Next');
+  const view = await renderScreen(Screen, { sessions, settings: [measuredScreen(), ...settings] });
+  await untilText('Sudden loss of sight, or eye pain?');
   await pass(1000);
   return view;
 }
@@ -33,7 +33,6 @@ export async function openIntro(Screen = VisionScreen) {
 export async function startTest({ answers = 'I tap the letters', Screen = VisionScreen } = {}) {
   const view = await openIntro(Screen);
   await tap(new RegExp(answers), 'radio');
-  await tap('Next');
   await tap('Start');
   await untilText('Cover your left eye');
   return view;
@@ -51,7 +50,7 @@ export const lettersShown = () =>
 
 export async function seeNothing() {
   await showLetters();
-  for (let letter = 0; letter < 5; letter++) await tap('Can’t see');
+  await tap('I can’t see any');
   await tap('Next line');
 }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { CrashBoundary } from '../../components/common/CrashBoundary';
+import { UNTESTABLE } from '../../components/sides/useUntestable';
 import { VisionScreen } from '../../screens/tasks/VisionScreen';
 import { holdFullBrightness } from '../../services/device/brightness';
 import { notify } from '../../components/common/notify';
@@ -87,7 +88,6 @@ describe('brightness', () => {
 
   test('is put back after leaving practice', async () => {
     await openIntro();
-    await tap('Next');
     expect(brightnessNow()).toBe(0.3);
     await tap(/^Practise/);
     await expectFull();
@@ -109,6 +109,21 @@ describe('brightness', () => {
     await untilText(/Turn the brightness up to full yourself/);
     expect((await finish(view)).flags).toContain('brightnessNotForced');
   });
+});
+
+test('an eye skipped after its first chart reads "Not tested" for the others', async () => {
+  await finish(await startTest());
+  expect(screen.getAllByText('Not tested')).toHaveLength(5);
+  expect(screen.queryByText('None')).toBeNull();
+});
+
+test('an eye that can never be tested is left out, and skipping the other is an attempt', async () => {
+  const view = await openIntro(VisionScreen, [[UNTESTABLE.eye, ['right']]]);
+  await tap('Start');
+  await untilText('Cover your right eye');
+  await skipEye();
+  await untilText('Done');
+  expect(view.savedSessions('vision').at(-1)).toMatchObject({ status: 'aborted', reason: 'neitherEye' });
 });
 
 test('no toast shows beside the letters; it waits for the end', async () => {

@@ -102,11 +102,11 @@ test('a refused microphone is explained, and another way can be chosen', async (
   voice.allowed = false;
   await openIntro();
   await tap(/I say them aloud/, 'radio');
-  await tap('Next');
+  await tap('Start');
   expect(screen.getByText('Microphone access needed')).toBeTruthy();
   await tap(/Someone taps for me/, 'radio');
-  await tap('Next');
-  expect(screen.getByRole('button', { name: 'Start' })).toBeTruthy();
+  await tap('Start');
+  await untilText('Cover your left eye');
 });
 
 test.each([{ onDevice: false }, { locales: [] }, { locales: ['fr-FR'] }])(
@@ -125,7 +125,7 @@ test("an English other than the phone's own is trusted only on Android, which li
 });
 
 test.each([
-  ['on-device recognition goes away', () => (voice.onDevice = false)],
+  ['on-device recognition goes away', () => { voice.onDevice = false; emit('end'); }],
   ['the recogniser fails', () => emit('error', { error: 'audio-capture' })],
 ])('listening stops when %s, and the keypad goes on', async (_when, fault) => {
   await startAloud();

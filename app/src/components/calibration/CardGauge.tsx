@@ -19,6 +19,7 @@ import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { SwitcherCover } from '../common/SwitcherCover';
+import { LineHandle } from './LineHandle';
 
 const GAP_PT = { min: 80, max: 540, step: 2 };
 const LINE_PT = 4;
@@ -55,6 +56,7 @@ export function CardGauge({ onClose }: { onClose: () => void }) {
             <AppText centred>{t('calibration.bottomEdge')}</AppText>
           </View>
           <View style={styles.line} />
+          <LineHandle gapPt={gapPt} linePt={LINE_PT} onMove={resize} />
           {problem && (
             <View style={styles.problem}>
               <Notice tone="bad" message={t(`calibration.problem.${problem}`)} />
@@ -107,7 +109,7 @@ export function CardGauge({ onClose }: { onClose: () => void }) {
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  room: { flex: 1, overflow: 'hidden' },
+  room: { flex: 1, userSelect: 'none', overflow: 'hidden' },
   line: { height: LINE_PT, backgroundColor: colors.accent },
   gap: {
     justifyContent: 'space-between',

@@ -1,13 +1,13 @@
 import { CHARTS, isSameChart, type ChartId } from '@ms-monitoring/core/vision/schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../hooks/useConfirm';
 import { ActionButton } from '../common/ActionButton';
 import { IconLine } from '../common/IconLine';
 import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
 import { ProgressTrack } from '../common/ProgressTrack';
 import { StepHeading } from '../common/StepHeading';
+import { SkipSideButton } from '../sides/SkipSideButton';
 import { CoverPicture } from './Pictures';
 
 const CONTRAST_NAMES = { 1: 'full', 0.025: 'low', 0.0125: 'faint' } as const;
@@ -17,20 +17,15 @@ interface RestPageProps {
   action: ReactNode;
   brightnessForced: boolean;
   onShow: () => void;
-  onSkipEye?: () => void;
+  onSkipEye: (always: boolean) => void;
 }
 
 /** Comes before every chart, for as long as the patient likes. */
 export function RestPage({ chart, action, brightnessForced, onShow, onSkipEye }: RestPageProps) {
   const { t } = useTranslation();
-  const { confirm, dialog } = useConfirm();
   const place = { step: CHARTS.findIndex((each) => isSameChart(each, chart)) + 1, total: CHARTS.length };
   const contrast = CONTRAST_NAMES[chart.contrast];
-
-  async function askToSkip() {
-    const question = { title: t(`vision.skipTitle.${chart.eye}`), message: t('vision.skipMessage') };
-    if (await confirm({ ...question, confirmLabel: t('vision.skipConfirm') })) onSkipEye?.();
-  }
+  const skipQuestion = { title: t(`vision.skipTitle.${chart.eye}`), message: t('vision.skipMessage'), confirmLabel: t('vision.skipConfirm') };
 
   return (
     <Page
@@ -39,7 +34,7 @@ export function RestPage({ chart, action, brightnessForced, onShow, onSkipEye }:
       footer={
         <>
           <ActionButton label={t('vision.showLetters')} onPress={onShow} />
-          {onSkipEye && <ActionButton kind="quiet" label={t('vision.skipEye')} onPress={askToSkip} />}
+          <SkipSideButton part="eye" side={chart.eye} label={t('vision.skipEye')} question={skipQuestion} onSkip={onSkipEye} />
         </>
       }
     >
@@ -49,7 +44,6 @@ export function RestPage({ chart, action, brightnessForced, onShow, onSkipEye }:
       <CoverPicture reading={chart.eye} />
       <IconLine icon="resize-outline" text={t('vision.keepDistance')} />
       <IconLine icon="cafe-outline" text={t('vision.rest')} />
-      {dialog}
     </Page>
   );
 }

@@ -29,25 +29,33 @@ export function useAnswerStep(): { mode: AnswerMode; step: IntroStep } {
     return allowed;
   }
 
-  const content = (
+  const title = t('vision.answerTitle');
+  const choice = (
     <>
       <PickOne
-        label={t('vision.answerTitle')}
+        label={title}
         options={ANSWER_MODES.filter((option) => option !== 'speech' || canSpeak)}
         labelOf={(option) => t(`vision.modes.${option}`)}
         value={mode}
         onChange={choose}
       />
-      <Card>
-        <AppText>{t(`vision.modeHelp.${mode}`)}</AppText>
-      </Card>
       {refused && mode === 'speech' && (
         <Notice tone="bad" title={t('vision.microphoneTitle')} message={t('vision.microphoneMessage')}>
           <SettingsLink directions={t('vision.microphoneDirections')} />
         </Notice>
       )}
+    </>
+  );
+  const content = (
+    <>
+      {choice}
+      <Card>
+        <AppText>{t(`vision.modeHelp.${mode}`)}</AppText>
+      </Card>
       {canSpeak === false && <AppText tone="muted">{t('vision.noSpeech')}</AppText>}
     </>
   );
-  return { mode, step: { title: t('vision.answerTitle'), content, ready: canSpeak !== undefined, onNext } };
+  const recap = <Card title={title}>{choice}</Card>;
+  const ready = mode !== 'speech' || canSpeak !== undefined;
+  return { mode, step: { title, content, ready, onNext, firstTimeOnly: true, recap } };
 }

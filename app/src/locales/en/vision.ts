@@ -47,12 +47,12 @@ export const vision = {
   },
   setBrightness: 'Turn the brightness up to full yourself. The app cannot do it here.',
   keepDistance: 'Keep the screen 40 cm away.',
-  rest: 'Rest first for as long as you like.',
+  rest: 'Rest first for as long as you like, but stay in the app.',
   showLetters: 'Show the letters',
   skipEye: 'Skip this eye',
   skipTitle: { right: 'Skip the right eye?', left: 'Skip the left eye?' },
   skipMessage:
-    'Its remaining charts will show as “not tested”. If you only cannot see the letters, go on and answer “Can’t see”: that is a result too.',
+    'Its remaining charts will show as “not tested”. If you only cannot see the letters, go on and answer “I can’t see any”: that is a result too.',
   skipConfirm: 'Skip it',
 
   lineLabel: 'Five letters to read',
@@ -62,6 +62,7 @@ export const vision = {
   answersSoFar: 'Your answers: {{answers}}',
   undo: 'Undo',
   cannotSee: 'Can’t see',
+  cannotSeeAny: 'I can’t see any',
   nextLine: 'Next line',
   hearing: {
     listening: 'Listening',

@@ -1,4 +1,5 @@
 import { chartsToCarry } from '@ms-monitoring/core/vision/earlier';
+import { EYES } from '@ms-monitoring/core/vision/schema';
 import { drawableLines } from '@ms-monitoring/core/vision/stimulus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,8 @@ import { IconLine } from '../../components/common/IconLine';
 import { Notice } from '../../components/common/Notice';
 import { ToggleRow } from '../../components/common/ToggleRow';
 import { CallButton } from '../../components/profile/CallButton';
+import { UntestableNotice } from '../../components/sides/UntestableNotice';
+import { useUntestable } from '../../components/sides/useUntestable';
 import { TaskFrame } from '../../components/task/TaskFrame';
 import { ChartPicture, CoverPicture, DistancePicture } from '../../components/vision/Pictures';
 import { KEPT_CHARTS } from '../../components/vision/settings';
@@ -26,6 +29,7 @@ export function VisionScreen() {
   const { scale, holds } = useScreenScale();
   const sessions = useSessions('vision');
   const [kept] = useSetting(KEPT_CHARTS);
+  const [untestable] = useUntestable('eye');
   const [carryOn, setCarryOn] = useState(true);
 
   // Asked afresh at Start, since the hour may have run out while the intro was open.
@@ -37,6 +41,9 @@ export function VisionScreen() {
       Date.now(),
     );
   const carriableCount = carriable().length;
+  const urgent = (<Notice icon="warning-outline" title={t('vision.urgentTitle')} message={t('vision.urgentMessage')}>
+                <CallButton to="team" />
+              </Notice>);
 
   return (
     <TaskFrame
@@ -45,11 +52,11 @@ export function VisionScreen() {
         {
           title: t('vision.introTitle'),
           subtitle: t('vision.introSubtitle'),
+ firstTimeOnly: true,
+ recap: urgent,
           content: (
             <>
-              <Notice icon="warning-outline" title={t('vision.urgentTitle')} message={t('vision.urgentMessage')}>
-                <CallButton to="team" />
-              </Notice>
+              {urgent}
               <ChartPicture />
             </>
           ),
@@ -58,6 +65,7 @@ export function VisionScreen() {
         {
           title: t('vision.distanceTitle'),
           subtitle: t('vision.distanceSubtitle'),
+ firstTimeOnly: true,
           content: (
             <Card>
               <DistancePicture />
@@ -69,6 +77,7 @@ export function VisionScreen() {
         {
           title: t('vision.coverTitle'),
           subtitle: t('vision.coverSubtitle'),
+ firstTimeOnly: true,
           content: (
             <Card>
               <CoverPicture reading="right" />
@@ -88,6 +97,7 @@ export function VisionScreen() {
       ]}
       readyExtra={
         <>
+          <UntestableNotice part="eye" />
           {carriableCount > 0 && (
             <Card>
               <ToggleRow
@@ -101,7 +111,7 @@ export function VisionScreen() {
           <MeasureAgain />
         </>
       }
-      canStart={holds && sessions !== undefined}
+      canStart={holds && sessions !== undefined && untestable.length < EYES.length}
       practice={(practice) => <VisionPractice {...practice} scale={scale} mode={mode} />}
       test={(run) => <VisionTest run={run} scale={scale} mode={mode} carried={carryOn ? carriable() : []} />}
     />
