@@ -5,10 +5,9 @@ import { listenToMotion } from '../services/device/motion';
 import type { Run } from '../components/task/taskRun';
 import { playCue } from '../services/device/walkCues';
 import { useDeadline } from './useDeadline';
+import { useSensorWatch } from './useSensorWatch';
 
 export const EXTRA_TIME_S = 15;
-/** A sensor that has said nothing this far into the walk never will, and the patient is spared the rest. */
-const SILENCE_MS = 5000;
 /** After a stall, samples that were held up get this long to arrive. */
 const CATCH_UP_MS = 1500;
 const FRESH_SAMPLE_MS = 250;
@@ -39,8 +38,7 @@ export function useWalkRecording(run: Run<'walk'>, conditions: WalkConditions, m
     setStartMs(nowMs);
     setPhase('walking');
   });
-  useDeadline(into(SILENCE_MS), () => {
-    if (samples.current.length > 0) return;
+  useSensorWatch(samples, startMs, () => {
     playCue('end');
     score();
   });

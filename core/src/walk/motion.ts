@@ -24,7 +24,7 @@ export interface TimeWindow {
 export type TraceFault = 'noMotionData' | 'lowSampleRate' | 'motionGap';
 
 const MIN_RATE_HZ = 20;
-const MAX_GAP_MS = 2000;
+export const MAX_GAP_MS = 2000;
 /** A good average rate can hide a stretch that is too sparse to show steps: these many samples, spread this thin. */
 const SPARSE_STRETCH = { samples: 40, ms: 5000 };
 /** Beyond the range of a phone's accelerometer. */

@@ -10,15 +10,17 @@ export interface ArrivedSample extends MotionSample {
   arrivedMs: number;
 }
 
+/** The median ignores samples that a stall held up. */
+export const onSensorClock = (samples: readonly ArrivedSample[], appMs: number): number =>
+  appMs - median(samples.map(({ arrivedMs, tMs }) => arrivedMs - tMs).filter(Number.isFinite));
+
 /** Scores the two minutes from `startMs` on the app's clock. */
 export function walkOutcome(
   samples: readonly ArrivedSample[],
   startMs: number,
   conditions: WalkConditions,
 ): Outcome<'walk'> {
-  // The median ignores samples that a stall held up.
-  const clockOffsetMs = median(samples.map(({ arrivedMs, tMs }) => arrivedMs - tMs).filter(Number.isFinite));
-  const sensorStartMs = startMs - clockOffsetMs;
+  const sensorStartMs = onSensorClock(samples, startMs);
   const analysis = analyseWalk(samples, { startMs: sensorStartMs, endMs: sensorStartMs + WALK_DURATION_S * 1000 });
   if (!analysis.valid) return { conditions, results: [], flags: [analysis.reason] };
 

@@ -14,7 +14,15 @@ export interface Practice {
   onLeave: () => void;
 }
 
+export interface StartCheck {
+  /** Runs first, inside the tap on Start. False stays on the page. */
+  run: () => Promise<boolean>;
+  busy: boolean;
+  warnings: string[];
+}
+
 export interface Preparation {
+  startCheck?: StartCheck;
   conditions: Condition[];
   /** The task's own content on the Ready page. */
   readyExtra?: ReactNode;
@@ -35,7 +43,8 @@ interface BeforeStartProps extends Preparation {
 
 /** The intro's steps, the Ready page, practice, and "I can't do this today". */
 export function BeforeStart(props: BeforeStartProps) {
-  const { title, intro, practice, problem, onStart } = props;
+  const { title, intro, practice, problem, startCheck, onStart } = props;
+  const warnings = startCheck?.warnings ?? [];
   const { skipped, context } = intro;
   const { t } = useTranslation();
   const [view, setView] = useState<'intro' | 'practice' | 'unable'>('intro');
@@ -60,6 +69,7 @@ export function BeforeStart(props: BeforeStartProps) {
   const readyStep: IntroStep = {
     title: t('task.readyTitle'),
     async onNext() {
+      if (startCheck && !(await startCheck.run())) return false;
       for (const step of skipped) if ((await step.onNext?.()) === false) return false;
       return true;
     },
@@ -93,10 +103,11 @@ export function BeforeStart(props: BeforeStartProps) {
       lastActions={(proceed) => (
         <>
           {problem && <ProblemText>{problem}</ProblemText>}
+          {warnings.map((warning) => <ProblemText key={warning}>{warning}</ProblemText>)}
           <ActionButton
-            label={t(mustPractise ? 'task.practiseFirst' : 'task.start')}
+            label={t(mustPractise ? 'task.practiseFirst' : warnings.length > 0 ? 'task.startAnyway' : 'task.start')}
             disabled={blocked}
-            busy={props.starting}
+            busy={props.starting || startCheck?.busy}
             onPress={mustPractise ? practise : () => proceed(() => onStart(context))}
           />
         </>

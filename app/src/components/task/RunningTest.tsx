@@ -5,6 +5,7 @@ import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useDeadline } from '../../hooks/useDeadline';
+import { useSteadyPage } from '../../hooks/useSteadyPage';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Column } from '../common/Layout';
 import { CountdownRing } from './CountdownRing';
@@ -49,6 +50,7 @@ export function RunningTest<Task extends TaskType>({ run, children }: { run: Run
   useDeadline(untilMs, stop);
   usePreventRemove(true, ({ data }) => ask(() => navigation.dispatch(data.action)));
   useEffect(askBeforeUnload, []);
+  useSteadyPage();
 
   return (
     <StopQuestionContext value={{ isOpen: question !== undefined, ask: () => ask(stop), enterTimedPart }}>

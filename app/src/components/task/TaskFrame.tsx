@@ -1,10 +1,10 @@
 import { isSessionOf, type SessionOf } from '@ms-monitoring/core/session/schema';
 import type { TaskType } from '@ms-monitoring/core/tasks';
 import { useNavigation } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTaskSession } from '../../hooks/useTaskSession';
+import { useScreenAwake } from '../../services/device/screenAwake';
 import type { Run } from './taskRun';
 import { Page } from '../common/Page';
 import { LoadingCards } from '../common/States';
@@ -40,7 +40,7 @@ export function TaskFrame<Task extends TaskType>(props: TaskFrameProps<Task>) {
   const navigation = useNavigation();
   const { phase, start, save, reset } = useTaskSession(taskType);
   const intro = useIntro(taskType, props.steps);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
 
   const title = t(`tasks.${taskType}`);
   const goHome = () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });

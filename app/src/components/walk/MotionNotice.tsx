@@ -10,6 +10,8 @@ export function MotionAccessNotice({ access }: { access: MotionAccess | undefine
   const { t } = useTranslation();
   if (access === 'noSensor')
     return <Notice tone="bad" title={t('walk.motion.noSensorTitle')} message={t('walk.motion.noSensor')} />;
+  if (access === 'refusedThisVisit')
+    return <Notice tone="bad" title={t('walk.motion.deniedTitle')} message={t('walk.motion.reopen')} />;
   if (access !== 'denied') return null;
   return (
     <Notice tone="bad" title={t('walk.motion.deniedTitle')} message={t('walk.motion.denied')}>

@@ -7,8 +7,8 @@ import { feelMistake } from '../../services/device/haptics';
 import { ActionButton } from '../common/ActionButton';
 import { IconLine } from '../common/IconLine';
 import { Column } from '../common/Layout';
+import { HoldButton } from './HoldButton';
 
-const HOLD_MS = 1500;
 const CONFIRM_WITHIN_MS = 6000;
 
 /** Stopping takes a hold at the bottom and then a tap at the top, because a thigh can hold. */
@@ -40,15 +40,7 @@ export function PocketLock({ onStop, children }: { onStop: () => void; children:
         )}
       </View>
       {children}
-      <ActionButton
-        kind="secondary"
-        label={t('walk.lock.hold')}
-        delayLongPress={HOLD_MS}
-        onLongPress={unlock}
-        onPress={() => undefined}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={unlock}
-      />
+      <HoldButton label={t('walk.lock.hold')} onHeld={unlock} />
     </Column>
   );
 }

@@ -1,21 +1,27 @@
 import type { SessionOf } from '@ms-monitoring/core/session/schema';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHeightForm } from '../../hooks/useHeightForm';
 import { useMotionAccess } from '../../hooks/useMotionAccess';
 import { useSessions } from '../../hooks/useSessions';
 import { useSetting } from '../../hooks/useSetting';
-import { prepareCues } from '../../services/device/walkCues';
+import { CAN_VIBRATE } from '../../services/device/cueOutput';
+import type { MotionAccess } from '../../services/device/motion';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconLine } from '../common/IconLine';
+import { Notice } from '../common/Notice';
 import { TaskFrame } from '../task/TaskFrame';
 import { CuePractice } from './CuePractice';
 import { MotionAccessNotice, SilentSensorNotice } from './MotionNotice';
+import { SetUpRecap } from './SetUpRecap';
+import { useStartCheck } from './useStartCheck';
 import { WalkDetails } from './WalkDetails';
 import { WalkPicture } from './WalkPicture';
 import { WalkRun } from './WalkRun';
 import { WALK_HABITS, WalkSetUp, type WalkHabits } from './WalkSetUp';
+
+const mayWalk = (access: MotionAccess = 'undecided') => access === 'granted' || access === 'undecided';
 
 export function WalkTest() {
   const { t } = useTranslation();
@@ -35,8 +41,9 @@ export function WalkTest() {
     ...changes,
   };
   const conditions = { aid: habits.aid, carriedIn: habits.carriedIn, heightCm: height.heightCm };
-  const possible = access !== 'denied' && access !== 'noSensor';
-  useEffect(prepareCues, []);
+  const possible = mayWalk(access);
+  const askForMotion = async () => mayWalk(await request());
+  const startCheck = useStartCheck(askForMotion);
 
   function adviceOn({ reason, results: [result] }: SessionOf<'walk'>) {
     if (reason === 'tooFewSteps') return t('walk.result.tooFew', { count: result?.steps ?? 0 });
@@ -50,7 +57,9 @@ export function WalkTest() {
     subtitle: t('walk.how.subtitle'),
     nextLabel: t('walk.how.yes'),
     ready: possible,
-    onNext: async () => (await request()) !== 'denied',
+    onNext: askForMotion,
+    firstTimeOnly: true,
+    recap: <Notice icon="warning-outline" title={t('walk.how.onlyIfSafe')} message={t('walk.how.route')} />,
     content: (
       <>
         <MotionAccessNotice access={access} />
@@ -65,25 +74,29 @@ export function WalkTest() {
       </>
     ),
   };
+  const choices = <WalkSetUp habits={habits} onChange={(change) => setChanges({ ...changes, ...change })} />;
   const setUp = {
     title: t('walk.setUp.title'),
     subtitle: t('walk.setUp.subtitle'),
     onNext: () => remember(habits),
-    content: <WalkSetUp habits={habits} onChange={(change) => setChanges({ ...changes, ...change })} />,
+    content: choices,
+    firstTimeOnly: true,
+    recap: <SetUpRecap habits={habits}>{choices}</SetUpRecap>,
   };
   const heightStep = { title: t('walk.heightTitle'), onNext: height.save, content: <Card>{height.field}</Card> };
 
   return (
     <TaskFrame
       taskType="walk"
-      steps={askHeight ? [how, setUp, heightStep] : [how, setUp]}
+      steps={possible ? [how, setUp, ...(askHeight ? [heightStep] : [])] : [how]}
       conditions={[
         { icon: 'phone-portrait-outline', text: t('walk.conditions.pocket') },
         { icon: 'lock-open-outline', text: t('walk.conditions.unlocked') },
-        { icon: 'volume-high-outline', text: t('walk.conditions.sound') },
+        { icon: 'volume-high-outline', text: t(CAN_VIBRATE ? 'walk.conditions.sound' : 'walk.conditions.soundOnly') },
       ]}
-      readyExtra={possible ? <SilentSensorNotice /> : <MotionAccessNotice access={access} />}
+      readyExtra={access === 'granted' ? <SilentSensorNotice /> : <MotionAccessNotice access={access} />}
       canStart={possible}
+      startCheck={startCheck}
       practice={(practice) => <CuePractice {...practice} />}
       test={(run) => <WalkRun run={run} conditions={conditions} moreTime={habits.moreTime} />}
       resultDetails={({ results: [result] }) => result && <WalkDetails result={result} />}

@@ -2,6 +2,7 @@ import type { SessionOf } from '@ms-monitoring/core/session/schema';
 import { useMotionAccess } from '../../hooks/useMotionAccess';
 import { t } from '../../locales/i18n';
 import { formatNumber } from '../../utils/format';
+import { AppText } from '../common/AppText';
 import { IconLine } from '../common/IconLine';
 import { SettingsLink } from '../common/SettingsLink';
 import { FactsCard } from '../history/FactsCard';
@@ -24,11 +25,12 @@ function Details({ session }: { session: SessionOf<'walk'> }) {
 }
 
 function Note() {
-  if (useMotionAccess().access !== 'denied') return null;
+  const { access } = useMotionAccess();
+  if (access !== 'denied' && access !== 'refusedThisVisit') return null;
   return (
     <HomeNote>
       <IconLine icon="warning-outline" tone="bad" text={t('walk.motion.deniedTitle')} />
-      <SettingsLink directions={t('walk.motion.directions')} />
+      {access === 'denied' ? <SettingsLink directions={t('walk.motion.directions')} /> : <AppText>{t('walk.motion.reopen')}</AppText>}
     </HomeNote>
   );
 }

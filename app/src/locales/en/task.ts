@@ -4,6 +4,7 @@ export const task = {
   contextTitle: 'Anything unusual today?',
   contextHint: 'Optional. It helps to explain your result.',
   start: 'Start',
+  startAnyway: 'Start anyway',
   howItWorks: 'How it works',
   practiseFirst: 'Practise first',
   practise: 'Practise again',

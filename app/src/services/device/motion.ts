@@ -1,7 +1,8 @@
 import type { MotionSample } from '@ms-monitoring/core/walk/motion';
 import { Accelerometer, DeviceMotion, Gyroscope } from 'expo-sensors';
 
-export type MotionAccess = 'granted' | 'undecided' | 'denied' | 'noSensor';
+/** `denied` is a setting that can be changed. Safari has none, and keeps a refusal until it is closed. */
+export type MotionAccess = 'granted' | 'undecided' | 'denied' | 'refusedThisVisit' | 'noSensor';
 
 const INTERVAL_MS = 10;
 /** Repeating a dead gyroscope's last reading would make up turns. */

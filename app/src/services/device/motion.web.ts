@@ -10,12 +10,12 @@ let answered: MotionAccess | undefined;
 export async function motionAccess(): Promise<MotionAccess> {
   if (!('DeviceMotionEvent' in window)) return 'noSensor';
   const permission = await navigator.permissions.query({ name: 'accelerometer' as PermissionName }).catch(() => null);
-  return permission?.state === 'denied' ? 'denied' : (answered ?? 'undecided');
+  return permission && permission.state !== 'prompt' ? permission.state : (answered ?? 'undecided');
 }
 
 export async function requestMotionAccess(): Promise<MotionAccess> {
   const motion = window.DeviceMotionEvent as { requestPermission?: () => Promise<PermissionState> } | undefined;
-  answered = (await motion?.requestPermission?.()) === 'denied' ? 'denied' : 'granted';
+  answered = (await motion?.requestPermission?.()) === 'denied' ? 'refusedThisVisit' : 'granted';
   return motionAccess();
 }
 
