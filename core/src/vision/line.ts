@@ -52,5 +52,9 @@ export function pressKey(entry: LineEntry, press: KeyPress): LineEntry {
   if (key === 'next') return isFull(entry) ? { ...entry, handedIn: true, lastPress: press } : entry;
   if (isFull(entry)) return entry;
   const given = key === 'cannotSeeAny' ? Array<Answer>(LETTERS_PER_LINE - answers.length).fill('cannotSee') : [key];
-  return { ...entry, answers: [...answers, ...given.map((answer) => ({ answer, by, atMs: press.atMs }))], lastPress: press };
+  return {
+    ...entry,
+    answers: [...answers, ...given.map((answer) => ({ answer, by, atMs: press.atMs }))],
+    lastPress: press,
+  };
 }

@@ -48,9 +48,17 @@ export interface VisionRun {
 }
 
 export type VisionEvent =
-  { type: 'showChart'; atMs: number } | { type: 'skipEye'; always?: boolean } | ({ type: 'key'; brightnessForced: boolean } & KeyPress);
+  | { type: 'showChart'; atMs: number }
+  | { type: 'skipEye'; always?: boolean }
+  | ({ type: 'key'; brightnessForced: boolean } & KeyPress);
 
-export const beginRun = (plan: VisionPlan): VisionRun => ({ plan, finished: plan.carried, skipped: plan.untestable, untestable: plan.untestable, reading: null });
+export const beginRun = (plan: VisionPlan): VisionRun => ({
+  plan,
+  finished: plan.carried,
+  skipped: plan.untestable,
+  untestable: plan.untestable,
+  reading: null,
+});
 
 const chartsLeft = ({ finished, skipped }: VisionRun) =>
   CHARTS.filter((chart) => !skipped.includes(chart.eye) && !finished.some((done) => isSameChart(done, chart)));
@@ -116,7 +124,13 @@ export function visionOutcome(run: VisionRun): Outcome<'vision'> | null {
   const leftOut = run.untestable.length > 0 && { untestable: [...run.untestable] };
   return {
     conditions: { answeredBy: commonest(charts.map((chart) => chart.answeredBy)), pointsPerMm, linesShown, ...leftOut },
-    results: charts.map(({ eye, contrast, correctLetters, creditedLetters = 0, easyLetters, easySlips }) => ({ eye, contrast, correctLetters: correctLetters - Math.round(creditedLetters * slips), easyLetters, easySlips })),
+    results: charts.map(({ eye, contrast, correctLetters, creditedLetters = 0, easyLetters, easySlips }) => ({
+      eye,
+      contrast,
+      correctLetters: correctLetters - Math.round(creditedLetters * slips),
+      easyLetters,
+      easySlips,
+    })),
     flags: raised.filter(([, isRaised]) => isRaised).map(([flag]) => flag),
   };
 }

@@ -21,7 +21,10 @@ const readingSchema = z.object({
 export const visionConditionsSchema = readingSchema.extend({ untestable: untestableSchema.optional() });
 export type VisionConditions = z.infer<typeof visionConditionsSchema>;
 
-const lettersSchema = z.int().min(0).max(LINE_COUNT * LETTERS_PER_LINE);
+const lettersSchema = z
+  .int()
+  .min(0)
+  .max(LINE_COUNT * LETTERS_PER_LINE);
 
 /** A skipped eye has no rows. */
 export const visionResultSchema = z.object({
@@ -38,7 +41,12 @@ export type VisionResult = z.infer<typeof visionResultSchema>;
 /** A chart that was read to its end. The phone keeps these for a retry. */
 export const finishedChartSchema = visionResultSchema
   .omit({ sessionId: true })
-  .extend({ ...readingSchema.shape, creditedLetters: lettersSchema.optional(), ranOutOfLines: z.boolean(), brightnessForced: z.boolean() });
+  .extend({
+    ...readingSchema.shape,
+    creditedLetters: lettersSchema.optional(),
+    ranOutOfLines: z.boolean(),
+    brightnessForced: z.boolean(),
+  });
 export type FinishedChart = z.infer<typeof finishedChartSchema>;
 
 export type ChartId = Pick<VisionResult, 'eye' | 'contrast'>;

@@ -69,7 +69,10 @@ export function simulateObservers(seed: number, count: number, slips = 0) {
       repeat,
       repeatAgain: sit(observer, repeat.charts),
       // Method 1 credited in full and counted no slips.
-      afterMethod1: sit(observer, repeat.run.finished.map(({ eye, contrast, correctLetters }) => ({ eye, contrast, correctLetters }))),
+      afterMethod1: sit(
+        observer,
+        repeat.run.finished.map(({ eye, contrast, correctLetters }) => ({ eye, contrast, correctLetters })),
+      ),
       fullAfterLoss: sit(worse),
       repeatAfterLoss: sit(worse, repeat.charts),
       guessing: sit(

@@ -3,7 +3,10 @@ import { watchSensor } from '../../src/walk/watch';
 import { syntheticWalk } from './syntheticWalk';
 
 const START_S = 6;
-const samples = syntheticWalk({ seconds: 40, startMs: 5e6 }).samples.map((each) => ({ ...each, arrivedMs: each.tMs - 5e6 }));
+const samples = syntheticWalk({ seconds: 40, startMs: 5e6 }).samples.map((each) => ({
+  ...each,
+  arrivedMs: each.tMs - 5e6,
+}));
 const during = (fromS, toS, change) =>
   samples.flatMap((each) => (each.arrivedMs > fromS * 1000 && each.arrivedMs < toS * 1000 ? change(each) : each));
 

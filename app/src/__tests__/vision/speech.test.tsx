@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { ANSWER_MODE } from '../../components/vision/settings';
 import { canRecogniseSpeech } from '../../services/device/speech';
 import { setAppState } from '../support/renderScreen';
 import { pass, untilText } from '../support/stillClock';
@@ -113,7 +114,7 @@ test.each([{ onDevice: false }, { locales: [] }, { locales: ['fr-FR'] }])(
   'a phone with %j offers a companion instead',
   async (phone) => {
     Object.assign(voice, phone);
-    await openIntro();
+    await openIntro(undefined, [[ANSWER_MODE, 'speech']]);
     await untilText(/cannot recognise speech privately/);
     expect(screen.queryByText('I say them aloud')).toBeNull();
   },
@@ -125,7 +126,13 @@ test("an English other than the phone's own is trusted only on Android, which li
 });
 
 test.each([
-  ['on-device recognition goes away', () => { voice.onDevice = false; emit('end'); }],
+  [
+    'on-device recognition goes away',
+    () => {
+      voice.onDevice = false;
+      emit('end');
+    },
+  ],
   ['the recogniser fails', () => emit('error', { error: 'audio-capture' })],
 ])('listening stops when %s, and the keypad goes on', async (_when, fault) => {
   await startAloud();

@@ -42,9 +42,7 @@ async function walk(samples, seconds) {
     for (const { tMs, ax, ay, az, gx, gy, gz } of samples.filter(({ tMs }) => Math.floor(tMs / 1000) === second)) {
       const timestamp = UPTIME_S + tMs / 1000;
       if (gx !== undefined) Gyroscope.listeners.forEach((listener) => listener({ x: gx, y: gy, z: gz, timestamp }));
-      Accelerometer.listeners.forEach((listener) =>
-        listener({ x: ax, y: ay, z: az, timestamp }),
-      );
+      Accelerometer.listeners.forEach((listener) => listener({ x: ax, y: ay, z: az, timestamp }));
     }
     await wait(500);
   }
@@ -56,7 +54,11 @@ test('a walk is recorded at 100 Hz with its three cues, saved, and compared with
   await walk(withTurns(syntheticWalk({ seconds: 130, cadenceSpm: 90, variability: 0 }).samples, hallTurns(8)), 130);
 
   expect(await screen.findByText(/^(19|20|21) steps lower than last time/)).toBeTruthy();
-  expect(latest()).toMatchObject({ status: 'completed', conditions: { heightCm: 180 }, results: [{ turns: 8, turnDegPerS: 60 }] });
+  expect(latest()).toMatchObject({
+    status: 'completed',
+    conditions: { heightCm: 180 },
+    results: [{ turns: 8, turnDegPerS: 60 }],
+  });
   expect(Accelerometer.setUpdateInterval).toHaveBeenCalledWith(10);
   expect(Accelerometer.listeners.size).toBe(0);
   expect(vibrate).toHaveBeenCalledTimes(1 + 2 + 3);

@@ -103,7 +103,9 @@ export function BeforeStart(props: BeforeStartProps) {
       lastActions={(proceed) => (
         <>
           {problem && <ProblemText>{problem}</ProblemText>}
-          {warnings.map((warning) => <ProblemText key={warning}>{warning}</ProblemText>)}
+          {warnings.map((warning) => (
+            <ProblemText key={warning}>{warning}</ProblemText>
+          ))}
           <ActionButton
             label={t(mustPractise ? 'task.practiseFirst' : warnings.length > 0 ? 'task.startAnyway' : 'task.start')}
             disabled={blocked}

@@ -47,7 +47,12 @@ export function LetterKeypad({ entry, width, pointsPerMm, onKey }: LetterKeypadP
         </Row>
       ))}
       <Row gap="tight" style={styles.commands}>
-        <ActionButton kind="secondary" label={t(`vision.${firstCommand}`)} onPress={() => onKey(firstCommand)} style={styles.command} />
+        <ActionButton
+          kind="secondary"
+          label={t(`vision.${firstCommand}`)}
+          onPress={() => onKey(firstCommand)}
+          style={styles.command}
+        />
         <ActionButton
           kind={lineFull ? 'main' : 'secondary'}
           label={lineFull ? t('vision.nextLine') : t('vision.cannotSee')}

@@ -75,7 +75,12 @@ export function ReadingPage({ title, action, line, letters, entry, contrast, sca
         </AppText>
         <AnswerSlots entry={entry} />
         {mode === 'speech' && <SpeechStatus lastPressMs={entry.lastPress.atMs} onKey={(key) => press(key, 'speech')} />}
-        <LetterKeypad entry={entry} width={width - 2 * SPACE.small} pointsPerMm={scale.pointsPerMm} onKey={(key) => press(key, mode === 'speech' ? 'keypad' : mode)} />
+        <LetterKeypad
+          entry={entry}
+          width={width - 2 * SPACE.small}
+          pointsPerMm={scale.pointsPerMm}
+          onKey={(key) => press(key, mode === 'speech' ? 'keypad' : mode)}
+        />
       </ScrollView>
     </Page>
   );

@@ -25,7 +25,11 @@ export function RestPage({ chart, action, brightnessForced, onShow, onSkipEye }:
   const { t } = useTranslation();
   const place = { step: CHARTS.findIndex((each) => isSameChart(each, chart)) + 1, total: CHARTS.length };
   const contrast = CONTRAST_NAMES[chart.contrast];
-  const skipQuestion = { title: t(`vision.skipTitle.${chart.eye}`), message: t('vision.skipMessage'), confirmLabel: t('vision.skipConfirm') };
+  const skipQuestion = {
+    title: t(`vision.skipTitle.${chart.eye}`),
+    message: t('vision.skipMessage'),
+    confirmLabel: t('vision.skipConfirm'),
+  };
 
   return (
     <Page
@@ -34,7 +38,13 @@ export function RestPage({ chart, action, brightnessForced, onShow, onSkipEye }:
       footer={
         <>
           <ActionButton label={t('vision.showLetters')} onPress={onShow} />
-          <SkipSideButton part="eye" side={chart.eye} label={t('vision.skipEye')} question={skipQuestion} onSkip={onSkipEye} />
+          <SkipSideButton
+            part="eye"
+            side={chart.eye}
+            label={t('vision.skipEye')}
+            question={skipQuestion}
+            onSkip={onSkipEye}
+          />
         </>
       }
     >

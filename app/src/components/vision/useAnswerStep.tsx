@@ -46,16 +46,22 @@ export function useAnswerStep(): { mode: AnswerMode; step: IntroStep } {
       )}
     </>
   );
+  const noSpeech = canSpeak === false && <AppText tone="muted">{t('vision.noSpeech')}</AppText>;
   const content = (
     <>
       {choice}
       <Card>
         <AppText>{t(`vision.modeHelp.${mode}`)}</AppText>
       </Card>
-      {canSpeak === false && <AppText tone="muted">{t('vision.noSpeech')}</AppText>}
+      {noSpeech}
     </>
   );
-  const recap = <Card title={title}>{choice}</Card>;
+  const recap = (
+    <Card title={title}>
+      {choice}
+      {chosen === 'speech' && noSpeech}
+    </Card>
+  );
   const ready = mode !== 'speech' || canSpeak !== undefined;
   return { mode, step: { title, content, ready, onNext, firstTimeOnly: true, recap } };
 }

@@ -30,7 +30,11 @@ function Note() {
   return (
     <HomeNote>
       <IconLine icon="warning-outline" tone="bad" text={t('walk.motion.deniedTitle')} />
-      {access === 'denied' ? <SettingsLink directions={t('walk.motion.directions')} /> : <AppText>{t('walk.motion.reopen')}</AppText>}
+      {access === 'denied' ? (
+        <SettingsLink directions={t('walk.motion.directions')} />
+      ) : (
+        <AppText>{t('walk.motion.reopen')}</AppText>
+      )}
     </HomeNote>
   );
 }

@@ -74,7 +74,8 @@ export const walk = {
     deniedTitle: 'Motion access needed',
     denied: 'The walking test counts steps with the motion sensor. Allow it in settings. The other tests still work.',
     directions: "Open this site's or app's settings, allow motion sensors, then come back.",
-    reopen: 'Close this app or browser completely, by swiping it away from your open apps. Then open the walking test again and choose Allow.',
+    reopen:
+      'Close this app or browser completely, by swiping it away from your open apps. Then open the walking test again and choose Allow.',
     noSensorTitle: 'No motion sensor',
     noSensor: 'This device has no motion sensor, so it cannot count steps. Take this test on a phone.',
     silentTitle: 'The motion sensor is silent',

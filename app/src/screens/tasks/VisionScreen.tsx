@@ -41,9 +41,11 @@ export function VisionScreen() {
       Date.now(),
     );
   const carriableCount = carriable().length;
-  const urgent = (<Notice icon="warning-outline" title={t('vision.urgentTitle')} message={t('vision.urgentMessage')}>
-                <CallButton to="team" />
-              </Notice>);
+  const urgent = (
+    <Notice icon="warning-outline" title={t('vision.urgentTitle')} message={t('vision.urgentMessage')}>
+      <CallButton to="team" />
+    </Notice>
+  );
 
   return (
     <TaskFrame
@@ -52,8 +54,8 @@ export function VisionScreen() {
         {
           title: t('vision.introTitle'),
           subtitle: t('vision.introSubtitle'),
- firstTimeOnly: true,
- recap: urgent,
+          firstTimeOnly: true,
+          recap: urgent,
           content: (
             <>
               {urgent}
@@ -65,7 +67,7 @@ export function VisionScreen() {
         {
           title: t('vision.distanceTitle'),
           subtitle: t('vision.distanceSubtitle'),
- firstTimeOnly: true,
+          firstTimeOnly: true,
           content: (
             <Card>
               <DistancePicture />
@@ -77,7 +79,7 @@ export function VisionScreen() {
         {
           title: t('vision.coverTitle'),
           subtitle: t('vision.coverSubtitle'),
- firstTimeOnly: true,
+          firstTimeOnly: true,
           content: (
             <Card>
               <CoverPicture reading="right" />

@@ -35,5 +35,7 @@ export function playCue(cue: Cue): void {
   for (let pulse = 0; pulse < PULSES[cue]; pulse++)
     setTimeout(() => Vibration.vibrate(PULSE_MS), pulse * PULSE_EVERY_MS);
   // A sound that cannot play was reported at Start.
-  soundOf(cue).play().catch(() => undefined);
+  soundOf(cue)
+    .play()
+    .catch(() => undefined);
 }
