@@ -18,10 +18,11 @@ import './locales/i18n';
 
 void preventAutoHideAsync();
 
-/** Nothing fetched or typed for one account is kept for the next. */
+/** Nothing fetched or typed for one account is kept for the next, or after its access has ended. */
 function PerAccount() {
+  const { account, ending } = useAuth();
   return (
-    <QueryProvider key={useAuth().account?.user.id}>
+    <QueryProvider key={`${account?.user.id} ${ending}`}>
       <Entrance />
     </QueryProvider>
   );

@@ -55,7 +55,7 @@ export async function findOrCreateUser(tx: Tx, authSubject: string, now: Date): 
   return one(rows).id;
 }
 
-/** Changes to one account take turns. Lock the user before their row in `patients`. */
+/** Changes to one account take turns. Everywhere, locks are taken in the order `users`, `tokens`, `patients`. */
 export async function lockUser(tx: Tx, userId: string): Promise<UserRow> {
   const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
   if (!user) throw new Refusal('unauthenticated');

@@ -17,7 +17,7 @@ export const leaving = {
   removeHint: 'Signs you out and wipes your results here',
   removal: {
     action: 'Sign out and remove',
-    device: 'You are signed out, and your results, settings and their key are wiped from this device.',
+    device: 'You will be signed out, and your results and settings wiped from this device.',
     account: 'Your account stays. What your care team has received comes back when you sign in again.',
     title: 'Remove from this device?',
     confirm: 'Remove',

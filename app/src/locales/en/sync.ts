@@ -1,6 +1,6 @@
 export const sync = {
-  updateNeeded: 'Some things are not shown. Update the app to see them.',
-  reloadNeeded: 'Some things are not shown. Reload this page to see them.',
+  updateNeeded: 'Update the app to see everything',
+  reloadNeeded: 'Reload this page to see everything',
   clockTitle: 'This phone’s clock is wrong',
   clock:
     'It says {{shown}}, and the server says {{actual}}. Your results get the server’s time. Please set the date and time to automatic.',
