@@ -33,7 +33,7 @@ test('a record opens on every task under one cursor, and can be numbered, copied
     await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
   }
   await expect(page.getByTestId('findings').getByText('may need support')).toBeInViewport();
-  await expect(text(page, '06 39 98 12 34')).toBeInViewport();
+  await expect(page.getByTestId('findings').getByText('06 39 98 12 34')).toBeInViewport();
   await expect(page.getByTestId('lane-moodQ')).toContainText('1 new');
   await expect(page.getByTestId('lane-walk')).not.toContainText('new');
 
@@ -110,7 +110,7 @@ test('two keys clear a patient and open the next, a note outlasts a look elsewhe
   await page.getByRole('radio', { name: 'Watching' }).click();
   await bea.ok('uploadReport', { body: syntheticReport({ patientId: bea.id }) });
   await poll(page);
-  await expect(text(page, 'Not yet reviewed')).toBeVisible();
+  await expect(text(page, '2 things to review')).toBeVisible();
   server.injectFault({ route: 'markReviewed', status: 503, times: 1 });
   await press(page, 'Review');
   await expect(page.getByTestId('review').getByRole('alert')).toBeVisible();

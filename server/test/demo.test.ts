@@ -24,13 +24,14 @@ test('the entry page offers every story, a new patient and both kinds of staff',
   expect(doors).toEqual(['clinician', 'admin', ...STORIES, 'newPatient']);
 });
 
-test('the clinician sees a synthetic patient for each story, some needing attention', async () => {
+test('the clinician sees 60 synthetic patients, with some under each count', async () => {
   const clinician = await enter('clinician');
   expect((await clinician.ok('getAccount')).facility.name).toMatch(/synthetic/i);
-  const { patients } = await clinician.ok('listPatients', { query: { query: 'synthetic' } });
-  expect(patients).toHaveLength(STORIES.length);
-  expect(patients.some(({ attention }) => attention.length > 0)).toBe(true);
-  expect((await (await enter('admin')).ok('getFacility')).staff).toHaveLength(2);
+  const { patients, next, counts } = await clinician.ok('listPatients', { query: { query: 'synthetic' } });
+  const rest = await clinician.ok('listPatients', { query: { query: 'synthetic', after: next } });
+  expect([patients.length + rest.patients.length, counts.all]).toEqual([60, 60]);
+  expect(Object.values(counts)).not.toContain(0);
+  expect((await (await enter('admin')).ok('getFacility')).staff).toHaveLength(3);
 });
 
 test('a patient has a year of results, each received when it was taken', async () => {

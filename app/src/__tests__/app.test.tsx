@@ -24,7 +24,8 @@ test('a patient opens on Home, which is covered while the app is in the switcher
 });
 
 test('a clinician opens on the patient list', async () => {
-  server.on.listPatients = () => ({ patients: [], next: null });
+  const counts = { attention: 0, followUp: 0, overdue: 0, silent: 0, mine: 0, all: 0 };
+  server.on.listPatients = () => ({ patients: [], next: null, counts, updating: 0, newestUrgent: [] });
   await signInOnPhone(accountOf({ role: 'clinician' }));
   renderApp();
   expect(await screen.findByText('No patients yet', {}, patiently)).toBeTruthy();

@@ -1,5 +1,5 @@
 export const desk = {
-  searchHint: 'Name, initials, Ref. or record no.',
+  searchHint: 'Search name, ref. or record no.',
   byName: 'A–Z',
   show: 'Patients to show',
   filters: {
@@ -51,8 +51,10 @@ export const desk = {
 export const record = {
   previous: 'Previous patient',
   next: 'Next patient',
-  toReview: 'Results to review',
-  noMarks: 'No result has an open mark.',
+  toReview_one: '{{count, number}} thing to review',
+  toReview_other: '{{count, number}} things to review',
+  noMarks: 'Nothing awaits review',
+  reported: 'Reported on {{date}}: {{symptoms}}',
   alsoFound: 'Also in the results',
   latest: 'Latest',
   cursor: 'Date shown in all charts',

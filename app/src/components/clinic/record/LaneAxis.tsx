@@ -83,7 +83,7 @@ export function LaneAxis({ layout, stops, cursorAt, reviewedAt, onMove, onPoint 
 const useStyles = themedStyles((colors) => ({
   axis: { columnGap: 0, rowGap: 0 },
   above: { width: '100%', paddingTop: SPACE.small },
-  swatch: { width: 18, height: 18, backgroundColor: colors.newWash, borderLeftWidth: 1, borderColor: colors.outline },
+  swatch: { width: 28, height: 18, backgroundColor: colors.newWash, borderLeftWidth: 1, borderColor: colors.outline },
   months: { minHeight: TOUCH_TARGET, justifyContent: 'center', userSelect: 'none' },
   date: { flex: 1, textAlign: 'right' },
 }));

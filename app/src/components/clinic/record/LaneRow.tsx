@@ -75,7 +75,12 @@ export function LaneRow(props: LaneRowProps) {
         {reviewedAt !== undefined && reviewedAt < period.to && (
           <View style={[styles.through, styles.unreviewed, { left: x(reviewedAt), right: insets.right }]} />
         )}
-        <SmallChart trend={lane.trend} lane={insets} {...{ period, height, fontSize, lineAt }} />
+        <SmallChart
+          trend={lane.trend}
+          lane={insets}
+          focus={lane.tellings[0]?.finding.seriesId}
+          {...{ period, height, fontSize, lineAt }}
+        />
         {cursorAt !== undefined && (
           <View testID="cursor" style={[styles.through, styles.cursor, { left: x(cursorAt) }]} />
         )}

@@ -26,9 +26,7 @@ export function RecordCards({ record: { detail, story }, choice }: Omit<RecordPa
           onChoose={choice.centreOn}
           onChanged={refresh}
         />
-        {detail.reports.length === 0 && (
-          <ReportsCard story={story} reviewedCount={detail.reviewed.reports} timeZone={facility.timezone} />
-        )}
+        <ReportsCard story={story} reviewedCount={detail.reviewed.reports} timeZone={facility.timezone} />
         <DownloadCard detail={detail} />
       </Column>
       <Column style={column}>

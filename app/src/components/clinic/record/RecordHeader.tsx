@@ -1,4 +1,5 @@
 import type { PatientDetail } from '@ms-monitoring/core/api/clinic';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/metrics';
@@ -11,8 +12,15 @@ import { DeskNews } from '../DeskNews';
 import { Assignment } from './Assignment';
 import { identifiersOf } from './identifiers';
 
+interface RecordHeaderProps {
+  detail: PatientDetail;
+  /** A line below the name. */
+  status: ReactNode;
+  onBack: () => void;
+}
+
 /** It never scrolls away, so that no chart is read without the name. */
-export function RecordHeader({ detail, onBack }: { detail: PatientDetail; onBack: () => void }) {
+export function RecordHeader({ detail, status, onBack }: RecordHeaderProps) {
   const { t } = useTranslation();
   const atDesk = useAtDesk();
   const { newlyUrgent, justReviewed } = useDesk();
@@ -31,12 +39,14 @@ export function RecordHeader({ detail, onBack }: { detail: PatientDetail; onBack
       </Row>
       {atDesk && <Assignment detail={detail} />}
       {(atDesk || justReviewed || newlyUrgent.patients.length > 0) && <DeskNews />}
+      {status && <Column style={styles.status}>{status}</Column>}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: SPACE.small, paddingLeft: SPACE.tight, paddingRight: SPACE.page },
+  header: { rowGap: 0, paddingVertical: SPACE.tight, paddingLeft: SPACE.tight, paddingRight: SPACE.page },
+  status: { width: '100%', paddingLeft: SPACE.gap },
   who: { flexShrink: 1 },
   name: { flexShrink: 1, gap: 0 },
 });

@@ -1,4 +1,7 @@
+import { DAY_MS } from '@ms-monitoring/core/calendar';
+import { currentEvents } from '@ms-monitoring/core/reports/event';
 import type { TaskType } from '@ms-monitoring/core/tasks';
+import type { PeriodLength } from '@ms-monitoring/core/trends/period';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
@@ -8,6 +11,7 @@ import { themedStyles } from '../../../contexts/AppearanceContext';
 import { useDesk } from '../../../contexts/DeskContext';
 import { useAtDesk } from '../../../hooks/useAtDesk';
 import { useCourses } from '../../../hooks/useCourses';
+import { useCramped } from '../../../hooks/useCramped';
 import type { PatientRecord } from '../../../hooks/usePatientRecord';
 import { useTextScale } from '../../../hooks/useTextScale';
 import { Row } from '../../common/Layout';
@@ -29,6 +33,15 @@ import { RecordTools } from './RecordTools';
 
 const SIDE_WIDTH = 384;
 
+const MONTH_MS = 30 * DAY_MS;
+
+/** A year, unless a shorter period holds all that there is. */
+function monthsToShow({ sessions, story }: PatientRecord): PeriodLength {
+  const dates = [...sessions.map(({ endedAt }) => endedAt), ...currentEvents(story.events).map(({ day }) => day)];
+  const holdsAll = (months: number) => dates.every((date) => Date.now() - Date.parse(date) < months * MONTH_MS);
+  return ([3, 6] as const).find(holdsAll) ?? 12;
+}
+
 interface RecordViewProps extends Pick<FreshnessProps, 'query'> {
   record: PatientRecord;
   /** To another patient, or with none to the list. */
@@ -40,11 +53,12 @@ export function RecordView({ record, query, goTo }: RecordViewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const atDesk = useAtDesk();
+  const isCramped = useCramped();
   const sideWidth = SIDE_WIDTH * useTextScale();
   const { facility, rows, view, refresh } = useDesk();
   const { detail, sessions, story, cursor } = record;
   const courses = useCourses(sessions, facility.timezone);
-  const choice = usePeriodChoice(sessions, facility.timezone, 12, story);
+  const choice = usePeriodChoice(sessions, facility.timezone, monthsToShow(record), story);
   const [openedTask, openTask] = useState<TaskType>();
   const opened = courses.find(({ taskType }) => taskType === openedTask);
 
@@ -59,8 +73,12 @@ export function RecordView({ record, query, goTo }: RecordViewProps) {
 
   return (
     <View {...keyArea} style={styles.panes}>
-      <Page maxWidth={WIDEST_PAGE} header={<RecordHeader detail={detail} onBack={() => goTo()} />} onRefresh={refresh}>
-        {!atDesk && freshness}
+      <Page
+        maxWidth={WIDEST_PAGE}
+        header={<RecordHeader detail={detail} status={!atDesk && !isCramped && freshness} onBack={() => goTo()} />}
+        onRefresh={refresh}
+      >
+        {!atDesk && isCramped && freshness}
         {!atDesk && findings}
         {!atDesk && awaitsReview && reviewCard}
         <RecordTools {...{ record, courses, choice }} />
