@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '../../src/time';
@@ -121,4 +122,20 @@ test("reviews, assignment and requests do not follow a patient to another facili
   expect(await notesSeenBy(next.clinician.id, 'clinician', next.facility)).toBe(0);
   expect(await notesSeenBy(clinician.id, 'clinician', facility)).toBe(0);
   expect(await notesSeenBy(next.patient.id, 'patient', facility)).toBe(0);
+});
+
+test("an upgrade keeps 1.0.0's last review for an undo to return to, and makes its record numbers searchable", async () => {
+  const { clinician, patient, params, initials, review } = await newClinic(server);
+  await upload(patient, 'moodQ', { score: [14, 2] });
+  const migration = await readFile(new URL('../../migrations/0003_reviews.sql', import.meta.url), 'utf8');
+  await server.services.db.direct((_tx, client) =>
+    client.query(`
+      delete from reviews;
+      update patients set reviewed_count = 1, reviewed_at = '${NOW}', record_number = 'É–12.34' where user_id = '${patient.id}';
+      ${migration.slice(migration.indexOf('INSERT INTO reviews'))}`),
+  );
+  const [latest] = (await review()).body.reviews;
+  const undone = await clinician.ok('undoReview', { params: { ...params, reviewId: latest.id } });
+  expect(undone).toMatchObject({ attention: [], reviewedAt: NOW, reviews: [{}, { authorName: '', outcome: null }] });
+  expect(await initials({ query: 'é 1234' })).toEqual(['ZO']);
 });

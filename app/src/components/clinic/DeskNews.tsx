@@ -25,7 +25,7 @@ export function DeskNews() {
   const [newest, ...others] = newlyUrgent.patients;
 
   return (
-    <View aria-live="polite" style={[useCellStyle(200), styles.place]}>
+    <View aria-live="polite" style={[useCellStyle(newest || justReviewed ? 200 : 0), styles.place]}>
       {newest && (
         <Row gap="hair" style={[styles.news, styles.urgent]}>
           <Tappable onPress={() => open(newest.id)} style={styles.open}>

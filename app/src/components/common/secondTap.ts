@@ -20,7 +20,8 @@ export function noteLanding(event: GestureResponderEvent): void {
 export function isSecondTap(press?: GestureResponderEvent): boolean {
   const finger = landed;
   landed = undefined;
-  if (!press) return false;
+  // In a browser, Enter on anything but a button gives the bare key event.
+  if (!press?.nativeEvent) return false;
   const {
     pageX,
     pageY,

@@ -12,8 +12,13 @@ export function PatientScreen({ route, navigation }: ScreenProps<'Patient'>) {
   const { t } = useTranslation();
   const { id } = route.params;
   const query = usePatientRecord(id);
-  const takeNote = useEffectEvent(useDesk().newlyUrgent.takeNote);
-  useEffect(() => takeNote(id), [id]);
+  const { newlyUrgent, rows, list } = useDesk();
+  const onOpened = useEffectEvent((openedId: string) => {
+    newlyUrgent.takeNote(openedId);
+    // The end of a page is not the end of the list.
+    if (rows.at(-1)?.id === openedId && list.hasNextPage) void list.fetchNextPage();
+  });
+  useEffect(() => onOpened(id), [id]);
   const goTo = (patientId?: string) =>
     patientId ? navigation.replace('Patient', { id: patientId }) : navigation.goBack();
 

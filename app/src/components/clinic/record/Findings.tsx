@@ -30,7 +30,7 @@ export function Findings({ record, courses, onOpen }: FindingsProps) {
   const { detail, story } = record;
   const { attention, reviewed } = detail;
   const reports = standing('change', story.reports.slice(reviewed.reports)).reverse();
-  const count = reports.length + attention.filter(needsAttention).length;
+  const count = reports.length + attention.filter(needsAttention).length + Number(detail.followUpDue);
   const last = detail.reviews.find(({ undoneAt }) => !undoneAt);
   const lines = attention.map((mark) => ({ mark, line: lineOfMark(mark, timeZone) }));
   const unmarked = courses
@@ -39,7 +39,7 @@ export function Findings({ record, courses, onOpen }: FindingsProps) {
 
   return (
     <Card
-      title={count > 0 ? t('record.toReview', { count }) : t('record.noMarks')}
+      title={count > 0 ? t('record.toReview', { count }) : t(detail.updating ? 'desk.rowUpdating' : 'record.noMarks')}
       testID="findings"
       style={styles.card}
     >

@@ -25,6 +25,7 @@ export function LaneValues({ lane: { taskType, trend }, layout, stop, isNew }: L
   const { measure, series } = trend;
   const date = stop && formatInstant(stop.at, 'medium', layout.period.timeZone);
   const figure = series.length > 1 ? numberText : valueText;
+  if (series.every(({ points }) => points.length === 0)) return null;
   return (
     <View style={[styles.values, layout.isWide && { width: layout.valuesWidth }]}>
       {stop &&
