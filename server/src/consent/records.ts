@@ -2,9 +2,8 @@ import type { Consent, ConsentChoices } from '@ms-monitoring/core/api/account';
 import { desc, eq, sql } from 'drizzle-orm';
 import { prepared, type Tx } from '../db/queries';
 import { consents, patients } from '../db/schema';
+import { CONSENT_CHOICES } from '../endings/ending';
 import { isoOrNull } from '../time';
-
-const CHOICES = ['monitoring', 'sharing', 'reminders'] as const;
 
 export function toConsent(row: typeof consents.$inferSelect): Consent {
   const { position, facilityId, withdrawalSecret, givenAt, withdrawnAt, ...consent } = row;
@@ -43,9 +42,9 @@ export async function recordConsent(tx: Tx, wanted: NewConsent, now: Date): Prom
 
   const [last] = await latestRecord(tx).execute({ userId });
   if (last?.version === version && last.facilityId === facilityId) {
-    if (CHOICES.every((choice) => last[choice] === choices[choice])) return;
+    if (CONSENT_CHOICES.every((choice) => last[choice] === choices[choice])) return;
   }
-  if (last && CHOICES.some((choice) => last[choice] && !choices[choice])) {
+  if (last && CONSENT_CHOICES.some((choice) => last[choice] && !choices[choice])) {
     await tx.update(consents).set({ withdrawnAt: now }).where(eq(consents.id, last.id));
   }
   const position = (last?.position ?? 0) + 1;

@@ -33,18 +33,24 @@ export function NumbersCard({ phone, emergencyPhone }: Numbers) {
     reset(typed);
     notify(t('common.saved'));
   });
-  const hasClashed = isDirty && isApiError(save.error, 'editConflict');
+  const hasClashed = isApiError(save.error, 'editConflict');
   const isIdle = !isDirty && !save.isPending;
+  const forgetFailure = save.reset;
   useEffect(() => {
-    if (isIdle) reset({ phone, emergencyPhone });
-  }, [isIdle, reset, phone, emergencyPhone]);
+    if (!isIdle) return;
+    reset({ phone, emergencyPhone });
+    forgetFailure();
+  }, [isIdle, reset, forgetFailure, phone, emergencyPhone]);
 
   return (
     <Card title={t('facility.numbers')}>
       <FormField control={control} name="phone" label={t('facility.phone')} hint={t('facility.phoneHint')} />
       <FormField control={control} name="emergencyPhone" label={t('facility.emergencyPhone')} inputMode="tel" />
-      {hasClashed && <ProblemText>{t('facility.numbersClash', latest)}</ProblemText>}
-      {isDirty && !hasClashed && <FailureText error={save.error} />}
+      {hasClashed ? (
+        <ProblemText>{t('facility.numbersClash', latest)}</ProblemText>
+      ) : (
+        <FailureText error={save.error} />
+      )}
       <ActionButton
         kind="secondary"
         label={t('facility.saveNumbers')}
