@@ -1,9 +1,16 @@
-/* global window, HTMLMediaElement */
+/* global window, document, HTMLMediaElement */
 // Runs in the page. It walks with the phone, notes each cue that sounds, and hurries the clock between start and end.
 const realNow = performance.now.bind(performance);
 const realTimeout = window.setTimeout.bind(window);
 let clock = { realMs: 0, shownMs: 0, speed: 1 };
 performance.now = () => clock.shownMs + (realNow() - clock.realMs) * clock.speed;
+
+// WebKit for Linux has no sensors. The app looks for one again on coming back into view.
+window.DeviceMotionEvent ??= class {};
+window.setVisibility = (value) => {
+  Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+  document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+};
 
 let sampledMs = performance.now();
 function moveUntilNow() {
@@ -32,6 +39,7 @@ window.cuesHeard = new Promise((resolve) => {
     const [, cue] = this.src.match(/(\w+)(\.\w+)?\.wav/);
     clock = { shownMs: performance.now(), realMs: realNow(), speed: cue === 'end' ? 1 : 8 };
     heard.push(playing.then(() => cue, String));
+    if (cue === 'halfway') window.control = play.call(new window.Audio(this.src)).then(() => 'played', ({ name }) => name);
     if (cue === 'end') resolve(Promise.all(heard));
     return playing;
   };
