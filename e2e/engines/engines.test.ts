@@ -35,7 +35,7 @@ test.each(Object.keys(ENGINES))(
     await page.shows(/How tall are you|No motion sensor/);
     await driver.executeScript(readFileSync(new URL('walker.js', import.meta.url), 'utf8'));
     for (const state of ['hidden', 'visible']) await driver.executeScript('setVisibility(arguments[0])', state);
-  await page.press('Next');
+    await page.press('Next');
     await page.press('Start');
     await page.shows(/Start anyway|Hold to stop/);
     if ((await page.text()).includes('Start anyway')) {
@@ -46,8 +46,9 @@ test.each(Object.keys(ENGINES))(
     // One long wait, because WebKit takes each script that the driver runs for a tap.
     expect(await driver.executeAsyncScript('cuesHeard.then(arguments[0])')).toEqual(['start', 'halfway', 'end']);
     // A sound that Start did not unlock is refused, so the cues prove something.
-  if (name === 'WebKit') expect(await driver.executeAsyncScript('control.then(arguments[0])')).toBe('NotAllowedError');
-  await page.shows('U-turns');
+    if (name === 'WebKit')
+      expect(await driver.executeAsyncScript('control.then(arguments[0])')).toBe('NotAllowedError');
+    await page.shows('U-turns');
     await expect.poll(() => sessionsOf(patient)).toHaveLength(2);
     const { steps, turnDegPerS } = (await sessionsOf(patient))
       .flatMap(({ results }) => results)

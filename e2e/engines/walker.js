@@ -39,7 +39,11 @@ window.cuesHeard = new Promise((resolve) => {
     const [, cue] = this.src.match(/(\w+)(\.\w+)?\.wav/);
     clock = { shownMs: performance.now(), realMs: realNow(), speed: cue === 'end' ? 1 : 8 };
     heard.push(playing.then(() => cue, String));
-    if (cue === 'halfway') window.control = play.call(new window.Audio(this.src)).then(() => 'played', ({ name }) => name);
+    if (cue === 'halfway')
+      window.control = play.call(new window.Audio(this.src)).then(
+        () => 'played',
+        ({ name }) => name,
+      );
     if (cue === 'end') resolve(Promise.all(heard));
     return playing;
   };

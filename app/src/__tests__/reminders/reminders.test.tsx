@@ -41,7 +41,7 @@ test('check 9: a due vision task is reminded at 09:00, and a tap opens its intro
   expect(notices).toHaveLength(1);
   expect(`${notices[0].content.title} ${notices[0].content.body}`).not.toMatch(/\bMS\b|sclerosis|vision|Zoë/i);
   await act(async () => notifications.tap(notices[0]));
-  await untilText('Sudden loss of sight, or eye pain?');
+  await untilText('Measure your screen');
 });
 
 test('a tap that starts the app opens the intro, and only once', async () => {
@@ -50,7 +50,7 @@ test('a tap that starts the app opens the intro, and only once', async () => {
   unmount();
   notifications.tap(deliveredAt(DUE_MORNING)[0]);
   renderApp();
-  await untilText('Sudden loss of sight, or eye pain?');
+  await untilText('Measure your screen');
   expect(notifications.lastResponse).toBeNull();
 });
 
