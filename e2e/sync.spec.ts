@@ -41,7 +41,7 @@ test('a second device claims nothing until it has the history, then follows the 
   isMended = true;
   await page.clock.fastForward(60_000);
   await expect(page.getByTestId('task-walk')).toContainText('Done');
-  await expect(text(page, 'Reload this page to see them').first()).toBeVisible();
+  await expect(text(page, 'Reload this page to see everything').first()).toBeVisible();
   const entries = [{ taskType: 'cognition', everyDays: 7, paused: true }];
   await clinician.ok('putSchedule', { body: { patientId: patient.id, revision: 0, entries } });
   await poll(page);

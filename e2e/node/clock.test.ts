@@ -50,6 +50,13 @@ test.each([
   expect(phone.data.view).toMatchObject({ clockOffsetMs, scheduleFacts: { lastCompleted: { walk: daysOn(1) } } });
 });
 
+test('a test that was left open across a sync, and is found at a later launch, keeps its date', async () => {
+  const { patient, phone, live } = await newPhone();
+  await phone.data.startSession('walk', []);
+  await live('day online day restart online');
+  expect((await patient.ok('listSessions')).sessions).toMatchObject([{ startedAt: NOW, flags: [] }]);
+});
+
 test('the server flags a result dated before the account existed, places it at its receipt, and knows a repeat', async () => {
   const patient = await server.addPatient(facility);
   const createdAt = new Date(daysOn(-10));

@@ -13,8 +13,8 @@ import { withdrawalsIn } from './withdrawals';
 
 interface ClockCheck {
   reading?: ClockReading;
-  /** For each session saved since that reading, what the phone's clock showed at its end. */
-  unsettled: Record<string, number>;
+  /** For each session saved since that reading, what the phone's clock showed at its end and when it was saved. */
+  unsettled: Record<string, { endedMs: number; savedMs: number }>;
 }
 
 /** Everything that one patient keeps on this device. */

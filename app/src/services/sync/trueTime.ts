@@ -33,17 +33,17 @@ export class TrueTime {
 
   /** Dates a new session by what is known now, and notes it for the next `settle`. */
   async date(session: Session): Promise<Session> {
-    const shownMs = Date.parse(session.endedAt);
+    const shown = { endedMs: Date.parse(session.endedAt), savedMs: this.clock.nowMs() };
     await this.store.clockCheck.update((check) => ({
       ...check,
-      unsettled: { ...check.unsettled, [session.id]: shownMs },
+      unsettled: { ...check.unsettled, [session.id]: shown },
     }));
-    return redated(session, shownMs + this.offsetMs());
+    return redated(session, shown.endedMs + this.offsetMs());
   }
 
   /**
-   * Run after a reply and before any upload. A session saved since the reply before lies between the two, and has not
-   * left the phone, so a date outside that window can still be put right.
+   * Run after a reply and before any upload. An unsettled session was saved between that reply and the one before, and
+   * has not left the phone, so if the clock said otherwise its date can still be put right.
    */
   async settle(): Promise<void> {
     const { sessions, clockCheck } = this.store;
@@ -56,11 +56,12 @@ export class TrueTime {
     const window = { fromMs: sinceMs <= toMs ? sinceMs : -Infinity, toMs };
     if (Object.keys(unsettled).some((id) => !sessions.get(id))) await sessions.loadAll();
     await sessions.change(() =>
-      Object.entries(unsettled).flatMap(([id, shownMs]) => {
+      Object.entries(unsettled).flatMap(([id, { endedMs, savedMs }]) => {
         const record = sessions.get(id);
         if (!reading || !record || record.item.sharing === 'synced') return [];
-        const endedAtMs = bestKnownMs([Date.parse(record.item.endedAt), shownMs + reading.offsetMs, shownMs], window);
-        const item = redated(record.item, endedAtMs, shownMs);
+        const offsetsMs = [Date.parse(record.item.endedAt) - endedMs, reading.offsetMs, 0];
+        const guessesMs = offsetsMs.map((offsetMs) => savedMs + offsetMs);
+        const item = redated(record.item, endedMs + bestKnownMs(guessesMs, window) - savedMs, endedMs);
         return item === record.item ? [] : [{ ...record, item }];
       }),
     );
