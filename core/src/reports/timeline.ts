@@ -1,5 +1,5 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
-import { dayIn, type Day } from '../calendar';
+import { DAY_MS, dayIn, type Day } from '../calendar';
 import { countsAsDoneAt } from '../schedule';
 import type { ContextTag } from '../session/flags';
 import type { Session } from '../session/schema';
@@ -55,8 +55,11 @@ export function timelineEntries(story: Story, sessions: readonly Session[], toda
   });
 
   const tags = new Map<string, TimelineEntry>();
+  let date = on(today);
   for (const session of sessions.filter(({ context }) => context.length > 0)) {
-    const date = on(dayIn(timeZone, countsAsDoneAt(session)));
+    const doneAt = Date.parse(countsAsDoneAt(session));
+    // Looking up a day in a zone is slow, and a day's tests often come together.
+    if (Math.abs(doneAt - date.at) > DAY_MS / 3) date = on(dayIn(timeZone, doneAt));
     for (const kind of session.context) tags.set(`${date.day} ${kind}`, { id: `${date.day} ${kind}`, kind, ...date });
   }
   return [...tags.values(), ...reports, ...events].sort((a, b) => a.at - b.at);

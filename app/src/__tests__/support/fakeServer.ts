@@ -1,5 +1,5 @@
 import { CONSENT_VERSION, type Account } from '@ms-monitoring/core/api/account';
-import { consentCovers } from '@ms-monitoring/core/api/consentText';
+import { consentCovers, versionAfterAccepting } from '@ms-monitoring/core/api/consentText';
 import { NO_DETAILS } from '@ms-monitoring/core/api/details';
 import { ERROR_STATUS, type ErrorCode } from '@ms-monitoring/core/api/errors';
 import { ROUTES, type RouteName } from '@ms-monitoring/core/api/routes';
@@ -95,6 +95,7 @@ const usualHandlers = {
   putConsent({ account, body: { withdrawOnly, version, displayName, ...choices } }) {
     const changes = Object.entries(choices).filter(([, isOn]) => !withdrawOnly || !isOn);
     const consent = { ...accountOf().consent, ...account.consent, ...Object.fromEntries(changes), id: randomUUID() };
+    if (!withdrawOnly) consent.version = versionAfterAccepting(version, account.consent?.version);
     const firstConsentAt = account.firstConsentAt ?? new Date().toISOString();
     return Object.assign(account, { consent, consentNeeded: false, firstConsentAt });
   },

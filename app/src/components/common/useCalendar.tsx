@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { useAppearance } from '../../contexts/AppearanceContext';
+import { ActionButton } from './ActionButton';
 import { IconButton } from './IconButton';
 
 export interface CalendarOptions {
@@ -34,9 +35,13 @@ export function useCalendar({ day, bounds, onPick }: CalendarOptions): { button:
   const toggle = () => {
     Keyboard.dismiss();
     if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
-    // iOS shows this day as chosen, and reports no tap on it.
-    if (!isOpen) onPick(shown);
     setOpen(!isOpen);
+  };
+
+  // iOS opens with a day already chosen, and reports no tap on that one.
+  const accept = () => {
+    onPick(shown);
+    setOpen(false);
   };
 
   return {
@@ -50,13 +55,16 @@ export function useCalendar({ day, bounds, onPick }: CalendarOptions): { button:
       />
     ),
     inPlace: isOpen && (
-      <DateTimePicker
-        {...picker}
-        testID="calendar"
-        display="inline"
-        themeVariant={scheme}
-        accentColor={colors.accent}
-      />
+      <>
+        <DateTimePicker
+          {...picker}
+          testID="calendar"
+          display="inline"
+          themeVariant={scheme}
+          accentColor={colors.accent}
+        />
+        <ActionButton kind="secondary" label={t('dates.use')} onPress={accept} />
+      </>
     ),
   };
 }

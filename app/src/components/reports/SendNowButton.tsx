@@ -9,11 +9,11 @@ import { notify } from '../common/notify';
 /** Sends those of these reports that wait, or were kept back. Without sharing there is no button. */
 export function SendNowButton({ reports }: { reports: Local<Report>[] }) {
   const { t } = useTranslation();
-  const { store, refresh } = usePatientData();
+  const { store, sendNow } = usePatientData();
   const { consent } = usePatient();
-  const ids = reports.filter(({ sharing }) => sharing === 'pending').map(({ id }) => id);
+  const ids = reports.filter(({ sharing }) => sharing === 'pending' || sharing === 'notShared').map(({ id }) => id);
   const send = useMutation({
-    mutationFn: () => refresh(),
+    mutationFn: () => sendNow(store.reports, ids),
     onSettled() {
       if (ids.some((id) => store.reports.get(id)?.item.sharing !== 'synced')) notify(t('reports.stillUnsent'), 'error');
     },

@@ -1,5 +1,6 @@
 import type { Day } from '@ms-monitoring/core/calendar';
 import type { TimelineKind } from '@ms-monitoring/core/reports/timeline';
+import { Platform } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
 import { formatDay } from '../../utils/format';
@@ -19,8 +20,9 @@ interface DatedRowProps {
 
 export function DatedRow({ kind, day, text, details, selected, onPress }: DatedRowProps) {
   const styles = useStyles();
+  const state = Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected };
   return (
-    <Tappable {...{ 'aria-pressed': selected }} onPress={onPress} style={[styles.row, selected && styles.selected]}>
+    <Tappable {...state} onPress={onPress} style={[styles.row, selected && styles.selected]}>
       <KindIcon kind={kind} size={22} />
       <Column gap="hair" grow>
         <Row gap="small" wrap style={styles.head}>

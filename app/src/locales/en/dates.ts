@@ -1,5 +1,6 @@
 export const dates = {
   pick: 'Pick from a calendar',
+  use: 'Use this date',
   example: 'For example, {{example}}',
   dateRequired: 'Enter a date, such as {{example}}.',
   dateUnreadable: 'Enter the day, month and year, such as {{example}}.',

@@ -104,6 +104,7 @@ export const reports = {
   questionKept: 'Your question is on the visit summary, in History. It alerts nobody.',
 
   ownTitle: 'My reports and questions',
+  ownShortTitle: 'My reports',
   ownNone: 'None on this phone yet',
   ownHow: 'You can report a change, or note a question, from Home.',
   kinds: { change: 'Report', question: 'Question' },

@@ -13,7 +13,7 @@ export function OwnReportsScreen({ navigation }: ScreenProps<'OwnReports'>) {
   const takingsBack = reports?.filter((report) => report.kind === 'takenBack');
   const told = reports?.filter((report) => report.kind !== 'takenBack').reverse();
   return (
-    <Page title={t('reports.ownTitle')} onBack={navigation.goBack}>
+    <Page title={t('reports.ownShortTitle')} onBack={navigation.goBack}>
       {!told && <LoadingCards />}
       {told?.length === 0 && (
         <EmptyState icon="chatbubbles-outline" title={t('reports.ownNone')} message={t('reports.ownHow')} />

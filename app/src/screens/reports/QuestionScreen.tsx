@@ -11,6 +11,7 @@ import { FormPage } from '../../components/reports/FormPage';
 import { NoteField } from '../../components/reports/NoteField';
 import { ReportDelivery } from '../../components/reports/ReportDelivery';
 import { useSaveReport } from '../../components/reports/useSaveReport';
+import { useCramped } from '../../hooks/useCramped';
 import type { ScreenProps } from '../../navigation/routes';
 
 const resolver = zodResolver(z.object({ text: questionField }));
@@ -19,7 +20,7 @@ export function QuestionScreen({ navigation }: ScreenProps<'Question'>) {
   const { t } = useTranslation();
   const { control, formState, handleSubmit } = useForm({ resolver, defaultValues: { text: '' } });
   const save = useSaveReport();
-  const title = t('reports.questionTitle');
+  const title = useCramped() ? t('reports.kinds.question') : t('reports.questionTitle');
 
   if (save.data) {
     return (

@@ -17,6 +17,7 @@ import { NoteField } from '../../components/reports/NoteField';
 import { ReportDelivery } from '../../components/reports/ReportDelivery';
 import { useSaveReport } from '../../components/reports/useSaveReport';
 import { usePatient } from '../../contexts/PatientContext';
+import { useCramped } from '../../hooks/useCramped';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -30,7 +31,7 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
     defaultValues: NO_ANSWERS,
   });
   const save = useSaveReport();
-  const header = { title: t('reports.title'), onBack: navigation.goBack };
+  const header = { title: useCramped() ? t('reports.kinds.change') : t('reports.title'), onBack: navigation.goBack };
 
   if (!signsRead) {
     return (
