@@ -10,7 +10,7 @@ export const calibration = {
   measure: 'Measure with a card',
   measureAgain: 'Measure the screen again',
   topEdge: "Put the card's long edge against this line",
-  bottomEdge: 'Drag this line to its other long edge, or use − and +',
+  bottomEdge: 'Drag this line to its other long edge',
   gap: 'Gap between the lines',
   smaller: 'Smaller gap',
   larger: 'Larger gap',
