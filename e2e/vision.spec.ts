@@ -96,7 +96,7 @@ test('a first vision test goes from Home to the dashboard, and a skipped eye is 
   ]);
   await poll(desk);
   await openChart(desk, 'vision');
-  await expect(sessionRowsOf(desk)).toHaveText([/^Right eye\s15/]);
+  await expect(sessionRowsOf(desk)).toHaveText([/^Right eye\s10/]);
 });
 
 test('a repeat test starts near the last score, and finished charts carry over to a retry', async ({

@@ -3,7 +3,7 @@ import { button, enter, press, text } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
 import { sessionsOf } from './support/sessions';
-import { feedMotion, reachWalkStart, startWalk } from './support/walk';
+import { feedMotion, reachWalkStart, standStill, startWalk } from './support/walk';
 
 test.beforeEach(async ({ page }) => {
   await followSystemTheme(page);
@@ -117,10 +117,7 @@ test('a device without a sensor says so', async ({ page, server, patient }) => {
 test('only a hold and then a confirmation stops a pocketed walk', async ({ page, server, patient }) => {
   await enter(page, server, patient);
   await reachWalkStart(page);
-  await page.evaluate(() => {
-    const accelerationIncludingGravity = { x: 0, y: 9.8, z: 0 };
-    setInterval(() => dispatchEvent(new DeviceMotionEvent('devicemotion', { accelerationIncludingGravity })), 200);
-  });
+  await standStill(page);
   await press(page, 'Start');
   await expect(text(page, 'Keep walking')).toBeVisible();
   await inspect(page, 'walk-running');

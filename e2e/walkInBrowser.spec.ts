@@ -2,6 +2,7 @@ import { button, enter, press, text } from './support/browser';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
 import { upload } from './support/sessions';
+import { standStill } from './support/walk';
 
 /** Gives Chromium an iPhone's rules. What it allows can be changed through `window.phone`. */
 function actAsSafari() {
@@ -42,13 +43,8 @@ test('the wake lock comes back with the tab, and what is missing is said before 
     window.phone.wakeLock = false;
     window.phone.locks.forEach((lock) => lock.release());
     HTMLMediaElement.prototype.play = () => Promise.reject(new DOMException('Not allowed', 'NotAllowedError'));
-    const accelerationIncludingGravity = { x: 0, y: 9.8, z: 0 };
-    let sampledMs = performance.now();
-    setInterval(() => {
-      const event = new DeviceMotionEvent('devicemotion', { accelerationIncludingGravity });
-      dispatchEvent(Object.defineProperty(event, 'timeStamp', { value: (sampledMs += 100) }));
-    }, 100);
   });
+  await standStill(page);
   await press(page, 'Start');
   await expect(text(page, 'The sounds would not play')).toBeVisible();
   await expect(text(page, 'The screen may lock')).toBeVisible();

@@ -43,3 +43,13 @@ export async function feedMotion(page: Page, samples: MotionSample[]) {
   await page.clock.runFor(122_000);
   await page.clock.resume();
 }
+
+/** A sensor that keeps reporting. Its own clock has no holes, however the page stalls. */
+export const standStill = (page: Page) =>
+  page.evaluate(() => {
+    let sampledMs = performance.now();
+    setInterval(() => {
+      const event = new DeviceMotionEvent('devicemotion', { accelerationIncludingGravity: { x: 0, y: 9.8, z: 0 } });
+      dispatchEvent(Object.defineProperty(event, 'timeStamp', { value: (sampledMs += 100) }));
+    }, 100);
+  });
