@@ -23,7 +23,11 @@ test('both hands are scored from two-finger touches, at true size, and compared 
   server,
   patient,
 }) => {
-  await upload(patient, 'dexterity', { score: [2, 5], endedAt: '2026-01-05T10:00:00.000Z' });
+  await upload(patient, 'dexterity', {
+    score: [2, 5],
+    conditions: { dominantHand: 'left' },
+    endedAt: '2026-01-05T10:00:00.000Z',
+  });
   await enter(page, server, patient);
   await expect(page.getByTestId('task-dexterity')).toContainText('Overdue');
   await press(page, /^Dexterity/);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countsAsDoneAt, type ScheduleEntry } from './schedule';
-import { isUnableReason } from './session/flags';
+import { wasUnable } from './session/flags';
 import { instantSchema, type Session } from './session/schema';
 import { TASK_TYPES } from './tasks';
 
@@ -16,7 +16,7 @@ type Attempt = Pick<Session, 'taskType' | 'status' | 'reason' | 'endedAt'> & { r
 
 const answers = (attempt: Attempt, { taskType, requestedAt }: TestRequest) =>
   attempt.taskType === taskType &&
-  (attempt.status === 'completed' || isUnableReason(attempt.reason) || attempt.reason === 'tooFewSteps') &&
+  (attempt.status === 'completed' || wasUnable(attempt)) &&
   Date.parse(countsAsDoneAt(attempt)) >= Date.parse(requestedAt);
 
 /** A request stands until the patient gives a result or is unable to, or the task is paused. */

@@ -41,5 +41,11 @@ export type AbortReason = (typeof ABORT_REASONS)[number];
 const UNABLE = new Set<string | null>([...UNABLE_REASONS, ...NO_SIDE_REASONS]);
 export const isUnableReason = (reason: string | null): boolean => UNABLE.has(reason);
 
+const UNABLE_FLAGS = new Set<string | null>(FLAG_CODES.filter((flag) => FLAGS[flag].meansUnable));
+
+/** The patient said so, or the attempt showed it. */
+export const wasUnable = ({ reason }: { reason: string | null }): boolean =>
+  isUnableReason(reason) || UNABLE_FLAGS.has(reason);
+
 export const CONTEXT_TAGS = ['heat', 'infection', 'poorSleep', 'steroids', 'newMedication', 'helped'] as const;
 export type ContextTag = (typeof CONTEXT_TAGS)[number];

@@ -92,7 +92,7 @@ export const defineTask = <
   Flag extends string = never,
   Series extends string = never,
   Measure extends string = never,
-  Unit extends string = never,
+  Unit extends string = string,
   SetupPart extends string = never,
 >(
   definition: TaskDefinition<Conditions, Row, Flag, Series, Measure, Unit, SetupPart>,

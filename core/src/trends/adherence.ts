@@ -1,7 +1,7 @@
 import { DAY_MS, dayIn } from '../calendar';
+import { wasUnable } from '../session/flags';
 import type { ScheduleEntry, ScheduleSpell } from '../schedule';
 import type { Session } from '../session/schema';
-import { wasUnable } from './watch';
 import { within, type Period } from './period';
 import { inTimeOrder } from './timeline';
 

@@ -1,5 +1,5 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
-import { addDays, daysBetween, type Day } from '../calendar';
+import { addDays, addMonths, daysBetween, firstOfMonth, type Day } from '../calendar';
 
 /** Months, or everything. */
 export const PERIOD_LENGTHS = [3, 6, 12, 'all'] as const;
@@ -18,24 +18,10 @@ export interface Period {
   timeZone: string;
 }
 
-/** `dayOfMonth` 0 is the last day of the month before. */
-function dayInMonth(day: Day, monthsOn: number, dayOfMonth: number): Day {
-  const date = new Date(day);
-  return new Date(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthsOn, dayOfMonth))
-    .toISOString()
-    .slice(0, 10);
-}
-
-/** Three months before 31 May is the last day of February. */
-function monthsBefore(day: Day, months: number): Day {
-  const [sameDate, monthEnd] = [dayInMonth(day, -months, new Date(day).getUTCDate()), dayInMonth(day, 1 - months, 0)];
-  return sameDate < monthEnd ? sameDate : monthEnd;
-}
-
 function periodOf(firstDay: Day, lastDay: Day, today: Day, timeZone: string): Period {
   const startOf = (day: Day) => fromZonedTime(`${day}T00:00:00`, timeZone).getTime();
   const monthStarts = [];
-  for (let day = dayInMonth(firstDay, 1, 1); day <= lastDay; day = dayInMonth(day, 1, 1)) {
+  for (let day = addMonths(firstOfMonth(firstDay), 1); day <= lastDay; day = addMonths(day, 1)) {
     monthStarts.push({ day, at: startOf(day) });
   }
   const [from, to] = [startOf(firstDay), startOf(addDays(lastDay, 1))];
@@ -43,7 +29,7 @@ function periodOf(firstDay: Day, lastDay: Day, today: Day, timeZone: string): Pe
 }
 
 export const periodUpTo = (today: Day, months: number, timeZone: string): Period =>
-  periodOf(monthsBefore(today, months), today, today, timeZone);
+  periodOf(addMonths(today, -months), today, today, timeZone);
 
 export interface PeriodWanted {
   length: PeriodLength;
@@ -55,7 +41,7 @@ export interface PeriodWanted {
 }
 
 export function periodFor({ length, today, earliest, centre }: PeriodWanted, timeZone: string): Period {
-  const byMonths = monthsBefore(today, length === 'all' ? FEWEST_MONTHS : length);
+  const byMonths = addMonths(today, length === 'all' ? -FEWEST_MONTHS : -length);
   const firstDay = length === 'all' && earliest < byMonths ? earliest : byMonths;
   if (!centre) return periodOf(firstDay, today, today, timeZone);
   const reach =

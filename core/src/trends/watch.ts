@@ -1,5 +1,5 @@
 import type { Measure, SeriesId } from '../measures';
-import { isUnableReason } from '../session/flags';
+import { wasUnable } from '../session/flags';
 import type { Session } from '../session/schema';
 import { followedMeasures, scaleOf, setupKeyOf } from './comparable';
 import { firstVerdict, judge, judgeRepeat } from './model/judge';
@@ -44,8 +44,6 @@ export type Observation = { measure: Measure; seriesId: SeriesId; watch: SeriesW
 );
 
 export type SameDay = (a: number, b: number) => boolean;
-
-export const wasUnable = ({ reason }: Session): boolean => isUnableReason(reason) || reason === 'tooFewSteps';
 
 const isUntestable = ({ conditions }: Session, id: SeriesId) =>
   Boolean(conditions && 'untestable' in conditions && conditions.untestable?.some((side) => side === id));

@@ -25,7 +25,7 @@ export const walk = defineTask({
     noMotionData: technicalFault,
     lowSampleRate: technicalFault,
     motionGap: technicalFault,
-    tooFewSteps: behaviourFault,
+    tooFewSteps: { ...behaviourFault, meansUnable: true },
     longRest: behaviourNote,
   },
   series: ONE_SERIES,

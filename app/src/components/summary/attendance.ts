@@ -4,7 +4,7 @@ import type { Session } from '@ms-monitoring/core/session/schema';
 import { adherenceOf } from '@ms-monitoring/core/trends/adherence';
 import { within, type Period } from '@ms-monitoring/core/trends/period';
 import { inTimeOrder } from '@ms-monitoring/core/trends/timeline';
-import { wasUnable } from '@ms-monitoring/core/trends/watch';
+import { wasUnable } from '@ms-monitoring/core/session/flags';
 import { t } from '../../locales/i18n';
 import { formatNumber } from '../../utils/format';
 import { flagText, reasonText } from '../../utils/wording';

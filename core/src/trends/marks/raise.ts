@@ -1,18 +1,10 @@
 import { markOf, type Mark, type MarkKind } from '../../api/marks';
+import { wasUnable } from '../../session/flags';
 import type { ReceivedSession } from '../../session/schema';
 import { followedMeasures, setupOf } from '../comparable';
 import type { Timed } from '../timeline';
 import { sizesOf } from '../verdict';
-import {
-  emptyWatch,
-  isJudged,
-  observe,
-  wasUnable,
-  type Observation,
-  type Run,
-  type SameDay,
-  type TaskWatch,
-} from '../watch';
+import { emptyWatch, isJudged, observe, type Observation, type Run, type SameDay, type TaskWatch } from '../watch';
 import { follow, iso, shiftFacts, type RaisedMark } from './follow';
 
 const IN_A_ROW = 2;
