@@ -5,20 +5,22 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 /** A calendar day as `yyyy-MM-dd`. Days compare correctly as strings. */
 export type Day = string;
 
 export const DAY_MS = millisecondsInDay;
 
+const asDay = (date: Date): Day => formatISO(date, { representation: 'date' });
+
+// `formatInTimeZone` would bring all of date-fns into the web's first script.
 export function dayIn(timeZone: string, instant: string | number | Date): Day {
-  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+  return asDay(toZonedTime(instant, timeZone));
 }
 
 // Days are counted in UTC, which has no clock changes, so the device's own zone cannot shift them.
 const IN_UTC = { in: utc };
-const asDay = (date: Date): Day => formatISO(date, { representation: 'date' });
 
 export const addDays = (day: Day, count: number): Day => asDay(addDaysTo(day, count, IN_UTC));
 
