@@ -49,7 +49,10 @@ export function adherenceOf(
 
   const [firstDay, lastDay] = [Date.parse(period.firstDay) / DAY_MS, Date.parse(period.lastDay) / DAY_MS];
   const dayOf = (at: number | string) => Date.parse(dayIn(period.timeZone, at)) / DAY_MS;
-  const answered = new Set([...done, ...couldNot].map(({ at }) => Math.min(lastDay, dayOf(at))));
+  const times = [...done, ...couldNot].map(({ at }) => at);
+  // Nothing earlier than the last answer before the period bears on it.
+  const start = Math.max(...times.filter((at) => at < period.from));
+  const answered = new Set(times.filter((at) => at >= start).map((at) => Math.min(lastDay, dayOf(at))));
   const spells = history.map(({ from, ...setting }) => ({ ...setting, firstDay: from ? dayOf(from) : -Infinity }));
   const wasEverAsked = spells.some(
     ({ paused }, index) => !paused && (spells[index + 1]?.firstDay ?? Infinity) > firstDay,

@@ -146,6 +146,27 @@ test('a lower result after seven months away invites a retest, and confirms noth
   expect(result + history + summary).not.toMatch(/Confirmed/);
 });
 
+test('a small step from keyboard to touch is a change of setup', async () => {
+  const byKeyboard = { score: 60, conditions: { input: 'keyboard' } };
+  const { result, history, dashboard } = await told(every(7, 'cognition', [...times(12, byKeyboard), 50]));
+  expect(result).toMatch(/10 answers lower than last time.*answered in a different way.*A change of setup/s);
+  expect([history.includes('A change of setup'), dashboard]).toEqual([true, '']);
+});
+
+test('a slow slip of less than the meaningful size is named, and not called usual', async () => {
+  const scores = Array.from({ length: 40 }, (_, week) => [24 - 0.15 * week, 20]);
+  const { result, overview, history } = await told(every(7, 'dexterity', scores));
+  for (const text of [result, overview, history]) {
+    expect(text).toContain('Right hand: a little lower than at first');
+    expect(text).not.toMatch(REASSURING);
+  }
+});
+
+test('a hand that was never testable raises nothing', async () => {
+  const { home, result, dashboard } = await told(every(7, 'dexterity', times(8, rightHandOnly)));
+  expect([home, result.includes('In the usual range'), dashboard]).toEqual(['', true, '']);
+});
+
 test('an improvement is good news, with no call to make', async () => {
   const { home, result, dashboard } = await told(every(7, 'walk', [...times(12, 150), ...times(8, 220)]));
   for (const text of [result, dashboard]) expect(text).toContain('Walking up 47% since 12 Jan');

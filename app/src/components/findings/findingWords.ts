@@ -51,7 +51,11 @@ function changeWords(finding: Finding, timeZone: string): Words | null {
   if (kind === 'belowBaseline' && sinceBaseline) {
     return {
       title: shiftTitle(finding, sinceBaseline, 'since', timeZone),
-      facts: [t('findings.facts.baseline', levelsOf(measure, sinceBaseline)), ...setupFacts(sinceBaseline)],
+      facts: [
+        t('findings.facts.baseline', levelsOf(measure, sinceBaseline)),
+        t('findings.facts.unconfirmed'),
+        ...setupFacts(sinceBaseline),
+      ],
     };
   }
   if (kind === 'drop' && shift) {

@@ -1,6 +1,7 @@
 import type { Measure } from '@ms-monitoring/core/measures';
 import type { TaskCourse } from '@ms-monitoring/core/trends/course';
 import { isConcern, type Finding, type FindingKind } from '@ms-monitoring/core/trends/findings';
+import { sizesOf } from '@ms-monitoring/core/trends/verdict';
 import type { findings } from '../../locales/en/findings';
 import { t } from '../../locales/i18n';
 import type { IconName } from '../common/Icon';
@@ -61,10 +62,27 @@ export function tell(finding: Finding, timeZone: string): Telling {
     icon,
     isConcern: concern !== undefined,
     caveat: isSized && finding.unvalidated ? t('findings.facts.unvalidated') : undefined,
-    advice: advice && t(`findings.advice.${advice}`),
+    // A symptom that is steady may still be hard to live with.
+    advice:
+      advice && !(kind === 'usual' && finding.measure.unit === 'points') ? t(`findings.advice.${advice}`) : undefined,
     coveredTitle: concern && t(`findings.covered.${concern}`, { subject }),
   };
 }
+
+/** Too little to be a concern, in meaningful sizes, but too much to call usual. */
+const SLIP_SIZES = 0.6;
+
+export const hasSlipped = ({ kind, measure, sinceBaseline: shift }: Finding): boolean =>
+  (kind === 'usual' || kind === 'worse') &&
+  shift?.direction === 'worse' &&
+  !shift.acrossSetup &&
+  sizesOf(measure, shift) >= SLIP_SIZES;
+
+const slipTelling = (finding: Finding, timeZone: string): Telling => ({
+  ...tell({ ...finding, kind: 'worse' }, timeZone),
+  title: t(`findings.slipped.${finding.measure.better}`, { subject: subjectName(finding.measure, finding.seriesId) }),
+  facts: findingWords({ ...finding, kind: 'belowBaseline' }, timeZone).facts,
+});
 
 /**
  * What there is to say of a task, or of one of its measures, most pressing first: the worst concern of each hand, eye
@@ -79,6 +97,8 @@ export function tellTask({ findings: all }: TaskCourse, timeZone: string, measur
       .filter((finding, index, concerns) => !concerns.slice(0, index).some((earlier) => isSame(earlier, finding)))
       .map((finding) => tell(finding, timeZone));
   }
+  const slipped = own.find(hasSlipped);
+  if (slipped) return [slipTelling(slipped, timeZone)];
   const [first] = own;
   if (!first) return [];
   const telling = tell(first, timeZone);

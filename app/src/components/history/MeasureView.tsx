@@ -12,7 +12,7 @@ import { Column } from '../common/Layout';
 import { seriesName } from '../findings/names';
 import { episodeWords } from '../findings/phrases';
 import { pointNotes } from '../findings/pointWording';
-import { tellTask } from '../findings/wording';
+import { hasSlipped, tellTask } from '../findings/wording';
 import { EmptyHistory } from './EmptyHistory';
 import { MeasureNote } from './MeasureNote';
 import { ResultsTable } from './ResultsTable';
@@ -56,7 +56,7 @@ export function MeasureView({ course, trend, choice, onOpenSession, ...empty }: 
   const told = series.findIndex(({ id }) => id === tellings[0]?.finding.seriesId);
   const focus = picked ?? (told < 0 ? (stops.at(-1)?.points.findIndex(Boolean) ?? 0) : told);
   const focused = series[focus];
-  const hasConcern = course.findings.some(isConcern);
+  const hasConcern = course.findings.some((finding) => isConcern(finding) || hasSlipped(finding));
   function notesOf({ points }: Stop, index: number) {
     const [one, point] = [series[index], points[index]];
     return one && point ? pointNotes(measure, one, point, hasConcern) : [];

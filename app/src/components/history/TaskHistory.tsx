@@ -1,7 +1,8 @@
 import type { MeasureId } from '@ms-monitoring/core/measures';
-import { previousComparable } from '@ms-monitoring/core/trends/comparable';
-import type { TaskCourse } from '@ms-monitoring/core/trends/course';
+import { followedMeasures, previousComparable } from '@ms-monitoring/core/trends/comparable';
+import { courseOf, type TaskCourse } from '@ms-monitoring/core/trends/course';
 import { inTimeOrder } from '@ms-monitoring/core/trends/timeline';
+import { isJudged } from '@ms-monitoring/core/trends/watch';
 import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -50,9 +51,15 @@ export function TaskHistory({ course, sessions, choice, audience, patientName, o
   const twoColumns = width / useTextScale() >= TWO_COLUMNS_FROM;
   const [measureId, openMeasure] = useState<MeasureId>();
   const [sessionId, openSession] = useState<string>();
+  const unjudged = useMemo(() => {
+    const rest = followedMeasures(taskType).filter(
+      (measure, index) => index > 0 && !isJudged(measure) && !measure.repeatsLead,
+    );
+    return courseOf(taskType, sessions, timeZone, rest).measures;
+  }, [taskType, sessions, timeZone]);
 
-  const [lead, ...others] = course.measures
-    .filter(({ measure, series }, index) => index === 0 || (!measure.repeatsLead && series.some((one) => one.finding)))
+  const [lead, ...others] = [...course.measures, ...unjudged]
+    .filter(({ series }, index) => index === 0 || series.some(({ points }) => points.length > 0))
     .map((trend) => ({ trend, tellings: tellTask(course, timeZone, trend.measure) }));
   // Advice is given once, under the first chart that it is about.
   const advised = [lead, ...others].find((one) => one?.tellings[0]?.isConcern);

@@ -35,6 +35,7 @@ export const findings = {
   returning: '{{subject}}: may be recovering',
   unwell: '{{subject}}: too unwell for the test on {{date}}',
   newAid: 'A new walking aid on {{date}}',
+  slipped: { higher: '{{subject}}: a little lower than at first', lower: '{{subject}}: a little higher than at first' },
   calm: {
     worse: 'Outside the usual range',
     better: 'Better than the usual range',
@@ -86,7 +87,7 @@ export const findings = {
 
 export const checkAgain = {
   title: 'Check again',
-  why: 'A recent result is worth a second look. Another try on a later day helps to tell an off day from a real change.',
+  why: 'Another try helps to tell an off day from a real change.',
   by: '{{task}}: please take it again by {{date}}.',
   fromTomorrow: '{{task}}: please take it again tomorrow, or by {{date}}.',
   take: 'Check again: {{task}}',

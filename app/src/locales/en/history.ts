@@ -20,7 +20,7 @@ export const chart = {
     band: 'Usual range',
     learning: 'Learning the test',
     baseline: 'First baseline',
-    drop: 'Not confirmed',
+    drop: 'One large change',
     change: 'Confirmed change',
     break: 'Setup changed',
     gap: 'No results',
