@@ -13,6 +13,7 @@ import { IconButton } from '../common/IconButton';
 import { IconLine } from '../common/IconLine';
 import { Column, Row } from '../common/Layout';
 import { ShortList } from '../common/ShortList';
+import { useCellStyle } from '../common/Stat';
 import { DatedRow } from '../timeline/DatedRow';
 import { eventText } from '../timeline/wording';
 import { EventSheet } from './EventSheet';
@@ -32,6 +33,7 @@ interface EventsCardProps {
 export function EventsCard({ patient, events, consented, timeZone, selectedId, onChoose, onChanged }: EventsCardProps) {
   const { t } = useTranslation();
   const today = dayIn(timeZone, useNow());
+  const wide = useCellStyle(160);
   const [form, setForm] = useState<{ event?: CareEvent }>();
   const entries = useMemo(
     () =>
@@ -62,8 +64,8 @@ export function EventsCard({ patient, events, consented, timeZone, selectedId, o
       <Column gap="hair">
         <ShortList items={entries} atFirst={5}>
           {(entry) => (
-            <Row key={entry.id} gap="hair">
-              <Column grow>
+            <Row key={entry.id} gap="hair" wrap>
+              <Column style={wide}>
                 <DatedRow
                   kind={entry.kind}
                   day={entry.day}

@@ -1,6 +1,7 @@
 import { toldAt, type ReportOf } from '@ms-monitoring/core/reports/report';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SPACE } from '../../constants/metrics';
 import { formatInstant } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Column } from '../common/Layout';
@@ -17,7 +18,7 @@ export function ReportText({ report, timeZone, children }: ReportTextProps) {
   const { t } = useTranslation();
   const text = report.kind === 'change' ? report.note : report.text;
   return (
-    <Column gap="tight">
+    <Column gap="tight" style={{ paddingBottom: SPACE.tight }}>
       <AppText variant="caption" tone="muted">
         {formatInstant(toldAt(report), 'dateTime', timeZone)}
       </AppText>

@@ -30,7 +30,7 @@ export function ReportsCard({ story, reviewedCount, timeZone }: ReportsCardProps
     <Card title={t('reports.fromPatient')} testID="reports">
       {changes.length === 0 && <AppText tone="muted">{t('reports.noneReceived')}</AppText>}
       {/* A review clears what was on screen, so nothing new is folded away. */}
-      <ShortList items={changes} atFirst={Math.max(2, unreviewed.size)}>
+      <ShortList items={changes} atFirst={Math.max(1, unreviewed.size)}>
         {(report) => (
           <ReportText key={report.id} report={report} timeZone={timeZone}>
             <Row gap="small" wrap>

@@ -44,11 +44,8 @@ export function TimelineStrip({ entries, x, width, selectedId, onChoose }: Timel
     >
       {placed.map(({ entry, row, label: { name, nameFirst, ...label }, bar }) => (
         <View key={entry.id} style={[styles.item, { top: row * rowHeight, height: rowHeight }]}>
-          {entry.id === selectedId && (
-            <View style={[styles.chosen, { left: label.left - 3, width: size + 6, height: size + 6 }]} />
-          )}
           <Row gap="tight" style={[styles.label, label, nameFirst && styles.reversed]}>
-            <KindIcon kind={entry.kind} size={size} />
+            <View><KindIcon kind={entry.kind} size={size} />{entry.id === selectedId && <View style={styles.chosen} />}</View>
             {name && (
               <AppText variant="badge" numberOfLines={1}>
                 {name}
@@ -63,11 +60,11 @@ export function TimelineStrip({ entries, x, width, selectedId, onChoose }: Timel
 }
 
 const useStyles = themedStyles((colors) => ({
-  strip: { overflow: 'hidden', userSelect: 'none', cursor: 'pointer' },
+  strip: { userSelect: 'none', cursor: 'pointer' },
   item: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   label: { position: 'absolute', top: 0, bottom: BAR_HEIGHT / 2 },
   reversed: { flexDirection: 'row-reverse' },
-  chosen: { position: 'absolute', borderRadius: RADIUS.round, borderWidth: 1.5, borderColor: colors.text },
+  chosen: { position: 'absolute', inset: -4, borderRadius: RADIUS.round, borderWidth: 1.5, borderColor: colors.text },
   bar: {
     position: 'absolute',
     bottom: 0,
