@@ -1,5 +1,5 @@
 import { syntheticHistory } from '@ms-monitoring/core/synthetic/history';
-import { SYNTHETIC_PATIENT_ID } from '@ms-monitoring/core/synthetic/session';
+import { SYNTHETIC_PATIENT_ID, syntheticSession } from '@ms-monitoring/core/synthetic/session';
 
 export const recordOf = (sessions, patient = {}) => ({
   patient: { id: SYNTHETIC_PATIENT_ID, displayName: 'Zoë Synthetic', reference: 'K7M2P', recordNumber: '', ...patient },
@@ -9,5 +9,8 @@ export const recordOf = (sessions, patient = {}) => ({
   events: [],
 });
 
-/** Every task, with completed, aborted and invalid sessions. */
-export const variedSessions = syntheticHistory('cannotWalk', { now: '2026-06-01T10:00:00Z', weeks: 13 });
+/** Every task, with completed, aborted and invalid sessions, and a walk with turns. */
+export const variedSessions = [
+  ...syntheticHistory('cannotWalk', { now: '2026-06-01T10:00:00Z', weeks: 13 }),
+  syntheticSession('walk', { endedAt: '2026-06-01T10:00:00Z', results: [{ turnDegPerS: 120 }] }),
+];

@@ -45,7 +45,10 @@ export function TimelineStrip({ entries, x, width, selectedId, onChoose }: Timel
       {placed.map(({ entry, row, label: { name, nameFirst, ...label }, bar }) => (
         <View key={entry.id} style={[styles.item, { top: row * rowHeight, height: rowHeight }]}>
           <Row gap="tight" style={[styles.label, label, nameFirst && styles.reversed]}>
-            <View><KindIcon kind={entry.kind} size={size} />{entry.id === selectedId && <View style={styles.chosen} />}</View>
+            <View>
+              <KindIcon kind={entry.kind} size={size} />
+              {entry.id === selectedId && <View style={styles.chosen} />}
+            </View>
             {name && (
               <AppText variant="badge" numberOfLines={1}>
                 {name}
