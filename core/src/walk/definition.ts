@@ -2,7 +2,7 @@ import type { ChangeRule } from '../task/changeRule';
 import { defineTask, ONE_SERIES } from '../task/definition';
 import { behaviourFault, behaviourNote, technicalFault } from '../task/flagRule';
 import { splitEvenly, wholeUpTo } from '../task/rows';
-import { walkFlags, walkPace, walkProblem } from './rules';
+import { walkFlags, walkPace, walkProblem, walkTurning } from './rules';
 import { WALK_DURATION_S, walkConditionsSchema, walkResultSchema } from './schema';
 
 const TYPICAL_STEPS = 210;
@@ -86,8 +86,16 @@ export const walk = defineTask({
     rows: ([score = TYPICAL_STEPS]) => {
       const steps = wholeUpTo(score, 600);
       const gait = { restS: wholeUpTo((110 - steps) / 2, 100), regularity: wholeUpTo(40 + steps / 5, 95) / 100 };
+      const turning = walkTurning(Array<number>(Math.floor(steps / 22)).fill(25 + steps / 3 + ((steps * 7) % 11)));
       return [
-        { steps, ...walkPace(steps, null), durationS: WALK_DURATION_S, stepsPer30s: splitEvenly(steps, 4), ...gait },
+        {
+          steps,
+          ...walkPace(steps, null),
+          durationS: WALK_DURATION_S,
+          stepsPer30s: splitEvenly(steps, 4),
+          ...gait,
+          ...turning,
+        },
       ];
     },
   },

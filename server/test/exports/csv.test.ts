@@ -25,7 +25,9 @@ test('a walk gives its values with flags and conditions, dated in the facility z
     ['steps', '200', '{steps}'],
     ['cadence', '100', '{steps}/min'],
     ['speed', '1.17', 'm/s'],
+    ['turnSpeed', '95', 'deg/s'],
   ]);
+  expect(rows[3].description).toBe('Median U-turn speed (not validated)');
   expect(rows[0]).toMatchObject({
     patient_name: 'Zoë Synthetic',
     date: '2026-01-06',

@@ -59,7 +59,7 @@ test('the only codes that are not local are LOINC for steps, UCUM units and two 
 
 test('a walk gives final observations, and only its steps carry the LOINC code', async () => {
   const walk = syntheticSession('walk', { score: 200, flags: ['longRest'], conditions: { heightCm: null } });
-  const [steps, cadence, speed] = await resourcesOf([walk]);
+  const [steps, cadence, speed, turning] = await resourcesOf([walk]);
   expect(steps).toMatchObject({
     status: 'final',
     code: { coding: [{ code: '55423-8' }, { code: 'steps' }] },
@@ -68,6 +68,10 @@ test('a walk gives final observations, and only its steps carry the LOINC code',
     meta: { tag: [{ code: 'longRest' }] },
   });
   expect(cadence).toMatchObject({ code: { coding: [{ code: 'cadence' }] }, valueQuantity: { value: 100 } });
+  expect(turning).toMatchObject({
+    code: { text: 'Median U-turn speed (not validated)' },
+    valueQuantity: { value: 95, code: 'deg/s' },
+  });
   expect(speed).toMatchObject({ code: { coding: [{ code: 'speed' }] }, valueQuantity: { value: 1.17, code: 'm/s' } });
 });
 
