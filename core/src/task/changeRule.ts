@@ -8,7 +8,7 @@ export interface ChangeRule {
   noise: number;
   /** One result alone is marked from so many meaningful sizes. */
   dropFrom: number;
-  /** For so many days after a single drop, another like it waits for a retest before it is marked. */
+  /** For so many days after a large single drop, another like it waits for a retest before it is marked. */
   sameDropDays?: number;
   /** The share of a first score that practice typically adds. With any, a gain is never confirmed. */
   practice?: number;

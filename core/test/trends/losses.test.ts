@@ -92,6 +92,12 @@ describe('a real loss is told', () => {
     });
   });
 
+  test('a loss is never measured from a level that was only expected', () => {
+    expect([1, 3].map((lows) => told(weekly('cognition', [...times(5, 34), ...times(lows, 22)])).from)).toEqual([
+      34, 34,
+    ]);
+  });
+
   test('a drop in the evening is marked, though only the morning is charted', () => {
     const sessions = [...every(28, 'vision', times(5, letters(45))), onDay(4 * 28 + 0.4, 'vision', letters(6))];
     expect(told(sessions)).toMatchObject({ kind: 'drop', mark: 'largeDrop', now: 6, latest: { isRepeat: true } });
@@ -153,6 +159,24 @@ describe('what is no loss is not told as one', () => {
     ]);
     expect(after(9).series.episodes).toMatchObject([{ since: atWeek(12), recoveredAt: atWeek(26) }]);
     expect(after(9).marks).toMatchObject([{ kind: 'confirmedChange', now: about(41), endedAt: iso(atWeek(26)) }]);
+  });
+
+  test('a hand that climbs back slowly recovers, and its next loss is a new episode', () => {
+    const scores = [...times(20, 23), ...times(6, 14), 16, 17, 18, 19, 21, 22, 21, 22, 14, 14, 14, 14];
+    const { series } = read(
+      weekly(
+        'dexterity',
+        scores.map((right) => [right, 20]),
+      ),
+    );
+    expect(series.episodes).toMatchObject([{ from: 23, furthest: 14, recoveredAt: atWeek(30) }, { since: atWeek(34) }]);
+  });
+
+  test('one low result does not lift the top of the usual range', () => {
+    const highs = read(weekly('walk', [...times(12, 210), 120, ...times(3, 210)])).series.points.map(
+      ({ range }) => range?.high,
+    );
+    expect(Math.max(...highs.slice(12))).toBeLessThanOrEqual(highs[12] + 1);
   });
 
   test('10 below the practised level after seven months invites a retest, and is confirmed only if it lasts', () => {

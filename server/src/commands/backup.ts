@@ -7,7 +7,7 @@ import { OperatorError } from '../operatorError';
 import { readSettings } from '../settings';
 import { perform } from './operation';
 
-const summary = ({ facilities = 0, users = 0, sessions = 0 }: RowCounts) =>
+const describeCounts = ({ facilities = 0, users = 0, sessions = 0 }: RowCounts) =>
   `Facilities: ${facilities}. Accounts: ${users}. Sessions: ${sessions}.`;
 
 export function backupCommand(): Command {
@@ -23,7 +23,7 @@ export function backupCommand(): Command {
         );
       }
       const path = resolve(file);
-      console.log(`Backed up to ${path}. ${summary(await perform(backUp, { path }, settings))}`);
+      console.log(`Backed up to ${path}. ${describeCounts(await perform(backUp, { path }, settings))}`);
     });
 }
 
@@ -39,6 +39,6 @@ export function restoreCommand(): Command {
     )
     .action(async (file: string, options: { withoutReceipts?: boolean }) => {
       const { createdAt, counts } = await restore(readSettings(process.env), resolve(file), options);
-      console.log(`Restored the backup of ${createdAt}. ${summary(counts)}`);
+      console.log(`Restored the backup of ${createdAt}. ${describeCounts(counts)}`);
     });
 }

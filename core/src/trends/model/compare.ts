@@ -11,12 +11,12 @@ const RESULTS_FOR_A_RANGE = 3;
 /** A break matters if it is expected to cost so many meaningful sizes, and then for so many results. */
 const BREAK = { sizes: 0.2, results: 6 };
 
-function rangeOf(measure: Measure, { estimate, sd }: Forecast, shift: number): UsualRange {
-  const centre = oriented(measure, estimate.level + shift);
+function rangeOf(measure: Measure, { estimate, sd, sdAbove }: Forecast, shift: number): UsualRange {
+  const edges = [-sd, sdAbove].map((reach) => oriented(measure, estimate.level + shift + MODEL.rangeSds * reach));
   const scale = 10 ** measure.decimals;
   const shown = (edge: number, inwards: typeof Math.ceil) =>
     clamp(inwards(edge * scale) / scale, 0, measure.highest ?? Infinity);
-  return { low: shown(centre - MODEL.rangeSds * sd, Math.ceil), high: shown(centre + MODEL.rangeSds * sd, Math.floor) };
+  return { low: shown(Math.min(...edges), Math.ceil), high: shown(Math.max(...edges), Math.floor) };
 }
 
 function pauseOf({ model, pause, resultsAtLevel }: SeriesState, { at, faded }: Forecast, size: number) {
@@ -38,11 +38,16 @@ export function compare(measure: Measure, state: SeriesState, { value, at, setup
   const shiftBefore = offsets.find((offset) => offset.setupKey === before.setupKey)?.shift;
   // A setup that has its own level is compared with itself.
   const acrossSetup = before.setupKey !== setupKey && setup.shift === shiftBefore;
-  const fall = shiftOf(measure, { from: oriented(measure, from + setup.shift), now: value, since, acrossSetup });
+  const fall = shiftOf(measure, {
+    from: oriented(measure, Math.min(from, state.highest) + setup.shift),
+    now: value,
+    since,
+    acrossSetup,
+  });
   const sizes = fall.direction === 'worse' && rule.source !== 'none' ? sizesOf(measure, fall) : 0;
 
-  // Someone who varies more than most needs a drop that is larger by as much.
-  const widening = Math.max(1, Math.sqrt((suspected ?? model).noise.overall) / rule.noise);
+  // Someone whose results have more variance than most needs a drop that is larger by as much.
+  const widening = Math.max(1, (model.noise.below + model.noise.above) / 2 / rule.noise ** 2);
   const isDrop = sizes >= Math.min(LARGE_SIZES, rule.dropFrom * widening + (pause?.faded ?? 0) / size);
   const hasRange = state.results >= Math.max(RESULTS_FOR_A_RANGE, measure.learningResults) && !setup.excused;
   return {

@@ -1,8 +1,9 @@
 import type { Measure } from '../../measures';
 import { meaningfulSize } from '../../task/changeRule';
 import { oriented, shiftOf, type Direction, type Episode } from '../verdict';
+import { firstEstimate } from './filter';
 import type { Step } from './level';
-import { openEpisode, presentValue, type Landmark, type Reading, type SeriesState } from './state';
+import { openEpisode, presentValue, RECENT_RESULTS, type Landmark, type Reading, type SeriesState } from './state';
 
 /** A level is compared with an older one once it rests on so many results. */
 const SETTLED_RESULTS = 5;
@@ -20,7 +21,8 @@ const isAway = (measure: Measure, value: number, landmark: Landmark, direction: 
   signOf(direction) * oriented(measure, value - landmark.value) >
   NEAR_SIZES * meaningfulSize(measure.rule, landmark.value);
 
-function landmarkAt(measure: Measure, { offsets }: SeriesState, score: number, setupKey: string): Landmark {
+function landmarkAt(measure: Measure, { offsets, highest }: SeriesState, level: number, setupKey: string): Landmark {
+  const score = Math.min(level, highest);
   const shift = offsets.find((offset) => offset.setupKey === setupKey)?.shift ?? 0;
   return { score, value: oriented(measure, score + shift), setupKey, leftAt: null };
 }
@@ -81,7 +83,7 @@ function begin(measure: Measure, state: SeriesState, { origin, ...onset }: Onset
   state.change = { episode, origin: { ...origin } };
 }
 
-function followOpen(measure: Measure, state: SeriesState, { at, value, setupKey }: Reading): void {
+function followOpen(measure: Measure, state: SeriesState, { at, setupKey }: Reading): void {
   if (!state.change || !openEpisode(state)) return;
   const { episode, origin } = state.change;
   const { direction, since, from } = episode;
@@ -92,11 +94,17 @@ function followOpen(measure: Measure, state: SeriesState, { at, value, setupKey 
   if (!isBack(now) || at === episode.confirmedAt) Object.assign(episode, { now, percent, acrossSetup });
   if (signOf(direction) * oriented(measure, now - episode.furthest) > 0) episode.furthest = now;
 
-  const level = landmarkAt(measure, state, state.model.estimate.level, setupKey);
-  if (at > episode.confirmedAt && [value, now, level.value].every(isBack)) {
-    const lastAway = state.recent.findLastIndex((result) => !isBack(result.value));
-    episode.recoveredAt = state.recent[lastAway + 1]?.at ?? at;
-  }
+  const { estimate } = state.model;
+  const level = landmarkAt(measure, state, estimate.level, setupKey);
+  const back = state.recent.slice(state.recent.findLastIndex((result) => !isBack(result.value)) + 1);
+  if (!back[0] || !isBack(now) || !(isBack(level.value) || back.length >= RECENT_RESULTS)) return;
+  episode.recoveredAt = back[0].at;
+  if (isBack(level.value)) return;
+  // The filter is slow to believe in a rise, and left behind it would miss a second fall.
+  const restarted = firstEstimate(measure.rule, level.score + oriented(measure, now - level.value));
+  const levelVariance = restarted.levelVariance / back.length;
+  state.model = { ...state.model, estimate: { ...restarted, levelVariance, gain: 0, gainVariance: 0 }, rivals: [] };
+  state.resultsAtLevel = back.length;
 }
 
 /** True while an episode goes on, and both the newest result and the last few together still show it. */

@@ -16,8 +16,9 @@ export interface Estimate {
 export interface Noise {
   /** Of results that are not strays. Steps are judged by it. */
   ordinary: number;
-  /** Of all results. It sets the usual range. */
-  overall: number;
+  /** Of all results below the level, and of all above it. They set the edges of the usual range. */
+  below: number;
+  above: number;
   /** The share of results that are one-off lows. */
   lows: number;
   results: number;
@@ -25,7 +26,8 @@ export interface Noise {
 
 export const populationNoise = ({ noise }: ChangeRule): Noise => ({
   ordinary: noise ** 2,
-  overall: noise ** 2,
+  below: noise ** 2,
+  above: noise ** 2,
   lows: MODEL.strayLow,
   results: MODEL.noisePriorResults,
 });
@@ -85,16 +87,18 @@ export function updated(estimate: Estimate, score: number, noiseVariance: number
 }
 
 /** As in Huber's estimate of scale, a stray counts as no further out than this. */
-const NOISE_CLIP_SIZES = 2;
+const NOISE_CLIP_SIZES = 2.5;
 /** Lows are rare, so the population's share of them counts for so many results more than its noise does. */
 const LOWS_PRIOR_RESULTS = 10;
 
 /** `residual` is in meaningful sizes, and `trust` the chance that the result is no stray. */
-export function withResidual({ ordinary, overall, lows, results }: Noise, residual: number, trust: number): Noise {
+export function withResidual({ ordinary, below, above, lows, results }: Noise, residual: number, trust: number): Noise {
   const seen = Math.min(Math.abs(residual), NOISE_CLIP_SIZES) ** 2;
+  const onItsSide = (variance: number) => variance + (seen - variance) / ((results + MODEL.noisePriorResults) / 2);
   return {
     ordinary: ordinary + (trust * (seen - ordinary)) / (results + 1),
-    overall: overall + (seen - overall) / (results + 1),
+    below: residual <= 0 ? onItsSide(below) : below,
+    above: residual >= 0 ? onItsSide(above) : above,
     lows: lows + ((residual < 0 ? 1 - trust : 0) - lows) / (results + LOWS_PRIOR_RESULTS),
     results: Math.min(results + 1, MODEL.noiseMemoryResults),
   };

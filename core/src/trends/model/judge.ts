@@ -7,8 +7,8 @@ import { followEpisodes, showsEpisode } from './episodes';
 import { suspectedFall, withScore } from './level';
 import { followBaseline, KEPT_RESULTS, openEpisode, type Reading, type SeriesState } from './state';
 
-/** A drop like one in the last so many days is the same news, unless its measure says otherwise. */
-const SAME_DROP_DAYS = 21;
+/** A drop like one in the last so many days is the same news. A measure may set its own span for large ones. */
+const SAME_DROP_DAYS = { any: 90, large: 21 };
 
 const unjudged = (standing: Standing): Verdict => ({
   standing,
@@ -22,11 +22,13 @@ export const firstVerdict = (measure: Measure): Verdict => unjudged(measure.lear
 
 /** Notes a drop, and says whether it is news: the first lately, the first large one, or a retest that is low again. */
 function noteDrop({ rule }: Measure, state: SeriesState, at: number, sizes: number): boolean {
-  const { sameDropDays = SAME_DROP_DAYS } = rule;
-  const dip = state.dip && at - state.dip.at <= sameDropDays * DAY_MS ? state.dip : null;
-  const isRetest = dip !== null && !state.recent.some((result) => dip.at < result.at && result.at < at);
-  const isNews = !dip || (sizes >= LARGE_SIZES && dip.sizes < LARGE_SIZES) || (isRetest && dip.awaitsRetest);
-  state.dip = { at, sizes: Math.max(sizes, dip?.sizes ?? 0), awaitsRetest: !isNews && !isRetest };
+  const { dip, recent } = state;
+  const isLarge = sizes >= LARGE_SIZES;
+  const likeAt = (isLarge ? dip?.largeAt : dip?.at) ?? -Infinity;
+  const days = isLarge ? (rule.sameDropDays ?? SAME_DROP_DAYS.large) : SAME_DROP_DAYS.any;
+  const isRetest = dip !== null && !recent.some((result) => dip.at < result.at && result.at < at);
+  const isNews = at - likeAt > days * DAY_MS || (isRetest && dip.awaitsRetest);
+  state.dip = { at, largeAt: isLarge ? at : (dip?.largeAt ?? null), awaitsRetest: !isNews && !isRetest };
   return isNews;
 }
 
@@ -52,13 +54,15 @@ export function judge(measure: Measure, state: SeriesState, reading: Reading): V
   const { forecast, setup, pause, fall, sizes, isDrop, range } = compare(measure, state, reading);
   const isJudged = measure.rule.source !== 'none';
   const wasLost = openEpisode(state)?.direction === 'worse';
+  const score = oriented(measure, value) - setup.shift;
   const { model, step } = setup.excused
     ? { model: { ...state.model, at, estimate: forecast.estimate, rivals: [] }, step: undefined }
-    : withScore(measure.rule, state.model, forecast, oriented(measure, value) - setup.shift);
+    : withScore(measure.rule, state.model, forecast, score);
 
   state.model = model;
   state.offsets = setup.offsets;
   state.results += 1;
+  state.highest = Math.max(state.highest, score);
   state.resultsAtLevel = step?.results ?? (pause?.since === at && !state.pause ? 1 : state.resultsAtLevel + 1);
   state.recent = [...state.recent, reading].slice(-KEPT_RESULTS);
   const confirmed = isJudged ? followEpisodes(measure, state, reading, step) : null;

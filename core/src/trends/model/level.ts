@@ -39,8 +39,8 @@ export interface LevelModel {
 
 /** A step is proved by up to so many results, and must have moved the level by this many meaningful sizes. */
 const STEP = { results: 4, leastSizes: 0.5 };
-/** Part of a person's scatter is slow wandering, and with practice more of it, so this share is their noise in a step. */
-const OWN_NOISE_SHARE = { withPractice: 0.75, without: 0.9 };
+/** Where practice counts, part of a person's scatter is uneven learning, and only this share is noise in a step. */
+const NOISE_SHARE_WITH_PRACTICE = 0.75;
 /** Nobody is steadier than this share of the population's noise, whatever a run of equal scores suggests. */
 const LEAST_NOISE_SHARE = 0.4;
 
@@ -58,8 +58,9 @@ export interface Forecast {
   /** How much of the level a break is expected to have taken. */
   faded: number;
   estimate: Estimate;
-  /** The SD of the next score around `estimate.level`. */
+  /** The SD of the next score below `estimate.level`, and above it. */
   sd: number;
+  sdAbove: number;
 }
 
 const noiseVarianceAt = (rule: ChangeRule, variance: number, level: number, least: number) =>
@@ -71,9 +72,10 @@ export function forecastOf(rule: ChangeRule, model: LevelModel, at: number): For
   const faded = (fadedShare(days) * model.practised * Math.abs(model.estimate.level) * practice) / (1 + practice);
   const estimate = predicted(rule, model.estimate, days, faded);
   // Results that may be the start of a fall must not widen the range that the next one is held against.
-  const { overall } = (suspectedFall(model) ?? model).noise;
-  const noiseVariance = noiseVarianceAt(rule, overall, estimate.level, LEAST_NOISE_SHARE * rule.noise);
-  return { at, days, faded, estimate, sd: Math.sqrt(estimate.levelVariance + noiseVariance) };
+  const { below, above } = (suspectedFall(model) ?? model).noise;
+  const sdWith = (variance: number) =>
+    Math.sqrt(estimate.levelVariance + noiseVarianceAt(rule, variance, estimate.level, LEAST_NOISE_SHARE * rule.noise));
+  return { at, days, faded, estimate, sd: sdWith(below), sdAbove: sdWith(above) };
 }
 
 function newRival(rule: ChangeRule, model: LevelModel, { at, estimate }: Forecast, score: number): Step {
@@ -105,7 +107,7 @@ export function withScore(rule: ChangeRule, model: LevelModel, forecast: Forecas
   const { at, days, faded, sd } = forecast;
   const { level, levelVariance } = forecast.estimate;
   const size = meaningfulSize(rule, level);
-  const own = model.noise.ordinary * OWN_NOISE_SHARE[rule.practice ? 'withPractice' : 'without'] ** 2;
+  const own = model.noise.ordinary * (rule.practice ? NOISE_SHARE_WITH_PRACTICE ** 2 : 1);
   const take = (estimate: Estimate) =>
     updated(estimate, score, noiseVarianceAt(rule, own, estimate.level, rule.noise), size, model.noise.lows);
 
@@ -122,7 +124,9 @@ export function withScore(rule: ChangeRule, model: LevelModel, forecast: Forecas
     .filter(({ logRatio, results }) => logRatio > 0 && results <= STEP.results)
     .sort((a, b) => b.logRatio - a.logRatio);
 
-  const step = rivals.find((rival) => isProved(rule, rival));
+  const proved = rivals.find((rival) => isProved(rule, rival));
+  // The longest rival crosses its boundary first, but the likeliest one dates the step.
+  const step = proved && rivals.find(({ sign, results }) => sign === proved.sign && results > 1);
   // The part of a surprise that comes from not knowing the level is not the person's noise.
   const residual = ((score - level) / size) * Math.sqrt(1 - levelVariance / sd ** 2);
   const kept = model.practised * (1 - fadedShare(days));

@@ -24,5 +24,5 @@ export const MODEL = {
   fallAt: 4,
   riseAt: 7,
   /** The usual range spans so many predictive SDs each way. */
-  rangeSds: 2.3,
+  rangeSds: 2.35,
 };

@@ -27,6 +27,8 @@ export interface SeriesState {
   /** Results since the start, a step or a break, on which the present level rests. */
   resultsAtLevel: number;
   model: LevelModel;
+  /** The best score so far. Expected practice can lift the level past it, but no loss is measured from there. */
+  highest: number;
   offsets: Offset[];
   recent: Reading[];
   /** The results of the first baseline, while it still takes more. */
@@ -39,8 +41,8 @@ export interface SeriesState {
   change: { episode: Episode; origin: Landmark } | null;
   /** For the first results after a long break: the level before it, and how much of that may have faded. */
   pause: { from: number; since: number; faded: number } | null;
-  /** The newest single drop, whether it went unmarked, and the deepest of the recent ones in meaningful sizes. */
-  dip: { at: number; sizes: number; awaitsRetest: boolean } | null;
+  /** When the newest single drop and the newest large one were, and whether the newest went unmarked. */
+  dip: { at: number; largeAt: number | null; awaitsRetest: boolean } | null;
 }
 
 export function startSeries(measure: Measure, reading: Reading): SeriesState {
@@ -50,6 +52,7 @@ export function startSeries(measure: Measure, reading: Reading): SeriesState {
     results: 1,
     resultsAtLevel: 1,
     model: startLevel(measure.rule, first.score, at),
+    highest: first.score,
     offsets: firstOffsets(setupKey),
     recent: [reading],
     early: [reading],
