@@ -16,7 +16,7 @@ const displaySchema = z.object({ pixelRatio: z.number().positive(), shortSidePt:
 export type Display = z.infer<typeof displaySchema>;
 
 export const calibrationSchema = z.object({ pointsPerMm: z.number().positive(), display: displaySchema });
-export type Calibration = z.infer<typeof calibrationSchema>;
+type Calibration = z.infer<typeof calibrationSchema>;
 
 export type CalibrationProblem = 'tooSmall' | 'tooLarge';
 

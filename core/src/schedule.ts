@@ -3,7 +3,7 @@ import { addDays, dayIn, type Day } from './calendar';
 import { TASK_TYPES, TASKS, type TaskType } from './tasks';
 
 export const OVERDUE_AFTER_DAYS = 2;
-export const EVERY_DAYS = { min: 1, max: 90 };
+const EVERY_DAYS = { min: 1, max: 90 };
 
 export const scheduleEntrySchema = z.object({
   taskType: z.enum(TASK_TYPES),

@@ -8,7 +8,7 @@ export interface DayBounds {
 }
 
 type Problem = 'dateRequired' | 'dateUnreadable' | 'dateImpossible' | 'dateTooEarly' | 'dateTooLate';
-export type DayReading = { day: Day } | { problem: Problem } | { problem: 'dateAmbiguous'; days: Day[] };
+type DayReading = { day: Day } | { problem: Problem } | { problem: 'dateAmbiguous'; days: Day[] };
 
 export const EARLIEST_DAY = '1900-01-01';
 const MAX_LENGTH = 60;

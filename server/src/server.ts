@@ -16,7 +16,7 @@ import { receiptsJob } from './privacy/erasure';
 import { createServices, type Services } from './services';
 import { assertSafeToServe, type Settings } from './settings';
 
-export interface RunningServer {
+interface RunningServer {
   services: Services;
   /** Finishes the requests under way, then lets go of the database. */
   close(): Promise<void>;

@@ -83,7 +83,7 @@ export function readSettings(environment: Environment): Settings {
 export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i.test(host);
 
 /** True while nothing but this machine can reach the server. */
-export const isLocalOnly = ({ HOST, PUBLIC_URL, TRUST_PROXY }: Settings): boolean =>
+const isLocalOnly = ({ HOST, PUBLIC_URL, TRUST_PROXY }: Settings): boolean =>
   isLoopback(HOST) &&
   TRUST_PROXY.length === 0 &&
   (PUBLIC_URL === undefined || isLoopback(new URL(PUBLIC_URL).hostname));

@@ -2,7 +2,7 @@ import { idsOn, recordName } from './storedRecord';
 import type { Vault } from './vault';
 
 /** A step may be cut short and run again, so it must be safe to repeat. */
-export type Migration = (vault: Vault) => Promise<void>;
+type Migration = (vault: Vault) => Promise<void>;
 
 async function toFormat2(vault: Vault): Promise<void> {
   await vault.rename('summary', 'lastCompleted');

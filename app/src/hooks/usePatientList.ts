@@ -5,7 +5,7 @@ import { api } from '../services/api';
 import { inSteadyOrder } from '../utils/steadyOrder';
 import { deskQuery } from './useDeskPoll';
 
-export interface ListView {
+interface ListView {
   only?: PatientFilter;
   sort: PatientSort;
   query?: string;

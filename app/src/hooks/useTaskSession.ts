@@ -8,7 +8,7 @@ import { notify } from '../components/common/notify';
 import { beginRun, type WatchedRun } from '../components/task/taskRun';
 import { watchInView } from '../services/device/inView';
 
-export type SessionPhase<Task extends TaskType> =
+type SessionPhase<Task extends TaskType> =
   | { name: 'idle' | 'starting' | 'startFailed' }
   | { name: 'running'; run: WatchedRun<Task> }
   | { name: 'saving' | 'saveFailed' | 'saved'; session: Session };

@@ -12,7 +12,7 @@ export const EXTRA_TIME_S = 15;
 const CATCH_UP_MS = 1500;
 const FRESH_SAMPLE_MS = 250;
 
-export type WalkPhase = 'pocketing' | 'countdown' | 'walking';
+type WalkPhase = 'pocketing' | 'countdown' | 'walking';
 
 /** Records from Start to the end of the walk. The samples never leave this hook. */
 export function useWalkRecording(run: Run<'walk'>, conditions: WalkConditions, moreTime: boolean) {

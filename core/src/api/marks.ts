@@ -65,7 +65,7 @@ export const markOf = (facts: Essentials & Partial<Mark>): Mark => ({
 export const markKey = ({ kind, taskType, seriesId }: Mark): string => `${kind} ${taskType} ${seriesId}`;
 
 /** Marks that are over come after all that go on. */
-export const ENDED_RANK = MARK_KINDS.length;
+const ENDED_RANK = MARK_KINDS.length;
 /** Good news, and no mark at all. Every lower rank needs attention. */
 export const NO_ATTENTION_RANK = ENDED_RANK + 1;
 

@@ -17,7 +17,7 @@ export type AccessEntry = z.infer<typeof accessEntrySchema>;
 
 export const deviceSchema = z.object({ installationId: z.uuid(), platform: z.enum(['ios', 'android']) });
 
-export const deviceRegistrationSchema = deviceSchema.extend({
+const deviceRegistrationSchema = deviceSchema.extend({
   userId: z.uuid(),
   /** Always empty: reminders are local, and no push service is used. */
   pushHandle: z.literal(''),

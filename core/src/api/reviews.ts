@@ -4,7 +4,7 @@ import { instantSchema } from '../session/schema';
 export const REVIEW_OUTCOMES = ['noAction', 'contacted', 'visitBooked', 'watching'] as const;
 export type ReviewOutcome = (typeof REVIEW_OUTCOMES)[number];
 
-export const MAX_REVIEW_NOTE_LENGTH = 2000;
+const MAX_REVIEW_NOTE_LENGTH = 2000;
 export const MAX_LOOK_AGAIN_DAYS = 731;
 
 /** Unlike other texts, a note keeps its lines. */

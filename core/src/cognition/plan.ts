@@ -6,12 +6,12 @@ import { COGNITION_DURATION_S } from './schema';
 import { SYMBOL_IDS, type SymbolId } from './symbols';
 
 export const PRACTICE_ITEMS = 10;
-export const BASELINE_DURATION_S = 20;
+const BASELINE_DURATION_S = 20;
 
 /** The symbols that stand for 1 to 9, in that order. */
 export type SymbolKey = readonly SymbolId[];
 
-export interface CognitionPlan {
+interface CognitionPlan {
   key: SymbolKey;
   test: RoundPlan;
   baseline: RoundPlan;

@@ -3,7 +3,7 @@ import type { Digit } from './keypad';
 import type { CognitionConditions } from './schema';
 
 /** A longer wait for the next symbol is the phone's fault, and is not taken from the patient's time. */
-export const STALL_FROM_MS = 100;
+const STALL_FROM_MS = 100;
 
 export interface RoundPlan {
   /** The right answer to each prompt in turn. */

@@ -1,6 +1,6 @@
 import { distanceMm, GRIP_RADIUS_MM, OPEN_RADIUS_MM, type Point } from './geometry';
 
-export const LIFT_FORGIVEN_MS = 150;
+const LIFT_FORGIVEN_MS = 150;
 /** A touch this near to a finger that has just lifted is that finger coming back. */
 const RETURN_RADIUS_MM = 15;
 /** The least that any pinch closes by, and more than a 2 mm tremor swings. */

@@ -41,7 +41,7 @@ export const keptHandSchema = finishedHandSchema.extend({
   conditions: dexterityConditionsSchema,
   finishedAtMs: z.number(),
 });
-export type KeptHand = z.infer<typeof keptHandSchema>;
+type KeptHand = z.infer<typeof keptHandSchema>;
 
 export function handToCarry(
   kept: KeptHand | null,

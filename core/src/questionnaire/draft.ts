@@ -12,7 +12,7 @@ export const draftSchema = z.object({
   answers: z.array(z.int().nullable()),
   savedAtMs: z.number(),
 });
-export type Draft = z.infer<typeof draftSchema>;
+type Draft = z.infer<typeof draftSchema>;
 
 /** A draft holds for 24 hours from its last answer, and only for the wording that it answered. */
 export const isDraftUsable = (draft: Draft, instrument: Instrument, nowMs: number): boolean =>

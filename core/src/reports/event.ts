@@ -19,7 +19,7 @@ export type Judgement = (typeof JUDGEMENTS)[number];
 /** The scale has no 0.5. */
 export const EDSS_SCORES = [0, ...Array.from({ length: 19 }, (_, step) => 1 + step / 2)];
 
-export const treatmentNameField = textField(80).min(1, 'nameRequired');
+const treatmentNameField = textField(80).min(1, 'nameRequired');
 
 const common = { id: recordIdSchema, patientId: recordIdSchema };
 const dated = {

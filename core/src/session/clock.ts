@@ -4,7 +4,7 @@ import type { Session } from './schema';
 export const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
 /** The span in which something is known to have happened. */
-export interface Window {
+interface Window {
   fromMs: number;
   toMs: number;
 }

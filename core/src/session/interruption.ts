@@ -1,6 +1,6 @@
 import { sum } from '../statistics';
 
-export const ABORT_AFTER_AWAY_MS = 10_000;
+const ABORT_AFTER_AWAY_MS = 10_000;
 export const INVALID_FROM_LOST_MS = 2000;
 /** The Stop question holds a timed part's clock for this long, once. */
 export const LONGEST_PAUSE_MS = 10_000;
@@ -11,7 +11,7 @@ export interface Span {
   endMs: number;
 }
 
-export type InterruptionVerdict = 'none' | 'noted' | 'invalid' | 'aborted';
+type InterruptionVerdict = 'none' | 'noted' | 'invalid' | 'aborted';
 
 const overlapMs = (a: Span, b: Span) => Math.max(0, Math.min(a.endMs, b.endMs) - Math.max(a.startMs, b.startMs));
 

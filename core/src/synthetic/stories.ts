@@ -7,7 +7,7 @@ export const STORIES = ['stable', 'learning', 'relapse', 'slowDecline', 'gaps', 
 export type Story = (typeof STORIES)[number];
 
 /** A person's true state in one week. Scores are in the order that `syntheticSession` takes. */
-export interface Week {
+interface Week {
   /** A task that a story does not tell of stays at its typical scores. */
   scores: Partial<Record<TaskType, number[]>>;
   conditions?: { [Task in TaskType]?: Partial<ConditionsOf<Task>> };

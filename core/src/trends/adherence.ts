@@ -5,7 +5,7 @@ import type { Session } from '../session/schema';
 import { within, type Period } from './period';
 import { inTimeOrder } from './timeline';
 
-export interface Adherence {
+interface Adherence {
   done: number;
   /** The person said that they could not, or tried to walk and managed too few steps. */
   couldNot: number;

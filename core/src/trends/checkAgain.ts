@@ -6,7 +6,7 @@ const CHECK_AGAIN_DAYS = 7;
 const UNSETTLED: FindingKind[] = ['drop', 'suspect', 'afterBreak'];
 
 /** An invitation to repeat a task early. It moves no due date. */
-export interface CheckAgain {
+interface CheckAgain {
   finding: Finding;
   /** Only a day's first result counts, so a retest settles nothing before this day. */
   firstDay: Day;

@@ -6,7 +6,7 @@ import { inTimeOrder } from './timeline';
 
 /** What can differ between two sessions, so that their scores may differ a little too. */
 export type BreakKind = 'method' | SetupPart;
-export type Setup = Partial<Record<BreakKind, string | number>>;
+type Setup = Partial<Record<BreakKind, string | number>>;
 
 export const setupOf = (session: Session): Setup => ({
   ...definitionOf(session.taskType).setup(session),

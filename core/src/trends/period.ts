@@ -31,7 +31,7 @@ function periodOf(firstDay: Day, lastDay: Day, today: Day, timeZone: string): Pe
 export const periodUpTo = (today: Day, months: number, timeZone: string): Period =>
   periodOf(addMonths(today, -months), today, today, timeZone);
 
-export interface PeriodWanted {
+interface PeriodWanted {
   length: PeriodLength;
   today: Day;
   /** The day of the first thing that there is to show. */

@@ -13,7 +13,7 @@ export interface Run {
   count: number;
 }
 
-export const extended = (run: Run | null, at: number): Run => ({
+const extended = (run: Run | null, at: number): Run => ({
   since: run?.since ?? at,
   count: (run?.count ?? 0) + 1,
 });

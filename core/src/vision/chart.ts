@@ -15,7 +15,7 @@ const LINES_UP_FROM_UNSEEN = 3;
 /** Letters twice the size of those that stopped the reader are not missed for want of sight. */
 const EASY_LINES_ABOVE_STOP = 3;
 
-export interface ChartScore {
+interface ChartScore {
   /** Includes all of `creditedLetters`. */
   correctLetters: number;
   creditedLetters: number;

@@ -47,7 +47,7 @@ export interface VisionRun {
   reading: Reading | null;
 }
 
-export type VisionEvent =
+type VisionEvent =
   | { type: 'showChart'; atMs: number }
   | { type: 'skipEye'; always?: boolean }
   | ({ type: 'key'; brightnessForced: boolean } & KeyPress);

@@ -19,7 +19,6 @@ const readingSchema = z.object({
   linesShown: z.int().min(1).max(LINE_COUNT),
 });
 export const visionConditionsSchema = readingSchema.extend({ untestable: untestableSchema.optional() });
-export type VisionConditions = z.infer<typeof visionConditionsSchema>;
 
 const lettersSchema = z
   .int()
@@ -39,14 +38,12 @@ export const visionResultSchema = z.object({
 export type VisionResult = z.infer<typeof visionResultSchema>;
 
 /** A chart that was read to its end. The phone keeps these for a retry. */
-export const finishedChartSchema = visionResultSchema
-  .omit({ sessionId: true })
-  .extend({
-    ...readingSchema.shape,
-    creditedLetters: lettersSchema.optional(),
-    ranOutOfLines: z.boolean(),
-    brightnessForced: z.boolean(),
-  });
+export const finishedChartSchema = visionResultSchema.omit({ sessionId: true }).extend({
+  ...readingSchema.shape,
+  creditedLetters: lettersSchema.optional(),
+  ranOutOfLines: z.boolean(),
+  brightnessForced: z.boolean(),
+});
 export type FinishedChart = z.infer<typeof finishedChartSchema>;
 
 export type ChartId = Pick<VisionResult, 'eye' | 'contrast'>;

@@ -13,7 +13,7 @@ import { GROUND_GREY, letterGrey } from './stimulus';
 const SCANS_PER_LETTER = 250;
 const MOST_SHADES = 8;
 
-export interface Shade {
+interface Shade {
   grey: number;
   /** An SVG path of whole device pixels, from the letter's corner. */
   path: string;

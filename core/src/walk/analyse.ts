@@ -24,7 +24,7 @@ import { followRhythm } from './rhythm';
 import { TICK_MS } from './series';
 import { findTurns } from './turns';
 
-export type { MotionSample, TimeWindow, TraceFault };
+export type { MotionSample };
 
 /** Movement this close to the window helps to recognise the steps at its edges. */
 const CONTEXT_MS = 10_000;
@@ -37,7 +37,7 @@ export interface UTurn extends TimeWindow {
   degPerS: number;
 }
 
-export type WalkAnalysis =
+type WalkAnalysis =
   | {
       valid: true;
       steps: number;

@@ -1,7 +1,7 @@
 import { median, roundTo, sum } from '../statistics';
 import { WALK_DURATION_S, type WalkResult } from './schema';
 
-export const MIN_VALID_STEPS = 40;
+const MIN_VALID_STEPS = 40;
 /** One turn's speed can be a fifth off. */
 export const MIN_TURNS_FOR_SPEED = 4;
 const LONG_REST_S = 15;

@@ -20,7 +20,7 @@ const PAUSE = { degrees: 60, shortestTicks: TICKS_PER_S, longestTicks: 4 * TICKS
 /** A U-turn is over once it slows to this share of its peak, which keeps it apart from the next in a short hall. */
 const FINISHED_SHARE = 0.25;
 
-export interface Turn {
+interface Turn {
   startTick: number;
   endTick: number;
   degPerS: number;

@@ -8,7 +8,7 @@ const TREMOR_POINTS = 2 * 6.4;
 const FRAME_MS = 16;
 const STALL_MS = 3000;
 
-export interface Intent {
+interface Intent {
   digit: Digit;
   correct: boolean;
   /** On the patient's own time, in which the phone never freezes. */

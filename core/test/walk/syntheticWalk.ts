@@ -1,7 +1,7 @@
 import { normal, seededRandom } from '../../src/random';
 import type { MotionSample } from '../../src/walk/motion';
 
-export interface WalkOptions {
+interface WalkOptions {
   seconds?: number;
   cadenceSpm?: number;
   rateHz?: number;

@@ -19,7 +19,7 @@ export const NETWORK_FAULTS = [
   'captivePortal',
   'killedInFlight',
 ] as const;
-export type NetworkFault = (typeof NETWORK_FAULTS)[number];
+type NetworkFault = (typeof NETWORK_FAULTS)[number];
 
 const FAULT_RATE = 0.2;
 

@@ -10,7 +10,7 @@ import { compare, sessionsAndReportsOnServer } from './ledger';
 import { adapterTo, FaultyNetwork } from './network';
 import { Phone } from './phone';
 
-export type Tally = (event: string, count?: number) => void;
+type Tally = (event: string, count?: number) => void;
 
 const ALL_ON = { monitoring: true, sharing: true, reminders: true };
 const UPLOADS = ['uploadSession', 'uploadReport'] as const;

@@ -22,7 +22,7 @@ const headerSchema = z.object({
 export type Header = z.infer<typeof headerSchema>;
 
 const batchSchema = z.object({ table: z.string(), rows: z.array(z.unknown()) });
-export type Batch = z.infer<typeof batchSchema>;
+type Batch = z.infer<typeof batchSchema>;
 /** Each row is JSON already, on one line. */
 export type BatchAsText = { table: string; rows: string[] };
 

@@ -14,7 +14,7 @@ export interface RateLimit {
   windowMs: number;
 }
 
-export interface Use {
+interface Use {
   /** Until the limit starts afresh, if this use was past it. Otherwise 0. */
   waitMs: number;
   /** For a use that turned out not to count. */

@@ -15,7 +15,7 @@ export const LEDGER_PAGE_SIZE = 500;
 /** For one patient, in each table. It stops a runaway client, far above any real backlog. */
 export const MAX_ENTRIES_A_DAY = 1000;
 /** In all, since a download and a phone hold them at once. One a day would take 27 years. */
-export const MAX_ENTRIES = 10_000;
+const MAX_ENTRIES = 10_000;
 
 /** Whether the patient shares under a consent text that covers reports, events and notes. */
 export async function sharesNotes(tx: Tx, patientId: string): Promise<boolean> {

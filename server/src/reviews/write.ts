@@ -12,7 +12,7 @@ import { followReviews } from './follow';
 import { reviewRows } from './read';
 
 /** For one patient. It stops a runaway client. */
-export const MAX_REVIEWS_A_DAY = 200;
+const MAX_REVIEWS_A_DAY = 200;
 
 /** A cursor from before a restore may count rows that the clinician never saw, so its last row must still be there. */
 async function countSeen(

@@ -14,7 +14,7 @@ const STORE_SESSION = {
   text: 'select refusal, received_at as "receivedAt" from store_session($1, $2, $3, $4, $5, $6, $7, $8, $9)',
 };
 
-export interface Upload {
+interface Upload {
   /** As parsed, which puts the keys in the schema's order. */
   sent: Session;
   checked: Session;

@@ -1,7 +1,7 @@
 import type { ErrorReply } from '@ms-monitoring/core/api/errors';
 import { ROUTES, type ReplyOf, type RequestOf, type RouteName } from '@ms-monitoring/core/api/routes';
 
-export interface Answer<Name extends RouteName> {
+interface Answer<Name extends RouteName> {
   status: number;
   headers: Headers;
   body: ReplyOf<Name> & Partial<ErrorReply>;

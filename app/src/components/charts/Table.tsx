@@ -9,7 +9,7 @@ import { useWidth } from './useWidth';
 /** Generous widths of one letter, in small text and in figures. */
 const LETTER = { small: 8.5, strong: 11 };
 
-export interface TableCell {
+interface TableCell {
   text: string;
   notes?: string[];
 }

@@ -8,7 +8,7 @@ export interface Drawing {
   labels: LabelShape[];
 }
 
-export interface Paint {
+interface Paint {
   fill: string;
   fillOpacity?: number;
   stroke?: string;
@@ -45,7 +45,7 @@ const around = (corners: Spot[]) => (centre: Spot, r: number) =>
 export const circle = ([x, y]: Spot, r: number): string =>
   `M${at([x - r, y])}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0Z`;
 // prettier-ignore
-export const square = around([[-0.9, -0.9], [0.9, -0.9], [0.9, 0.9], [-0.9, 0.9]]);
+const square = around([[-0.9, -0.9], [0.9, -0.9], [0.9, 0.9], [-0.9, 0.9]]);
 // prettier-ignore
 export const diamond = around([[0, -1.2], [1.2, 0], [0, 1.2], [-1.2, 0]]);
 

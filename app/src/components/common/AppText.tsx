@@ -3,7 +3,7 @@ import type { Tone } from '../../constants/palette';
 import { TYPE, type TextVariant } from '../../constants/type';
 import { useAppearance } from '../../contexts/AppearanceContext';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
   centred?: boolean;

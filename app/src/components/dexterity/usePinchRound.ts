@@ -15,7 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { touchTimeMs } from './touchClock';
 
 /** The area that feels touches, in points. The board lies at its centre. */
-export interface Surface {
+interface Surface {
   width: number;
   height: number;
   pointsPerMm: number;

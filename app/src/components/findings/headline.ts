@@ -2,7 +2,7 @@ import type { SeriesId } from '@ms-monitoring/core/measures';
 import type { MeasureCourse, TaskCourse } from '@ms-monitoring/core/trends/course';
 import { tellTask, type Telling } from './wording';
 
-export interface Headline {
+interface Headline {
   trend?: MeasureCourse;
   /** The series of the most pressing concern. */
   focus?: SeriesId;

@@ -9,7 +9,7 @@ import { subjectName } from './names';
 
 const YEAR_NEEDED_AFTER_MS = 300 * DAY_MS;
 
-export interface Subject {
+interface Subject {
   measure: Measure;
   seriesId: SeriesId;
 }

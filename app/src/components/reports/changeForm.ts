@@ -7,7 +7,7 @@ import type { ReportContent } from './useSaveReport';
 
 export const NOVELTIES = ['new', 'known'] as const;
 export const TRIGGER_ANSWERS = [...TRIGGERS, 'none'] as const;
-export type TriggerAnswer = (typeof TRIGGER_ANSWERS)[number];
+type TriggerAnswer = (typeof TRIGGER_ANSWERS)[number];
 
 /** From the answers on screen to a report. */
 export const changeFormSchema = (today: Day) =>

@@ -23,7 +23,7 @@ export interface IntroStep {
 }
 
 /** Runs a page's `onNext`, and then the action unless that refused. */
-export type Proceed = (action: () => unknown) => Promise<void>;
+type Proceed = (action: () => unknown) => Promise<void>;
 
 interface TaskIntroProps {
   title: string;

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-export interface StopQuestion {
+interface StopQuestion {
   isOpen: boolean;
   ask: () => void;
   /** Says that a clock is running which the question may stop, once. Returns the end of that timed part. */

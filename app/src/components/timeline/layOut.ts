@@ -1,7 +1,7 @@
 import type { TimelineEntry } from '@ms-monitoring/core/reports/timeline';
 import { clamp } from '@ms-monitoring/core/statistics';
 
-export interface Placed {
+interface Placed {
   entry: TimelineEntry;
   row: number;
   /** Of all that is drawn for it. */

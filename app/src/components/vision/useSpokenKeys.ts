@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useForeground } from '../../hooks/useForeground';
 import { listen } from '../../services/device/speech';
 
-export type Hearing = 'listening' | 'unclear' | 'failed';
+type Hearing = 'listening' | 'unclear' | 'failed';
 
 /** Listens while mounted and in the foreground. Speech begun before `lastPressMs` was about an earlier letter. */
 export function useSpokenKeys(lastPressMs: number, onKey: (key: Key) => void): Hearing {

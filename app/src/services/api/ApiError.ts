@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@ms-monitoring/core/api/errors';
 
 /** `unreachable` covers no network, a time-out, and any reply that is not our server's. */
-export type ApiErrorCode = ErrorCode | 'unreachable';
+type ApiErrorCode = ErrorCode | 'unreachable';
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';

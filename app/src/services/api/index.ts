@@ -1,7 +1,7 @@
 import { ApiError } from './ApiError';
 import type { Api } from './client';
 
-export { ApiError, isApiError, isOutage, type ApiErrorCode } from './ApiError';
+export { isApiError, isOutage } from './ApiError';
 
 let source: { readonly api: Api } | undefined;
 

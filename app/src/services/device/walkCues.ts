@@ -5,7 +5,7 @@ import startSound from '../../../assets/sounds/start.wav';
 import { loadSound, type Sound } from './cueOutput';
 
 export const CUES = ['start', 'halfway', 'end'] as const;
-export type Cue = (typeof CUES)[number];
+type Cue = (typeof CUES)[number];
 
 const SOUNDS = { start: startSound, halfway: halfwaySound, end: endSound };
 const PULSES = { start: 1, halfway: 2, end: 3 };

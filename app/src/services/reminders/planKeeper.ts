@@ -2,7 +2,7 @@ import type { PlannedReminder } from '@ms-monitoring/core/reminders';
 import { Observable } from '../../data/observable';
 import type { NotificationPermission, ReminderScheduler } from './types';
 
-export interface ReminderStatus {
+interface ReminderStatus {
   /** Null until the system has answered. */
   permission: NotificationPermission | null;
   /** The system refused the latest plan, so some reminders may not come. */

@@ -13,7 +13,7 @@ const IDLE_PASS_MS = 15 * MINUTE_MS;
 /** A new device can show little until it has the history, so it soon tries again. */
 const FIRST_DOWNLOAD_WAITS_MS = [2000, 5000, 15_000, 30_000];
 
-export interface PassOptions {
+interface PassOptions {
   download: boolean;
   ignoreBackOff: boolean;
 }

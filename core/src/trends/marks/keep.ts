@@ -44,7 +44,7 @@ export function continued(task: MarkedTask, sessions: readonly Positioned[], tim
 const isSameEvent = (a: RaisedMark, b: RaisedMark) =>
   subjectOf(a) === subjectOf(b) && Date.parse(a.mark.since) <= b.at && Date.parse(b.mark.since) <= a.at;
 
-export interface Known {
+interface Known {
   /** The sessions up to this position had been read, or reviewed, before. */
   position: number;
   raised: readonly RaisedMark[];

@@ -17,7 +17,7 @@ import { useReviewDraft } from '../../../hooks/useReviewDraft';
 import { api } from '../../../services/api';
 import { asTyped } from '../../common/DateField';
 
-export type OnScreen = Pick<NewReview, 'cursor' | 'reportsCursor'>;
+type OnScreen = Pick<NewReview, 'cursor' | 'reportsCursor'>;
 
 /** One review in the making. It covers what was on screen when its outcome was chosen, and nothing that came later. */
 export function useReview(patient: PatientDetail, onScreen: OnScreen) {
