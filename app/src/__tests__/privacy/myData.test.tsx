@@ -1,4 +1,5 @@
 import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
+import { act } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { HEIGHT } from '../../config/profileSettings';
 import { DeletionScreen } from '../../screens/profile/DeletionScreen';
@@ -12,11 +13,19 @@ import { pass, pressButton, stopClockInEachTest, until, untilText } from '../sup
 stopClockInEachTest();
 
 const seed = { sessions: [syntheticSession('walk', { score: 224 })], settings: [[HEIGHT, { cm: 172 }]] };
+const QUESTION = {
+  id: PATIENT_ID,
+  patientId: PATIENT_ID,
+  kind: 'question',
+  text: 'Why?',
+  madeAt: '2026-03-01T10:00:00Z',
+};
 const traces = () => [...storage.items.keys(), ...keychain.items.keys()].filter((key) => key.includes(PATIENT_ID));
 
 async function exportOffline() {
-  await renderScreen(MyDataScreen, seed);
+  const { data } = await renderScreen(MyDataScreen, seed);
   network.online = false;
+  await act(() => data.save(data.store.reports, QUESTION));
   await pressButton(/^Export/);
   await pressButton('Export this phone only');
 }
@@ -28,6 +37,7 @@ test('an export goes to the share sheet as JSON, and its file is removed', async
   expect(JSON.parse(files.shared[0].text).phone).toMatchObject({
     settings: { height: { cm: 172 } },
     sessions: [{ results: [{ steps: 224 }] }],
+    reports: [QUESTION],
   });
   await pass(60_000);
   // On Android the chosen app may still be reading it.
