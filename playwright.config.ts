@@ -9,5 +9,12 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
-  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    launchOptions: launchOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    // Each new browser would store the whole app. The tests of installing and upgrading allow the worker.
+    serviceWorkers: 'block',
+  },
 });

@@ -1,4 +1,4 @@
-import { execSync } from 'node:child_process';
+import { execFileSync, execSync } from 'node:child_process';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -28,3 +28,5 @@ execSync('npx expo export --platform web --no-minify --output-dir ../dist/web', 
 const folder = fileURLToPath(new URL('../dist/web', import.meta.url));
 const files = (await readdir(folder, { recursive: true })).filter((name) => /\.(js|css|html|svg|ttf|wav)$/.test(name));
 await Promise.all(files.map((name) => shrink(join(folder, name))));
+
+execFileSync(process.execPath, [fileURLToPath(new URL('build-worker.mjs', import.meta.url))], { stdio: 'inherit' });

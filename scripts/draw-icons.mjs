@@ -1,4 +1,4 @@
-// Renders every icon in app/assets from mark.svg. Run it after changing the mark.
+// Renders every icon in app/assets and app/public/icons from mark.svg. Run it after changing the mark.
 // CHROMIUM_PATH names the browser when Playwright has none of its own.
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
@@ -14,6 +14,10 @@ const ICONS = [
   { name: 'splash', sidePx: 512, markPercent: 70, colour: GOLD },
   { name: 'notification-icon', sidePx: 96, markPercent: 90, colour: 'white' },
   { name: 'favicon', sidePx: 48, markPercent: 76, colour: GOLD, ground: NAVY },
+  { name: '../public/icons/180', sidePx: 180, markPercent: 60, colour: GOLD, ground: NAVY },
+  { name: '../public/icons/192', sidePx: 192, markPercent: 60, colour: GOLD, ground: NAVY },
+  { name: '../public/icons/512', sidePx: 512, markPercent: 60, colour: GOLD, ground: NAVY },
+  { name: '../public/icons/maskable', sidePx: 512, markPercent: 52, colour: GOLD, ground: NAVY },
 ];
 
 const asset = (name) => fileURLToPath(new URL(`../app/assets/${name}`, import.meta.url));

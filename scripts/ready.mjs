@@ -54,9 +54,11 @@ if (process.argv.includes('--build')) {
     'app/src',
     'app/assets',
     'app/public',
+    'app/worker',
     'app/index.ts',
     'app/app.config.ts',
     'scripts/build-web.mjs',
+    'scripts/build-worker.mjs',
   ]);
   build('Building the server', 'node scripts/build-server.mjs', 'dist/server.stamp', [
     'server/src',

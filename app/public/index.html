@@ -5,6 +5,9 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="dark light" />
     <title>%WEB_TITLE%</title>
+    <!-- Relative to the page, so that an app installed from an invitation starts with its code. -->
+    <link rel="manifest" href="?manifest" />
+    <link rel="apple-touch-icon" href="/icons/180.png" />
     <style id="expo-reset">
       html,
       body,

@@ -14,6 +14,7 @@ import { AuthProvider, useAuth } from './contexts/AuthContext';
 import { QueryProvider } from './contexts/QueryProvider';
 import { Entrance } from './navigation/Entrance';
 import { usePrivateWindow } from './services/device/privateWindow';
+import { keepForOffline } from './services/webApp/upgrades';
 import './locales/i18n';
 
 void preventAutoHideAsync();
@@ -31,6 +32,7 @@ function PerAccount() {
 function Shell() {
   const { scheme, colors } = useAppearance();
   useEffect(() => hide(), []);
+  useEffect(keepForOffline, []);
   return (
     <View role="main" style={{ flex: 1, backgroundColor: colors.page }}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

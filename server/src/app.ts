@@ -13,6 +13,7 @@ import { secure } from './http/security';
 import { stampReplies } from './http/stamp';
 import { tlsOptions } from './http/tls';
 import { webApp } from './http/web';
+import { WEB_DIR } from './paths';
 import type { Services } from './services';
 import { SUBJECTS } from './subjects';
 
@@ -48,6 +49,7 @@ async function apiRoutes(app: FastifyInstance, services: Services): Promise<void
 export async function buildApp(
   services: Services,
   logStream?: { write(line: string): void },
+  webDir = WEB_DIR,
 ): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: services.settings.LOG_LEVEL, base: null, stream: logStream },
@@ -77,6 +79,6 @@ export async function buildApp(
   });
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
   await app.register((scope) => apiRoutes(scope, services));
-  await app.register(webApp);
+  await app.register(webApp, { root: webDir });
   return app;
 }

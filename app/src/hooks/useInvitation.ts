@@ -1,12 +1,9 @@
-import { joinPath } from '@ms-monitoring/core/api/web';
+import { codeInLink } from '@ms-monitoring/core/api/web';
 import { clearInitialURL, useLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 /** The code in the invitation link that opened the app, or an empty string. It waits through sign-in. */
-export function useInvitation(): string {
-  const [, rest = ''] = useLinkingURL()?.split(joinPath('')) ?? [];
-  return /^[\w-]*/.exec(rest)?.[0] ?? '';
-}
+export const useInvitation = (): string => codeInLink(useLinkingURL() ?? '');
 
 /** Forgets the link, so that the app opens on its first screen. */
 export function clearInvitation(): void {

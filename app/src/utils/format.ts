@@ -1,7 +1,17 @@
 import type { Day } from '@ms-monitoring/core/calendar';
 import { getCalendars, getLocales } from 'expo-localization';
 
-const LOCALE = getLocales()[0].languageTag;
+/** A system can report a language or zone that Intl refuses, such as "C" or "Etc/Unknown". */
+function isUsable(languageTag: string, timeZone?: string): boolean {
+  try {
+    new Intl.DateTimeFormat(languageTag, { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const LOCALE = getLocales().find(({ languageTag }) => isUsable(languageTag))?.languageTag ?? 'en';
 
 const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
@@ -19,9 +29,14 @@ export type DateStyle = keyof typeof DATE_STYLES;
 // Making a formatter costs far more than using one.
 const numberFormats: Intl.NumberFormat[] = [];
 const dateFormats: Record<string, Intl.DateTimeFormat> = {};
+const usableZones: Record<string, boolean> = {};
 
 /** Asked each time, because Hermes can keep a stale default zone. */
-export const deviceTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
+export function deviceTimeZone(): string {
+  const zone = getCalendars()[0].timeZone ?? 'UTC';
+  usableZones[zone] ??= isUsable(LOCALE, zone);
+  return usableZones[zone] ? zone : 'UTC';
+}
 
 export function formatNumber(value: number, decimals = 0): string {
   const format = (numberFormats[decimals] ??= new Intl.NumberFormat(LOCALE, {

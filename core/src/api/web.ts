@@ -3,5 +3,14 @@ export const WEB_PREFIX = 'app';
 
 export const joinPath = (code: string): string => `/${WEB_PREFIX}/join/${code}`;
 
+/** Where an installed app starts. Unlike `joinPath`, it opens Home for someone who has joined. */
+export const startPath = (code: string): string => `/?join=${code}`;
+
+/** The code in a link to either path, or an empty string. */
+export function codeInLink(link: string): string {
+  const rest = link.split(joinPath(''))[1] ?? link.split(startPath(''))[1] ?? '';
+  return /^[\w-]*/.exec(rest)?.[0] ?? '';
+}
+
 /** The sessionStorage key of a token that lasts only as long as the browser tab. */
 export const TAB_TOKEN_KEY = 'ms-monitoring.token';

@@ -56,7 +56,11 @@ function addFaults(app: FastifyInstance) {
  * The real server on an in-memory database and a free loopback port, with faults that tests can switch on.
  * It runs no background jobs. Its clock is the real one unless `now` is given or `setNow` is called.
  */
-export async function startStandIn({ now, env }: { now?: string | Date; env?: Environment } = {}) {
+export async function startStandIn({
+  now,
+  env,
+  webDir,
+}: { now?: string | Date; env?: Environment; webDir?: string } = {}) {
   const { db, url: databaseUrl, discard } = await openTestDatabase();
   const dataDir = await mkdtemp(join(tmpdir(), 'ms-stand-in-'));
   const settings = readSettings({ PORT: '0', LOG_LEVEL: 'info', DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env });
@@ -68,8 +72,10 @@ export async function startStandIn({ now, env }: { now?: string | Date; env?: En
   if (!settings.SMTP_URL) services.sendMail = async (mail) => void mails.push(mail);
   const logLines: string[] = [];
 
-  const app = await buildApp(services, { write: (line) => logLines.push(line) });
+  const app = await buildApp(services, { write: (line) => logLines.push(line) }, webDir);
   const faults = addFaults(app);
+  let isReachable = true;
+  app.server.on('connection', (socket) => isReachable || socket.destroy());
   await listen(app, services);
   const url = `http://127.0.0.1:${portOf(app)}`;
 
@@ -84,6 +90,11 @@ export async function startStandIn({ now, env }: { now?: string | Date; env?: En
     lastCodeFor: (email: string) => mails.findLast(({ to }) => to === email)?.text.match(/\b\d{6}\b/)?.[0] ?? '',
     setNow: (instant: string | Date) => void (fixedNow = instant),
     advanceClock: (ms: number) => void (fixedNow = new Date(services.now().getTime() + ms)),
+    /** While false, every connection is cut as soon as it is made. */
+    setReachable(reachable: boolean) {
+      isReachable = reachable;
+      if (!reachable) app.server.closeAllConnections();
+    },
     async close() {
       app.server.closeAllConnections();
       await app.close();

@@ -52,7 +52,7 @@ export function Page({
       behavior="padding"
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      {!fixed && <ConnectionStrip />}
+      {!fixed && <ConnectionStrip mayReload={aboveTabs} />}
       {header && <View style={column}>{header}</View>}
       {title && (
         <View style={column}>

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
+import { AppReplaced } from '../../utils/script';
 import { errorText } from '../../utils/wording';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Column } from './Layout';
+import { NewVersionButton } from './NewVersionButton';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -39,6 +41,13 @@ export function EmptyState({ icon, title, message, level = 2, children }: EmptyS
 
 export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
+  if (error instanceof AppReplaced) {
+    return (
+      <EmptyState icon="refresh" title={t('upgrade.ready')} message={t('upgrade.needed')}>
+        <NewVersionButton />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState icon="cloud-offline-outline" title={t('common.loadFailed')} message={errorText(error)}>
       <ActionButton kind="secondary" icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />

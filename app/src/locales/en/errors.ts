@@ -1,6 +1,7 @@
 export const errors = {
   unexpected: 'That did not work. Please try again.',
   unreachable: 'The server could not be reached. Check your connection and try again.',
+  appReplaced: 'The app has been updated. Reload the page, or close the app and open it again.',
   badRequest: 'The server could not accept that. Check what you entered.',
   wrongCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
   passkeyUnavailable: 'No passkey was used: it was cancelled, or this device has none. The one-time code always works.',

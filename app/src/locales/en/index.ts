@@ -25,3 +25,4 @@ export * from './sync';
 export * from './task';
 export * from './vision';
 export * from './walk';
+export * from './webApp';

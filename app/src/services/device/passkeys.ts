@@ -1,11 +1,16 @@
 import type { SignedIn } from '@ms-monitoring/core/api/account';
 import type * as Passkeys from 'react-native-passkeys';
+import { AppReplaced, loadScript } from '../../utils/script';
 import { api } from '../api';
 import { withDeviceProofs } from '../auth/deviceProofs';
 
 /** Loaded on demand: the native module is missing in Expo Go, where the rest of the app must still open. */
 async function onDevice<Answer>(ask: (passkeys: typeof Passkeys) => Promise<Answer | null>): Promise<Answer> {
-  const answer = await import('react-native-passkeys').then(ask).catch(() => null);
+  const answer = await loadScript(() => import('react-native-passkeys'))
+    .then(ask)
+    .catch((failure: unknown) => {
+      if (failure instanceof AppReplaced) throw failure;
+    });
   if (!answer) throw Object.assign(new Error('No passkey was used.'), { code: 'passkeyUnavailable' });
   return answer;
 }
