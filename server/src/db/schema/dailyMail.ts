@@ -2,7 +2,7 @@ import { date, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { ownerRef } from './accounts';
 import { isCaller, mayDoAll } from './common';
 
-const DAILY_MAIL_KINDS = ['worklist'] as const;
+const DAILY_MAIL_KINDS = ['worklist', 'reminder'] as const;
 export type DailyMailKind = (typeof DAILY_MAIL_KINDS)[number];
 
 const recipient = () => ({ userId: ownerRef('user_id'), kind: text('kind', { enum: DAILY_MAIL_KINDS }).notNull() });

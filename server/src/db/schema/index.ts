@@ -5,6 +5,7 @@ export * from './dailyMail';
 export * from './details';
 export * from './patients';
 export * from './privacy';
+export * from './reminderMails';
 export * from './reports';
 export * from './reviews';
 export * from './watches';
