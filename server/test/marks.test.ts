@@ -47,7 +47,10 @@ test('an upload in order reads no earlier session, and a late one reads only its
   await sendWeekly('walk', [210, 210, 210]);
   await marks();
   await sendWeekly('walk', [90]);
-  expect(await workOut()).toMatchObject({ sessionsRead: 1, entry: { attention: [{ kind: 'largeDrop', from: 210, now: 90, position: 6 }] } });
+  expect(await workOut()).toMatchObject({
+    sessionsRead: 1,
+    entry: { attention: [{ kind: 'largeDrop', from: 210, now: 90, position: 6 }] },
+  });
   await marks();
   await upload(patient, 'cognition', { endedAt: '2024-01-01T10:00:00Z' });
   expect((await workOut()).sessionsRead).toBe(1 + 3);
@@ -60,9 +63,15 @@ test('the marks are the same in whatever order the sessions arrive, and however 
     await patient.ok('uploadSession', { body });
     if (index % 9 === 0) await marks();
   }
-  const inOrder = marksOf(history.map((session) => ({ ...session, receivedAt: NOW })), 0, 'Europe/Paris');
+  const inOrder = marksOf(
+    history.map((session) => ({ ...session, receivedAt: NOW })),
+    0,
+    'Europe/Paris',
+  );
   expect(inOrder).not.toEqual([]);
-  expect(await marks()).toEqual(inOrder.map((mark) => ({ ...mark, position: expect.any(Number), raisedAt: expect.any(String) })));
+  expect(await marks()).toEqual(
+    inOrder.map((mark) => ({ ...mark, position: expect.any(Number), raisedAt: expect.any(String) })),
+  );
 });
 
 test('an upgrade brings back nothing that was reviewed, and keeps what was not', async () => {
@@ -89,7 +98,10 @@ test('a refresh does bounded work, and leaves the rest noted as stale', async ()
   for (const { sendWeekly } of both) await sendWeekly('walk', [210, 90]);
   await refreshFacility(services, first.facility.id, 1);
   const rows = [await both[0].row(), await both[1].row()];
-  expect(rows.map(({ marksStale, attention }) => [marksStale, attention.length]).sort()).toEqual([[false, 1], [true, 0]]);
+  expect(rows.map(({ marksStale, attention }) => [marksStale, attention.length]).sort()).toEqual([
+    [false, 1],
+    [true, 0],
+  ]);
 });
 
 test('an upload during a refresh is not missed, and a slow refresh does not overwrite a later one', async () => {
@@ -109,7 +121,10 @@ test('no caller can read a stored state', async () => {
   const { facility, clinician, patient, sendWeekly, marks } = await newPatient();
   await sendWeekly('walk', [210]);
   await marks();
-  for (const [{ id: userId }, role] of [[clinician, 'clinician'], [patient, 'patient']]) {
+  for (const [{ id: userId }, role] of [
+    [clinician, 'clinician'],
+    [patient, 'patient'],
+  ]) {
     expect(await db.as({ userId, role, facilityId: facility.id }, (tx) => tx.select().from(taskWatches))).toEqual([]);
   }
 });

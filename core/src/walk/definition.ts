@@ -9,7 +9,7 @@ const TYPICAL_STEPS = 210;
 const STEPS_RULE: ChangeRule = {
   size: { points: 8, fraction: 0.2 },
   source: 'published',
-  noise: 0.38,
+  noise: 0.4,
   dropFrom: 1.5,
   sameDropDays: 90,
 };
