@@ -27,6 +27,8 @@ export const desk = {
     assignee: 'Clinician',
   },
   reported: 'Reported: {{symptoms}}, since {{date}}',
+  isHigh: '{{what}} (since {{date}})',
+  wasHigh: '{{what}} (from {{date}}, lower on {{end}})',
   moreMarks_one: '+{{count, number}} more',
   moreMarks_other: '+{{count, number}} more',
   silent: 'Silent',

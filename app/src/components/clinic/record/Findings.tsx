@@ -35,7 +35,7 @@ export function Findings({ record, courses, onOpen }: FindingsProps) {
   const lines = attention.map((mark) => ({ mark, line: lineOfMark(mark, timeZone) }));
   const unmarked = courses
     .flatMap((course) => tellTask(course, timeZone))
-    .filter(({ isConcern, title }) => isConcern && !lines.some(({ line }) => line.text === title));
+    .filter(({ isConcern, title }) => isConcern && !lines.some(({ line }) => line.text.includes(title)));
 
   return (
     <Card

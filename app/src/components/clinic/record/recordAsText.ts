@@ -7,11 +7,11 @@ import { t } from '../../../locales/i18n';
 import { formatDay, formatInstant } from '../../../utils/format';
 import { valueText } from '../../../utils/wording';
 import { validationNotes } from '../../charts/wording';
-import { markText } from '../../findings/markWording';
 import { subjectName } from '../../findings/names';
 import { sentence } from '../../findings/phrases';
 import { tellTask } from '../../findings/wording';
 import { circumstancesText, symptomsText } from '../../reports/wording';
+import { lineOfMark } from '../markLines';
 import { identifiersOf } from './identifiers';
 
 /** A report is told while it awaits review, and for this long in any case. */
@@ -67,7 +67,7 @@ export function recordAsText(
       circumstancesText(report),
     ]);
   const tasks = courses.flatMap((course) => taskSentences(course, timeZone));
-  const marks = detail.attention.map((mark) => sentence(markText(mark, timeZone)));
+  const marks = detail.attention.map((mark) => sentence(lineOfMark(mark, timeZone).text));
   return [
     t('record.copy.opening', { name: detail.displayName, identifiers: identifiersOf(detail), date: dateOf(now) }),
     ...reports,
