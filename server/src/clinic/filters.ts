@@ -4,7 +4,7 @@ import { addDays, dayIn, type Day } from '@ms-monitoring/core/calendar';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { eq, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { one, prepared, type Tx } from '../db/queries';
-import { facilities, patients } from '../db/schema';
+import { facilities, patients, storedPriority } from '../db/schema';
 
 export interface FacilityDay {
   today: Day;
@@ -44,9 +44,14 @@ export const filtersOn = ({ today, silentBefore }: FacilityDay, clinicianId: str
     mine: eq(patients.assigneeId, clinicianId),
   }) satisfies Record<PatientFilter, SQL>;
 
-/** Reports, then marks by their own rank, then follow-ups that are due, then everyone else. */
-export const priorityOn = ({ today }: FacilityDay) => sql<number>`case
-  when ${hasReported} then -1
-  when ${isMarked} then ${patients.attentionRank}
-  when ${isFollowUpDue(today)} then ${NO_ATTENTION_RANK}
-  else ${NO_ATTENTION_RANK + 1} end`;
+/**
+ * The list by attention, in two parts. A follow-up that is due lifts an unmarked patient above the rest. That changes
+ * with the day, so no index can hold it, and those few are read apart.
+ */
+export function priorityGroups({ today }: FacilityDay): { holds: SQL; priority: SQL<number> }[] {
+  const isLifted = sql`(${isFollowUpDue(today)} and not ${needsAttention})`;
+  return [
+    { holds: sql`${isLifted} is not true`, priority: storedPriority },
+    { holds: isLifted, priority: sql`${storedPriority} - 1` },
+  ];
+}

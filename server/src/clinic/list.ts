@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { one, type Tx } from '../db/queries';
 import { patients } from '../db/schema';
 import { decodeCursor, encodeCursor } from '../http/cursor';
-import { dayAt, filtersOn, priorityOn, urgentAt } from './filters';
+import { dayAt, filtersOn, priorityGroups, urgentAt } from './filters';
 import { rowColumns, toPatientRow } from './rows';
 import { patientSearch } from './search';
 
@@ -26,6 +26,8 @@ const SORT_KEYS = {
   name: ['sortKey', 'userId'],
   attention: ['priority', 'overdueFrom', 'sortKey', 'userId'],
 } as const;
+
+const EVERYONE_ALIKE = { holds: sql`true`, priority: sql<number>`0` };
 
 async function countEach<Name extends string>(tx: Tx, listed: SQL | undefined, filters: Record<Name, SQL>) {
   const counts = Object.entries(filters).map(([name, filter]) => [name, sql`(count(*) filter (where ${filter}))::int`]);
@@ -55,22 +57,28 @@ export async function listPatients(
   const listed = and(eq(patients.facilityId, facilityId), patients.sharing);
   const search = query.query ? patientSearch(query.query) : undefined;
 
-  const sortable = {
-    ...rowColumns,
-    sortKey: patients.sortKey,
-    priority: priorityOn(day),
-    inexact: sql<boolean>`not (${search?.isExact ?? sql`true`})`,
-  };
-  const keys = [...(search ? (['inexact'] as const) : []), ...SORT_KEYS[query.sort ?? 'attention']];
-  const order = keys.map((key) => sortable[key]);
-  const last = query.after ? decodeCursor(cursorSchema, query.after) : undefined;
-  const afterLast = last && sql`${order} > ${keys.map((key) => last[key])}`;
-  const found = await tx
-    .select(sortable)
-    .from(patients)
-    .where(and(listed, query.only && filters[query.only], search?.matches, afterLast))
-    .orderBy(...order)
-    .limit(PATIENT_PAGE_SIZE + 1);
+  const { sort = 'attention', only, after } = query;
+  const keys = [...(search ? (['inexact'] as const) : []), ...SORT_KEYS[sort]];
+  const inexact = sql<boolean>`not (${search?.isExact ?? sql`true`})`;
+  const last = after ? decodeCursor(cursorSchema, after) : undefined;
+
+  const found = [];
+  for (const { holds, priority } of sort === 'attention' ? priorityGroups(day) : [EVERYONE_ALIKE]) {
+    const sortable = { ...rowColumns, sortKey: patients.sortKey, priority, inexact };
+    const order = keys.map((key) => sortable[key]);
+    const afterLast = last && sql`${order} > ${keys.map((key) => last[key])}`;
+    const wanted = and(listed, holds, only && filters[only], search?.matches, afterLast);
+    found.push(
+      ...(await tx
+        .select(sortable)
+        .from(patients)
+        .where(wanted)
+        .orderBy(...order)
+        .limit(PATIENT_PAGE_SIZE + 1)),
+    );
+  }
+  // The groups share no priority, so each keeps its own order.
+  found.sort((a, b) => Number(a.inexact) - Number(b.inexact) || a.priority - b.priority);
 
   const rows = found.slice(0, PATIENT_PAGE_SIZE);
   const { updating, ...counts } = await countEach(tx, listed, {

@@ -32,6 +32,9 @@ import {
 /** The `overdueFrom` of someone whose tasks are all paused. Unlike null, it sorts and compares. */
 export const NEVER = '9999-12-31';
 
+/** Lower comes first in the list: reports, then marks by their rank. Doubled, to leave room for follow-ups. */
+export const storedPriority = sql<number>`(case when reported_at is null then attention_rank * 2 else -1 end)`;
+
 const isOwnOrShared = sql`${isCaller('user_id')} or (sharing and ${callerIs('clinician')} and ${isCallersFacility('facility_id')})`;
 
 /** One row for each user who has ever consented. Its lock orders that patient's uploads and changes of consent. */
@@ -94,6 +97,10 @@ export const patients = pgTable(
   },
   (table) => [
     index('patients_by_name').on(table.facilityId, table.sortKey, table.userId),
+    index('patients_by_priority').on(table.facilityId, storedPriority, table.overdueFrom, table.sortKey, table.userId),
+    index('patients_by_follow_up')
+      .on(table.facilityId, table.lookAgainOn)
+      .where(sql`look_again_on is not null`),
     index('patients_by_urgency').on(table.facilityId, sql`greatest(reported_at, marked_at)`),
     index('patients_by_assignee').on(table.assigneeId),
     index('patients_to_refresh')

@@ -1,0 +1,2 @@
+CREATE INDEX "patients_by_priority" ON "patients" USING btree ("facility_id",(case when reported_at is null then attention_rank * 2 else -1 end),"overdue_from","sort_key","user_id");--> statement-breakpoint
+CREATE INDEX "patients_by_follow_up" ON "patients" USING btree ("facility_id","look_again_on") WHERE look_again_on is not null;
