@@ -1,5 +1,4 @@
 import { CONTEXT_TAGS, UNABLE_REASONS } from '@ms-monitoring/core/session/flags';
-import { STORIES } from '@ms-monitoring/core/synthetic/history';
 import { syntheticEvent, syntheticReport } from '@ms-monitoring/core/synthetic/reports';
 import { button, enter, openTab, press, text } from './support/browser';
 import { sessionRowsOf } from './support/dashboard';
@@ -168,7 +167,7 @@ async function uploadTurbulentYear(patient) {
   }
 }
 
-for (const story of [...STORIES, 'turbulent']) {
+for (const story of ['stable', 'relapse', 'turbulent']) {
   test(`the summary of a year (${story}) prints on one page`, async ({
     page,
     anotherPage,

@@ -157,7 +157,7 @@ test('a slow slip of less than the meaningful size is named, and not called usua
   const scores = Array.from({ length: 40 }, (_, week) => [24 - 0.15 * week, 20]);
   const { result, overview, history } = await told(every(7, 'dexterity', scores));
   for (const text of [result, overview, history]) {
-    expect(text).toContain('Right hand: a little lower than at first');
+    expect(text).toContain('Right hand: lower than at first');
     expect(text).not.toMatch(REASSURING);
   }
 });

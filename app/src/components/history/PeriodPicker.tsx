@@ -1,5 +1,6 @@
 import { PERIOD_LENGTHS } from '@ms-monitoring/core/trends/period';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
 import { formatDay } from '../../utils/format';
@@ -10,10 +11,15 @@ import { Tappable } from '../common/Tappable';
 import { entryText } from '../timeline/wording';
 import type { PeriodChoice } from './usePeriodChoice';
 
+/** On a narrow phone the four choices fit one row only in smaller text. */
+const NARROW_UNDER = 360;
+const TEXT = { narrow: ['badge', 'caption'], wide: ['strong', 'body'] } as const;
+
 export function PeriodPicker({ choice }: { choice: PeriodChoice }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { centre } = choice;
+  const [chosenText, otherText] = TEXT[useWindowDimensions().width < NARROW_UNDER ? 'narrow' : 'wide'];
   return (
     <>
       <Row role="radiogroup" aria-label={t('history.period')} gap="hair" wrap style={styles.track}>
@@ -26,7 +32,7 @@ export function PeriodPicker({ choice }: { choice: PeriodChoice }) {
             style={[styles.segment, length === choice.length && styles.chosen]}
           >
             <AppText
-              variant={length === choice.length ? 'strong' : 'body'}
+              variant={length === choice.length ? chosenText : otherText}
               tone={length === choice.length ? 'accent' : 'text'}
               centred
             >

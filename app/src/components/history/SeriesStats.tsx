@@ -13,7 +13,7 @@ import { StatGrid, StatTile } from '../common/Stat';
 function Tile({ label, value, notes }: { label: string; value?: string | null; notes: (string | false | null)[] }) {
   const { t } = useTranslation();
   return (
-    <StatTile label={label} value={value ?? t('history.stats.notYet')} absent={!value || value.length > 7}>
+    <StatTile label={label} value={value ?? t('history.stats.notYet')} absent={!value || value.length > 6}>
       {(value ? notes : [t('history.stats.needsMore')]).map(
         (note) =>
           note && (

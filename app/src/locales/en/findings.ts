@@ -35,7 +35,7 @@ export const findings = {
   returning: '{{subject}}: may be recovering',
   unwell: '{{subject}}: too unwell for the test on {{date}}',
   newAid: 'A new walking aid on {{date}}',
-  slipped: { higher: '{{subject}}: a little lower than at first', lower: '{{subject}}: a little higher than at first' },
+  slipped: { higher: '{{subject}}: lower than at first', lower: '{{subject}}: higher than at first' },
   calm: {
     worse: 'Outside the usual range',
     better: 'Better than the usual range',
