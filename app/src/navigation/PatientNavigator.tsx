@@ -8,12 +8,14 @@ import { NoTestsScreen } from '../screens/home/NoTestsScreen';
 import { TaskScreen } from '../screens/home/TaskScreen';
 import { DeletionScreen } from '../screens/profile/DeletionScreen';
 import { HelpScreen } from '../screens/profile/HelpScreen';
+import { KeepScreen } from '../screens/profile/KeepScreen';
 import { MyDataScreen } from '../screens/profile/MyDataScreen';
 import { RemindersScreen } from '../screens/profile/RemindersScreen';
 import { RemovalScreen } from '../screens/profile/RemovalScreen';
 import { OwnReportsScreen } from '../screens/reports/OwnReportsScreen';
 import { QuestionScreen } from '../screens/reports/QuestionScreen';
 import { ReportScreen } from '../screens/reports/ReportScreen';
+import { useAskForLastingStorage } from '../services/webApp/storage';
 import { LoadingPage, RoleStack, RoleTabs, Stack, Tab } from './navigators';
 
 function PatientTabs() {
@@ -28,6 +30,7 @@ function PatientTabs() {
 function PatientStack() {
   useReminderPlan();
   useReminderTaps();
+  useAskForLastingStorage();
   return (
     <RoleStack>
       <Stack.Screen name="Tabs" component={PatientTabs} />
@@ -39,6 +42,7 @@ function PatientStack() {
       <Stack.Screen name="Join" component={JoinScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="MyData" component={MyDataScreen} />
+      <Stack.Screen name="Keep" component={KeepScreen} />
       <Stack.Screen name="Consent" component={ConsentTextScreen} />
       <Stack.Screen name="Removal" component={RemovalScreen} />
       <Stack.Screen name="Deletion" component={DeletionScreen} />

@@ -31,6 +31,7 @@ export const linking: LinkingOptions<StackParams> = {
       Patient: 'patients/:id',
 
       MyData: 'my-data',
+      Keep: 'keep',
       Consent: 'consent',
       Removal: 'remove',
       Deletion: 'deletion',

@@ -26,6 +26,7 @@ export type StackParams = {
   Patient: { id: string };
 
   MyData: undefined;
+  Keep: undefined;
   Consent: undefined;
   Removal: undefined;
   Deletion: undefined;

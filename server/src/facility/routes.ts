@@ -37,6 +37,12 @@ export function facilityRoutes(api: Api): void {
     return data.asCaller((tx) => createCode(services, tx, facilityIdOf(caller), { role: 'patient' }));
   });
 
+  // Row-level security closes the table to clinicians, because it also holds the invitations of staff.
+  api.handle('getPatientCode', async ({ caller, data }) => {
+    const codes = await data.asSystem((tx) => usableCodes(services, tx, facilityIdOf(caller)));
+    return { code: codes.find(({ role }) => role === 'patient') ?? null };
+  });
+
   api.handle('revokeCode', async ({ caller, data, params }) => {
     await data.asSystem((tx) => revokeCode(services, tx, facilityIdOf(caller), params.code));
     return OK;

@@ -13,7 +13,7 @@ import { FailureText } from '../common/FailureText';
 import { FormField } from '../common/FormField';
 import { StepHeading } from '../common/StepHeading';
 
-export function CodeForm({ email, onBack }: { email: string; onBack: () => void }) {
+export function CodeForm({ email, onResent, onBack }: { email: string; onResent?: () => void; onBack: () => void }) {
   const { t } = useTranslation();
   const { completeSignIn } = useAuth();
   const { control, handleSubmit } = useForm({
@@ -25,7 +25,7 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
       completeSignIn(await withDeviceProofs((deviceProofs) => api('verifyCode', { body: { ...body, deviceProofs } }))),
   });
   const resend = useMutation({
-    mutationFn: () => requestCode(email),
+    mutationFn: () => requestCode(email).then(onResent),
     onSuccess: () => notify(t('signIn.resent')),
   });
   const submit = handleSubmit((body) => verify.isPending || verify.mutate(body));

@@ -6,10 +6,13 @@ import { formatInstant } from '../../utils/format';
 import { notify } from '../common/notify';
 import { ActionButton } from '../common/ActionButton';
 import { Row } from '../common/Layout';
+import { useJoinSheet } from '../joinSheet/useJoinSheet';
 import { EntryRow } from './EntryRow';
 
-export function CodeRow({ code: { code, link, role, invitedEmail, expiresAt } }: { code: EnrolmentCode }) {
+export function CodeRow({ code: entry }: { code: EnrolmentCode }) {
   const { t } = useTranslation();
+  const { code, link, role, invitedEmail, expiresAt } = entry;
+  const { open, sheet } = useJoinSheet(async () => entry);
   const copy = async (text: string) =>
     (await setStringAsync(text).catch(() => false))
       ? notify(t('facility.copied'))
@@ -35,7 +38,9 @@ export function CodeRow({ code: { code, link, role, invitedEmail, expiresAt } }:
       <Row gap="hair" wrap>
         <ActionButton kind="quiet" icon="copy-outline" label={t('facility.copyCode')} onPress={() => copy(code)} />
         <ActionButton kind="quiet" icon="link-outline" label={t('facility.copyLink')} onPress={() => copy(link)} />
+        {role === 'patient' && <ActionButton kind="quiet" icon="qr-code-outline" label={t('joinSheet.open')} onPress={open} />}
       </Row>
+      {sheet}
     </EntryRow>
   );
 }

@@ -5,6 +5,7 @@ import { usePatient } from '../../contexts/PatientContext';
 import { ActionButton } from '../common/ActionButton';
 import { Notice } from '../common/Notice';
 import { ConsentNotices } from '../consent/ConsentNotices';
+import { KeepRow } from '../install/KeepRow';
 import { ClockNotice } from '../sync/ClockNotice';
 
 /** Everything that keeps results from reaching the care team. */
@@ -32,6 +33,7 @@ export function HomeNotices() {
           <ActionButton kind="secondary" label={t('enrolment.title')} onPress={() => navigation.navigate('Join')} />
         </Notice>
       )}
+      <KeepRow />
       <ClockNotice />
       <ConsentNotices />
     </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAuth } from '../../contexts/AuthContext';
 import { useOptionalPatientData } from '../../contexts/PatientContext';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useStorageLasts } from '../../services/webApp/storage';
 import { FailureText } from '../common/FailureText';
 import { MenuRow } from '../common/MenuRow';
 
@@ -13,11 +14,12 @@ export function SignOutRow() {
   const { signOut } = useAuth();
   const patient = useOptionalPatientData();
   const { confirm, dialog } = useConfirm();
+  const unsent = useStorageLasts() ? 'profile.signOutUnsent' : 'keep.signOut';
   const leave = useMutation({ mutationFn: () => signOut() });
 
   async function ask() {
     const count = patient?.view.onlyHereCount ?? 0;
-    const whatStays = count > 0 ? t('profile.signOutUnsent', { count }) : t('profile.signOutKept');
+    const whatStays = count > 0 ? t(unsent, { count }) : t('profile.signOutKept');
     const confirmed = await confirm({
       title: t('profile.signOutTitle'),
       message: patient ? whatStays : t('profile.signOutMessage'),

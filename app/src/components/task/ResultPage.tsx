@@ -15,6 +15,7 @@ import { Page } from '../common/Page';
 import { LoadingCards } from '../common/States';
 import { ResultNote } from '../findings/ResultNote';
 import { ScoreCover, useScoreCover } from '../findings/ScoreCover';
+import { KeepRow } from '../install/KeepRow';
 import { DeliveryLine } from './DeliveryLine';
 import { ResultActions } from './ResultActions';
 import { Scores } from './Scores';
@@ -44,6 +45,7 @@ export function ResultPage({ session, advice, details, onDone }: ResultPageProps
       {sessions && <ResultNote {...{ session, sessions, timeZone, covered }} hasWholeHistory={history === 'known'} />}
       {advice}
       {sharing && <DeliveryLine sharing={sharing} />}
+      {sharing && sharing !== 'synced' && <KeepRow />}
       <IconLine icon="people-outline" tone="muted" text={t('result.discuss')} />
     </>
   );

@@ -13,7 +13,7 @@ export const signIn = {
   resent: 'A new code is on its way.',
   otherAddress: 'Use another address',
   unavailableTitle: 'The app could not open',
-  unavailable: 'Unlock your phone and check your connection, then try again. Nothing is lost.',
+  unavailable: 'Unlock your phone and check your connection, then try again.',
 } as const;
 
 export const enrolment = {

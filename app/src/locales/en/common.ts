@@ -27,7 +27,7 @@ export const common = {
   discardMessage: 'Your changes would be lost.',
   discard: 'Leave without saving',
   crashTitle: 'Something went wrong',
-  crashMessage: 'Your saved results are safe.',
+  crashMessage: 'If it happens again, close the app and open it once more.',
 } as const;
 
 export const tabs = {

@@ -17,16 +17,16 @@ export const home = {
   paused: 'Paused by your care team',
   unsentTitle: 'Not sent for over 7 days',
   unsent_one:
-    '{{count, number}} result or report has not reached your care team. It is safe on this phone. Connect to the internet to send it.',
+    '{{count, number}} result or report has not reached your care team. It is only on this phone. Connect to the internet to send it.',
   unsent_other:
-    '{{count, number}} results or reports have not reached your care team. They are safe on this phone. Connect to the internet to send them.',
+    '{{count, number}} results or reports have not reached your care team. They are only on this phone. Connect to the internet to send them.',
   sendNow: 'Send now',
   refused_one:
-    'The server did not accept {{count, number}} result or report. It is kept here and offered again after an update. Please tell your care team.',
+    'The server did not accept {{count, number}} result or report. It is only on this phone, and is offered again after an update. Please tell your care team.',
   refused_other:
-    'The server did not accept {{count, number}} results or reports. They are kept here and offered again after an update. Please tell your care team.',
-  unreadable_one: '{{count, number}} stored record could not be read and was set aside. The rest are safe.',
-  unreadable_other: '{{count, number}} stored records could not be read and were set aside. The rest are safe.',
+    'The server did not accept {{count, number}} results or reports. They are only on this phone, and are offered again after an update. Please tell your care team.',
+  unreadable_one: '{{count, number}} stored record could not be read and was set aside. The rest could be read.',
+  unreadable_other: '{{count, number}} stored records could not be read and were set aside. The rest could be read.',
   notSharing: 'Sharing is off. Results stay on this phone and have no backup.',
-  unlinked: 'You are not linked to a facility. Your history is kept, and new results stay on this phone.',
+  unlinked: 'You are not linked to a facility. You can still see your history. New results are only on this phone.',
 } as const;

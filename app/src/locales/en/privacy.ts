@@ -11,7 +11,7 @@ export const myData = {
     monitoring: {
       title: 'Start monitoring again?',
       message:
-        'You can take tests again, and their results are kept on this phone. Your facility sees your name and that you have joined.',
+        'You can take tests again, and their results are saved on this phone. Your facility sees your name and that you have joined.',
       confirm: 'I agree',
     },
     sharing: {

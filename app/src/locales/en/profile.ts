@@ -20,7 +20,7 @@ export const profile = {
   saveName: 'Save name',
   signOutTitle: 'Sign out?',
   signOutMessage: 'You can sign in again with a one-time code or a passkey.',
-  signOutKept: 'Your results stay on this device, encrypted, for your next sign-in here.',
+  signOutKept: 'Signing out leaves your results on this device, encrypted.',
   signOutUnsent_one:
     '{{count, number}} result or report has not been sent. It stays on this device with the rest, encrypted, for your next sign-in here.',
   signOutUnsent_other:

@@ -6,9 +6,8 @@ export const upgrade = {
 
 export const install = {
   title: 'Add to your home screen',
-  why: 'Then the app is one tap away, and your results are better protected. A browser can clear them after a week without use.',
-  whichPhone: 'Your phone',
-  phones: { iphone: 'iPhone', android: 'Android' },
+  offer: 'Add Home Checks to your home screen',
+  why: 'The app is then one tap away, and your phone is much less likely to clear its results.',
   steps: {
     iphone: {
       menu: 'In Safari, tap Share. It may be behind the three dots.',
@@ -36,7 +35,7 @@ export const keep = {
   send: 'Connect to the internet with this page open, so that what is waiting can be sent.',
   startsEmpty:
     'On an iPhone or iPad, what is only in this browser does not move to the home-screen app. Export it first.',
-  signInAgain: 'You will sign in once more there.',
+  signInAgain: 'You will sign in once more in the home-screen app.',
   signOut_one:
     '{{count, number}} result or report is only in this browser’s storage, which can be cleared without warning. To keep a copy, export your data first.',
   signOut_other:

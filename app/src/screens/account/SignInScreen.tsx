@@ -7,18 +7,26 @@ import { LeftBehind } from '../../components/account/LeftBehind';
 import { SignedOutNotices } from '../../components/account/SignedOutNotices';
 import { Column } from '../../components/common/Layout';
 import { Page } from '../../components/common/Page';
+import { useSignInPlace } from '../../hooks/useSignInPlace';
+import { useInstallation } from '../../services/webApp/installation';
+import { InstallScreen } from './InstallScreen';
 
 export function SignInScreen() {
-  const [{ email, sent }, setStep] = useState({ email: '', sent: false });
+  const { place, onSent, onBack } = useSignInPlace();
+  const { phone } = useInstallation();
+  const [declined, setDeclined] = useState(false);
+  if (!place) return null;
+  const { email, sent } = place;
+  if (phone && !email && !declined) return <InstallScreen onDecline={() => setDeclined(true)} />;
   return (
     <Page maxWidth={460}>
       <Column gap="page" style={styles.middle}>
         <SignedOutNotices />
         <AppMark />
         {sent ? (
-          <CodeForm email={email} onBack={() => setStep({ email, sent: false })} />
+          <CodeForm email={email} onResent={() => onSent(email)} onBack={onBack} />
         ) : (
-          <EmailForm email={email} onSent={(address) => setStep({ email: address, sent: true })} />
+          <EmailForm email={email} onSent={onSent} />
         )}
         {!sent && <LeftBehind />}
       </Column>

@@ -7,6 +7,8 @@ import { Column } from '../../components/common/Layout';
 import { MenuRow } from '../../components/common/MenuRow';
 import { Page } from '../../components/common/Page';
 import { PickOne } from '../../components/common/Pills';
+import { InstallRow } from '../../components/install/InstallRow';
+import { JoinSheetRow } from '../../components/joinSheet/JoinSheetRow';
 import { DailyMailChoice } from '../../components/profile/DailyMailChoice';
 import { ScoresSetting } from '../../components/profile/ScoresSetting';
 import { SignOutRow } from '../../components/profile/SignOutRow';
@@ -59,6 +61,8 @@ export function ProfileScreen() {
                 onPress={() => navigation.navigate(screen)}
               />
             ))}
+          {role === 'patient' && group === 'you' && <InstallRow />}
+          {role === 'clinician' && group === 'you' && <JoinSheetRow />}
           {role === 'patient' && group === 'you' && <ScoresSetting />}
           {role === 'clinician' && group === 'you' && <DailyMailChoice />}
         </Column>

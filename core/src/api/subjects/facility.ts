@@ -13,6 +13,9 @@ export const FACILITY_ROUTES = {
     reply: facilitySchema,
   }),
   createCode: route('POST', '/facility/codes', ['admin'], 'Create a patient code', { reply: enrolmentCodeSchema }),
+  getPatientCode: route('GET', '/facility/patient-code', ['clinician', 'admin'], 'The newest patient code that works', {
+    reply: z.object({ code: enrolmentCodeSchema.nullable() }),
+  }),
   revokeCode: route('DELETE', '/facility/codes/:code', ['admin'], 'Revoke a code or invitation', {
     params: byCode,
     reply: done,
