@@ -11,7 +11,7 @@ beforeAll(async () => void (server = await startStandIn()));
 afterAll(() => server.close());
 
 test.each(Object.keys(ENGINES))(
-  'in %s a patient signs in, hears the cues of a walk, and keeps its result',
+  'in %s a patient signs in, hears the cues of a walk taken offline, and its result is sent',
   async (name) => {
     const patient = await server.addPatient(await server.addFacility());
     await upload(patient, 'walk', { endedAt: '2026-01-05T10:00:00.000Z' });
@@ -29,6 +29,10 @@ test.each(Object.keys(ENGINES))(
     await page.fill('One-time code', server.lastCodeFor(patient.email));
     await page.press('Sign in');
     await page.shows('Dexterity');
+
+    await expect.poll(() => driver.executeScript('return navigator.serviceWorker.controller?.state')).toBe('activated');
+    server.setReachable(false);
+    onTestFinished(() => server.setReachable(true));
 
     // Loaded directly, the page has had no tap that could have unlocked a sound.
     await driver.get(`${originOf(server)}/app/task/walk`);
@@ -49,14 +53,17 @@ test.each(Object.keys(ENGINES))(
     if (name === 'WebKit')
       expect(await driver.executeAsyncScript('control.then(arguments[0])')).toBe('NotAllowedError');
     await page.shows('U-turns');
+    await page.shows('waiting to send');
+    await driver.get(originOf(server));
+    await page.shows(/Walking[^]*Done/);
+
+    server.setReachable(true);
+    await driver.get(originOf(server));
     await expect.poll(() => sessionsOf(patient)).toHaveLength(2);
     const { steps, turnDegPerS } = (await sessionsOf(patient))
       .flatMap(({ results }) => results)
       .find(({ sessionId }) => sessionId !== earlier.id);
     expect(Math.abs(steps - 200)).toBeLessThanOrEqual(2);
     expect(turnDegPerS).toBe(60);
-
-    await driver.get(originOf(server));
-    await page.shows(/Walking[^]*Done/);
   },
 );

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { syntheticSession } from '@ms-monitoring/core/synthetic/session';
@@ -72,6 +73,25 @@ describe.each(['file', 'git'])('installed from %s', (from) => {
     const fonts = code.match(/\/assets\/[^"']+\.ttf/g);
     expect(fonts.length).toBeGreaterThan(0);
     await Promise.all(fonts.map(fetchAsset));
+  });
+
+  test('the web app can be installed, and its worker can fetch every file that it lists', async () => {
+    const invitation = `${server.url}/app/join/ABCD2345`;
+    const page = await (await fetch(invitation)).text();
+    const linked = (rel) => new URL(page.match(`rel="${rel}" href="([^"]+)"`)[1], invitation);
+    const manifest = await (await fetch(linked('manifest'))).json();
+    expect(manifest).toMatchObject({ name: 'Home Checks', display: 'standalone', start_url: '/?join=ABCD2345' });
+    for (const icon of [linked('apple-touch-icon'), ...manifest.icons.map(({ src }) => server.url + src)]) {
+      expect((await (await fetch(icon)).blob()).type).toBe('image/png');
+    }
+
+    const reply = await fetch(`${server.url}/sw.js`);
+    expect(reply.headers.get('cache-control')).toBe('no-cache');
+    const worker = await reply.text();
+    expect(worker).toContain(createHash('sha256').update(page).digest('base64'));
+    const files = [...worker.matchAll(/\burl:"([^"]+)"/g)].map(([, path]) => path);
+    expect(files.filter((path) => /(DexterityScreen.*\.js|\.wav)$/.test(path))).toHaveLength(4);
+    for (const path of files) expect((await fetch(`${server.url}/${path}`, { method: 'HEAD' })).status, path).toBe(200);
   });
 
   test('a walk reaches the clinician, a passkey works, and both survive a backup and restore', async () => {

@@ -38,7 +38,9 @@ export function CodeRow({ code: entry }: { code: EnrolmentCode }) {
       <Row gap="hair" wrap>
         <ActionButton kind="quiet" icon="copy-outline" label={t('facility.copyCode')} onPress={() => copy(code)} />
         <ActionButton kind="quiet" icon="link-outline" label={t('facility.copyLink')} onPress={() => copy(link)} />
-        {role === 'patient' && <ActionButton kind="quiet" icon="qr-code-outline" label={t('joinSheet.open')} onPress={open} />}
+        {role === 'patient' && (
+          <ActionButton kind="quiet" icon="qr-code-outline" label={t('joinSheet.open')} onPress={open} />
+        )}
       </Row>
       {sheet}
     </EntryRow>

@@ -25,7 +25,12 @@ export function JoinSheet({ onClose, ...source }: SheetSource & { onClose: () =>
       footer={
         <>
           <FailureText error={print.error} />
-          <ActionButton icon="print-outline" label={t('joinSheet.print')} busy={print.isPending} onPress={print.mutate} />
+          <ActionButton
+            icon="print-outline"
+            label={t('joinSheet.print')}
+            busy={print.isPending}
+            onPress={print.mutate}
+          />
         </>
       }
     >

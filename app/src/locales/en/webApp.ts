@@ -7,7 +7,7 @@ export const upgrade = {
 export const install = {
   title: 'Add to your home screen',
   offer: 'Add Home Checks to your home screen',
-  why: 'The app is then one tap away, and your phone is much less likely to clear its results.',
+  why: 'The app is then one tap away, and your phone is much less likely to clear your results.',
   steps: {
     iphone: {
       menu: 'In Safari, tap Share. It may be behind the three dots.',

@@ -42,11 +42,13 @@ export function keepForOffline(): (() => void) | undefined {
 export const useNewVersionReady = (): boolean => useFact(newVersionReady);
 
 export async function openNewVersion(): Promise<void> {
+  const askedAt = location.href;
   const worker = await fetchNewest();
   while (worker && worker.state !== 'activated' && worker.state !== 'redundant') {
     await new Promise((changed) => worker.addEventListener('statechange', changed, { once: true }));
   }
-  location.reload();
+  // During a slow download the reader may have gone on to a test.
+  if (location.href === askedAt) location.reload();
 }
 
 export async function wasReplaced(failure: unknown): Promise<boolean> {
