@@ -46,7 +46,18 @@ test('the only codes that are not local are LOINC for steps, UCUM units and two 
   const standard = [...partsOf(await bundleOf(variedSessions))].filter(
     (part) => part.system?.startsWith(BASE) === false,
   );
-  const units = ['{steps}', '{steps}/min', 'm/s', 'deg/s', '{pinches}', 'ms', '{answers}', '{letters}', '{score}'];
+  const units = [
+    '{steps}',
+    '{steps}/min',
+    'm/s',
+    'deg/s',
+    'deg/s',
+    '{pinches}',
+    'ms',
+    '{answers}',
+    '{letters}',
+    '{score}',
+  ];
   expect(new Set(standard.map(({ system, code }) => `${system} ${code}`))).toEqual(
     new Set([
       'http://loinc.org 55423-8',
