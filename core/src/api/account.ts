@@ -43,12 +43,25 @@ export const consentSchema = z.object({
   userId: z.uuid(),
   ...choices,
   version: z.string(),
+  /** The privacy notice and the language that it was given under. Null where there was none, or it is not known. */
+  noticeId: z.uuid().nullable().optional(),
+  language: z.string().nullable().optional(),
   givenAt: instantSchema,
   withdrawnAt: instantSchema.nullable(),
 });
 export type Consent = z.infer<typeof consentSchema>;
 
-export const consentChangeSchema = z.object({
+/** What the patient was shown. Left out, each stays as it was while the text and the facility do. */
+const consentTermsSchema = z.object({
+  noticeId: z.uuid().toLowerCase().nullable().optional(),
+  language: z
+    .string()
+    .regex(/^[a-z]{2,3}(-[a-z\d]{2,8}){0,3}$/i, 'must be a language tag such as fr or de-CH')
+    .optional(),
+});
+export type ConsentTerms = z.infer<typeof consentTermsSchema>;
+
+export const consentChangeSchema = consentTermsSchema.extend({
   ...choices,
   /** Of the text that the patient accepted. A change of choices alone repeats the version in force. */
   version: z.string().regex(/^[\w.-]{1,20}$/),

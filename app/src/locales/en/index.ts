@@ -1,4 +1,5 @@
 export * from './account';
+export * from './audit';
 export * from './cognition';
 export * from './clinic';
 export * from './calibration';
@@ -16,6 +17,7 @@ export * from './home';
 export * from './leaving';
 export * from './measures';
 export * from './privacy';
+export * from './privacyNotice';
 export * from './profile';
 export * from './questionnaire';
 export * from './reminders';

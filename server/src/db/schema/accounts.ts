@@ -10,6 +10,7 @@ import {
   isCallersFacility,
   isVisiblePatient,
   mayDoAll,
+  mayInsert,
   mayRead,
   mayUpdate,
 } from './common';
@@ -72,6 +73,27 @@ export const enrolmentCodes = pgTable(
   (table) => [index('enrolment_codes_by_facility').on(table.facilityId), mayDoAll(isAdministeredHere)],
 );
 
+/** Rows never change, since consents name the version that they were given under. */
+export const privacyNotices = pgTable(
+  'privacy_notices',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    facilityId: facilityRef().notNull(),
+    /** 1 for the facility's first. The highest is in force. */
+    version: integer('version').notNull(),
+    controller: text('controller').notNull(),
+    contact: text('contact').notNull(),
+    retention: text('retention').notNull(),
+    text: text('text').notNull(),
+    publishedAt: instant('published_at').notNull(),
+  },
+  (table) => [
+    uniqueIndex('privacy_notices_in_order').on(table.facilityId, table.version),
+    mayRead(sql`${isCallersFacility('facility_id')} or id in (select notice_id from consents)`),
+    mayInsert(isAdministeredHere),
+  ],
+);
+
 export const consents = pgTable(
   'consents',
   {
@@ -84,6 +106,9 @@ export const consents = pgTable(
     sharing: boolean('sharing').notNull(),
     reminders: boolean('reminders').notNull(),
     version: text('version').notNull(),
+    /** What the app showed with the text. Null where there was no notice, or the app did not say. */
+    noticeId: uuid('notice_id').references(() => privacyNotices.id),
+    language: text('language'),
     givenAt: instant('given_at').notNull(),
     /** When a later record took back something that this one gave. */
     withdrawnAt: instant('withdrawn_at'),
