@@ -192,7 +192,7 @@ test('Profile changes name, hand, height and theme, and leads to Help and About'
   await inspect(page, 'help');
   await press(page, 'Back');
   await press(page, 'Reminders');
-  await expect(text(page, 'Reminders need the phone app')).toBeVisible();
+  await expect(text(page, 'reminders can come only by e-mail')).toBeVisible();
   await inspect(page, 'reminders');
   await press(page, 'Back');
   await press(page, 'About');

@@ -1,23 +1,25 @@
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { z } from 'zod';
-import { addDays, dayIn, type Day } from './calendar';
+import { dayIn, type Day } from './calendar';
+import { mayCoincide, noticesFrom, REPEATS, type Notice } from './notices';
 import { tasksDue, type ScheduleFacts } from './schedule';
 import { TASK_TYPES, type TaskType } from './tasks';
+import { firstTimeAfter, firstTimeOnOrAfter, timeLocalSchema, timeOn } from './timeOfDay';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 export const MAX_PENDING_NOTICES = 60;
 
 export const reminderSettingSchema = z.object({
   taskType: z.enum(TASK_TYPES),
-  /** `HH:mm` on the phone's clock. */
-  timeLocal: z.iso.time({ precision: -1 }),
+  timeLocal: timeLocalSchema,
   enabled: z.boolean(),
 });
 export type ReminderSetting = z.infer<typeof reminderSettingSchema>;
 
+export const DEFAULT_REMINDER_TIME = '09:00';
+
 export const DEFAULT_REMINDERS: ReminderSetting[] = TASK_TYPES.map((taskType) => ({
   taskType,
-  timeLocal: '09:00',
+  timeLocal: DEFAULT_REMINDER_TIME,
   enabled: true,
 }));
 
@@ -28,11 +30,16 @@ export const reminderSettingsSchema = z
     DEFAULT_REMINDERS.map((usual) => saved.find(({ taskType }) => taskType === usual.taskType) ?? usual),
   );
 
+export interface PlannedNotice extends Notice {
+  /** When it first comes. */
+  at: Date;
+  sounds: boolean;
+}
+
 export interface ReminderTask {
   taskType: TaskType;
   dueDay: Day;
-  /** Phones cannot start a repeating notice on a later day, so a task that is not due yet gets one for each date. */
-  notices: 'daily' | Date[];
+  notices: PlannedNotice[];
 }
 
 export interface PlannedReminder {
@@ -40,39 +47,41 @@ export interface PlannedReminder {
   timeLocal: string;
 }
 
-/** No two zones' calendars are further apart. */
-const ZONE_SPREAD_DAYS = 2;
+/** Of the notices for one time of day, those that sound. The most frequent come first, since they cover most days. */
+function soundingOf(notices: Notice[]): Notice[] {
+  const sounding: Notice[] = [];
+  for (const notice of REPEATS.flatMap((wanted) => notices.filter(({ repeats }) => repeats === wanted))) {
+    if (!sounding.some((earlier) => mayCoincide(earlier, notice))) sounding.push(notice);
+  }
+  return sounding;
+}
 
-/** The moments at which the phone's clock shows `timeLocal`, on `dayCount` days running. */
-const occurrences = (timeLocal: string, phoneZone: string, firstDay: Day, dayCount: number): Date[] =>
-  Array.from({ length: dayCount }, (_, index) => fromZonedTime(`${addDays(firstDay, index)}T${timeLocal}`, phoneZone));
-
-/** Reminds daily at the chosen phone time, from the start of each task's due day in the facility's zone. */
+/** Reminds at the chosen phone time, from the start of each task's due day in the facility's zone. */
 export function planReminders(
   facts: ScheduleFacts,
   settings: readonly ReminderSetting[],
   phoneZone: string,
   now: Date,
 ): PlannedReminder[] {
-  const isDueAt = (moment: Date, dueDay: Day) => dayIn(facts.timeZone, moment) >= dueDay;
-
   const wanted = tasksDue(facts, now).flatMap(({ taskType, dueDay }) => {
     const setting = settings.find((candidate) => candidate.taskType === taskType);
     if (dueDay === null || !setting?.enabled) return [];
-    const { timeLocal } = setting;
-    const upcoming = occurrences(timeLocal, phoneZone, dayIn(phoneZone, now), 2).filter((moment) => moment > now);
-    return [{ taskType, dueDay, timeLocal, repeats: upcoming.every((moment) => isDueAt(moment, dueDay)) }];
+    return [{ taskType, dueDay, time: { timeLocal: setting.timeLocal, timeZone: phoneZone } }];
+  });
+  const share = Math.floor(MAX_PENDING_NOTICES / wanted.length);
+  const tasks = wanted.map((task) => {
+    const firstDay = dayIn(phoneZone, firstTimeOnOrAfter(task.time, task.dueDay, facts.timeZone));
+    return { ...task, notices: noticesFrom(firstDay, dayIn(phoneZone, firstTimeAfter(task.time, now)), share) };
   });
 
-  const repeating = wanted.filter(({ repeats }) => repeats).length;
-  const datesFrom = (dueDay: Day, timeLocal: string) => {
-    const share = Math.floor((MAX_PENDING_NOTICES - repeating) / (wanted.length - repeating));
-    return occurrences(timeLocal, phoneZone, addDays(dueDay, -ZONE_SPREAD_DAYS), share + 2 * ZONE_SPREAD_DAYS)
-      .filter((moment) => isDueAt(moment, dueDay))
-      .slice(0, share);
-  };
-  return wanted.map(({ taskType, dueDay, timeLocal, repeats }) => ({
-    task: { taskType, dueDay, notices: repeats ? 'daily' : datesFrom(dueDay, timeLocal) },
-    timeLocal,
-  }));
+  return tasks.map(({ time, notices, ...task }) => {
+    const { timeLocal } = time;
+    const sounding = soundingOf(tasks.flatMap((other) => (other.time.timeLocal === timeLocal ? other.notices : [])));
+    const planned = notices.map((notice) => ({
+      ...notice,
+      at: timeOn(time, notice.day),
+      sounds: sounding.includes(notice),
+    }));
+    return { task: { ...task, notices: planned }, timeLocal };
+  });
 }

@@ -8,6 +8,7 @@ import { runJob, type Job } from './job';
 import { loggable } from './logging';
 import { erasureJob, receiptsJob } from './privacy/erasure';
 import { retentionJob } from './privacy/retention';
+import { reminderMailJob } from './reminders/mailJob';
 import type { Services } from './services';
 
 const JOBS: Job[] = [
@@ -19,6 +20,7 @@ const JOBS: Job[] = [
   receiptsJob,
   retentionJob,
   worklistMailJob,
+  reminderMailJob,
 ];
 
 /** Soon enough that a server which is restarted often still does its rare jobs. */

@@ -6,6 +6,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** A POST to it stops such mails. Mail apps offer that as a button. */
+  stopUrl?: string;
   /** What the terminal shows in place of the message when there is no SMTP server. It names no address. */
   terminalLine?: string;
 }
@@ -28,7 +30,8 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Sen
   }
   const transport = createTransport(url.href);
   const from = MAIL_FROM ?? `no-reply@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}`;
-  return async ({ to, subject, text }) => {
-    await transport.sendMail({ from, to, subject, text });
+  return async ({ to, subject, text, stopUrl }) => {
+    const headers = { 'List-Unsubscribe': `<${stopUrl}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' };
+    await transport.sendMail({ from, to, subject, text, ...(stopUrl && { headers }) });
   };
 }

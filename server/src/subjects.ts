@@ -11,6 +11,7 @@ import { instrumentRoutes } from './instruments/routes';
 import { passkeyRoutes } from './passkeys/routes';
 import { syncRoutes } from './patients/routes';
 import { privacyRoutes } from './privacy/routes';
+import { reminderRoutes } from './reminders/routes';
 import { reportRoutes } from './reports/routes';
 import { scheduleRoutes } from './schedule/routes';
 import { sessionRoutes } from './sessions/routes';
@@ -24,6 +25,7 @@ export const SUBJECTS: ((api: Api) => void)[] = [
   sessionRoutes,
   syncRoutes,
   reportRoutes,
+  reminderRoutes,
   clinicRoutes,
   dailyMailRoutes,
   exportRoutes,

@@ -7,6 +7,7 @@ import { ACCOUNT_ACCESS } from './access/account';
 import { CLINIC_ACCESS } from './access/clinic';
 import { FACILITY_ACCESS } from './access/facility';
 import { PRIVACY_ACCESS } from './access/privacy';
+import { REMINDERS_ACCESS } from './access/reminders';
 import { REPORTS_ACCESS } from './access/reports';
 import { CALLERS, everyone } from './access/rows';
 import { SESSIONS_ACCESS } from './access/sessions';
@@ -52,6 +53,7 @@ const MATRIX = {
   ...SESSIONS_ACCESS,
   ...SYNC_ACCESS,
   ...REPORTS_ACCESS,
+  ...REMINDERS_ACCESS,
   ...CLINIC_ACCESS,
   ...FACILITY_ACCESS,
   ...PRIVACY_ACCESS,
@@ -96,5 +98,6 @@ test('the server has no route outside the table, but for public files', async ()
   });
   const isPublicFile = (route) => /^HEAD |^GET (\/|\/openapi\.json|\/\.well-known\/.*|\/app|.*\*)$/.test(route);
   const inTable = Object.values(ROUTES).map(({ method, path }) => `${method} ${path}`);
-  expect(served.filter((route) => !isPublicFile(route)).sort()).toEqual(inTable.sort());
+  const stopPage = ['GET /stop/:secret', 'POST /stop/:secret'];
+  expect(served.filter((route) => !isPublicFile(route)).sort()).toEqual([...inTable, ...stopPage].sort());
 });

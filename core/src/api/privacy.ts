@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { mailChoiceSchema } from '../reminderMail';
 import { receivedEventSchema } from '../reports/event';
 import { receivedReportSchema } from '../reports/report';
 import { instantSchema, receivedSessionSchema } from '../session/schema';
@@ -49,6 +50,8 @@ export const exportSchema = z.object({
   accessLog: z.array(accessEntrySchema),
   devices: z.array(deviceRegistrationSchema),
   passkeys: z.array(passkeySchema),
+  /** `days` are the latest for which a mail was sent, or may have been. */
+  reminderMails: mailChoiceSchema.extend({ days: z.array(z.iso.date()) }).nullish(),
   /** Withdrawals, sign-outs and the like, which are kept so that a restore cannot undo them. */
   accessEndings: z.array(z.object({ kind: z.string(), at: instantSchema })).optional(),
 });

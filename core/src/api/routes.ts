@@ -4,6 +4,7 @@ import { ACCOUNT_ROUTES } from './subjects/account';
 import { CLINIC_ROUTES } from './subjects/clinic';
 import { FACILITY_ROUTES } from './subjects/facility';
 import { PRIVACY_ROUTES } from './subjects/privacy';
+import { REMINDERS_ROUTES } from './subjects/reminders';
 import { REPORTS_ROUTES } from './subjects/reports';
 import { SESSIONS_ROUTES } from './subjects/sessions';
 import { done } from './subjects/shapes';
@@ -18,6 +19,7 @@ export const ROUTES = {
   ...SESSIONS_ROUTES,
   ...SYNC_ROUTES,
   ...REPORTS_ROUTES,
+  ...REMINDERS_ROUTES,
   ...CLINIC_ROUTES,
   ...FACILITY_ROUTES,
   ...PRIVACY_ROUTES,

@@ -3,6 +3,7 @@ import { desc, eq, sql } from 'drizzle-orm';
 import { prepared, type Tx } from '../db/queries';
 import { consents, patients } from '../db/schema';
 import { CONSENT_CHOICES } from '../endings/ending';
+import { replanMails } from '../reminders/replan';
 import { isoOrNull } from '../time';
 
 export function toConsent(row: typeof consents.$inferSelect): Consent {
@@ -39,6 +40,7 @@ export async function recordConsent(tx: Tx, wanted: NewConsent, now: Date): Prom
   const choices = { monitoring, sharing, reminders: monitoring && wanted.reminders };
   const sharingSince = sharing ? sql`coalesce(${patients.sharingSince}, ${now.toISOString()})` : null;
   await tx.update(patients).set({ facilityId, monitoring, sharing, sharingSince }).where(eq(patients.userId, userId));
+  await replanMails(tx, userId);
 
   const [last] = await latestRecord(tx).execute({ userId });
   if (last?.version === version && last.facilityId === facilityId) {

@@ -2,7 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { changeConsent } from '../consent/change';
 import { currentConsent } from '../consent/records';
 import type { Tx } from '../db/queries';
-import { enrolmentCodes, passkeys, patients, tokens, users } from '../db/schema';
+import { enrolmentCodes, passkeys, patients, reminderMails, tokens, users } from '../db/schema';
 import { unlinkPatient } from '../enrolment/unlink';
 import type { Ending } from './ending';
 
@@ -32,6 +32,8 @@ const EFFECTS: { [Kind in keyof EndingOf]: (tx: Tx, ending: EndingOf[Kind], at: 
   },
   signedOut: (tx, { tokenHash }) => tx.delete(tokens).where(and(eq(tokens.hash, tokenHash), isNull(tokens.deletionId))),
   passkeyRemoved: (tx, { passkeyId }) => tx.delete(passkeys).where(eq(passkeys.id, passkeyId)),
+  reminderMailsStopped: (tx, { userId }) =>
+    tx.update(reminderMails).set({ enabled: false }).where(eq(reminderMails.patientId, userId)),
   codeRevoked: (tx, { code }) => tx.update(enrolmentCodes).set({ revoked: true }).where(eq(enrolmentCodes.code, code)),
 };
 

@@ -19,6 +19,7 @@ export const endingSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('staffRemoved'), userId, facilityId }),
   z.object({ kind: z.literal('signedOut'), userId, tokenHash: z.string() }),
   z.object({ kind: z.literal('passkeyRemoved'), userId, passkeyId: z.uuid() }),
+  z.object({ kind: z.literal('reminderMailsStopped'), userId }),
   z.object({ kind: z.literal('codeRevoked'), code: z.string() }),
 ]);
 export type Ending = z.infer<typeof endingSchema>;

@@ -35,6 +35,8 @@ const STORE = {
       select id, "taskType", digest, state
       from json_to_recordset($2) as watch(id uuid, "taskType" text, digest text, state text) join locked using (id)
       on conflict (patient_id, task_type) do update set digest = excluded.digest, state = excluded.state
+    ), replanned as (
+      update reminder_mails set planned_at = null where patient_id = any(array(select id from locked))
     )
     select set_config('synchronous_commit', 'off', true) from locked`,
 };

@@ -23,7 +23,11 @@ export async function accessLogOf(tx: Tx, patientId: string, limit?: number): Pr
   return rows.map((row) => ({ ...row, at: row.at.toISOString() }));
 }
 
-export async function everythingAbout(tx: Tx, userId: string, now: Date): Promise<Omit<ServerExport, 'accessEndings'>> {
+export async function everythingAbout(
+  tx: Tx,
+  userId: string,
+  now: Date,
+): Promise<Omit<ServerExport, 'accessEndings' | 'reminderMails'>> {
   const { user, facility } = await readAccount(tx, userId);
   const [patient] = await tx.select().from(patients).where(eq(patients.userId, userId));
   const records = await tx.select().from(consents).where(eq(consents.userId, userId)).orderBy(consents.position);

@@ -5,6 +5,7 @@ import { endingsOf } from '../endings/read';
 import { OK, RawJson, type Api } from '../http/api';
 import { enforceLimit } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
+import { reminderMailsOf } from '../reminders/choice';
 import { HOUR_MS } from '../time';
 import { requestDeletion } from './deletion';
 import { accessLogOf, everythingAbout } from './ownData';
@@ -43,8 +44,9 @@ export function privacyRoutes(api: Api): void {
     await enforceLimit(services, EXPORTS_PER_USER, caller.userId);
     const own = await data.asCaller((tx) => everythingAbout(tx, caller.userId, now));
     const accessEndings = await data.asSystem((tx) => endingsOf(tx, caller.userId));
+    const reminderMails = await data.asSystem((tx) => reminderMailsOf(tx, caller.userId));
     // Sessions go out as they were stored, whatever today's schema would make of them.
-    return new RawJson(JSON.stringify({ ...own, accessEndings }));
+    return new RawJson(JSON.stringify({ ...own, accessEndings, reminderMails }));
   });
 
   api.handle('requestDeletion', ({ caller, data }) =>

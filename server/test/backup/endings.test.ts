@@ -4,9 +4,11 @@ import { DAY_MS } from '@ms-monitoring/core/calendar';
 import { afterAll, expect, test } from 'vitest';
 import { backUp } from '../../src/backup/backUp';
 import { restore } from '../../src/backup/restore';
+import { reminderMails } from '../../src/db/schema';
 import { endingSchema } from '../../src/endings/ending';
 import { erasureJob, receiptsJob } from '../../src/privacy/erasure';
 import { receiptsFolder } from '../../src/privacy/receipts';
+import { stopPath } from '../../src/reminders/stopLink';
 import { addBusyPatient } from '../privacy/everyRow';
 import { clientOf } from '../support/client';
 import { ALL_ON, newEmail, peopleOf } from '../support/people';
@@ -52,6 +54,8 @@ test('every ending of access survives a restore, and is applied only once', asyn
   await lostPhone.ok('signOut');
   await sharer.ok('removePasskey', { params: (await sharer.ok('listPasskeys')).passkeys[0] });
   await admin.ok('revokeCode', { params: { code: facility.patientCode } });
+  const [{ stopSecret }] = await source.services.db.direct((tx) => tx.select().from(reminderMails));
+  await fetch(source.url + stopPath(stopSecret), { method: 'POST' });
   // A new kind belongs in this test.
   expect(kindsIn(await receipts())).toEqual(new Set(endingSchema.options.map(({ shape }) => shape.kind.value)));
   expect((await receipts()).join()).not.toMatch(/@|synthetic/i);
@@ -68,6 +72,7 @@ test('every ending of access survives a restore, and is applied only once', asyn
   expect((await (await addUser(removed.email)).call('listPatients')).status).toBe(403);
   expect(refusalOf(await clientOf(url, lostPhone.token).call('getAccount'))).toBe('401 unauthenticated');
   expect(await clientOf(url, sharer.token).ok('listPasskeys')).toEqual({ passkeys: [] });
+  expect((await clientOf(url, sharer.token).ok('getReminderMail')).choice.enabled).toBe(false);
   for (const code of [facility.patientCode, invitation.code]) {
     const answer = await (await addUser(locum.email)).call('enrol', { body: { code, displayName: 'Synthetic' } });
     expect(refusalOf(answer)).toBe('410 codeRevoked');

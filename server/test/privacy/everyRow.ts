@@ -29,6 +29,7 @@ export async function addBusyPatient(server, facility, clinician, name = 'Zoë S
   await patient.ok('uploadReport', { body: syntheticReport({ patientId: patient.id, note: name }) });
   await clinician.ok('addEvent', { body: syntheticEvent({ patientId: patient.id }) });
   await patient.ok('changeDetails', { body: { height: { cm: 172 } } });
+  await patient.ok('putReminderMail', { body: { enabled: true, timeLocal: '09:00', timeZone: 'Europe/Paris' } });
   await patient.ok('registerDevice', { body: { installationId: randomUUID(), platform: 'ios' } });
   const { options } = await patient.ok('newPasskeyOptions');
   await patient.ok('addPasskey', { body: { response: softwarePasskey(server.services.publicUrl).create(options) } });

@@ -17,7 +17,7 @@ class MemoryScheduler implements ReminderScheduler {
 }
 
 const planOf = (...taskTypes) =>
-  taskTypes.map((taskType) => ({ task: { taskType, dueDay: '2026-03-02', notices: 'daily' }, timeLocal: '09:00' }));
+  taskTypes.map((taskType) => ({ task: { taskType, dueDay: '2026-03-02', notices: [] }, timeLocal: '09:00' }));
 
 test('a plan that is still being scheduled does not outlive the next', async () => {
   const scheduler = new MemoryScheduler();

@@ -44,6 +44,27 @@ test('check 9: a due vision task is reminded at 09:00, and a tap opens its intro
   await untilText('Measure your screen');
 });
 
+test('reminders go on for a phone that is left alone, and of several at one time only the first sounds', async () => {
+  const everyDays = { walk: 7, dexterity: 7, vision: 28, moodQ: 90 };
+  await seedPatient({
+    schedule: DEFAULT_SCHEDULE.map(({ taskType }) => ({
+      taskType,
+      everyDays: everyDays[taskType] ?? 7,
+      paused: !everyDays[taskType],
+    })),
+    sessions: Object.keys(everyDays).map((task) => syntheticSession(task, { endedAt: '2026-03-02T09:30:00Z' })),
+  });
+  renderApp();
+  await until(() => notifications.pending.some(({ trigger }) => trigger.type === 'yearly'));
+  const shownAt = (instant) => deliveredAt(instant).map(({ content }) => `${content.data.taskType} ${content.sound}`);
+  expect(shownAt('2026-03-09T09:00:00Z')).toEqual(['walk true', 'dexterity false']);
+  expect(shownAt('2028-01-03T09:00:00Z')).toEqual(['walk true', 'dexterity false']);
+  expect(shownAt('2028-01-01T09:00:00Z')).toEqual(['vision false']);
+  expect(shownAt('2027-11-27T09:00:00Z')).toEqual(['moodQ false']);
+  const channels = notifications.pending.map(({ content, trigger }) => `${trigger.channelId} ${content.sound}`);
+  expect(new Set(channels)).toEqual(new Set(['reminders true', 'furtherReminders false']));
+});
+
 test('a tap that starts the app opens the intro, and only once', async () => {
   const { unmount } = await launch();
   await untilPlanned();

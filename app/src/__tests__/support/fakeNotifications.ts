@@ -1,3 +1,4 @@
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { Platform } from 'react-native';
 
 const IOS_PENDING_LIMIT = 64;
@@ -15,7 +16,20 @@ const fresh = () => ({
   lastResponse: null,
 });
 const tapListeners = new Set<(response) => void>();
-const clockTime = (moment: Date) => moment.toLocaleTimeString('en-GB', { timeZone: 'Europe/London' });
+
+/** A repeating trigger comes whenever the parts that it names match. */
+function isSetFor({ type, channelId, ...wanted }, moment: Date) {
+  if (type === 'date') return +wanted.date === +moment;
+  const clock = toZonedTime(moment, 'Europe/London');
+  const parts = {
+    month: clock.getMonth(),
+    day: clock.getDate(),
+    weekday: clock.getDay() + 1,
+    hour: clock.getHours(),
+    minute: clock.getMinutes(),
+  };
+  return Object.entries(wanted).every(([part, value]) => parts[part] === value);
+}
 
 /** The phone's notification centre, on a London clock. */
 export const notifications = {
@@ -23,12 +37,7 @@ export const notifications = {
 
   /** Shows what is set for exactly this moment, and returns it. */
   deliverAt(moment: Date) {
-    const twoDigits = (value) => String(value).padStart(2, '0');
-    const due = notifications.pending.filter(({ trigger }) =>
-      trigger.type === 'daily'
-        ? clockTime(moment) === `${twoDigits(trigger.hour)}:${twoDigits(trigger.minute)}:00`
-        : +trigger.date === +moment,
-    );
+    const due = notifications.pending.filter(({ trigger }) => isSetFor(trigger, moment));
     notifications.shown.push(...due);
     return due;
   },
@@ -47,9 +56,15 @@ function permissions() {
 }
 
 export const notificationsModule = {
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { DEFAULT: 5, LOW: 4 },
   PermissionStatus: { GRANTED: 'granted' },
-  SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date' },
+  SchedulableTriggerInputTypes: {
+    DAILY: 'daily',
+    WEEKLY: 'weekly',
+    MONTHLY: 'monthly',
+    YEARLY: 'yearly',
+    DATE: 'date',
+  },
   setNotificationChannelAsync: async (id) => void notifications.channels.add(id),
   getPermissionsAsync: async () => permissions(),
   async requestPermissionsAsync() {

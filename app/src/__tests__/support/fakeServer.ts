@@ -81,6 +81,8 @@ const usualHandlers = {
   listInstruments: () => ({ instruments: server.instruments }),
   getDetails: () => server.details,
   changeDetails: ({ body }) => (server.details = { ...server.details, ...body }),
+  getReminderMail: () => ({ choice: server.mailChoice, canSend: true }),
+  putReminderMail: ({ body }) => ({ choice: (server.mailChoice = body), canSend: true }),
   accessLog: () => ({ entries: [] }),
   getSchedule: ({ account }) => ({
     patientId: account.user.id,
@@ -118,6 +120,7 @@ const fresh = () => ({
   schedule: DEFAULT_SCHEDULE,
   instruments: [],
   details: NO_DETAILS,
+  mailChoice: null,
   /** Every request that arrived: `{ name, params, query, body, headers, account }`. */
   requests: [],
   /** Replace or add a route's handler. It gets the request and returns the reply. */

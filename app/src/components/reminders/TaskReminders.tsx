@@ -32,7 +32,7 @@ export function TaskReminders() {
         />
         {enabled && (
           <TimeChoice
-            task={task}
+            name={task}
             timeLocal={timeLocal}
             onChange={(chosen) => change.mutate({ ...setting, timeLocal: chosen })}
           />

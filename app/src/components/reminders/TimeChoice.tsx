@@ -4,25 +4,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useAppearance } from '../../contexts/AppearanceContext';
-import { formatInstant } from '../../utils/format';
 import { ActionButton } from '../common/ActionButton';
+import { asMoment, asTimeLocal, formatTimeLocal } from './clockTime';
 
-/** A time of day has no zone. It travels through the picker in GMT, where no clock change can shift it. */
-const asMoment = (timeLocal: string) => new Date(`2000-01-01T${timeLocal}:00Z`);
-const asTimeLocal = (moment: Date) => moment.toISOString().slice(11, 16);
-
-interface TimeChoiceProps {
-  task: string;
+export interface TimeChoiceProps {
+  /** What the time is for, for screen readers. */
+  name: string;
   timeLocal: string;
   onChange: (timeLocal: string) => void;
 }
 
 /** Android has a dialog for this. On iOS the wheels open in place. */
-export function TimeChoice({ task, timeLocal, onChange }: TimeChoiceProps) {
+export function TimeChoice({ name, timeLocal, onChange }: TimeChoiceProps) {
   const { t } = useTranslation();
   const { scheme } = useAppearance();
   const [wheelsOpen, setWheelsOpen] = useState(false);
-  const time = formatInstant(asMoment(timeLocal), 'time', 'UTC');
+  const time = formatTimeLocal(timeLocal);
   const picker = {
     mode: 'time',
     display: 'spinner',
@@ -42,7 +39,7 @@ export function TimeChoice({ task, timeLocal, onChange }: TimeChoiceProps) {
         kind="secondary"
         icon={wheelsOpen ? 'chevron-up' : 'time-outline'}
         label={time}
-        aria-label={t('reminders.changeTime', { task, time })}
+        aria-label={t('reminders.changeTime', { name, time })}
         aria-expanded={wheelsOpen}
         onPress={open}
       />

@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/common/Card';
+import { AppText } from '../../components/common/AppText';
+import { Card, Overline } from '../../components/common/Card';
 import { FailureText } from '../../components/common/FailureText';
 import { Page } from '../../components/common/Page';
-import { EmptyState } from '../../components/common/States';
 import { ToggleRow } from '../../components/common/ToggleRow';
 import { DeliveryNotice } from '../../components/reminders/DeliveryNotice';
+import { MailReminders } from '../../components/reminders/MailReminders';
 import { TaskReminders } from '../../components/reminders/TaskReminders';
 import { usePatient } from '../../contexts/PatientContext';
 import { useReminderStatus } from '../../hooks/useReminders';
@@ -14,32 +15,35 @@ import type { ScreenProps } from '../../navigation/routes';
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
   const { t } = useTranslation();
   const { consent, changeConsent } = usePatient();
-  const { permission } = useReminderStatus();
+  const canNotify = useReminderStatus().permission !== 'unsupported';
   const master = useMutation({ mutationFn: (reminders: boolean) => changeConsent({ reminders }) });
   const isOn = consent.monitoring && consent.reminders;
+  const hint = canNotify ? 'reminders.masterHint' : 'reminders.mailOnly';
 
   return (
     <Page title={t('reminders.title')} onBack={navigation.goBack}>
-      {permission === 'unsupported' ? (
-        <EmptyState
-          icon="phone-portrait-outline"
-          title={t('reminders.phoneOnlyTitle')}
-          message={t('reminders.phoneOnly')}
+      <Card>
+        <ToggleRow
+          label={t('reminders.master')}
+          hint={t(consent.monitoring ? hint : 'reminders.needsMonitoring')}
+          value={isOn}
+          disabled={!consent.monitoring || master.isPending}
+          onChange={master.mutate}
         />
-      ) : (
+        <FailureText error={master.error} />
+      </Card>
+      {isOn && (
         <>
-          <Card>
-            <ToggleRow
-              label={t('reminders.master')}
-              hint={t(consent.monitoring ? 'reminders.masterHint' : 'reminders.needsMonitoring')}
-              value={isOn}
-              disabled={!consent.monitoring || master.isPending}
-              onChange={master.mutate}
-            />
-            <FailureText error={master.error} />
-          </Card>
-          {isOn && <DeliveryNotice />}
-          {isOn && <TaskReminders />}
+          <DeliveryNotice />
+          <Overline>{t('reminders.mail.title')}</Overline>
+          <MailReminders />
+        </>
+      )}
+      {isOn && canNotify && (
+        <>
+          <Overline>{t('reminders.onPhone')}</Overline>
+          <AppText tone="muted">{t('reminders.onPhoneHint')}</AppText>
+          <TaskReminders />
         </>
       )}
     </Page>
