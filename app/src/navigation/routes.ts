@@ -34,6 +34,8 @@ export type StackParams = {
   Reminders: undefined;
 
   Details: undefined;
+  Address: undefined;
+  Devices: undefined;
   Passkeys: undefined;
   Help: undefined;
   About: undefined;

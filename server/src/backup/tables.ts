@@ -1,9 +1,9 @@
 import { getTableName, sql } from 'drizzle-orm';
 import type { Tx } from '../db/queries';
-import { passkeyChallenges, rateLimits, serverSecrets, signInCodes } from '../db/schema';
+import { passkeyChallenges, passkeyLinks, rateLimits, serverSecrets, signInCodes } from '../db/schema';
 
-/** Codes, challenges and limits last a day at most, and so does anything that the secret has hashed. */
-const LEFT_OUT: string[] = [signInCodes, passkeyChallenges, rateLimits, serverSecrets].map(getTableName);
+/** Codes, challenges, links and limits last a day at most, and so does anything that the secret has hashed. */
+const LEFT_OUT: string[] = [signInCodes, passkeyChallenges, passkeyLinks, rateLimits, serverSecrets].map(getTableName);
 
 /** The tables that a backup holds, each after those that it refers to. The catalogue is asked, so none is forgotten. */
 export async function backedUpTables(tx: Tx): Promise<string[]> {

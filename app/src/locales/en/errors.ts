@@ -4,8 +4,16 @@ export const errors = {
   appReplaced: 'The app has been updated. Reload the page, or close the app and open it again.',
   badRequest: 'The server could not accept that. Check what you entered.',
   wrongCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
-  passkeyUnavailable: 'No passkey was used: it was cancelled, or this device has none. The one-time code always works.',
-  passkeyRefused: 'That passkey was not accepted. You can always sign in with a code.',
+  passkeyUnavailable: 'No passkey was used: it was cancelled, or this device has none.',
+  passkeyRefused: 'That passkey was not accepted. It may have been removed from your account.',
+  passkeyRequired:
+    'Your facility requires you to sign in with your passkey. If it is lost, ask whoever runs your server for a link.',
+  passkeyNeeded: 'Add a passkey and sign in with it first.',
+  passkeyLinkSpent:
+    'That link has been used, has expired or is for someone else. Sign in with your passkey, or ask for a new link.',
+  lastPasskey: 'Your facility requires a passkey. Add another one before you remove this one.',
+  sameAddress: 'That is already your address.',
+  addressTaken: 'That address already has an account of its own. Use another address.',
   unauthenticated: 'You have been signed out. Please sign in again.',
   accountDeleted: 'This account has been deleted.',
   forbidden: 'Your account is not allowed to do that.',

@@ -5,7 +5,9 @@ export const profile = {
     Details: 'Your details',
     Reminders: 'Reminders',
     MyData: 'My data',
+    Address: 'E-mail address',
     Passkeys: 'Passkeys',
+    Devices: 'Signed-in devices',
     Help: 'Help',
     About: 'About',
   },
@@ -19,7 +21,7 @@ export const profile = {
   saveHeight: 'Save height',
   saveName: 'Save name',
   signOutTitle: 'Sign out?',
-  signOutMessage: 'You can sign in again with a one-time code or a passkey.',
+  signOutMessage: 'You can sign in again at any time.',
   signOutKept: 'Signing out leaves your results on this device, encrypted.',
   signOutUnsent_one:
     '{{count, number}} result or report has not been sent. It stays on this device with the rest, encrypted, for your next sign-in here.',
@@ -29,8 +31,7 @@ export const profile = {
 } as const;
 
 export const passkeys = {
-  explanation:
-    "A passkey signs you in with your device's face, fingerprint or PIN check. The one-time code always works too.",
+  explanation: "A passkey signs you in with your device's face, fingerprint or PIN check.",
   none: 'No passkeys yet',
   added: 'Added {{date}}',
   lastUsed: 'Last used {{date}}',

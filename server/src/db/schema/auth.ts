@@ -29,6 +29,10 @@ export const tokens = pgTable(
     expiresAt: instant('expires_at').notNull(),
     /** Whether use puts off the expiry. Never for staff. */
     slides: boolean('slides').notNull(),
+    byPasskey: boolean('by_passkey').notNull().default(false),
+    /** As the device gave it. This and the time are blanked with the account, and absent from the tokens of 1.0.0. */
+    deviceName: text('device_name').notNull().default(''),
+    signedInAt: instant('signed_in_at'),
     /** Once set, the token is answered with `accountDeleted`, also after its user is erased. */
     deletionId: uuid('deletion_id').references(() => deletionRequests.id),
   },

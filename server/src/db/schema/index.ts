@@ -4,6 +4,7 @@ export * from './auth';
 export * from './endings';
 export * from './dailyMail';
 export * from './details';
+export * from './passkeyRule';
 export * from './patients';
 export * from './privacy';
 export * from './reminderMails';
