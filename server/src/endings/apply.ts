@@ -5,6 +5,7 @@ import type { Tx } from '../db/queries';
 import { enrolmentCodes, passkeys, patients, reminderMails, tokens, users } from '../db/schema';
 import { unlinkPatient } from '../enrolment/unlink';
 import type { Ending } from './ending';
+import { moveAddress } from './moveAddress';
 
 type EndingOf = { [Kind in Ending['kind']]: Ending & { kind: Kind } };
 
@@ -34,6 +35,7 @@ const EFFECTS: { [Kind in keyof EndingOf]: (tx: Tx, ending: EndingOf[Kind], at: 
   passkeyRemoved: (tx, { passkeyId }) => tx.delete(passkeys).where(eq(passkeys.id, passkeyId)),
   reminderMailsStopped: (tx, { userId }) =>
     tx.update(reminderMails).set({ enabled: false }).where(eq(reminderMails.patientId, userId)),
+  addressChanged: moveAddress,
   codeRevoked: (tx, { code }) => tx.update(enrolmentCodes).set({ revoked: true }).where(eq(enrolmentCodes.code, code)),
 };
 

@@ -2,6 +2,7 @@ import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS } from '@ms-monitoring/core/calendar';
 import { afterAll, expect, test } from 'vitest';
+import { changeAddress } from '../../src/account/changeAddress';
 import { backUp } from '../../src/backup/backUp';
 import { restore } from '../../src/backup/restore';
 import { reminderMails } from '../../src/db/schema';
@@ -36,6 +37,7 @@ test('every ending of access survives a restore, and is applied only once', asyn
   ];
   const [withdrawing, unlinked] = [await source.addPatient(facility), await source.addPatient(facility)];
   const signedOut = await source.addPatient(facility);
+  const moved = await source.addPatient(facility, { consent: { sharing: false } });
   const sharer = await addBusyPatient(source, facility, staying);
   const lostPhone = await source.addUser(sharer.email);
   await share(sharer, false);
@@ -56,6 +58,11 @@ test('every ending of access survives a restore, and is applied only once', asyn
   await admin.ok('revokeCode', { params: { code: facility.patientCode } });
   const [{ stopSecret }] = await source.services.db.direct((tx) => tx.select().from(reminderMails));
   await fetch(source.url + stopPath(stopSecret), { method: 'POST' });
+  const addresses = [newEmail(), newEmail()];
+  for (const email of addresses) {
+    const change = { userId: moved.id, email, endsSignIns: true };
+    await source.services.db.asSystem((tx) => changeAddress(source.services, tx, change));
+  }
   // A new kind belongs in this test.
   expect(kindsIn(await receipts())).toEqual(new Set(endingSchema.options.map(({ shape }) => shape.kind.value)));
   expect((await receipts()).join()).not.toMatch(/@|synthetic/i);
@@ -73,6 +80,9 @@ test('every ending of access survives a restore, and is applied only once', asyn
   expect(refusalOf(await clientOf(url, lostPhone.token).call('getAccount'))).toBe('401 unauthenticated');
   expect(await clientOf(url, sharer.token).ok('listPasskeys')).toEqual({ passkeys: [] });
   expect((await clientOf(url, sharer.token).ok('getReminderMail')).choice.enabled).toBe(false);
+  expect(refusalOf(await clientOf(url, moved.token).call('getAccount'))).toBe('401 unauthenticated');
+  expect((await addUser(addresses[1])).id).toBe(moved.id);
+  expect((await addUser(moved.email)).id).not.toBe(moved.id);
   for (const code of [facility.patientCode, invitation.code]) {
     const answer = await (await addUser(locum.email)).call('enrol', { body: { code, displayName: 'Synthetic' } });
     expect(refusalOf(answer)).toBe('410 codeRevoked');
