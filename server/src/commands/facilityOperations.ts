@@ -31,7 +31,8 @@ export async function chooseFacility(tx: Tx, typed: string | undefined): Promise
 async function createInvitations(services: Services, tx: Tx, facilityId: string, staff: Staff) {
   const codes: EnrolmentCode[] = [];
   for (const role of ['admin', 'clinician'] as const) {
-    for (const email of new Set(staff[role])) codes.push(await createCode(services, tx, facilityId, { role, email }));
+    for (const email of new Set(staff[role]))
+      codes.push(await createCode(services, tx, facilityId, { role, email }, 'operator'));
   }
   return codes;
 }
@@ -71,7 +72,7 @@ export const createFacility = defineOperation(
       const facility = one(await tx.insert(facilities).values(fields).returning());
       return {
         facility,
-        patientCode: await createCode(services, tx, facility.id, { role: 'patient' }),
+        patientCode: await createCode(services, tx, facility.id, { role: 'patient' }, 'operator'),
         codes: await createInvitations(services, tx, facility.id, { admin, clinician }),
       };
     });
@@ -97,7 +98,13 @@ export const createPatientCode = defineOperation(
   z.object({ facility: z.string().optional() }),
   (services, { facility }) =>
     services.db.asSystem(async (tx) => ({
-      patientCode: await createCode(services, tx, (await chooseFacility(tx, facility)).id, { role: 'patient' }),
+      patientCode: await createCode(
+        services,
+        tx,
+        (await chooseFacility(tx, facility)).id,
+        { role: 'patient' },
+        'operator',
+      ),
     })),
 );
 

@@ -3,6 +3,7 @@ import type { EnrolmentCode } from '@ms-monitoring/core/api/facility';
 import { ENROLMENT_ALPHABET, ENROLMENT_CODE_LENGTH } from '@ms-monitoring/core/api/fields';
 import { joinPath } from '@ms-monitoring/core/api/web';
 import { DAY_MS } from '@ms-monitoring/core/calendar';
+import { recordAudit, type Doer } from '../audit/record';
 import type { Tx } from '../db/queries';
 import { enrolmentCodes } from '../db/schema';
 import type { Mail } from '../mail';
@@ -28,6 +29,7 @@ export async function createCode(
   tx: Tx,
   facilityId: string,
   invitee: Invitee,
+  by: Doer,
 ): Promise<EnrolmentCode> {
   const { role, email } = invitee;
   const expiresAt = plusMs(services.now(), (role === 'patient' ? PATIENT_CODE_DAYS : INVITATION_DAYS) * DAY_MS);
@@ -36,7 +38,11 @@ export async function createCode(
     .values({ code: randomCode(ENROLMENT_CODE_LENGTH), facilityId, role, expiresAt, invitedEmail: email })
     .onConflictDoNothing()
     .returning();
-  return row ? toEnrolmentCode(services, row) : createCode(services, tx, facilityId, invitee);
+  if (!row) return createCode(services, tx, facilityId, invitee, by);
+  const entry = { facilityId, at: services.now(), by };
+  if (email) await recordAudit(tx, { ...entry, action: 'staffInvited', detail: email, role });
+  else await recordAudit(tx, { ...entry, action: 'codeCreated', detail: row.code });
+  return toEnrolmentCode(services, row);
 }
 
 /** It leaves out the facility's name, which may name a disease. */

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { lockUser, type UserRow } from '../account/account';
+import { recordAudit } from '../audit/record';
 import { isStaff, limitTokensToStaffLife } from '../auth/tokens';
 import type { Tx } from '../db/queries';
 import { enrolmentCodes, facilities, users } from '../db/schema';
@@ -49,4 +50,14 @@ export async function enrol(tx: Tx, userId: string, form: { code: string; displa
     await limitTokensToStaffLife(tx, userId, now);
   }
   await tx.update(users).set({ role, facilityId, displayName }).where(eq(users.id, userId));
+  if (isStaff(role)) {
+    await recordAudit(tx, {
+      facilityId,
+      at: now,
+      by: { userId },
+      action: 'staffJoined',
+      detail: user.authSubject,
+      role,
+    });
+  }
 }

@@ -2,6 +2,8 @@ import { PATIENT_PAGE_SIZE } from '@ms-monitoring/core/api/clinic';
 import type { ReplyOf } from '@ms-monitoring/core/api/routes';
 import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { recordAudit } from '../audit/record';
+import { facilityIdOf, type Caller } from '../auth/caller';
 import type { Tx } from '../db/queries';
 import { patientNames, patients, users } from '../db/schema';
 import { endAccess } from '../endings/endAccess';
@@ -28,7 +30,8 @@ export async function listMembers(tx: Tx, page: { query?: string; after?: string
 }
 
 /** Needs a system transaction. Whoever the list would not show is not found. */
-export async function unlinkMember(services: Services, tx: Tx, facilityId: string, userId: string): Promise<void> {
+export async function unlinkMember(services: Services, tx: Tx, admin: Caller, userId: string): Promise<void> {
+  const facilityId = facilityIdOf(admin);
   const [member] = await tx
     .select({ id: users.id })
     .from(users)
@@ -43,5 +46,6 @@ export async function unlinkMember(services: Services, tx: Tx, facilityId: strin
     )
     .for('no key update', { of: users });
   if (!member) throw new Refusal('notFound');
+  await recordAudit(tx, { facilityId, at: services.now(), by: admin, action: 'patientUnlinked', patientId: member.id });
   await endAccess(services, tx, { kind: 'patientUnlinked', userId: member.id, facilityId });
 }

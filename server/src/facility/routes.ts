@@ -34,7 +34,7 @@ export function facilityRoutes(api: Api): void {
 
   api.handle('createCode', async ({ caller, data }) => {
     await enforceLimit(services, CODES_A_DAY, facilityIdOf(caller));
-    return data.asCaller((tx) => createCode(services, tx, facilityIdOf(caller), { role: 'patient' }));
+    return data.asCaller((tx) => createCode(services, tx, facilityIdOf(caller), { role: 'patient' }, caller));
   });
 
   // Row-level security closes the table to clinicians, because it also holds the invitations of staff.
@@ -44,7 +44,7 @@ export function facilityRoutes(api: Api): void {
   });
 
   api.handle('revokeCode', async ({ caller, data, params }) => {
-    await data.asSystem((tx) => revokeCode(services, tx, facilityIdOf(caller), params.code));
+    await data.asSystem((tx) => revokeCode(services, tx, caller, params.code));
     return OK;
   });
 
@@ -62,14 +62,14 @@ export function facilityRoutes(api: Api): void {
   });
 
   api.handle('removeStaff', async ({ caller, data, params }) => {
-    await data.asSystem((tx) => removeStaff(services, tx, facilityIdOf(caller), params.id));
+    await data.asSystem((tx) => removeStaff(services, tx, caller, params.id));
     return OK;
   });
 
   api.handle('listMembers', ({ data, query }) => data.asCaller((tx) => listMembers(tx, query)));
 
   api.handle('unlinkPatient', async ({ caller, data, params }) => {
-    await data.asSystem((tx) => unlinkMember(services, tx, facilityIdOf(caller), params.id));
+    await data.asSystem((tx) => unlinkMember(services, tx, caller, params.id));
     return OK;
   });
 }

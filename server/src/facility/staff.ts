@@ -1,5 +1,7 @@
 import type { Member } from '@ms-monitoring/core/api/facility';
 import { and, eq, inArray } from 'drizzle-orm';
+import { recordAudit } from '../audit/record';
+import { facilityIdOf, type Caller } from '../auth/caller';
 import type { Tx } from '../db/queries';
 import { facilities, users } from '../db/schema';
 import { endAccess } from '../endings/endAccess';
@@ -18,7 +20,8 @@ export async function listStaff(tx: Tx, facilityId: string): Promise<Member[]> {
 }
 
 /** Needs a system transaction. */
-export async function removeStaff(services: Services, tx: Tx, facilityId: string, userId: string): Promise<void> {
+export async function removeStaff(services: Services, tx: Tx, admin: Caller, userId: string): Promise<void> {
+  const facilityId = facilityIdOf(admin);
   // Removals take turns, or two administrators could remove each other and leave none.
   await tx.select().from(facilities).where(eq(facilities.id, facilityId)).for('no key update');
   const staff = await listStaff(tx, facilityId);
@@ -27,7 +30,9 @@ export async function removeStaff(services: Services, tx: Tx, facilityId: string
   if (leaver.role === 'admin' && !staff.some((other) => other !== leaver && other.role === 'admin')) {
     throw new Refusal('lastAdministrator');
   }
+  const { displayName: detail, role } = leaver;
+  await recordAudit(tx, { facilityId, at: services.now(), by: admin, action: 'staffRemoved', detail, role });
   await endAccess(services, tx, { kind: 'staffRemoved', userId: leaver.id, facilityId });
   // A spare invitation would let them back in.
-  await revokeAll(services, tx, await invitationsTo(tx, facilityId, leaver.email));
+  await revokeAll(services, tx, admin, await invitationsTo(tx, facilityId, leaver.email));
 }

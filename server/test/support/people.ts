@@ -44,7 +44,7 @@ export function peopleOf(services: Services, url: string) {
   }
 
   const addCode = (facility: Place, invitee: Invitee = { role: 'patient' }) =>
-    db.asSystem((tx) => createCode(services, tx, facility.id, invitee));
+    db.asSystem((tx) => createCode(services, tx, facility.id, invitee, 'operator'));
 
   async function join(facility: Place, invitee: Invitee, email: string, displayName: string) {
     const user = await addUser(email);
