@@ -1,5 +1,8 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidStyles, withEntitlementsPlist } from 'expo/config-plugins';
+import prompts from '../core/src/locales/en/permissions.json';
 import { version } from './package.json';
 
 // The name, the icon and the permission texts are seen by whoever holds the phone, so they name no disease.
@@ -8,7 +11,12 @@ const NAVY = '#141A3C';
 const PAGE = '#0D0F1A';
 const GOLD = '#D4A843';
 const INVITATION_PATH = '/app/join/';
-const MICROPHONE_USE = 'Hears the letters that you read aloud in the vision test. No sound leaves this phone.';
+const MICROPHONE_USE = prompts.NSMicrophoneUsageDescription;
+
+// Each language's folder words the prompts that iOS shows. Android words its own.
+const LOCALES = join(__dirname, '../core/src/locales');
+const languages = readdirSync(LOCALES).filter((name) => !name.includes('.'));
+const promptsIn = (language: string) => JSON.parse(readFileSync(join(LOCALES, language, 'permissions.json'), 'utf8'));
 
 const androidPermissions = (...names: string[]) => names.map((name) => `android.permission.${name}`);
 
@@ -38,6 +46,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(languages.map((language) => [language, { ios: promptsIn(language) }])),
   updates: { enabled: false },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: PAGE },
   ios: {
@@ -89,20 +98,20 @@ const config: ExpoConfig = {
     // Built with Xcode 27, an app without the scene life cycle is reported to crash at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GOLD }],
-    ['expo-sensors', { motionPermission: 'Counts your steps during the walking test.' }],
+    ['expo-sensors', { motionPermission: prompts.NSMotionUsageDescription }],
     ['expo-audio', { microphonePermission: MICROPHONE_USE, enableBackgroundPlayback: false }],
     [
       'expo-speech-recognition',
       {
         microphonePermission: MICROPHONE_USE,
-        speechRecognitionPermission: 'Recognises the letters that you read aloud, on this phone only.',
+        speechRecognitionPermission: prompts.NSSpeechRecognitionUsageDescription,
         androidSpeechServicePackages: ['com.google.android.as'],
       },
     ],
     // Its backup rules also keep the app's database out of phone-to-phone transfers, which ignore allowBackup.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: PAGE }],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: languages }],
     '@react-native-community/datetimepicker',
   ],
 };

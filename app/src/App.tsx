@@ -11,11 +11,12 @@ import { SwitcherCover } from './components/common/SwitcherCover';
 import { ToastHost } from './components/common/ToastHost';
 import { AppearanceProvider, useAppearance } from './contexts/AppearanceContext';
 import { AuthProvider, useAuth } from './contexts/AuthContext';
+import { LanguageProvider } from './contexts/LanguageContext';
 import { QueryProvider } from './contexts/QueryProvider';
 import { Entrance } from './navigation/Entrance';
+import { NoTextsScreen } from './screens/account/NoTextsScreen';
 import { usePrivateWindow } from './services/device/privateWindow';
 import { keepForOffline } from './services/webApp/upgrades';
-import './locales/i18n';
 
 void preventAutoHideAsync();
 
@@ -55,7 +56,9 @@ export function App() {
   });
   return (
     <SafeAreaProvider>
-      <AppearanceProvider>{(fontsLoaded || fontError) && <Shell />}</AppearanceProvider>
+      <AppearanceProvider>
+<LanguageProvider whenNotLoaded={(language, retry) => <NoTextsScreen language={language} onTryAgain={retry} />}>{(fontsLoaded || fontError) && <Shell />}</LanguageProvider>
+</AppearanceProvider>
     </SafeAreaProvider>
   );
 }

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useWakeUps } from '../hooks/useWakeUps';
+import { currentLanguage } from '../locales/i18n';
 import { routeApiThrough } from '../services/api';
 import { apiBaseUrl } from '../services/api/baseUrl';
 import { AuthSession } from '../services/auth/authSession';
@@ -11,7 +12,7 @@ const AuthContext = createContext<AuthSession | null>(null);
 
 function createAuthSession(): AuthSession {
   const device = thisDevice();
-  return new AuthSession(device, { baseUrl: apiBaseUrl(), clock: device.clock });
+  return new AuthSession(device, { baseUrl: apiBaseUrl(), clock: device.clock, language: currentLanguage });
 }
 
 export function AuthProvider({ children }: { children: ReactNode }) {

@@ -1,4 +1,5 @@
 import type { Day } from '@ms-monitoring/core/calendar';
+import { DEFAULT_LANGUAGE, primarySubtag, type Language } from '@ms-monitoring/core/locales/languages';
 import { getCalendars, getLocales } from 'expo-localization';
 
 /** A system can report a language or zone that Intl refuses, such as "C" or "Etc/Unknown". */
@@ -11,7 +12,14 @@ function isUsable(languageTag: string, timeZone?: string): boolean {
   }
 }
 
-const LOCALE = getLocales().find(({ languageTag }) => isUsable(languageTag))?.languageTag ?? 'en';
+/** The language as this device's user writes it: Swiss German groups digits in its own way. */
+function localeFor(language: Language): string {
+  const own = getLocales().map(({ languageTag }) => languageTag);
+  const inOwnRegion = getLocales().flatMap(({ regionCode }) => (regionCode ? `${language}-${regionCode}` : []));
+  return [...own, ...inOwnRegion].find((tag) => primarySubtag(tag) === language && isUsable(tag)) ?? language;
+}
+
+let locale = localeFor(DEFAULT_LANGUAGE);
 
 const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
@@ -27,19 +35,27 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 
 // Making a formatter costs far more than using one.
-const numberFormats: Intl.NumberFormat[] = [];
-const dateFormats: Record<string, Intl.DateTimeFormat> = {};
+let numberFormats: Intl.NumberFormat[] = [];
+let dateFormats: Record<string, Intl.DateTimeFormat> = {};
 const usableZones: Record<string, boolean> = {};
+
+export function formatIn(language: Language): void {
+  locale = localeFor(language);
+  numberFormats = [];
+  dateFormats = {};
+}
+
+export const localeTag = (): string => locale;
 
 /** Asked each time, because Hermes can keep a stale default zone. */
 export function deviceTimeZone(): string {
   const zone = getCalendars()[0].timeZone ?? 'UTC';
-  usableZones[zone] ??= isUsable(LOCALE, zone);
+  usableZones[zone] ??= isUsable(locale, zone);
   return usableZones[zone] ? zone : 'UTC';
 }
 
 export function formatNumber(value: number, decimals = 0): string {
-  const format = (numberFormats[decimals] ??= new Intl.NumberFormat(LOCALE, {
+  const format = (numberFormats[decimals] ??= new Intl.NumberFormat(locale, {
     minimumFractionDigits: decimals,
     maximumFractionDigits: decimals,
   }));
@@ -47,7 +63,7 @@ export function formatNumber(value: number, decimals = 0): string {
 }
 
 export function formatInstant(instant: string | number | Date, style: DateStyle, timeZone = deviceTimeZone()): string {
-  const format = (dateFormats[`${style} ${timeZone}`] ??= new Intl.DateTimeFormat(LOCALE, {
+  const format = (dateFormats[`${style} ${timeZone}`] ??= new Intl.DateTimeFormat(locale, {
     ...DATE_STYLES[style],
     timeZone,
   }));

@@ -1,9 +1,8 @@
 import type { Measure } from '@ms-monitoring/core/measures';
 import { FLAGS, type Flag } from '@ms-monitoring/core/session/flags';
 import type { Session } from '@ms-monitoring/core/session/schema';
-import { errors, fieldErrors } from '../locales/en/errors';
 import { formatNumber } from './format';
-import { t } from '../locales/i18n';
+import { t, textsOf } from '../locales/i18n';
 
 export const isKeyOf = <Table extends object>(table: Table, key: unknown): key is keyof Table =>
   typeof key === 'string' && Object.hasOwn(table, key);
@@ -11,12 +10,12 @@ export const isKeyOf = <Table extends object>(table: Table, key: unknown): key i
 /** Plain words for anything that was thrown. */
 export function errorText(error: unknown): string {
   const code = error instanceof Error && 'code' in error ? error.code : undefined;
-  return t(`errors.${isKeyOf(errors, code) ? code : 'unexpected'}`);
+  return t(`errors.${isKeyOf(textsOf('errors'), code) ? code : 'unexpected'}`);
 }
 
 /** Plain words for the message of one of core's field rules. */
 export const fieldErrorText = (key: string | undefined): string =>
-  t(`fieldErrors.${isKeyOf(fieldErrors, key) ? key : 'invalid'}`);
+  t(`fieldErrors.${isKeyOf(textsOf('fieldErrors'), key) ? key : 'invalid'}`);
 
 export const unitText = ({ unit }: Measure, value: number): string => t(`units.${unit}`, { count: value });
 

@@ -1,86 +1,43 @@
-import type { Instrument } from './instrument';
+import { DEFAULT_LANGUAGE, LANGUAGE_CODES, LANGUAGES, type Language } from '../locales/languages';
+import { instrumentIdOf, type Instrument } from './instrument';
 import type { InstrumentKind } from './schema';
 
 /** Instrument ids that start with this belong to the app, so a facility's file can never stand in for one. */
 export const BUILT_IN_ID_PREFIX = 'built-in';
 
-const scale = (...labels: string[]) => labels.map((label, score) => ({ label, score }));
+const scale = (labels: string[]) => labels.map((label, score) => ({ label, score }));
 
-const FATIGUE_OPTIONS = scale('On no days', 'On a few days', 'On about half the days', 'On most days', 'Every day');
-
-// Grouped by topic: the course of a day, looking after oneself and a home, triggers, other people, and living with it.
-const FATIGUE_ITEMS = [
-  'I woke up feeling as if I had not slept.',
-  'My energy had run out by midday.',
-  'I had to lie down or sleep during the day.',
-  'I went to bed earlier than I wanted because I was exhausted.',
-  'Washing or getting dressed wore me out.',
-  'I was too tired to make or eat a proper meal.',
-  'Washing-up, laundry or other chores piled up because I was tired.',
-  'Letters, bills or messages waited because I was too tired to deal with them.',
-  'Warm weather, a warm room or hot water drained me.',
-  'Noise, crowds or bright light drained me.',
-  'Looking at a screen or a page wore me out.',
-  'I was still paying for something I had done the day before.',
-  'Exhaustion came over me with no warning.',
-  'My other symptoms got worse as I got tired.',
-  'Talking with someone took more energy than I had.',
-  'Tiredness made me short-tempered with people.',
-  'Someone else took over one of my jobs because I was too tired.',
-  'I hid how tired I was from the people around me.',
-  'After the things I had to do, I had no energy left for myself.',
-  'I used coffee, sugar or something similar just to keep going.',
-  'Tiredness was the hardest part of my day.',
-];
-
-const MOOD_OPTIONS = scale('On no days', 'On a few days', 'On many days', 'On all or almost all days');
-
-// Symptoms that MS itself causes, such as tiredness or slowness, are left out so that they do not raise the score.
-const WORRY_ITEMS = [
-  'I kept checking my body for signs that something was wrong.',
-  'I avoided a place or a task because I was nervous about it.',
-  'I needed someone to tell me that things would be all right.',
-  'A small change of plan upset me more than it should have.',
-  'I found it hard to bear not knowing how things would turn out.',
-  'I was uneasy about what other people thought of me.',
-  'I felt that I had more to handle than I could cope with.',
-];
-
-const LOW_MOOD_ITEMS = [
-  'I felt lonely, even with people around.',
-  'I was hard on myself about things I could not do.',
-  'I cried, or felt close to tears.',
-  'I shut out people who care about me.',
-  'I felt like a burden to others.',
-  'I dwelt on what I have lost.',
-  'It felt as if nothing I did mattered.',
-];
-
-const shared = {
-  version: '1',
-  language: 'en',
-  rightsHolder: 'The authors of this app',
-  validated: false,
-  instructions: 'In the last two weeks, on how many days was this true for you?',
-};
-
-/** This app's own items, in the shapes of the specification. They are not validated. */
-export const BUILT_IN_INSTRUMENTS: Record<InstrumentKind, Instrument> = {
-  fatigue: {
+/** This app's own items, which are not validated. Each language's have their own ids, and so their own results. */
+export function builtInInstrumentsIn(language: Language): Record<InstrumentKind, Instrument> {
+  const { fatigue, mood, ...shared } = LANGUAGES[language].questionnaires;
+  const head = (kind: InstrumentKind) => ({
     ...shared,
-    id: `${BUILT_IN_ID_PREFIX}-fatigue`,
-    kind: 'fatigue',
-    name: 'Everyday energy questions',
-    items: FATIGUE_ITEMS.map((text) => ({ text, options: FATIGUE_OPTIONS })),
-  },
-  mood: {
-    ...shared,
-    id: `${BUILT_IN_ID_PREFIX}-mood`,
-    kind: 'mood',
-    name: 'Everyday feelings questions',
-    items: [
-      ...WORRY_ITEMS.map((text) => ({ text, subscale: 'subA' as const, options: MOOD_OPTIONS })),
-      ...LOW_MOOD_ITEMS.map((text) => ({ text, subscale: 'subB' as const, options: MOOD_OPTIONS })),
-    ],
-  },
-};
+    id: language === DEFAULT_LANGUAGE ? `${BUILT_IN_ID_PREFIX}-${kind}` : `${BUILT_IN_ID_PREFIX}-${kind}-${language}`,
+    kind,
+    language,
+    validated: false,
+  });
+  const options = scale(mood.options);
+  return {
+    fatigue: {
+      ...head('fatigue'),
+      name: fatigue.name,
+      items: fatigue.items.map((text) => ({ text, options: scale(fatigue.options) })),
+    },
+    mood: {
+      ...head('mood'),
+      name: mood.name,
+      items: [
+        ...mood.worryItems.map((text) => ({ text, subscale: 'subA' as const, options })),
+        ...mood.lowMoodItems.map((text) => ({ text, subscale: 'subB' as const, options })),
+      ],
+    },
+  };
+}
+
+export const BUILT_IN_INSTRUMENTS = builtInInstrumentsIn(DEFAULT_LANGUAGE);
+
+export const EVERY_BUILT_IN = LANGUAGE_CODES.flatMap((language) => Object.values(builtInInstrumentsIn(language)));
+
+export const builtInInstrument = (instrumentId: string | undefined): Instrument | undefined =>
+  EVERY_BUILT_IN.find((instrument) => instrumentIdOf(instrument) === instrumentId);

@@ -1,13 +1,16 @@
 import { DAY_MS } from '@ms-monitoring/core/calendar';
+import type { Language } from '@ms-monitoring/core/locales/languages';
 import { networkOf } from '../http/network';
 import type { RateLimit } from '../http/rateLimit';
 import type { Services } from '../services';
 import { HOUR_MS, MINUTE_MS } from '../time';
+import { languageOf, type WithLanguage } from '../words';
 import { findDeviceProof } from './deviceProof';
 
 /** Someone who wants to sign in with an address. */
 export interface Applicant {
   email: string;
+  language: Language;
   network: string;
   isKnownDevice: boolean;
   /** Whose allowance they use: this address's on their device if it has signed in before, or else on their network. */
@@ -17,11 +20,12 @@ export interface Applicant {
 export function applicantOf(
   services: Services,
   { email, deviceProofs }: { email: string; deviceProofs?: string[] },
-  request: { ip: string },
+  request: { ip: string } & WithLanguage,
 ): Applicant {
   const network = networkOf(request);
   const proof = findDeviceProof(services, email, deviceProofs);
-  return { email, network, isKnownDevice: proof !== undefined, key: `${email} ${proof ?? network}` };
+  const language = languageOf(request);
+  return { email, language, network, isKnownDevice: proof !== undefined, key: `${email} ${proof ?? network}` };
 }
 
 type Allowance = [RateLimit, subject: string];

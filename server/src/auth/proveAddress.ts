@@ -7,6 +7,7 @@ import { countUse, enforceLimits, takeBack, usesLeft } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import type { Mail } from '../mail';
 import type { Services } from '../services';
+import { mailIn } from '../words';
 import {
   codeAllowances,
   mailAllowance,
@@ -19,12 +20,11 @@ import { redeemSignInCode, storeSignInCode } from './signInCodes';
 
 const { short, long } = SIGN_IN_CODE_DIGITS;
 
-function codeMail(to: string, code: string): Mail {
+function codeMail({ email, language }: Applicant, code: string): Mail {
   const shown = code.length === short ? code : code.replace(/\d{4}(?=\d)/g, '$& ');
   return {
-    to,
-    subject: 'Your sign-in code',
-    text: `Your sign-in code is ${shown}\n\nIt works once, for ${SIGN_IN_CODE_MINUTES} minutes. If you did not ask for it, ignore this message.\n`,
+    to: email,
+    ...mailIn(language, 'signInCode', { code: shown, minutes: SIGN_IN_CODE_MINUTES }),
     terminalLine: `Sign-in code: ${shown}`,
   };
 }
@@ -36,7 +36,7 @@ export async function sendCode(services: Services, applicant: Applicant, log: Fa
   const digits = isBeingGuessed ? long : short;
   const code = String(randomInt(10 ** digits)).padStart(digits, '0');
   try {
-    await services.sendMail(codeMail(applicant.email, code));
+    await services.sendMail(codeMail(applicant, code));
   } catch (error) {
     await takeBack(uses.slice(0, -1));
     throw mailRefusal(error, log);

@@ -1,7 +1,6 @@
 import type { Finding } from '@ms-monitoring/core/trends/findings';
 import { oriented } from '@ms-monitoring/core/trends/verdict';
-import { findings } from '../../locales/en/findings';
-import { t } from '../../locales/i18n';
+import { t, textsOf } from '../../locales/i18n';
 import { isKeyOf, valueText } from '../../utils/wording';
 import { spanText } from '../charts/wording';
 import { seriesName, subjectName } from './names';
@@ -89,7 +88,7 @@ export function findingWords(finding: Finding, timeZone: string): Words {
     return { title: scoreTitle(finding, latest.value, 'needsHelp'), facts };
   }
   const result = resultFact(finding, timeZone);
-  if (!isKeyOf(findings.calm, kind)) {
+  if (!isKeyOf(textsOf('findings').calm, kind)) {
     return changeWords(finding, timeZone) ?? { title: subjectName(measure, seriesId), facts: [result] };
   }
   return {

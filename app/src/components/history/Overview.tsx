@@ -3,7 +3,7 @@ import type { TaskCourse } from '@ms-monitoring/core/trends/course';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { recordOf } from '../../config/tasks';
-import { subjects } from '../../locales/en/findings';
+import { textsOf } from '../../locales/i18n';
 import { validationNotes } from '../charts/wording';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Layout';
@@ -28,7 +28,7 @@ export function Overview({ courses, choice, onOpen }: OverviewProps) {
     const { id } = trend.measure;
     const latest = trend.series.flatMap(({ points }) => points.at(-1)?.session ?? []);
     const captions = [
-      ...(id in subjects && !focus && latest.length > 0 ? [t(`measures.${id}`)] : []),
+      ...(id in textsOf('subjects') && !focus && latest.length > 0 ? [t(`measures.${id}`)] : []),
       ...validationNotes(latest),
     ];
     const support = tellings.find(({ kind }) => kind === 'needsHelp');

@@ -22,6 +22,8 @@ export interface Transport {
   /** Replaces axios's own choice of HTTP implementation. */
   adapter?: AxiosAdapter;
   server: ServerFacts;
+  /** The language for any mail that a request causes. */
+  language?: () => string;
 }
 
 interface RequestParts {
@@ -66,6 +68,7 @@ export function createApi(transport: Transport, token?: string, onTokenRefused?:
       data: body,
       headers: {
         Authorization: token && `Bearer ${token}`,
+        'Accept-Language': transport.language?.(),
         'If-None-Match': known?.etag,
         // Left alone, axios labels an empty POST as a form.
         'Content-Type': body === undefined ? false : 'application/json',

@@ -1,0 +1,10 @@
+import type { LanguageFolder } from '../language';
+import { questionnaires } from './questionnaires';
+
+export const en: LanguageFolder = {
+  name: 'English',
+  notLoaded: { message: 'This could not be loaded. Check your connection.', tryAgain: 'Try again' },
+  questionnaires,
+  loadAppWords: () => Promise.reject(new Error('The app holds its English texts itself.')),
+  loadServerWords: () => import('./server'),
+};
