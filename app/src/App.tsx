@@ -57,8 +57,10 @@ export function App() {
   return (
     <SafeAreaProvider>
       <AppearanceProvider>
-<LanguageProvider whenNotLoaded={(language, retry) => <NoTextsScreen language={language} onTryAgain={retry} />}>{(fontsLoaded || fontError) && <Shell />}</LanguageProvider>
-</AppearanceProvider>
+        <LanguageProvider whenNotLoaded={(language, retry) => <NoTextsScreen language={language} onTryAgain={retry} />}>
+          {(fontsLoaded || fontError) && <Shell />}
+        </LanguageProvider>
+      </AppearanceProvider>
     </SafeAreaProvider>
   );
 }

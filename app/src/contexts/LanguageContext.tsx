@@ -26,7 +26,9 @@ async function languageAtLaunch(): Promise<Language> {
 }
 
 const loadTexts = (language: Language) =>
-  loadScript<object>(language === DEFAULT_LANGUAGE ? () => import('../locales/en') : LANGUAGES[language as Language].loadAppWords);
+  loadScript<object>(
+    language === DEFAULT_LANGUAGE ? () => import('../locales/en') : LANGUAGES[language as Language].loadAppWords,
+  );
 
 interface LanguageProviderProps {
   children: ReactNode;

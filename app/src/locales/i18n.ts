@@ -23,14 +23,17 @@ const oneFullStop: PostProcessorModule = {
       .reduce<string>((sentence, value) => sentence.split(`${value}.`).join(`${value}`), text),
 };
 
-void i18next.use(initReactI18next).use(oneFullStop).init({
-  postProcess: oneFullStop.name,
-  resources: {},
-  fallbackLng: false,
-  initAsync: false,
-  // Texts are drawn by React, which never reads them as markup. What people typed is not searched for keys.
-  interpolation: { escapeValue: false, skipOnVariables: true },
-});
+void i18next
+  .use(initReactI18next)
+  .use(oneFullStop)
+  .init({
+    postProcess: oneFullStop.name,
+    resources: {},
+    fallbackLng: false,
+    initAsync: false,
+    // Texts are drawn by React, which never reads them as markup. What people typed is not searched for keys.
+    interpolation: { escapeValue: false, skipOnVariables: true },
+  });
 i18next.services.formatter?.add('number', (value: number) => formatNumber(value));
 
 /** From now on texts, plurals, dates and numbers are in this language. */

@@ -19,6 +19,8 @@ export const userSchema = z.object({
   facilityId: z.uuid().nullable(),
   /** Empty for a patient who has not consented yet. */
   displayName: z.string(),
+  /** Of the mails that the server sends unasked. Null means English. */
+  language: z.string().nullable().optional(),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;

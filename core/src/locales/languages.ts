@@ -7,7 +7,11 @@ export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];
 export const DEFAULT_LANGUAGE: Language = 'en';
 
 /** "fr" for fr, FR, fr-CA and fr_CH. */
-export const primarySubtag = (tag: string): string => tag.trim().toLowerCase().replace(/[-_].*/s, '');
+export const primarySubtag = (tag: string): string =>
+  tag
+    .trim()
+    .toLowerCase()
+    .replace(/[-_].*/s, '');
 
 /** The first of these tags whose language we have. */
 export function languageAmong(tags: readonly (string | null | undefined)[]): Language {

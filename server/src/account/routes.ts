@@ -1,12 +1,17 @@
 import { eq } from 'drizzle-orm';
 import { users } from '../db/schema';
-import type { Api } from '../http/api';
+import { OK, type Api } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { renamePatient } from '../patients/names';
 import { lockUser, readAccount } from './account';
 
 export function accountRoutes(api: Api): void {
   api.handle('getAccount', ({ caller, data }) => data.asCaller((tx) => readAccount(tx, caller.userId)));
+
+  api.handle('putLanguage', async ({ caller, data, body: { language } }) => {
+    await data.asSystem((tx) => tx.update(users).set({ language }).where(eq(users.id, caller.userId)));
+    return OK;
+  });
 
   api.handle('rename', ({ caller: { userId }, data, body: { displayName } }) =>
     data.asSystem(async (tx) => {

@@ -3,14 +3,15 @@ import { WEB_PREFIX } from '@ms-monitoring/core/api/web';
 import { dayIn } from '@ms-monitoring/core/calendar';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { and, eq, ne, notExists, or } from 'drizzle-orm';
+import { languageOfUser } from '../account/language';
 import { isFollowUpDue, needsAttention } from '../clinic/filters';
 import { refreshFacility } from '../marks/refresh';
 import type { Tx } from '../db/queries';
 import { facilities, mailChoices, patients, users } from '../db/schema';
 import type { Job } from '../job';
-import type { Mail } from '../mail';
 import type { Services } from '../services';
 import { MINUTE_MS } from '../time';
+import { mailIn } from '../words';
 import { sendOncePerDay, wasMailed, type Occasion } from './oncePerDay';
 
 const subscribers = (tx: Tx) =>
@@ -34,16 +35,6 @@ async function isAnyoneWaiting(tx: Tx, facilityId: string, { userId, day }: Occa
   return (await tx.$count(patients, and(theirs, waiting))) > 0;
 }
 
-const worklistMail = (to: string, publicUrl: string): Mail => ({
-  to,
-  subject: 'Something is waiting for you',
-  text: [
-    'Something is waiting for you in Home Checks.',
-    `${publicUrl}/${WEB_PREFIX}/patients`,
-    'You asked for this e-mail, and get at most one a day. To stop it, sign in and open Profile.',
-  ].join('\n\n'),
-});
-
 async function mailIfNeeded(services: Services, { userId, email, facilityId, zone }: Subscriber): Promise<void> {
   const { db, now, publicUrl } = services;
   const occasion = { userId, kind: 'worklist', day: dayIn(zone, now()) } as const;
@@ -51,7 +42,9 @@ async function mailIfNeeded(services: Services, { userId, email, facilityId, zon
   if (await db.direct((tx) => wasMailed(tx, occasion))) return;
   await refreshFacility(services, facilityId, Infinity);
   if (!(await db.direct((tx) => isAnyoneWaiting(tx, facilityId, occasion)))) return;
-  await sendOncePerDay(services, occasion, worklistMail(email, publicUrl));
+  const language = await db.direct((tx) => languageOfUser(tx, userId));
+  const words = mailIn(language, 'worklist', { link: `${publicUrl}/${WEB_PREFIX}/patients` });
+  await sendOncePerDay(services, occasion, { to: email, ...words });
 }
 
 export const worklistMailJob: Job = {

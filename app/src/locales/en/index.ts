@@ -15,6 +15,7 @@ export * from './findings';
 export * from './flags';
 export * from './history';
 export * from './home';
+export * from './language';
 export * from './leaving';
 export * from './measures';
 export * from './privacy';

@@ -42,6 +42,8 @@ export const users = pgTable(
     role: text('role', { enum: ROLES }),
     facilityId: facilityRef(),
     displayName: text('display_name').notNull().default(''),
+    /** Of their mails. Null until an app has named one. */
+    language: text('language'),
     createdAt: instant('created_at').notNull(),
   },
   (table) => [
