@@ -10,8 +10,10 @@ const isImmutable = (path: string) => /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$
 /** Serves the app's web build. Its pages are all index.html, which routes in the browser. */
 export async function webApp(app: FastifyInstance, { root }: { root: string }): Promise<void> {
   if (!existsSync(root)) return;
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onRequest', async ({ url }, reply) => {
     reply.removeHeader('cache-control').header('vary', 'accept-encoding');
+    if (!url.endsWith('?manifest')) return;
+    return reply.type('application/manifest+json').header('cache-control', 'no-cache').send(manifestFor(url));
   });
   await app.register(serveStatic, {
     root,
@@ -20,11 +22,7 @@ export async function webApp(app: FastifyInstance, { root }: { root: string }): 
     setHeaders: (response, path) =>
       response.setHeader('cache-control', isImmutable(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
   });
-  for (const url of ['/', `/${WEB_PREFIX}`, `/${WEB_PREFIX}/*`]) {
-    app.get(url, { schema: { hide: true } }, (request, reply) =>
-      request.url.endsWith('?manifest')
-        ? reply.type('application/manifest+json').header('cache-control', 'no-cache').send(manifestFor(request.url))
-        : reply.sendFile('index.html'),
-    );
+  for (const url of [`/${WEB_PREFIX}`, `/${WEB_PREFIX}/*`]) {
+    app.get(url, { schema: { hide: true } }, (_request, reply) => reply.sendFile('index.html'));
   }
 }
