@@ -97,6 +97,7 @@ export function QuestionnaireForm({ title, instrument, draft, run, onStart }: Qu
       }
     >
       <ProgressTrack value={position.number} total={position.total} label={t('questionnaire.progress', position)} />
+      <SourceNote instrument={instrument} />
       {draftFailed && <Notice tone="bad" message={t('questionnaire.draftFailed')} />}
       {index === lastIndex && skipped.length > 0 && (
         <Notice message={t('questionnaire.gaps', { count: skipped.length })}>
@@ -112,7 +113,7 @@ export function QuestionnaireForm({ title, instrument, draft, run, onStart }: Qu
           </Row>
         </Notice>
       )}
-      <Column gap="tight">
+      <Column gap="tight" style={styles.question}>
         {instructions.length <= LONGEST_REPEATED_INSTRUCTIONS && (
           <AppText variant="caption" tone="muted">
             {instructions}
@@ -123,9 +124,12 @@ export function QuestionnaireForm({ title, instrument, draft, run, onStart }: Qu
         </AppText>
       </Column>
       <Options item={item} score={answers[index] ?? null} onChange={choose} />
-      <SourceNote instrument={instrument} />
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '40%' } });
+const styles = StyleSheet.create({
+  // It takes the free height, so the answers stand just above Next, in the same place for every item.
+  question: { flexGrow: 1, justifyContent: 'center' },
+  half: { flexGrow: 1, minWidth: '40%' },
+});
