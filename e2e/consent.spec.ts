@@ -20,7 +20,7 @@ test('version 1 holds until the new text is accepted, and a second facility is a
   await press(page, 'Back');
   await expect(page.getByTestId('task-walk')).toBeVisible();
   await inspect(page, 'home-new-consent');
-  await press(page, 'Read the consent text');
+  await press(page, /^There is a new consent text/);
   await expect(text(page, 'What is new')).toBeVisible();
   await inspect(page, 'consent-new');
   await press(page, 'Agree and continue');

@@ -146,7 +146,7 @@ test("a request for a test and a review show on the patient's Home, without the 
   const phone = await anotherPage(PHONE);
   await followSystemTheme(phone);
   await enter(phone, server, patient);
-  await expect(text(phone, 'Your care team asks for a test: Fatigue')).toBeVisible();
+  await expect(phone.getByTestId('task-fatigueQ')).toContainText('Synthetic clinician asked for this');
   await expect(text(phone, /^Synthetic clinician looked at your results on/)).toBeVisible();
   await expect(text(phone, 'goes on or gets worse, please call')).toBeVisible();
   await expect(text(phone, 'No action')).toHaveCount(0);
@@ -154,7 +154,7 @@ test("a request for a test and a review show on the patient's Home, without the 
   await upload(patient, 'fatigueQ');
   await phone.reload();
   await expect(phone.getByTestId('task-fatigueQ')).toContainText('Done');
-  await expect(text(phone, 'asks for a test')).toHaveCount(0);
+  await expect(text(phone, 'asked for this')).toHaveCount(0);
 });
 
 test('two schedule editors never overwrite each other, and the edit reaches the patient', async ({

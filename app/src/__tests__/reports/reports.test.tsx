@@ -1,6 +1,6 @@
 import { syntheticReport } from '@ms-monitoring/core/synthetic/reports';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ReportEntry } from '../../components/home/ReportEntry';
+import { UnsentReports } from '../../components/home/ReportEntry';
 import { OwnReportsScreen } from '../../screens/reports/OwnReportsScreen';
 import { ReportScreen } from '../../screens/reports/ReportScreen';
 import { network, storage } from '../support/fakeDevice';
@@ -74,7 +74,7 @@ test('a patient on the first consent text is asked after the emergency signs, an
 });
 
 test('a report made without sharing stays on Home until the patient chooses to send it', async () => {
-  const WithHome = (props) => [<ReportScreen key="form" {...props} />, <ReportEntry key="home" />];
+  const WithHome = (props) => [<ReportScreen key="form" {...props} />, <UnsentReports key="home" />];
   const { data } = await openForm({ consent: { sharing: false } }, WithHome);
   await choose('Balance', 'Yesterday', 'It is new');
   await pressButton('Save on this phone');

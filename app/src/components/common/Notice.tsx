@@ -10,6 +10,8 @@ interface NoticeProps {
   title?: string;
   tone?: 'accent' | 'good' | 'bad';
   icon?: IconName;
+  /** For news that asks for nothing. */
+  quiet?: boolean;
   /** Buttons that act on it. */
   children?: ReactNode;
 }
@@ -20,16 +22,19 @@ const ICONS = {
   bad: 'warning-outline',
 } as const;
 
-export function Notice({ message, title, tone = 'accent', icon = ICONS[tone], children }: NoticeProps) {
+export function Notice({ message, title, tone = 'accent', icon = ICONS[tone], quiet, children }: NoticeProps) {
   const styles = useStyles();
   const { colors } = useAppearance();
   return (
-    <Column role={tone === 'bad' ? 'alert' : undefined} style={[styles.notice, { borderColor: colors[tone] }]}>
+    <Column
+      role={tone === 'bad' ? 'alert' : undefined}
+      style={[styles.notice, { borderColor: colors[quiet ? 'cardEdge' : tone] }]}
+    >
       <Row style={styles.top}>
         <Icon name={icon} tone={tone} />
         <Column gap="tight" grow>
           {title && (
-            <AppText variant="strong" tone={tone}>
+            <AppText variant="strong" tone={quiet ? 'text' : tone}>
               {title}
             </AppText>
           )}

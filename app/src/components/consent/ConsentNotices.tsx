@@ -1,14 +1,10 @@
-import { CONSENT_VERSION } from '@ms-monitoring/core/api/account';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePatient } from '../../contexts/PatientContext';
-import { useSetting } from '../../hooks/useSetting';
 import { ActionButton } from '../common/ActionButton';
 import { FailureText } from '../common/FailureText';
 import { Notice } from '../common/Notice';
 import { useConsentChange } from '../privacy/useConsentChange';
 import { WithdrawalNotice } from '../privacy/WithdrawalNotice';
-import { TEXT_PUT_OFF } from './textPutOff';
 
 function SharingQuestion() {
   const { t } = useTranslation();
@@ -32,26 +28,10 @@ function SharingQuestion() {
   );
 }
 
-/** What Home has to say or ask about consent. */
+/** Where sharing is not as the patient may believe. */
 export function ConsentNotices() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const { account, consent, sharingUnknown, withdrawalPending } = usePatient();
-  const [putOff] = useSetting(TEXT_PUT_OFF);
-  const isTakingPart = account.facility !== null && consent.monitoring;
-  const isNewTextDue = account.consent?.version !== CONSENT_VERSION && putOff !== CONSENT_VERSION;
-  const teamStillSees = withdrawalPending && account.consent?.sharing && !consent.sharing;
-
-  if (sharingUnknown && isTakingPart && account.consent?.sharing) return <SharingQuestion />;
-  return (
-    <>
-      {teamStillSees && <WithdrawalNotice />}
-      {isTakingPart && !consent.sharing && <Notice icon="phone-portrait-outline" message={t('home.notSharing')} />}
-      {isTakingPart && isNewTextDue && (
-        <Notice icon="document-text-outline" title={t('consent.offerTitle')} message={t('consent.offer')}>
-          <ActionButton kind="secondary" label={t('consent.read')} onPress={() => navigation.navigate('Consent')} />
-        </Notice>
-      )}
-    </>
-  );
+  if (!account.consent?.sharing) return null;
+  if (sharingUnknown && account.facility && consent.monitoring) return <SharingQuestion />;
+  return withdrawalPending && !consent.sharing ? <WithdrawalNotice /> : null;
 }

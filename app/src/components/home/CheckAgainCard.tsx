@@ -47,7 +47,7 @@ export function CheckAgainCard({ now }: { now: Date }) {
           </Column>
         );
       })}
-      <AppText variant="strong">{t('checkAgain.call')}</AppText>
+      <AppText>{t('checkAgain.call')}</AppText>
       <CallButton to="team" />
     </Notice>
   );

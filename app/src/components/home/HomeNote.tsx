@@ -8,4 +8,4 @@ export function HomeNote({ children }: { children: ReactNode }) {
   return <Column style={styles.note}>{children}</Column>;
 }
 
-const styles = StyleSheet.create({ note: { padding: SPACE.page, paddingTop: 0 } });
+const styles = StyleSheet.create({ note: { padding: SPACE.gap, paddingTop: 0 } });

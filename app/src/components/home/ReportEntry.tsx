@@ -12,10 +12,8 @@ import { symptomsText } from '../reports/wording';
 
 const UNSENT_NAMED = 3;
 
-/** The way to a report, under any that the team has not received. */
-export function ReportEntry() {
+export function UnsentReports() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { timeZone } = usePatient().scheduleFacts;
   const reports = useRecords(usePatientData().store.reports) ?? [];
   const unsent = standing('change', reports).filter(({ sharing }) => sharing !== 'synced');
@@ -27,25 +25,29 @@ export function ReportEntry() {
       ),
     ...new Set(unsent.map(({ sharing }) => t(`reports.deliveryWhy.${sharing}`))),
   ];
+  if (unsent.length === 0) return null;
   return (
-    <>
-      {unsent.length > 0 && (
-        <Notice
-          tone="bad"
-          icon="cloud-offline-outline"
-          title={t('reports.notReceived', { count: unsent.length })}
-          message={lines.join('\n')}
-        >
-          <CallButton to="team" />
-          <SendNowButton reports={unsent} />
-        </Notice>
-      )}
-      <MenuRow
-        icon="chatbubble-ellipses-outline"
-        label={t('reports.title')}
-        hint={t('reports.hint')}
-        onPress={() => navigation.navigate('Report')}
-      />
-    </>
+    <Notice
+      tone="bad"
+      icon="cloud-offline-outline"
+      title={t('reports.notReceived', { count: unsent.length })}
+      message={lines.join('\n')}
+    >
+      <CallButton to="team" />
+      <SendNowButton reports={unsent} />
+    </Notice>
+  );
+}
+
+export function ReportRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <MenuRow
+      icon="chatbubble-ellipses-outline"
+      label={t('reports.title')}
+      hint={t('reports.hint')}
+      onPress={() => navigation.navigate('Report')}
+    />
   );
 }

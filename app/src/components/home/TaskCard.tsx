@@ -1,54 +1,66 @@
-import { daysBetween, type Day } from '@ms-monitoring/core/calendar';
-import type { TaskDue } from '@ms-monitoring/core/schedule';
+import type { Day } from '@ms-monitoring/core/calendar';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { recordOf } from '../../config/tasks';
 import { SPACE } from '../../constants/metrics';
+import { themedStyles } from '../../contexts/AppearanceContext';
+import { usePatient } from '../../contexts/PatientContext';
 import { useTextScale } from '../../hooks/useTextScale';
-import { formatDay } from '../../utils/format';
+import { formatDay, formatInstant } from '../../utils/format';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { IconDisc } from '../common/IconDisc';
 import { Column, Row } from '../common/Layout';
 import { Tappable } from '../common/Tappable';
+import { TaskBadge } from './TaskBadge';
+import type { AgendaTask } from './useAgenda';
 
-const BADGES = {
-  due: { icon: 'ellipse-outline', tone: 'accent' },
-  overdue: { icon: 'alert-circle', tone: 'bad' },
-  done: { icon: 'checkmark-circle', tone: 'good' },
-  paused: { icon: 'pause-circle-outline', tone: 'muted' },
-} as const;
-
-interface TaskCardProps {
-  task: TaskDue;
-  today: Day;
-  /** The patient has said that they cannot do it today. */
-  noted: boolean;
-  onOpen: () => void;
+function useRemark({ taskType, dueDay, isDue, neverDone, request }: AgendaTask): string | undefined {
+  const { t } = useTranslation();
+  const { timeZone } = usePatient().scheduleFacts;
+  if (request) {
+    return t('careTeam.request', {
+      name: request.requestedBy,
+      date: formatInstant(request.requestedAt, 'short', timeZone),
+    });
+  }
+  if (!dueDay) return t('home.paused');
+  if (!isDue) return t('home.nextOn', { date: formatDay(dueDay, 'weekday') });
+  return neverDone ? t(`home.why.${taskType}`) : undefined;
 }
 
-export function TaskCard({ task: { taskType, status, dueDay }, today, noted, onOpen }: TaskCardProps) {
+export function TaskCard({ task, today }: { task: AgendaTask; today: Day }) {
   const { t } = useTranslation();
-  const roomForIcon = useTextScale() < 1.5;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isRoomy = useTextScale() < 1.3;
+  const remark = useRemark(task);
+  const { taskType, status, request } = task;
   const { icon, minutes, Note } = recordOf(taskType);
   return (
-    <Card testID={`task-${taskType}`} style={styles.card}>
-      <Tappable onPress={onOpen} style={styles.padded}>
+    <Card testID={`task-${taskType}`} style={[styles.card, request && styles.askedFor]}>
+      <Tappable onPress={() => navigation.navigate('Task', { taskType })} style={styles.padded}>
         <Row>
-          {roomForIcon && <IconDisc name={icon} />}
+          {isRoomy && <IconDisc name={icon} size={40} />}
           <Column gap="hair" grow>
-            <Row gap="tight" wrap style={styles.spread}>
-              <AppText variant="heading">{t(`tasks.${taskType}`)}</AppText>
-              {noted && <Badge label={t('reports.notedToday')} icon="bookmark-outline" />}
-              {!noted && status !== 'upcoming' && <Badge label={t(`home.status.${status}`)} {...BADGES[status]} />}
-              {status === 'upcoming' && dueDay && (
-                <Badge label={t('home.inDays', { count: daysBetween(today, dueDay) })} />
-              )}
+            <Row gap="tight" wrap={!isRoomy} style={styles.spread}>
+              <View style={[styles.name, remark !== undefined && styles.oneLine]}>
+                <AppText variant="strong">{t(`tasks.${taskType}`)}</AppText>
+                {status !== 'paused' && (
+                  <AppText variant="caption" tone="muted">
+                    {t('home.minutes', { count: minutes })}
+                  </AppText>
+                )}
+              </View>
+              <Row>
+                <TaskBadge task={task} today={today} />
+              </Row>
             </Row>
-            <AppText tone="muted">{dueDay ? t('home.minutes', { count: minutes }) : t('home.paused')}</AppText>
-            {dueDay && dueDay > today && (
-              <AppText tone="muted">{t('home.nextOn', { date: formatDay(dueDay, 'weekday') })}</AppText>
+            {remark && (
+              <AppText variant="caption" tone={request ? 'text' : 'muted'}>
+                {remark}
+              </AppText>
             )}
           </Column>
         </Row>
@@ -58,8 +70,11 @@ export function TaskCard({ task: { taskType, status, dueDay }, today, noted, onO
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: { padding: 0, gap: 0 },
-  padded: { padding: SPACE.page },
+  askedFor: { borderColor: colors.accent },
+  padded: { minHeight: 64, paddingHorizontal: SPACE.gap, paddingVertical: SPACE.small },
   spread: { justifyContent: 'space-between' },
-});
+  name: { flexShrink: 1, rowGap: 0, columnGap: SPACE.small },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+}));

@@ -9,6 +9,8 @@ import type { Fact } from '../history/sessionFacts';
 export interface TaskRecord<Task extends TaskType> {
   icon: IconName;
   minutes: number;
+  /** Suggested to a newcomer, since it needs nothing measured or prepared. */
+  easyStart?: boolean;
   /** It is offered after a report of any of these. */
   offeredFor?: Symptom[];
   /** A dynamic import, so that on web the test is a script of its own. */

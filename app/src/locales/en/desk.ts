@@ -123,9 +123,8 @@ export const review = {
 } as const;
 
 export const careTeam = {
-  requestTitle: 'Your care team asks for a test: {{task}}',
-  request: '{{name}} asked on {{date}}. Please take it when you can.',
-  takeIt: 'Take it now',
+  askedFor: 'Asked for',
+  request: '{{name}} asked for this on {{date}}. Please take it when you can.',
   lookedBy: '{{name}} looked at your results on {{date}}',
   looked: 'Your care team looked at your results on {{date}}',
   callIf: 'If something is troubling you and it goes on or gets worse, please call your care team.',

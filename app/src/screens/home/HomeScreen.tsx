@@ -1,32 +1,34 @@
 import { TASK_TYPES } from '@ms-monitoring/core/tasks';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
-import { AppText } from '../../components/common/AppText';
-import { Column } from '../../components/common/Layout';
+import { Platform } from 'react-native';
 import { Page } from '../../components/common/Page';
-import { Agenda } from '../../components/home/Agenda';
-import { LastReview, RequestedTests } from '../../components/home/CareTeamNews';
-import { CheckAgainCard } from '../../components/home/CheckAgainCard';
+import { ConsentNews } from '../../components/consent/ConsentNews';
+import { ComingUp, Today } from '../../components/home/Agenda';
 import { AnyTest } from '../../components/home/AnyTest';
+import { CheckAgainCard } from '../../components/home/CheckAgainCard';
+import { DayProgress } from '../../components/home/DayProgress';
+import { FirstStep } from '../../components/home/FirstStep';
+import { Greeting } from '../../components/home/Greeting';
 import { HomeNotices } from '../../components/home/HomeNotices';
-import { ReportEntry } from '../../components/home/ReportEntry';
+import { LastReview } from '../../components/home/LastReview';
+import { MailOffer } from '../../components/home/MailOffer';
+import { ReportRow, UnsentReports } from '../../components/home/ReportEntry';
+import { useAgenda } from '../../components/home/useAgenda';
 import { VisitLinks } from '../../components/home/VisitLinks';
 import { OnceHistoryIsKnown } from '../../components/sync/OnceHistoryIsKnown';
 import { MonitoringOff } from '../../components/task/MonitoringOff';
 import { taskScript } from '../../config/tasks';
-import { SPACE } from '../../constants/metrics';
 import { usePatient } from '../../contexts/PatientContext';
 import { useNow } from '../../hooks/useNow';
-import { formatInstant } from '../../utils/format';
 
-const partOfDay = (hour: number) => (hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening');
-
+/** What has gone wrong comes first, then what to do today, then what can wait. */
 export function HomeScreen() {
-  const { t } = useTranslation();
-  const { account, consent, scheduleFacts, refresh } = usePatient();
+  const { consent, history, refresh } = usePatient();
   const now = useNow();
+  const agenda = useAgenda(now);
+  const hasAgenda = consent.monitoring && history === 'known';
+  const firstStep = hasAgenda ? agenda.firstStep : undefined;
   const client = useQueryClient();
 
   // A browser fetches the tests now, so that they still open if the connection drops.
@@ -36,29 +38,27 @@ export function HomeScreen() {
 
   return (
     <Page onRefresh={refresh}>
-      <Column gap="tight" centred style={styles.greeting}>
-        <AppText variant="title" level={1} centred>
-          {t(`home.greeting.${partOfDay(now.getHours())}`, { name: account.user.displayName })}
-        </AppText>
-        <AppText tone="muted" centred>
-          {formatInstant(now, 'weekday', scheduleFacts.timeZone)}
-        </AppText>
-      </Column>
-      <ReportEntry />
+      <Greeting now={now} />
+      {hasAgenda && !firstStep && <DayProgress agenda={agenda} />}
+      <UnsentReports />
       <HomeNotices />
-      <RequestedTests />
       {consent.monitoring && <CheckAgainCard now={now} />}
+
+      {firstStep ? <FirstStep taskType={firstStep.taskType} /> : <ReportRow />}
       {consent.monitoring ? (
         <OnceHistoryIsKnown meanwhile={<AnyTest />}>
-          <Agenda now={now} />
+          <Today agenda={agenda} />
         </OnceHistoryIsKnown>
       ) : (
         <MonitoringOff />
       )}
-      <VisitLinks />
+      {firstStep && <ReportRow />}
+
+      <ConsentNews />
+      <MailOffer />
       <LastReview now={now} />
+      {hasAgenda && <ComingUp agenda={agenda} />}
+      <VisitLinks />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ greeting: { paddingTop: SPACE.page, paddingBottom: SPACE.tight } });
