@@ -90,3 +90,6 @@ BEGIN
   END IF;
   RETURN true;
 END $$;
+--> statement-breakpoint
+-- PostgreSQL would pass a write through so simple a view, with its owner's rights.
+REVOKE INSERT, UPDATE, DELETE ON audit_entries FROM ms_monitoring_caller;

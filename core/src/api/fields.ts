@@ -34,6 +34,20 @@ export const textField = (maxLength: number) =>
     .max(maxLength, 'tooLong')
     .regex(NO_CONTROL_CHARACTERS, 'controlCharacters');
 
+/** A text that keeps its lines. */
+export const linesField = (maxLength: number) =>
+  z
+    .string()
+    .overwrite((typed) =>
+      typed
+        .normalize('NFC')
+        .replace(/\r\n?/g, '\n')
+        .replace(/[^\S\n]+/g, ' ')
+        .trim(),
+    )
+    .max(maxLength, 'tooLong')
+    .regex(/^(?:\n|[^\p{Cc}\p{Cs}])*$/u, 'controlCharacters');
+
 export const nameField = textField(100).min(1, 'nameRequired');
 
 export const phoneField = textField(40).regex(PHONE_NUMBER, 'phoneInvalid');

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '../session/schema';
+import { linesField } from './fields';
 
 export const REVIEW_OUTCOMES = ['noAction', 'contacted', 'visitBooked', 'watching'] as const;
 export type ReviewOutcome = (typeof REVIEW_OUTCOMES)[number];
@@ -7,18 +8,7 @@ export type ReviewOutcome = (typeof REVIEW_OUTCOMES)[number];
 const MAX_REVIEW_NOTE_LENGTH = 2000;
 export const MAX_LOOK_AGAIN_DAYS = 731;
 
-/** Unlike other texts, a note keeps its lines. */
-export const reviewNoteField = z
-  .string()
-  .overwrite((typed) =>
-    typed
-      .normalize('NFC')
-      .replace(/\r\n?/g, '\n')
-      .replace(/[^\S\n]+/g, ' ')
-      .trim(),
-  )
-  .max(MAX_REVIEW_NOTE_LENGTH, 'tooLong')
-  .regex(/^(?:\n|[^\p{Cc}\p{Cs}])*$/u, 'controlCharacters');
+export const reviewNoteField = linesField(MAX_REVIEW_NOTE_LENGTH);
 
 export const newReviewSchema = z.object({
   /** Made by the caller, so that a repeat after a lost reply is stored once. */

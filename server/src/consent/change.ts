@@ -3,11 +3,13 @@ import { versionAfterAccepting } from '@ms-monitoring/core/api/consentText';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import { lockUser, readAccount } from '../account/account';
+import { recordAboutPatient } from '../audit/patients';
 import type { Tx } from '../db/queries';
 import { patients, users } from '../db/schema';
 import { randomCode } from '../enrolment/codes';
 import { Refusal } from '../http/refusal';
 import { nameColumns, renamePatient } from '../patients/names';
+import { noticeById } from '../privacyNotice/read';
 import { recordConsent } from './records';
 
 type ConsentChange = z.output<typeof consentChangeSchema>;
@@ -37,8 +39,19 @@ async function withdraw(tx: Tx, account: Account, change: ConsentChange, now: Da
   await recordConsent(tx, remaining, now);
 }
 
-async function answer(tx: Tx, { user, consent }: Account, change: ConsentChange, now: Date): Promise<void> {
-  const { displayName } = change;
+/** An earlier version will do: the record says what was on screen, even if another was published meanwhile. */
+async function assertOwnNotice(tx: Tx, { user, consent }: Account, noticeId: string): Promise<void> {
+  const isOwn = user.facilityId
+    ? (await noticeById(tx, noticeId))?.facilityId === user.facilityId
+    : noticeId === consent?.noticeId;
+  if (!isOwn) throw new Refusal('badRequest', "noticeId: must be a privacy notice of the patient's facility");
+}
+
+async function answer(tx: Tx, account: Account, change: ConsentChange, now: Date): Promise<void> {
+  const { user, consent, consentNeeded } = account;
+  const { displayName, noticeId, language } = change;
+  const terms = change.monitoring ? { noticeId, language } : {};
+  if (terms.noticeId) await assertOwnNotice(tx, account, terms.noticeId);
   if (!consent) {
     if (!displayName) throw new Refusal('badRequest', 'displayName: is needed with the first consent');
     const reference = randomCode(REFERENCE_LENGTH);
@@ -51,7 +64,8 @@ async function answer(tx: Tx, { user, consent }: Account, change: ConsentChange,
   if (displayName) await tx.update(users).set({ displayName }).where(eq(users.id, user.id));
   const version =
     consent && !change.monitoring ? consent.version : versionAfterAccepting(change.version, consent?.version);
-  await recordConsent(tx, { ...change, version, userId: user.id, facilityId: user.facilityId }, now);
+  await recordConsent(tx, { ...change, version, terms, userId: user.id, facilityId: user.facilityId }, now);
+  if (consentNeeded) await recordAboutPatient(tx, { patientId: user.id, at: now, by: 'patient', action: 'patientLinked' });
 }
 
 /** Needs a system transaction. */

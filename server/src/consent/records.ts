@@ -1,4 +1,4 @@
-import type { Consent, ConsentChoices } from '@ms-monitoring/core/api/account';
+import type { Consent, ConsentChoices, ConsentTerms } from '@ms-monitoring/core/api/account';
 import { desc, eq, sql } from 'drizzle-orm';
 import { prepared, type Tx } from '../db/queries';
 import { consents, patients } from '../db/schema';
@@ -31,6 +31,8 @@ interface NewConsent extends ConsentChoices {
   /** Where it applies. With none, there is nobody to share with. */
   facilityId: string | null;
   version: string;
+  /** What the patient was shown, when they give something. */
+  terms?: ConsentTerms;
 }
 
 /** Puts a consent in force, for a user who is locked and has a row in `patients`. A repeat adds no record. */
@@ -43,12 +45,14 @@ export async function recordConsent(tx: Tx, wanted: NewConsent, now: Date): Prom
   await replanMails(tx, userId);
 
   const [last] = await latestRecord(tx).execute({ userId });
-  if (last?.version === version && last.facilityId === facilityId) {
+  const goesOn = last?.version === version && (facilityId === null || facilityId === last.facilityId) ? last : undefined;
+  const { noticeId = goesOn?.noticeId ?? null, language = goesOn?.language ?? null } = wanted.terms ?? {};
+  if (last && goesOn?.facilityId === facilityId && last.noticeId === noticeId && last.language === language) {
     if (CONSENT_CHOICES.every((choice) => last[choice] === choices[choice])) return;
   }
   if (last && CONSENT_CHOICES.some((choice) => last[choice] && !choices[choice])) {
     await tx.update(consents).set({ withdrawnAt: now }).where(eq(consents.id, last.id));
   }
   const position = (last?.position ?? 0) + 1;
-  await tx.insert(consents).values({ userId, facilityId, version, position, givenAt: now, ...choices });
+  await tx.insert(consents).values({ userId, facilityId, version, noticeId, language, position, givenAt: now, ...choices });
 }

@@ -1,6 +1,7 @@
 import { countsAsDoneAt } from '@ms-monitoring/core/schedule';
 import type { ReceivedSession } from '@ms-monitoring/core/session/schema';
-import { stringify, type Options } from 'csv-stringify/sync';
+import { stringify } from 'csv-stringify/sync';
+import { csvDialect } from './csvDialect';
 import { isoIn } from './localTime';
 import { conditionsOf, instrumentOf, readingsOf, type PatientRecord } from './record';
 import { storyRows } from './storyRows';
@@ -78,16 +79,7 @@ function rowsOf(session: ReceivedSession, record: PatientRecord, local: (instant
   return rows.length > 0 ? rows : [shared];
 }
 
-// Where the list separator is a semicolon, a spreadsheet starts a new cell at one, even inside our quotes.
-const withoutInnerFormulas = (text: string) => text.replace(/[;\t\r\n](?=[\s"]*[=+@-])/g, "$&'");
-
-const DIALECT: Options = {
-  columns: [...COLUMNS],
-  record_delimiter: 'windows',
-  quote_record_delimiter: true,
-  escape_formulas: true,
-  cast: { string: withoutInnerFormulas },
-};
+const DIALECT = csvDialect(COLUMNS);
 
 /** One row for each value, and one for each attempt that measured nothing. Reports and events follow. */
 export async function* resultsAsCsv(record: PatientRecord): AsyncGenerator<string> {

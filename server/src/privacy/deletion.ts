@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { DeletionRequest } from '@ms-monitoring/core/api/privacy';
 import { eq } from 'drizzle-orm';
 import { lockUser } from '../account/account';
+import { makeEntriesAnonymous, recordAboutPatient } from '../audit/patients';
 import { addressHashOf } from '../auth/signInCodes';
 import { one, type Tx } from '../db/queries';
 import { deletionRequests, enrolmentCodes, passkeys, patients, signInCodes, tokens, users } from '../db/schema';
@@ -28,16 +29,19 @@ export async function closeAccount(services: Services, tx: Tx, { id, userId }: R
   await tx.delete(passkeys).where(eq(passkeys.userId, userId));
   await tx.delete(enrolmentCodes).where(eq(enrolmentCodes.invitedEmail, user.authSubject));
   await tx.delete(signInCodes).where(eq(signInCodes.addressHash, addressHashOf(services, user.authSubject)));
+  await makeEntriesAnonymous(tx, user);
 }
 
 /** Needs a system transaction. The receipt is on disk before the commit, so no acknowledged request lacks one. */
-export async function requestDeletion(services: Services, tx: Tx, userId: string): Promise<DeletionRequest> {
+export async function requestDeletion(services: Services, tx: Tx, userId: string, by: 'patient' | 'operator' = 'patient'): Promise<DeletionRequest> {
   await lockUser(tx, userId);
   // A repeat takes no lock on the request, which the erasure job holds while it waits for the user.
-  await tx
+  const [isNew] = await tx
     .insert(deletionRequests)
     .values({ id: randomUUID(), userId, requestedAt: services.now(), state: 'received' })
-    .onConflictDoNothing();
+    .onConflictDoNothing()
+    .returning();
+  if (isNew) await recordAboutPatient(tx, { patientId: userId, at: services.now(), by, action: 'patientErased' });
   const request = one(await tx.select().from(deletionRequests).where(eq(deletionRequests.userId, userId)));
   await closeAccount(services, tx, request);
   await writeReceipt(receiptsFolder(services.settings), await receiptOf(tx, request));
