@@ -65,7 +65,8 @@ async function answer(tx: Tx, account: Account, change: ConsentChange, now: Date
   const version =
     consent && !change.monitoring ? consent.version : versionAfterAccepting(change.version, consent?.version);
   await recordConsent(tx, { ...change, version, terms, userId: user.id, facilityId: user.facilityId }, now);
-  if (consentNeeded) await recordAboutPatient(tx, { patientId: user.id, at: now, by: 'patient', action: 'patientLinked' });
+  if (consentNeeded)
+    await recordAboutPatient(tx, { patientId: user.id, at: now, by: 'patient', action: 'patientLinked' });
 }
 
 /** Needs a system transaction. */

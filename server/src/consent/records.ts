@@ -45,7 +45,8 @@ export async function recordConsent(tx: Tx, wanted: NewConsent, now: Date): Prom
   await replanMails(tx, userId);
 
   const [last] = await latestRecord(tx).execute({ userId });
-  const goesOn = last?.version === version && (facilityId === null || facilityId === last.facilityId) ? last : undefined;
+  const goesOn =
+    last?.version === version && (facilityId === null || facilityId === last.facilityId) ? last : undefined;
   const { noticeId = goesOn?.noticeId ?? null, language = goesOn?.language ?? null } = wanted.terms ?? {};
   if (last && goesOn?.facilityId === facilityId && last.noticeId === noticeId && last.language === language) {
     if (CONSENT_CHOICES.every((choice) => last[choice] === choices[choice])) return;
@@ -54,5 +55,7 @@ export async function recordConsent(tx: Tx, wanted: NewConsent, now: Date): Prom
     await tx.update(consents).set({ withdrawnAt: now }).where(eq(consents.id, last.id));
   }
   const position = (last?.position ?? 0) + 1;
-  await tx.insert(consents).values({ userId, facilityId, version, noticeId, language, position, givenAt: now, ...choices });
+  await tx
+    .insert(consents)
+    .values({ userId, facilityId, version, noticeId, language, position, givenAt: now, ...choices });
 }

@@ -33,7 +33,12 @@ export async function closeAccount(services: Services, tx: Tx, { id, userId }: R
 }
 
 /** Needs a system transaction. The receipt is on disk before the commit, so no acknowledged request lacks one. */
-export async function requestDeletion(services: Services, tx: Tx, userId: string, by: 'patient' | 'operator' = 'patient'): Promise<DeletionRequest> {
+export async function requestDeletion(
+  services: Services,
+  tx: Tx,
+  userId: string,
+  by: 'patient' | 'operator' = 'patient',
+): Promise<DeletionRequest> {
   await lockUser(tx, userId);
   // A repeat takes no lock on the request, which the erasure job holds while it waits for the user.
   const [isNew] = await tx

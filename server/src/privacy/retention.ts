@@ -1,7 +1,7 @@
 import { DAY_MS } from '@ms-monitoring/core/calendar';
-import { and, eq, inArray, isNull, lt, notExists, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lt, ne, notExists, or, sql } from 'drizzle-orm';
 import type { Tx } from '../db/queries';
-import { enrolmentCodes, patients, tokens, users } from '../db/schema';
+import { auditLog, enrolmentCodes, patients, tokens, users } from '../db/schema';
 import type { Job } from '../job';
 import { HOUR_MS, plusMs } from '../time';
 
@@ -30,12 +30,28 @@ async function eraseSomeWhoNeverConsented(tx: Tx, createdBefore: Date): Promise<
   return locked.length === BATCH_SIZE;
 }
 
+/** The audit log keeps that someone was invited, and the address only of those who joined. */
+async function forgetCodes(tx: Tx, expiredBefore: Date): Promise<void> {
+  await tx.delete(enrolmentCodes).where(lt(enrolmentCodes.expiresAt, expiredBefore));
+  const { facilityId, action, role, detail, at } = auditLog;
+  const namesInvitee = and(isNotNull(role), ne(detail, ''), inArray(action, ['staffInvited', 'invitationRevoked']));
+  const joiners = tx
+    .select({ facilityId, detail })
+    .from(auditLog)
+    .where(and(isNotNull(role), eq(action, 'staffJoined')));
+  const neverJoined = sql`(${facilityId}, ${detail}) not in ${joiners}`;
+  await tx
+    .update(auditLog)
+    .set({ detail: '' })
+    .where(and(namesInvitee, neverJoined, lt(at, expiredBefore)));
+}
+
 export const retentionJob: Job = {
   name: 'retention',
   everyMs: 6 * HOUR_MS,
   async run({ db, now }) {
     const cutOff = plusMs(now(), -KEPT_MS);
     while (await db.asSystem((tx) => eraseSomeWhoNeverConsented(tx, cutOff)));
-    await db.direct((tx) => tx.delete(enrolmentCodes).where(lt(enrolmentCodes.expiresAt, cutOff)));
+    await db.direct((tx) => forgetCodes(tx, cutOff));
   },
 };

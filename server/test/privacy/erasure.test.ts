@@ -76,8 +76,10 @@ describe('the erasure job', () => {
     const after = await everyRow(own.services.db);
 
     expect(after).toEqual(expect.arrayContaining(before.filter((row) => !row.startsWith('rate_limits'))));
-    // The facility's own patient code and the keyed counters of the rate limits name nobody.
-    const added = after.filter((row) => !before.includes(row) && !/^rate_limits|^enrolment_codes.*"patient"/.test(row));
+    // The facility's own patient code, its audit log and the keyed counters of the rate limits name nobody.
+    const added = after.filter(
+      (row) => !before.includes(row) && !/^rate_limits|^audit_log|^enrolment_codes.*"patient"/.test(row),
+    );
     expect(added.map((row) => [row.split(' ')[0], JSON.parse(row.slice(row.indexOf(' ')))])).toEqual([
       ['deletion_requests', { id, user_id: patient.id, requested_at: NOW, state: 'done' }],
       [
@@ -87,11 +89,15 @@ describe('the erasure job', () => {
           user_id: null,
           deletion_id: id,
           slides: true,
+          by_passkey: false,
+          device_name: '',
+          signed_in_at: null,
           expires_at: expect.any(String),
         },
       ],
     ]);
     expect(after.join()).not.toMatch(new RegExp(`${patient.email}|Zoë|zoe`));
+    expect(after.filter((row) => row.includes(patient.id))).toEqual([added[0]]);
 
     own.advanceClock(800 * DAY_MS);
     await expiryJob.run(own.services);
