@@ -1,6 +1,7 @@
 import { en } from './en';
+import { fr } from './fr';
 
-export const LANGUAGES = { en };
+export const LANGUAGES = { en, fr };
 
 export type Language = keyof typeof LANGUAGES;
 export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];

@@ -1,0 +1,41 @@
+export const common = {
+  appName: 'Home Checks',
+  back: 'Retour',
+  next: 'Suivant',
+  done: 'Terminé',
+  cancel: 'Annuler',
+  save: 'Enregistrer',
+  saved: 'Enregistré',
+  close: 'Fermer',
+  tryAgain: 'Réessayer',
+  signOut: 'Se déconnecter',
+  openSettings: 'Ouvrir les réglages',
+  loading: 'Chargement',
+  loadFailed: 'Le chargement a échoué',
+  showMore: 'Voir plus',
+  offline: 'Vous êtes hors ligne',
+  on: 'Activé',
+  off: 'Désactivé',
+  notTested: 'Pas de test',
+  notMeasured: 'Pas de mesure',
+  valueWithUnit: '{{value}} {{unit}}',
+  listSeparator: ', ',
+  labelled: '{{label}} : {{value}}',
+  stepOf: 'Étape {{step, number}} sur {{total, number}}',
+  secondsRange: '{{from, number}}–{{to, number}} s',
+  discardTitle: 'Quitter sans enregistrer ?',
+  discardMessage: 'Vos modifications seraient perdues.',
+  discard: 'Quitter sans enregistrer',
+  crashTitle: 'Un problème est survenu',
+  crashMessage: 'Si cela se reproduit, fermez l’application, puis rouvrez-la.',
+};
+
+export const tabs = {
+  Home: 'Accueil',
+  History: 'Historique',
+  Profile: 'Profil',
+  Patients: 'Patients',
+  Facility: 'Établissement',
+};
+
+export const roles = { patient: 'Patient', clinician: 'Soignant', admin: 'Administrateur' };

@@ -1,0 +1,55 @@
+export const errors = {
+  unexpected: 'Cela n’a pas fonctionné. Veuillez réessayer.',
+  unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
+  appReplaced: 'L’application a été mise à jour. Rechargez la page, ou fermez l’application, puis rouvrez-la.',
+  badRequest: 'Le serveur n’a pas pu accepter la demande. Vérifiez votre saisie.',
+  wrongCode: 'Ce code est incorrect ou a expiré. Vérifiez-le ou demandez-en un nouveau.',
+  passkeyUnavailable: 'Aucune clé d’accès n’a été utilisée : l’opération a été annulée, ou cet appareil n’en a pas.',
+  passkeyRefused: 'Cette clé d’accès n’a pas été acceptée. Elle a peut-être été retirée de votre compte.',
+  passkeyRequired:
+    'Votre établissement exige que vous vous connectiez avec votre clé d’accès. Si elle est perdue, demandez un lien au gestionnaire de votre serveur.',
+  passkeyNeeded: 'Ajoutez d’abord une clé d’accès et utilisez-la pour vous connecter.',
+  passkeyLinkSpent:
+    'Ce lien a déjà servi, a expiré ou est destiné à quelqu’un d’autre. Connectez-vous avec votre clé d’accès ou demandez un nouveau lien.',
+  lastPasskey: 'Votre établissement exige une clé d’accès. Ajoutez-en une autre avant de retirer celle-ci.',
+  sameAddress: 'C’est déjà votre adresse.',
+  addressTaken: 'Cette adresse a déjà son propre compte. Utilisez une autre adresse.',
+  unauthenticated: 'Votre session a été fermée. Veuillez vous reconnecter.',
+  accountDeleted: 'Ce compte a été supprimé.',
+  forbidden: 'Votre compte n’est pas autorisé à faire cela.',
+  consentRequired: 'Votre consentement est d’abord nécessaire.',
+  notFound: 'Cet élément est introuvable. Il a peut-être été retiré.',
+  codeUnknown: 'Nous ne connaissons pas ce code. Comparez-le à celui que vous avez reçu.',
+  codeExpired: 'Ce code a expiré. Demandez-en un nouveau à votre établissement.',
+  codeRevoked: 'Ce code a été retiré. Demandez-en un nouveau à votre établissement.',
+  codeUsed: 'Ce code a déjà servi. Demandez-en un nouveau à votre établissement.',
+  codeForAnotherAddress:
+    'Cette invitation est destinée à une autre adresse e-mail. Connectez-vous avec l’adresse invitée.',
+  alreadyEnrolled: 'Ce compte a déjà un établissement ou un autre rôle.',
+  lastAdministrator: 'Un établissement doit avoir un administrateur. Invitez-en d’abord un autre.',
+  editConflict: 'Quelqu’un d’autre a fait une modification entre-temps.',
+  tooLarge: 'C’est trop volumineux pour être envoyé.',
+  tooManyRequests: 'Trop de tentatives. Veuillez réessayer plus tard.',
+  serverError: 'Le serveur a rencontré un problème. Veuillez réessayer.',
+  addressRefused: 'Le service de messagerie a refusé cette adresse. Vérifiez son orthographe.',
+  mailUnavailable:
+    'Le service de messagerie n’a pas accepté l’e-mail. Réessayez plus tard. Les e-mails précédents ne sont pas annulés.',
+  unavailable: 'Le serveur est indisponible pour le moment. Veuillez réessayer dans un instant.',
+};
+
+export const fieldErrors = {
+  invalid: 'Vérifiez cette saisie.',
+  emailInvalid: 'Saisissez une adresse e-mail, par exemple nom@example.org.',
+  signInCodeFormat: 'Saisissez tous les chiffres du code reçu par e-mail.',
+  enrolmentCodeLength: 'Le code compte 8 caractères, lettres et chiffres.',
+  enrolmentCodeCharacters:
+    'Les codes ne contiennent que des lettres et des chiffres, et jamais 0, O, 1, I ni L. Vérifiez ces caractères.',
+  nameRequired: 'Saisissez un nom.',
+  tooLong: 'C’est trop long.',
+  controlCharacters: 'Retirez les caractères invisibles, ou retapez le texte.',
+  phoneInvalid: 'Saisissez un numéro de téléphone, en chiffres.',
+  everyDaysRange: 'Saisissez un nombre entier de jours, de 1 à 90.',
+  heightUnreadable: 'Saisissez une taille, par exemple 172 cm ou 1,72 m.',
+  heightAmbiguous: 'Ajoutez l’unité, par exemple 172 cm, 5 ft 8 in ou 68 in.',
+  heightOutOfRange: 'Saisissez une taille entre 90 et 230 cm.',
+};
