@@ -27,7 +27,13 @@ class ReviewDrafts extends Observable {
     this.notify();
   }
 
-  hasNotes(authorId: string): boolean {
+  clear(): void {
+    this.byPatient.clear();
+    this.notify();
+  }
+
+  /** Anyone's, if no author is given. */
+  hasNotes(authorId = this.authorId): boolean {
     return authorId === this.authorId && [...this.byPatient.values()].some(({ note }) => note.trim() !== '');
   }
 }

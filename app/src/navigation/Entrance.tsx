@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { IdleLock } from '../components/account/IdleLock';
 import { useAuth } from '../contexts/AuthContext';
 import { clearInvitation, useInvitation } from '../hooks/useInvitation';
 import { useReminderCleanup } from '../hooks/useReminders';
@@ -35,5 +36,10 @@ export function Entrance() {
   if (role === 'patient' && account.consentNeeded) {
     return <ConsentScreen account={account} name={name} onDecline={() => setDeclined(true)} />;
   }
-  return <SignedInNavigation role={role} />;
+  if (role === 'patient') return <SignedInNavigation role={role} />;
+  return (
+    <IdleLock staffId={account.user.id}>
+      <SignedInNavigation role={role} />
+    </IdleLock>
+  );
 }

@@ -1,10 +1,14 @@
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuth, useAuthSession } from '../../contexts/AuthContext';
+import { reviewDrafts } from '../../data/reviewDrafts';
 import { Notice } from '../common/Notice';
 
 const TONES = {
   signInEnded: 'accent',
+  idle: 'accent',
+  passkeyRequired: 'accent',
+  passkeyAdded: 'good',
   accountDeleted: 'good',
   deletionNotMade: 'bad',
   deletionUnconfirmed: 'bad',
@@ -21,6 +25,7 @@ export function SignedOutNotices() {
   return (
     <>
       {ending && <Notice tone={TONES[ending]} message={t(`leaving.why.${ending}`)} />}
+      {reviewDrafts.hasNotes() && <Notice icon="create-outline" message={t('idle.noteKept')} />}
       {isWaiting && <Notice icon="cloud-offline-outline" message={t('leaving.withdrawalWaits')} />}
     </>
   );

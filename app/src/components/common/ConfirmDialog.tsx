@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Platform, ScrollView, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { themedStyles } from '../../contexts/AppearanceContext';
 import { noteOwnDialog } from '../../services/device/inView';
@@ -25,9 +26,11 @@ interface ConfirmDialogProps {
   onAnswer: (confirmed: boolean) => void;
   /** Stands between the message and the buttons. */
   children?: ReactNode;
+  /** It comes up by itself, perhaps over a sheet, beside which iOS would show no second modal. */
+  unasked?: boolean;
 }
 
-export function ConfirmDialog({ question, onAnswer, children }: ConfirmDialogProps) {
+export function ConfirmDialog({ question, onAnswer, children, unasked }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const {
@@ -41,8 +44,9 @@ export function ConfirmDialog({ question, onAnswer, children }: ConfirmDialogPro
   } = question;
   const confirmKind = destructive ? 'destructive' : defaultsToNo ? 'secondary' : 'main';
   useLayoutEffect(noteOwnDialog, []);
+  const Frame = unasked && Platform.OS === 'ios' ? FullWindowOverlay : Modal;
   return (
-    <Modal transparent aria-label={title} onRequestClose={() => onAnswer(false)}>
+    <Frame transparent aria-label={title} onRequestClose={() => onAnswer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <View style={styles.dialog}>
           <AppText variant="heading" level={2}>
@@ -69,7 +73,7 @@ export function ConfirmDialog({ question, onAnswer, children }: ConfirmDialogPro
         </View>
       </ScrollView>
       <SwitcherCover />
-    </Modal>
+    </Frame>
   );
 }
 

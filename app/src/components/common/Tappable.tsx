@@ -2,6 +2,7 @@ import { useRef, type Ref } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/metrics';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { reportActivity } from '../../services/device/activity';
 import { feelTap } from '../../services/device/haptics';
 import { isSecondTap, noteLanding } from './secondTap';
 
@@ -21,6 +22,7 @@ export function Tappable({ onPress, style, role = 'button', disabled, repeats, .
   const pressedBefore = useRef(false);
   function press() {
     pressedBefore.current = true;
+    reportActivity();
     feelTap();
     onPress();
   }

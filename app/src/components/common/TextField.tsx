@@ -3,6 +3,7 @@ import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/metrics';
 import { TYPE } from '../../constants/type';
 import { themedStyles, useAppearance } from '../../contexts/AppearanceContext';
+import { reportActivity } from '../../services/device/activity';
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
 import { ProblemText } from './ProblemText';
@@ -37,6 +38,7 @@ export function TextField({ label, labelHidden, hint, error, beside, onBlur, sty
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
+          onChange={reportActivity}
           {...description}
           {...rest}
           onFocus={() => setFocused(true)}

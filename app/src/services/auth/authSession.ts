@@ -45,6 +45,11 @@ export class AuthSession extends Observable {
     return this.visit?.api ?? this.publicApi;
   }
 
+  /** Tells this sign-in from others on the device. It is far too little of the token to be of use. */
+  get signInId(): string {
+    return this.visit?.token.slice(0, 6) ?? '';
+  }
+
   readonly start = async (): Promise<void> => {
     this.visit = undefined;
     this.show('starting');
@@ -81,6 +86,10 @@ export class AuthSession extends Observable {
     await this.visit?.vault?.wipe();
     await this.leave(ending);
   };
+
+  async leave(ending?: Ending): Promise<void> {
+    if (this.visit) await this.revoke(this.visit, ending);
+  }
 
   explainEnding(ending: Ending): void {
     if (this.state.status === 'signedOut') this.show('signedOut', null, ending);
@@ -141,23 +150,23 @@ export class AuthSession extends Observable {
   }
 
   private async refused(visit: Visit, { code }: ApiError): Promise<void> {
-    if (code === 'forbidden') return this.checkForRemoval(visit);
+    if (code === 'forbidden' || code === 'passkeyNeeded') return this.rereadStaffAccount(visit);
+    if (code === 'passkeyRequired') return this.revoke(visit, code);
     if (code !== 'accountDeleted') return this.end(visit, 'signInEnded');
     await visit.vault?.wipe();
     if (visit.vault) await this.withdrawals.remove(visit.vault.userId);
     await this.end(visit, 'accountDeleted');
   }
 
-  private async checkForRemoval(visit: Visit): Promise<void> {
-    const account = isStaff(visit.account) && (await visit.api('getAccount').catch(() => undefined));
+  private async rereadStaffAccount(visit: Visit): Promise<void> {
+    const mayBeStaff = visit.account && visit.account.user.role !== 'patient';
+    const account = mayBeStaff && (await visit.api('getAccount').catch(() => undefined));
     if (account) await this.adopt(visit, account);
   }
 
-  private async leave(ending?: Ending): Promise<void> {
-    const { visit } = this;
-    if (!visit) return;
+  private revoke(visit: Visit, ending?: Ending): Promise<void> {
     visit.api('signOut').catch(() => undefined);
-    await this.end(visit, ending);
+    return this.end(visit, ending);
   }
 
   private async end(visit: Visit, ending?: Ending): Promise<void> {
