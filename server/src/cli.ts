@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { backupCommand, restoreCommand } from './commands/backup';
 import { facilityCommand } from './commands/facility';
 import { instrumentCommand } from './commands/instrument';
+import { passkeysCommand } from './commands/passkeys';
 import { startCommand } from './commands/start';
 import { OperatorError } from './operatorError';
 
@@ -13,6 +14,7 @@ const program = new Command('ms-monitoring')
   .addCommand(startCommand())
   .addCommand(facilityCommand())
   .addCommand(instrumentCommand())
+  .addCommand(passkeysCommand())
   .addCommand(backupCommand())
   .addCommand(restoreCommand());
 

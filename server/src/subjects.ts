@@ -1,3 +1,4 @@
+import { addressRoutes } from './account/addressRoutes';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { clinicRoutes } from './clinic/routes';
@@ -9,6 +10,7 @@ import { facilityRoutes } from './facility/routes';
 import type { Api } from './http/api';
 import { instrumentRoutes } from './instruments/routes';
 import { passkeyRoutes } from './passkeys/routes';
+import { passkeyRuleRoutes } from './passkeys/ruleRoutes';
 import { syncRoutes } from './patients/routes';
 import { privacyRoutes } from './privacy/routes';
 import { reminderRoutes } from './reminders/routes';
@@ -19,6 +21,7 @@ import { sessionRoutes } from './sessions/routes';
 export const SUBJECTS: ((api: Api) => void)[] = [
   authRoutes,
   accountRoutes,
+  addressRoutes,
   enrolmentRoutes,
   consentRoutes,
   scheduleRoutes,
@@ -32,5 +35,6 @@ export const SUBJECTS: ((api: Api) => void)[] = [
   facilityRoutes,
   instrumentRoutes,
   passkeyRoutes,
+  passkeyRuleRoutes,
   privacyRoutes,
 ];

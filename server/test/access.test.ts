@@ -6,6 +6,7 @@ import { passkeys } from '../src/db/schema';
 import { ACCOUNT_ACCESS } from './access/account';
 import { CLINIC_ACCESS } from './access/clinic';
 import { FACILITY_ACCESS } from './access/facility';
+import { OWN_ACCESS } from './access/ownAccess';
 import { PRIVACY_ACCESS } from './access/privacy';
 import { REMINDERS_ACCESS } from './access/reminders';
 import { REPORTS_ACCESS } from './access/reports';
@@ -50,6 +51,7 @@ const MATRIX = {
   health: [everyone(200)],
   ...SIGN_IN_ACCESS,
   ...ACCOUNT_ACCESS,
+  ...OWN_ACCESS,
   ...SESSIONS_ACCESS,
   ...SYNC_ACCESS,
   ...REPORTS_ACCESS,

@@ -99,6 +99,8 @@ export const accountSchema = z.object({
   withdrawalSecret: z.uuid().optional(),
   /** True from joining a facility until the patient has answered its consent screen. */
   consentNeeded: z.boolean(),
+  /** True if this sign-in can do nothing but add a passkey, since the facility requires one of its staff. */
+  passkeyNeeded: z.boolean().optional(),
   firstConsentAt: instantSchema.nullable(),
   /** When the present, unbroken period of sharing began. Null while sharing is off. */
   sharingSince: instantSchema.nullable(),
@@ -113,6 +115,13 @@ export type Account = z.infer<typeof accountSchema>;
 
 export const signedInSchema = z.object({ token: z.string(), account: accountSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+/** A token of 1.0.0 has no name or time, and counts as one from a code. */
+export const signInSchema = z.object({
+  deviceName: z.string(),
+  signedInAt: instantSchema.nullable(),
+  byPasskey: z.boolean(),
+});
 
 export const passkeySchema = z.object({
   id: z.string(),

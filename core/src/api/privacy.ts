@@ -4,7 +4,7 @@ import { receivedEventSchema } from '../reports/event';
 import { receivedReportSchema } from '../reports/report';
 import { instantSchema, receivedSessionSchema } from '../session/schema';
 import { testRequestSchema } from '../testRequests';
-import { consentSchema, facilitySchema, passkeySchema, scheduleSchema, userSchema } from './account';
+import { consentSchema, facilitySchema, passkeySchema, scheduleSchema, signInSchema, userSchema } from './account';
 import { detailsSchema } from './details';
 import { reviewSchema } from './reviews';
 
@@ -50,6 +50,7 @@ export const exportSchema = z.object({
   accessLog: z.array(accessEntrySchema),
   devices: z.array(deviceRegistrationSchema),
   passkeys: z.array(passkeySchema),
+  signIns: z.array(signInSchema).optional(),
   /** `days` are the latest for which a mail was sent, or may have been. */
   reminderMails: mailChoiceSchema.extend({ days: z.array(z.iso.date()) }).nullish(),
   /** Withdrawals, sign-outs and the like, which are kept so that a restore cannot undo them. */

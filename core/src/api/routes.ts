@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { route } from './route';
+import { ACCESS_ROUTES } from './subjects/access';
 import { ACCOUNT_ROUTES } from './subjects/account';
 import { CLINIC_ROUTES } from './subjects/clinic';
 import { FACILITY_ROUTES } from './subjects/facility';
@@ -16,6 +17,7 @@ export const ROUTES = {
   health: route('GET', '/health', 'public', 'Whether the server can reach its database', { reply: done }),
   ...SIGN_IN_ROUTES,
   ...ACCOUNT_ROUTES,
+  ...ACCESS_ROUTES,
   ...SESSIONS_ROUTES,
   ...SYNC_ROUTES,
   ...REPORTS_ROUTES,

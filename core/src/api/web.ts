@@ -12,5 +12,10 @@ export function codeInLink(link: string): string {
   return /^[\w-]*/.exec(rest)?.[0] ?? '';
 }
 
+/** The secret is in the fragment, which no server or proxy sees. */
+export const passkeyLinkPath = (secret: string): string => `/${WEB_PREFIX}/passkeys#link=${secret}`;
+
+export const secretInPasskeyLink = (link: string): string | undefined => /#link=([\w-]{1,100})/.exec(link)?.[1];
+
 /** The sessionStorage key of a token that lasts only as long as the browser tab. */
 export const TAB_TOKEN_KEY = 'ms-monitoring.token';

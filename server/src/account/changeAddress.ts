@@ -1,3 +1,4 @@
+import { languageAmong } from '@ms-monitoring/core/locales/languages';
 import { eq } from 'drizzle-orm';
 import type { Tx } from '../db/queries';
 import { deletionRequests, users } from '../db/schema';
@@ -6,14 +7,14 @@ import { sealAddress } from '../endings/sealedAddress';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { lockUser } from './account';
-import { addressChangedMail } from './addressMails';
+import { addressChangedMail, type Recipient } from './addressMails';
 
-/** Returns the old address. `endsSignIns` ends every token and passkey too. Needs a system transaction, and comes last in it. */
+/** Returns whom to tell. `endsSignIns` ends every token and passkey too. It comes last in a system transaction. */
 export async function changeAddress(
   services: Services,
   tx: Tx,
   { userId, email, endsSignIns }: { userId: string; email: string; endsSignIns: boolean },
-): Promise<string> {
+): Promise<Recipient> {
   const user = await lockUser(tx, userId);
   if (await tx.$count(deletionRequests, eq(deletionRequests.userId, userId))) throw new Refusal('accountDeleted');
   const [holder] = await tx.select().from(users).where(eq(users.authSubject, email)).for('no key update');
@@ -21,9 +22,9 @@ export async function changeAddress(
   if (holder?.role && holder.id !== userId) throw new Refusal('addressTaken');
   const sealedAddress = await sealAddress(user, email);
   await endAccess(services, tx, { kind: 'addressChanged', userId, sealedAddress, endsSignIns });
-  return user.authSubject;
+  return { email: user.authSubject, language: languageAmong([user.language]) };
 }
 
 /** Call it after the commit. It rejects if the mail fails, as it will when the old mailbox is gone. */
-export const announceAddressChange = ({ sendMail, publicUrl }: Services, oldAddress: string): Promise<void> =>
+export const announceAddressChange = ({ sendMail, publicUrl }: Services, oldAddress: Recipient): Promise<void> =>
   sendMail(addressChangedMail(oldAddress, publicUrl));

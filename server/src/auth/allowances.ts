@@ -15,6 +15,8 @@ export interface Applicant {
   isKnownDevice: boolean;
   /** Whose allowance they use: this address's on their device if it has signed in before, or else on their network. */
   key: string;
+  /** What the code is for, if not signing in. It works for nothing else. */
+  purpose?: string;
 }
 
 export function applicantOf(

@@ -20,23 +20,29 @@ import { redeemSignInCode, storeSignInCode } from './signInCodes';
 
 const { short, long } = SIGN_IN_CODE_DIGITS;
 
+const inGroups = (code: string) => (code.length === short ? code : code.replace(/\d{4}(?=\d)/g, '$& '));
+
 function codeMail({ email, language }: Applicant, code: string): Mail {
-  const shown = code.length === short ? code : code.replace(/\d{4}(?=\d)/g, '$& ');
   return {
     to: email,
-    ...mailIn(language, 'signInCode', { code: shown, minutes: SIGN_IN_CODE_MINUTES }),
-    terminalLine: `Sign-in code: ${shown}`,
+    ...mailIn(language, 'signInCode', { code, minutes: SIGN_IN_CODE_MINUTES }),
+    terminalLine: `Sign-in code: ${code}`,
   };
 }
 
 /** It never looks at accounts, so known and unknown addresses cannot be told apart. */
-export async function sendCode(services: Services, applicant: Applicant, log: FastifyBaseLogger): Promise<void> {
+export async function sendCode(
+  services: Services,
+  applicant: Applicant,
+  log: FastifyBaseLogger,
+  mailOf = codeMail,
+): Promise<void> {
   const uses = await enforceLimits(services, [...codeAllowances(applicant), mailAllowance(applicant)]);
   const isBeingGuessed = (await usesLeft(services, ...shortTryAllowance(applicant))) < TRIES_IN_A_ROW.max;
   const digits = isBeingGuessed ? long : short;
   const code = String(randomInt(10 ** digits)).padStart(digits, '0');
   try {
-    await services.sendMail(codeMail(applicant, code));
+    await services.sendMail(mailOf(applicant, inGroups(code)));
   } catch (error) {
     await takeBack(uses.slice(0, -1));
     throw mailRefusal(error, log);

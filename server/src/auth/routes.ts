@@ -1,10 +1,11 @@
-import { findOrCreateUser } from '../account/account';
 import { endAccess } from '../endings/endAccess';
 import { OK, type Api } from '../http/api';
+import { Refusal } from '../http/refusal';
 import { applicantOf } from './allowances';
 import { withDeviceProof } from './deviceProof';
 import { sendCode, withRightCode } from './proveAddress';
-import { signIn } from './tokens';
+import { signInByCode } from './signInByCode';
+import { liveTokensOf, toSignIn } from './signIns';
 
 export function authRoutes(api: Api): void {
   const { services } = api;
@@ -15,8 +16,8 @@ export function authRoutes(api: Api): void {
   });
 
   api.handlePublic('verifyCode', async ({ body, request, now }) => {
-    const signedIn = await withRightCode(services, applicantOf(services, body, request), body.code, async (tx) =>
-      signIn(tx, await findOrCreateUser(tx, body.email, now), now),
+    const signedIn = await withRightCode(services, applicantOf(services, body, request), body.code, (tx) =>
+      signInByCode(tx, body, now),
     );
     return withDeviceProof(services, signedIn, body.deviceProofs);
   });
@@ -25,4 +26,22 @@ export function authRoutes(api: Api): void {
     await data.asSystem((tx) => endAccess(services, tx, { kind: 'signedOut', userId, tokenHash }));
     return OK;
   });
+
+  api.handle('listSignIns', async ({ caller, data, now }) => {
+    const live = await data.asSystem((tx) => liveTokensOf(tx, caller.userId, now));
+    const signIns = live.map((token) => ({
+      ...toSignIn(token),
+      id: token.hash,
+      isCurrent: token.hash === caller.tokenHash,
+    }));
+    return { signIns: signIns.sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent)) };
+  });
+
+  api.handle('endSignIn', ({ caller: { userId }, data, params: { id: tokenHash }, now }) =>
+    data.asSystem(async (tx) => {
+      if (!(await liveTokensOf(tx, userId, now)).some(({ hash }) => hash === tokenHash)) throw new Refusal('notFound');
+      await endAccess(services, tx, { kind: 'signedOut', userId, tokenHash });
+      return OK;
+    }),
+  );
 }

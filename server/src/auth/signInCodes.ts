@@ -13,13 +13,14 @@ export const CODES_THAT_WORK = 3;
 
 export const addressHashOf = ({ keyedHash }: Services, email: string): string => keyedHash(`address ${email}`);
 const applicantHashOf = ({ keyedHash }: Services, { key }: Applicant) => keyedHash(`applicant ${key}`);
-const codeHashOf = ({ keyedHash }: Services, email: string, code: string) => keyedHash(`code ${email} ${code}`);
+const codeHashOf = ({ keyedHash }: Services, { email, purpose = 'code' }: Applicant, code: string) =>
+  keyedHash(`${purpose} ${email} ${code}`);
 
 export async function storeSignInCode(services: Services, applicant: Applicant, code: string): Promise<void> {
   const row = {
     addressHash: addressHashOf(services, applicant.email),
     applicantHash: applicantHashOf(services, applicant),
-    codeHash: codeHashOf(services, applicant.email, code),
+    codeHash: codeHashOf(services, applicant, code),
     expiresAt: plusMs(services.now(), LIFE_MS),
   };
   await services.db.direct((tx) => tx.insert(signInCodes).values(row));
@@ -33,7 +34,7 @@ export async function redeemSignInCode(
   code: string,
 ): Promise<boolean> {
   const ofAddress = eq(signInCodes.addressHash, addressHashOf(services, applicant.email));
-  const isTyped = ({ codeHash }: { codeHash: string }) => codeHash === codeHashOf(services, applicant.email, code);
+  const isTyped = ({ codeHash }: { codeHash: string }) => codeHash === codeHashOf(services, applicant, code);
   // Their own come first, so a stranger cannot push them out. Others count, since a phone may change networks.
   const latest = await tx
     .select()

@@ -13,12 +13,17 @@ export const isStaff = (role: Role | null): boolean => role === 'clinician' || r
 export const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url');
 
 /** Issues a token to a user who has proved who they are. Needs a system transaction. */
-export async function signIn(tx: Tx, userId: string, now: Date): Promise<SignedIn> {
+export async function signIn(
+  tx: Tx,
+  userId: string,
+  now: Date,
+  how: { deviceName?: string; byPasskey?: boolean } = {},
+): Promise<SignedIn> {
   const account = await readAccount(tx, userId);
   const token = randomBytes(32).toString('base64url');
   const slides = !isStaff(account.user.role);
   const expiresAt = expiryOf(slides, now);
-  await tx.insert(tokens).values({ hash: hashToken(token), userId, slides, expiresAt });
+  await tx.insert(tokens).values({ hash: hashToken(token), userId, slides, expiresAt, signedInAt: now, ...how });
   return { token, account };
 }
 

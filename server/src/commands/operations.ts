@@ -2,6 +2,7 @@ import { backUp } from '../backup/backUp';
 import { loadInstrument } from '../instruments/load';
 import { createFacility, createPatientCode, inviteStaff, listFacilities } from './facilityOperations';
 import type { Operation } from './operation';
+import { issuePasskeyLink, liftPasskeyRule } from './passkeyOperations';
 
 /** What a running server does on behalf of the command line. */
 export const OPERATIONS: Operation[] = [
@@ -10,5 +11,7 @@ export const OPERATIONS: Operation[] = [
   createPatientCode,
   listFacilities,
   loadInstrument,
+  issuePasskeyLink,
+  liftPasskeyRule,
   backUp,
 ];

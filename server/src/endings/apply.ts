@@ -2,7 +2,16 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { changeConsent } from '../consent/change';
 import { currentConsent } from '../consent/records';
 import type { Tx } from '../db/queries';
-import { enrolmentCodes, passkeys, patients, reminderMails, tokens, users } from '../db/schema';
+import {
+  enrolmentCodes,
+  facilities,
+  passkeyRules,
+  passkeys,
+  patients,
+  reminderMails,
+  tokens,
+  users,
+} from '../db/schema';
 import { unlinkPatient } from '../enrolment/unlink';
 import type { Ending } from './ending';
 import { moveAddress } from './moveAddress';
@@ -36,6 +45,10 @@ const EFFECTS: { [Kind in keyof EndingOf]: (tx: Tx, ending: EndingOf[Kind], at: 
   reminderMailsStopped: (tx, { userId }) =>
     tx.update(reminderMails).set({ enabled: false }).where(eq(reminderMails.patientId, userId)),
   addressChanged: moveAddress,
+  async passkeysRequired(tx, { facilityId }) {
+    if (!(await tx.$count(facilities, eq(facilities.id, facilityId)))) return;
+    await tx.insert(passkeyRules).values({ facilityId }).onConflictDoNothing();
+  },
   codeRevoked: (tx, { code }) => tx.update(enrolmentCodes).set({ revoked: true }).where(eq(enrolmentCodes.code, code)),
 };
 

@@ -21,6 +21,7 @@ export const endingSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('passkeyRemoved'), userId, passkeyId: z.uuid() }),
   z.object({ kind: z.literal('reminderMailsStopped'), userId }),
   z.object({ kind: z.literal('addressChanged'), userId, sealedAddress: z.string(), endsSignIns: z.boolean() }),
+  z.object({ kind: z.literal('passkeysRequired'), facilityId }),
   z.object({ kind: z.literal('codeRevoked'), code: z.string() }),
 ]);
 export type Ending = z.infer<typeof endingSchema>;

@@ -2,6 +2,7 @@ import { readAccount } from '../account/account';
 import type { Api } from '../http/api';
 import { networkOf } from '../http/network';
 import { enforceLimit } from '../http/rateLimit';
+import { passkeyRefusalOf, withPasskeyNeed } from '../passkeys/rule';
 import { HOUR_MS } from '../time';
 import { checkCode, enrol } from './enrol';
 
@@ -24,7 +25,7 @@ export function enrolmentRoutes(api: Api): void {
     await countTry(caller.userId, networkOf(request));
     return data.asSystem(async (tx) => {
       await enrol(tx, caller.userId, body, now);
-      return readAccount(tx, caller.userId);
+      return withPasskeyNeed(await readAccount(tx, caller.userId), await passkeyRefusalOf(tx, caller.tokenHash, now));
     });
   });
 }

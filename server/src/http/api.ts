@@ -100,7 +100,7 @@ export class Api {
   }
 
   private admit(name: RouteName, { request, now }: Exchange): Promise<Caller> {
-    return admit(this.services.db, tokenHashOf(request), ROUTES[name].access, now);
+    return admit(this.services.db, tokenHashOf(request), name, now);
   }
 
   private register(name: RouteName, answer: (exchange: Exchange) => Promise<unknown>): void {

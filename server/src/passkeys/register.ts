@@ -1,14 +1,17 @@
 import { generateRegistrationOptions, verifyRegistrationResponse } from '@simplewebauthn/server';
 import { decodeAttestationObject, isoBase64URL } from '@simplewebauthn/server/helpers';
-import { readAccount } from '../account/account';
+import { eq } from 'drizzle-orm';
+import { lockUser, readAccount } from '../account/account';
 import type { Tx } from '../db/queries';
-import { passkeys } from '../db/schema';
+import { passkeys, tokens } from '../db/schema';
 import type { DataAccess } from '../http/dataAccess';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { registrationAnswer } from './answers';
 import { CHALLENGE_LIFE_MS, orRefuse, storeChallenge, takeChallenge } from './challenges';
+import { spendLink } from './links';
 import { relyingParty } from './relyingParty';
+import { enforcePasskeyRule, passkeyRefusalOf } from './rule';
 import { passkeysOf, type PasskeyRow } from './stored';
 
 const MAX_PASSKEYS = 20;
@@ -49,7 +52,7 @@ function carriesCertificates(attestationObject: string): boolean {
 }
 
 export async function addPasskey(services: Services, data: DataAccess, sent: unknown): Promise<PasskeyRow> {
-  const { userId } = data.caller;
+  const { userId, tokenHash } = data.caller;
   const answer = await orRefuse(() => registrationAnswer.parse(sent));
   const expectedChallenge = await takeChallenge(services, answer.response.clientDataJSON, userId);
   if (await orRefuse(() => carriesCertificates(answer.response.attestationObject))) throw new Refusal('passkeyRefused');
@@ -60,7 +63,12 @@ export async function addPasskey(services: Services, data: DataAccess, sent: unk
   if (!registrationInfo) throw new Refusal('passkeyRefused');
 
   const { credential } = registrationInfo;
-  const [added] = await data.asCaller(async (tx) => {
+  const [added] = await data.asSystem(async (tx) => {
+    // Asked again under the lock: a sign-in that has just been ended adds none, and two at once cannot both add a first.
+    await lockUser(tx, userId);
+    if (!(await tx.$count(tokens, eq(tokens.hash, tokenHash)))) throw new Refusal('unauthenticated');
+    enforcePasskeyRule(await passkeyRefusalOf(tx, tokenHash, services.now()), 'addPasskey');
+    await spendLink(tx, userId);
     await passkeysWithRoomForOneMore(tx, userId);
     const row = {
       userId,

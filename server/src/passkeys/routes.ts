@@ -1,4 +1,6 @@
+import { lockUser } from '../account/account';
 import { withDeviceProof } from '../auth/deviceProof';
+import { isStaff } from '../auth/tokens';
 import { endAccess } from '../endings/endAccess';
 import { OK, type Api } from '../http/api';
 import { networkOf } from '../http/network';
@@ -6,6 +8,7 @@ import { enforceLimit } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import { HOUR_MS } from '../time';
 import { serveDomainAssociation } from './domainAssociation';
+import { requiresPasskeys } from './rule';
 import { passkeysOf, toPasskey } from './stored';
 
 const STARTS_PER_USER = { name: 'passkeyStartsPerUser', max: 60, windowMs: HOUR_MS };
@@ -25,7 +28,7 @@ export function passkeyRoutes(api: Api): void {
   });
 
   api.handlePublic('passkeySignIn', async ({ body }) => {
-    const signedIn = await (await signingIn()).signInWithPasskey(services, body.response);
+    const signedIn = await (await signingIn()).signInWithPasskey(services, body.response, body.deviceName);
     return withDeviceProof(services, signedIn, body.deviceProofs);
   });
 
@@ -45,7 +48,11 @@ export function passkeyRoutes(api: Api): void {
   api.handle('removePasskey', async ({ caller: { userId }, data, params }) => {
     const passkeyId = params.id.toLowerCase();
     await data.asSystem(async (tx) => {
-      if (!(await passkeysOf(tx, userId)).some(({ id }) => id === passkeyId)) throw new Refusal('notFound');
+      const { role, facilityId } = await lockUser(tx, userId);
+      const held = await passkeysOf(tx, userId);
+      if (!held.some(({ id }) => id === passkeyId)) throw new Refusal('notFound');
+      if (held.length === 1 && isStaff(role) && (await requiresPasskeys(tx, facilityId)))
+        throw new Refusal('lastPasskey');
       await endAccess(services, tx, { kind: 'passkeyRemoved', userId, passkeyId });
     });
     return OK;

@@ -22,7 +22,7 @@ export async function signInOptions(services: Services) {
   return options;
 }
 
-export async function signInWithPasskey(services: Services, sent: unknown): Promise<SignedIn> {
+export async function signInWithPasskey(services: Services, sent: unknown, deviceName?: string): Promise<SignedIn> {
   const answer = await orRefuse(() => signInAnswer.parse(sent));
   const expectedChallenge = await takeChallenge(services, answer.response.clientDataJSON, null);
   const [stored] = await services.db.direct((tx) =>
@@ -51,6 +51,6 @@ export async function signInWithPasskey(services: Services, sent: unknown): Prom
       .where(and(eq(passkeys.id, stored.id), eq(passkeys.counter, stored.counter)))
       .returning();
     if (!used) throw new Refusal('passkeyRefused');
-    return signIn(tx, stored.userId, services.now());
+    return signIn(tx, stored.userId, services.now(), { deviceName, byPasskey: true });
   });
 }

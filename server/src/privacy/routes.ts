@@ -1,4 +1,5 @@
 import { and, eq, ne } from 'drizzle-orm';
+import { liveTokensOf, toSignIn } from '../auth/signIns';
 import { currentConsent } from '../consent/records';
 import { deviceRegistrations } from '../db/schema';
 import { endingsOf } from '../endings/read';
@@ -45,8 +46,9 @@ export function privacyRoutes(api: Api): void {
     const own = await data.asCaller((tx) => everythingAbout(tx, caller.userId, now));
     const accessEndings = await data.asSystem((tx) => endingsOf(tx, caller.userId));
     const reminderMails = await data.asSystem((tx) => reminderMailsOf(tx, caller.userId));
+    const signIns = (await data.asSystem((tx) => liveTokensOf(tx, caller.userId, now))).map(toSignIn);
     // Sessions go out as they were stored, whatever today's schema would make of them.
-    return new RawJson(JSON.stringify({ ...own, accessEndings, reminderMails }));
+    return new RawJson(JSON.stringify({ ...own, accessEndings, reminderMails, signIns }));
   });
 
   api.handle('requestDeletion', ({ caller, data }) =>

@@ -10,6 +10,7 @@ import { endingSchema } from '../../src/endings/ending';
 import { erasureJob, receiptsJob } from '../../src/privacy/erasure';
 import { receiptsFolder } from '../../src/privacy/receipts';
 import { stopPath } from '../../src/reminders/stopLink';
+import { withNewPasskey } from '../passkeys/steps';
 import { addBusyPatient } from '../privacy/everyRow';
 import { clientOf } from '../support/client';
 import { ALL_ON, newEmail, peopleOf } from '../support/people';
@@ -38,6 +39,7 @@ test('every ending of access survives a restore, and is applied only once', asyn
   const [withdrawing, unlinked] = [await source.addPatient(facility), await source.addPatient(facility)];
   const signedOut = await source.addPatient(facility);
   const moved = await source.addPatient(facility, { consent: { sharing: false } });
+  const strictAdmin = await source.addAdmin(await source.addFacility());
   const sharer = await addBusyPatient(source, facility, staying);
   const lostPhone = await source.addUser(sharer.email);
   await share(sharer, false);
@@ -63,6 +65,7 @@ test('every ending of access survives a restore, and is applied only once', asyn
     const change = { userId: moved.id, email, endsSignIns: true };
     await source.services.db.asSystem((tx) => changeAddress(source.services, tx, change));
   }
+  await (await withNewPasskey(source, strictAdmin)).ok('requirePasskeys');
   // A new kind belongs in this test.
   expect(kindsIn(await receipts())).toEqual(new Set(endingSchema.options.map(({ shape }) => shape.kind.value)));
   expect((await receipts()).join()).not.toMatch(/@|synthetic/i);
@@ -83,6 +86,7 @@ test('every ending of access survives a restore, and is applied only once', asyn
   expect(refusalOf(await clientOf(url, moved.token).call('getAccount'))).toBe('401 unauthenticated');
   expect((await addUser(addresses[1])).id).toBe(moved.id);
   expect((await addUser(moved.email)).id).not.toBe(moved.id);
+  expect(refusalOf(await (await addUser(strictAdmin.email)).call('getFacility'))).toBe('403 passkeyNeeded');
   for (const code of [facility.patientCode, invitation.code]) {
     const answer = await (await addUser(locum.email)).call('enrol', { body: { code, displayName: 'Synthetic' } });
     expect(refusalOf(answer)).toBe('410 codeRevoked');

@@ -6,7 +6,8 @@ export const leaving = {
   why: {
     signInEnded: 'Your sign-in has ended. Please sign in again.',
     idle: 'The screen was locked after 15 minutes without use. Sign in to go on.',
-    passkeyRequired: 'Your facility requires you to sign in with your passkey. If it is lost, ask whoever runs your server for a link.',
+    passkeyRequired:
+      'Your facility requires you to sign in with your passkey. If it is lost, ask whoever runs your server for a link.',
     passkeyAdded: 'Your passkey is ready. Now sign in with it.',
     accountDeleted: 'Your deletion request was received, and this device has been wiped.',
     deletionNotMade: 'Your sign-in had ended, so this request deleted nothing. Sign in and ask again.',

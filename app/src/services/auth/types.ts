@@ -6,7 +6,15 @@ import type { WithdrawalOutbox } from './withdrawalOutbox';
 
 /** Why someone's screens have gone, other than by their signing out. */
 export type Ending =
-  'signInEnded' | 'accountDeleted' | 'deletionNotMade' | 'deletionUnconfirmed' | 'deviceWiped' | 'removedFromFacility' | 'idle' | 'passkeyRequired' | 'passkeyAdded';
+  | 'signInEnded'
+  | 'accountDeleted'
+  | 'deletionNotMade'
+  | 'deletionUnconfirmed'
+  | 'deviceWiped'
+  | 'removedFromFacility'
+  | 'idle'
+  | 'passkeyRequired'
+  | 'passkeyAdded';
 
 export interface AuthState {
   /** `unavailable`: the keychain, the store or the server could not be read, and a later try may work. */

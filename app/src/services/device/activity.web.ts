@@ -6,6 +6,7 @@ export const reportActivity = (): void => {};
 
 export function watchActivity(onActivity: () => void): () => void {
   const watching = new AbortController();
-  for (const name of EVENTS) addEventListener(name, onActivity, { capture: true, passive: true, signal: watching.signal });
+  for (const name of EVENTS)
+    addEventListener(name, onActivity, { capture: true, passive: true, signal: watching.signal });
   return () => watching.abort();
 }

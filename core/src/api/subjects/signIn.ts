@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { passkeySchema, signedInSchema } from '../account';
-import { emailField, signInCodeField } from '../fields';
+import { emailField, signInCodeField, textField } from '../fields';
 import { route } from '../route';
 import { done, byId } from './shapes';
 
@@ -11,6 +11,8 @@ const webAuthnAnswer = z.object({ response: webAuthnJson });
 export const MAX_DEVICE_PROOFS = 50;
 /** The `deviceProof` of each earlier sign-in on this device. They give it an allowance that strangers cannot use up. */
 const deviceProofs = z.array(z.string().max(100)).max(MAX_DEVICE_PROOFS).optional();
+/** Shown in the list of signed-in devices. */
+const deviceName = textField(80).optional();
 const signedInOnDevice = signedInSchema.extend({ deviceProof: z.string().optional() });
 
 export const SIGN_IN_ROUTES = {
@@ -19,7 +21,14 @@ export const SIGN_IN_ROUTES = {
     reply: done,
   }),
   verifyCode: route('POST', '/auth/verify', 'public', 'Sign in with a one-time code', {
-    body: z.object({ email: emailField, code: signInCodeField, deviceProofs }),
+    body: z.object({
+      email: emailField,
+      code: signInCodeField,
+      /** The secret in an operator's link for a lost passkey. */
+      passkeyLink: z.string().max(100).optional(),
+      deviceName,
+      deviceProofs,
+    }),
     reply: signedInOnDevice,
   }),
   signOut: route('POST', '/auth/sign-out', 'signedIn', 'Revoke this token', { reply: done }),
@@ -27,7 +36,7 @@ export const SIGN_IN_ROUTES = {
     reply: webAuthnOptions,
   }),
   passkeySignIn: route('POST', '/auth/passkey', 'public', 'Sign in with a passkey', {
-    body: webAuthnAnswer.extend({ deviceProofs }),
+    body: webAuthnAnswer.extend({ deviceName, deviceProofs }),
     reply: signedInOnDevice,
   }),
   listPasskeys: route('GET', '/passkeys', 'signedIn', 'List my passkeys', {
