@@ -1,7 +1,8 @@
+import { de } from './de';
 import { en } from './en';
 import { fr } from './fr';
 
-export const LANGUAGES = { en, fr };
+export const LANGUAGES = { en, fr, de };
 
 export type Language = keyof typeof LANGUAGES;
 export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];

@@ -1,0 +1,41 @@
+export const common = {
+  appName: 'Home Checks',
+  back: 'Zurück',
+  next: 'Weiter',
+  done: 'Fertig',
+  cancel: 'Abbrechen',
+  save: 'Speichern',
+  saved: 'Gespeichert',
+  close: 'Schließen',
+  tryAgain: 'Erneut versuchen',
+  signOut: 'Abmelden',
+  openSettings: 'Einstellungen öffnen',
+  loading: 'Wird geladen',
+  loadFailed: 'Das konnte nicht geladen werden',
+  showMore: 'Mehr anzeigen',
+  offline: 'Sie sind offline',
+  on: 'Ein',
+  off: 'Aus',
+  notTested: 'Nicht getestet',
+  notMeasured: 'Nicht gemessen',
+  valueWithUnit: '{{value}} {{unit}}',
+  listSeparator: ', ',
+  labelled: '{{label}}: {{value}}',
+  stepOf: 'Schritt {{step, number}} von {{total, number}}',
+  secondsRange: '{{from, number}}–{{to, number}} s',
+  discardTitle: 'Ohne Speichern verlassen?',
+  discardMessage: 'Ihre Änderungen würden verloren gehen.',
+  discard: 'Nicht speichern',
+  crashTitle: 'Etwas ist schiefgelaufen',
+  crashMessage: 'Wenn das wieder passiert, schließen Sie die App und öffnen Sie sie erneut.',
+};
+
+export const tabs = {
+  Home: 'Startseite',
+  History: 'Verlauf',
+  Profile: 'Profil',
+  Patients: 'Patienten',
+  Facility: 'Einrichtung',
+};
+
+export const roles = { patient: 'Patient/in', clinician: 'Fachkraft', admin: 'Admin' };

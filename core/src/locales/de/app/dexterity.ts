@@ -1,0 +1,62 @@
+export const dexterity = {
+  howTitle: 'Greifen und ziehen',
+  howSubtitle: 'Bringen Sie so viele Bälle wie möglich zur Fahne. Jede Hand hat 30 Sekunden Zeit.',
+  demo: 'Zwei Fingerspitzen setzen zu beiden Seiten eines Balls auf, greifen ihn und ziehen ihn zu einer Fahne',
+  land: 'Setzen Sie den Daumen und einen Finger zu beiden Seiten des Balls auf, außerhalb seines Rings.',
+  close: 'Führen Sie beide zusammen, um ihn zu greifen.',
+  drag: 'Ziehen Sie ihn zur Fahne und heben Sie dann die Finger.',
+  handTitle: 'Welche ist Ihre dominante Hand?',
+  handSubtitle: 'Wählen Sie die Hand, mit der Sie schreiben oder früher geschrieben haben. Diese Hand beginnt.',
+  flat: 'Das Handy liegt flach auf einem Tisch',
+  seated: 'Ein bequemer Sitzplatz in einem ruhigen Raum',
+  dry: 'Ein sauberer Bildschirm und trockene Finger',
+  noMultiTouchTitle: 'Dieser Test braucht einen Touchscreen',
+  noMultiTouch:
+    'Dieses Gerät erkennt keine zwei Finger gleichzeitig. Bitte machen Sie den Test auf einem Handy oder Tablet.',
+  noRoomTitle: 'Der Platz reicht nicht',
+  noRoom:
+    'Der Test braucht mehr Platz auf dem Bildschirm. Halten Sie das Handy hochkant oder vergrößern Sie das Fenster.',
+  twoFingersAdvice:
+    'Nutzen Sie zwei Finger einer Hand gleichzeitig. Wenn Sie das getan haben, versuchen Sie es mit einem anderen Handy oder Tablet.',
+  practice: 'Übung',
+  fraction: '{{done, number}}/{{total, number}}',
+  hand: { right: 'Rechte Hand', left: 'Linke Hand' },
+  first: { right: 'Zuerst die rechte Hand', left: 'Zuerst die linke Hand' },
+  next: { right: 'Jetzt die rechte Hand', left: 'Jetzt die linke Hand' },
+  firstHint: 'Nutzen Sie nur diese Hand, so schnell, wie es für Sie bequem möglich ist.',
+  restHint:
+    'Ruhen Sie sich vorher aus, aber bleiben Sie in der App. Wenn Sie sie länger als 10 Sekunden verlassen, bricht der Test ab.',
+  startHand: { right: 'Mit rechts starten', left: 'Mit links starten' },
+  skip: 'Mit dieser Hand geht es nicht',
+  skipTitle: { right: 'Rechte Hand auslassen?', left: 'Linke Hand auslassen?' },
+  skipMessage: 'Sie wird als nicht getestet vermerkt.',
+  skipConfirm: 'Hand auslassen',
+  noTouchTitle: {
+    right: 'Haben Sie es mit der rechten Hand versucht?',
+    left: 'Haben Sie es mit der linken Hand versucht?',
+  },
+  noTouch:
+    'Der Bildschirm hat in diesen 30 Sekunden keine Berührung erkannt. Wenn Sie es versucht haben und es nicht ging, erhält diese Hand den Wert 0.',
+  again: 'Hand erneut testen',
+  tried: 'Versucht, aber es ging nicht',
+  turnBack: 'Drehen Sie das Handy zurück',
+  interruptedAdvice: 'Bleiben Sie in der App und drehen Sie das Handy nicht, bevor die Zeit um ist.',
+  handKept: {
+    right:
+      'Ihre rechte Hand ist getestet. Wenn Sie den Test innerhalb einer Stunde wiederholen, fehlt nur noch die linke.',
+    left: 'Ihre linke Hand ist getestet. Wenn Sie den Test innerhalb einer Stunde wiederholen, fehlt nur noch die rechte.',
+  },
+  carryOn: { right: 'Ergebnis der rechten Hand behalten', left: 'Ergebnis der linken Hand behalten' },
+  carryOnHint: 'Schalten Sie das aus, um beide Hände erneut zu testen.',
+  getReady: 'Gleich geht es los',
+  timeUp: 'Die Zeit ist um',
+  practiceOver: 'Übung beendet',
+  board: 'Greifen Sie den Ball mit zwei Fingern und ziehen Sie ihn zur Fahne',
+  cues: {
+    pinch: 'Ball greifen',
+    startWider: 'Außerhalb des Rings ansetzen',
+    drag: 'Zur Fahne ziehen',
+    lift: 'Finger heben',
+  },
+  drops: 'Verlorene Bälle',
+};

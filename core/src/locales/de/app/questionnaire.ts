@@ -1,0 +1,42 @@
+export const questionnaire = {
+  about: {
+    fatigue: 'Wie Müdigkeit Ihren Alltag beeinflusst',
+    mood: 'Wie Sie sich zuletzt gefühlt haben',
+  },
+  count: '{{count, number}} Fragen, eine nach der anderen. Es gibt keine richtigen oder falschen Antworten.',
+  ownNote: 'Diese Fragen wurden eigens für diese App verfasst und sind nicht validiert.',
+  licensedNote: '{{name}}. Rechteinhaber: {{rightsHolder}}.',
+  notValidatedNote: '{{name}}, nicht validiert. Rechteinhaber: {{rightsHolder}}.',
+  private: 'Ein ruhiger Moment, in dem Sie ehrlich antworten können',
+  noLimit: 'Keine Eile: Es gibt kein Zeitlimit',
+  draftKept: 'Wenn Sie unterbrechen, bleiben Ihre Antworten 24 Stunden gespeichert',
+  resume: 'Sie haben {{answered, number}} von {{total, number}} Fragen beantwortet. Mit „Starten“ geht es dort weiter.',
+  startAfresh: 'Antworten löschen',
+  clearTitle: 'Ihre Antworten löschen?',
+  clearMessage: 'Sie beginnen dann wieder mit der ersten Frage.',
+  clearConfirm: 'Löschen',
+  keptTitle: 'Für später gespeichert',
+  kept: 'Sie haben {{answered, number}} von {{total, number}} Fragen beantwortet. Ihre Antworten bleiben 24 Stunden auf diesem Gerät. So können Sie von der Startseite aus weitermachen.',
+  carryOn: 'Jetzt weitermachen',
+  onHome: 'Bisher {{answered, number}} von {{total, number}} beantwortet',
+  draftFailed:
+    'Das Handy konnte keinen Entwurf speichern. Ihre Antworten sind noch da, würden aber verloren gehen, wenn Sie den Fragebogen jetzt verlassen.',
+  clearFailed: 'Das Handy konnte Ihre Antworten nicht löschen. Bitte versuchen Sie es erneut.',
+  position: '{{number, number}} von {{total, number}}',
+  progress: 'Frage {{number, number}} von {{total, number}}',
+  finishLater: 'Später fortsetzen',
+  submit: 'Abschließen',
+  gaps_one: 'Beantworten Sie vor dem Abschließen noch {{count, number}} ausgelassene Frage.',
+  gaps_other: 'Beantworten Sie vor dem Abschließen noch {{count, number}} ausgelassene Fragen.',
+  gap: 'Frage {{number, number}}',
+  notLive:
+    'Niemand überwacht Ihre Ergebnisse in Echtzeit. Wenn Sie Hilfe brauchen, holen Sie sich bitte welche und warten Sie nicht auf eine Antwort.',
+  openHelp: 'Hier finden Sie Hilfe',
+  supportTitle: 'Das klingt nach einer schweren Zeit',
+  support:
+    'Danke für Ihre Antworten. Sie müssen das nicht allein bewältigen. Bitte wenden Sie sich an Ihr Behandlungsteam, Ihre Ärztin oder Ihren Arzt. Wenn Sie sich in Gefahr fühlen, wählen Sie sofort den Notruf.',
+  marked:
+    'Ein solches Ergebnis wird für Ihr Behandlungsteam markiert. Es kann aber sein, dass das Team es nicht so bald sieht.',
+  notLinked: 'Sie sind mit keinem Behandlungsteam verknüpft. Daher wird niemand dieses Ergebnis sehen.',
+  notSeen: 'Das Teilen ist ausgeschaltet. Ihr Behandlungsteam wird dieses Ergebnis daher nicht sehen.',
+};
