@@ -1,8 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidStyles, withEntitlementsPlist } from 'expo/config-plugins';
-import prompts from '../core/src/locales/en/permissions.json';
 import { version } from './package.json';
 
 // The name, the icon and the permission texts are seen by whoever holds the phone, so they name no disease.
@@ -11,12 +10,12 @@ const NAVY = '#141A3C';
 const PAGE = '#0D0F1A';
 const GOLD = '#D4A843';
 const INVITATION_PATH = '/app/join/';
-const MICROPHONE_USE = prompts.NSMicrophoneUsageDescription;
 
 // Each language's folder words the prompts that iOS shows. Android words its own.
-const LOCALES = join(__dirname, '../core/src/locales');
+const LOCALES = dirname(require.resolve('@ms-monitoring/core/locales/languages'));
 const languages = readdirSync(LOCALES).filter((name) => !name.includes('.'));
 const promptsIn = (language: string) => JSON.parse(readFileSync(join(LOCALES, language, 'permissions.json'), 'utf8'));
+const prompts = promptsIn('en');
 
 const androidPermissions = (...names: string[]) => names.map((name) => `android.permission.${name}`);
 
@@ -99,11 +98,11 @@ const config: ExpoConfig = {
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GOLD }],
     ['expo-sensors', { motionPermission: prompts.NSMotionUsageDescription }],
-    ['expo-audio', { microphonePermission: MICROPHONE_USE, enableBackgroundPlayback: false }],
+    ['expo-audio', { microphonePermission: prompts.NSMicrophoneUsageDescription, enableBackgroundPlayback: false }],
     [
       'expo-speech-recognition',
       {
-        microphonePermission: MICROPHONE_USE,
+        microphonePermission: prompts.NSMicrophoneUsageDescription,
         speechRecognitionPermission: prompts.NSSpeechRecognitionUsageDescription,
         androidSpeechServicePackages: ['com.google.android.as'],
       },

@@ -4,8 +4,8 @@ import { HEIGHT_CM } from './walk/schema';
 
 const CM_PER_INCH = 2.54;
 const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
-const CM = '(?:cms?|centimet(?:er|re)s?)';
-const METRES = '(?:m|met(?:er|re)s?)';
+const CM = '(?:cms?|[cz]entim[eè]t(?:er|re)s?)';
+const METRES = '(?:m|m[eè]t(?:er|re)s?)';
 const FEET = "(?:'|ft|foot|feet)";
 const INCHES = `(?:"|''|ins?|inch|inches)`;
 

@@ -3,6 +3,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
+import { LANGUAGE_CODES } from '@ms-monitoring/core/locales/languages';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 const ROOT = resolve(import.meta.dirname, '../..');
@@ -38,4 +39,10 @@ test("the Android project keeps fast sensors, and gives up the libraries' access
   const manifest = generated('android/app/src/main/AndroidManifest.xml');
   expect(manifest).toContain('HIGH_SAMPLING_RATE_SENSORS"/>');
   expect(manifest).toContain('READ_MEDIA_IMAGES" tools:node="remove"');
+});
+
+test.each(LANGUAGE_CODES)('both projects offer %s, and iOS has its permission prompts', (code) => {
+  expect(generated('android/app/src/main/res/xml/locales_config.xml')).toContain(`"${code}"`);
+  const prompts = generated(`ios/HomeChecks/Supporting/${code}.lproj/InfoPlist.strings`);
+  expect(prompts.match(/^"?NS\w+UsageDescription"? = "[^"]+";$/gm)).toHaveLength(3);
 });

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { FormField } from '../components/common/FormField';
 import { HEIGHT } from '../config/profileSettings';
 import { useSetting } from './useSetting';
+import { formatNumber } from '../utils/format';
 
 const heightForm = z.object({ height: heightField });
 
@@ -13,7 +14,8 @@ const heightForm = z.object({ height: heightField });
 export function useHeightForm() {
   const { t } = useTranslation();
   const [stored, store] = useSetting(HEIGHT);
-  const asText = (cm?: number | null) => (cm ? t('profile.heightValue', { cm }) : '');
+  const asText = (cm?: number | null) =>
+    cm ? t('profile.heightValue', { cm: formatNumber(cm, Number.isInteger(cm) ? 0 : 1) }) : '';
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(heightForm),
     defaultValues: { height: asText(stored?.cm) },

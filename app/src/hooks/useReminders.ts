@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { z } from 'zod';
 import { useAuth } from '../contexts/AuthContext';
+import { useLanguage } from '../contexts/LanguageContext';
 import { usePatient, usePatientData } from '../contexts/PatientContext';
 import { defineSetting } from '../data/settings';
 import { deviceTimeZone } from '../utils/format';
@@ -34,7 +35,9 @@ export function useReminderPlan(): void {
     () => void planKeeper.replace(wanted ? planReminders(scheduleFacts, settings, deviceTimeZone(), new Date()) : []),
     [wanted, scheduleFacts, settings],
   );
-  useEffect(plan, [plan]);
+  // The system holds each reminder's words, so another language needs them scheduled again.
+  const { language } = useLanguage();
+  useEffect(plan, [plan, language]);
   useWakeUps(plan, undefined);
 
   useEffect(() => {

@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, type ReactNode } from 'react';
+import { Fragment, Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrashBoundary } from '../components/common/CrashBoundary';
 import { Page } from '../components/common/Page';
 import { LoadingCards } from '../components/common/States';
+import { useLanguage } from '../contexts/LanguageContext';
 import { useAtDesk } from '../hooks/useAtDesk';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { AboutScreen } from '../screens/profile/AboutScreen';
@@ -53,11 +54,15 @@ export function RoleStack({ children }: { children: ReactNode }) {
 
 export function RoleTabs({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const tabBarPosition = useAtDesk() ? 'left' : 'bottom';
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} atSide={tabBarPosition === 'left'} />}
-      screenLayout={screenLayout}
+      // Tabs keep texts that they have worked out, so they start afresh behind the one where the language is chosen.
+      screenLayout={(props) => (
+        <Fragment key={props.route.name === 'Profile' ? null : language}>{screenLayout(props)}</Fragment>
+      )}
       screenOptions={({ route }) => ({ headerShown: false, tabBarPosition, title: t(`tabs.${route.name}`) })}
     >
       {children}

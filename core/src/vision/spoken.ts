@@ -9,6 +9,9 @@ export interface Guess {
   confidence: number;
 }
 
+/** The one language whose letter names and commands are understood. */
+export const SPOKEN_LANGUAGE = 'en';
+
 // Words that people say for other reasons ("and", "okay", "yes", "we") are left out, although recognisers confuse them
 // with letters.
 const PHRASES: Record<Key, string[]> = {

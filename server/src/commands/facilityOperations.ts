@@ -1,3 +1,4 @@
+import { languageAmong } from '@ms-monitoring/core/locales/languages';
 import type { Facility } from '@ms-monitoring/core/api/account';
 import { facilityNumbersSchema, type EnrolmentCode } from '@ms-monitoring/core/api/facility';
 import { emailField, nameField } from '@ms-monitoring/core/api/fields';
@@ -37,11 +38,16 @@ async function createInvitations(services: Services, tx: Tx, facilityId: string,
   return codes;
 }
 
-/** A failed mail loses nothing, since the command prints each link. */
-function mailInvitations({ settings, sendMail }: Services, codes: EnrolmentCode[]): Promise<Invitation[]> {
+/** In the main language of the facility's country. A failed mail loses nothing, since the command prints each link. */
+function mailInvitations(
+  { settings, sendMail }: Services,
+  { country }: { country: string },
+  codes: EnrolmentCode[],
+): Promise<Invitation[]> {
+  const language = languageAmong([new Intl.Locale('und', { region: country }).maximize().language]);
   const mail = async (code: EnrolmentCode) => {
     if (!settings.SMTP_URL || !code.invitedEmail) return false;
-    await sendMail(invitationMail(code.invitedEmail, code));
+    await sendMail(invitationMail(language, code.invitedEmail, code));
     return true;
   };
   return Promise.all(codes.map(async (code) => ({ ...code, mailed: await mail(code).catch(() => false) })));
@@ -76,7 +82,7 @@ export const createFacility = defineOperation(
         codes: await createInvitations(services, tx, facility.id, { admin, clinician }),
       };
     });
-    return { ...created, invitations: await mailInvitations(services, codes) };
+    return { ...created, invitations: await mailInvitations(services, created.facility, codes) };
   },
 );
 
@@ -86,10 +92,9 @@ export const inviteStaff = defineOperation(
     .object({ facility: z.string().optional(), ...staffFields })
     .refine(({ admin, clinician }) => admin.length + clinician.length > 0, 'give --admin or --clinician'),
   async (services, { facility, ...staff }) => {
-    const codes = await services.db.asSystem(async (tx) =>
-      createInvitations(services, tx, (await chooseFacility(tx, facility)).id, staff),
-    );
-    return { invitations: await mailInvitations(services, codes) };
+    const chosen = await services.db.direct((tx) => chooseFacility(tx, facility));
+    const codes = await services.db.asSystem((tx) => createInvitations(services, tx, chosen.id, staff));
+    return { invitations: await mailInvitations(services, chosen, codes) };
   },
 );
 

@@ -1,3 +1,4 @@
+import type { Language } from '@ms-monitoring/core/locales/languages';
 import { randomInt } from 'node:crypto';
 import type { EnrolmentCode } from '@ms-monitoring/core/api/facility';
 import { ENROLMENT_ALPHABET, ENROLMENT_CODE_LENGTH } from '@ms-monitoring/core/api/fields';
@@ -9,6 +10,7 @@ import { enrolmentCodes } from '../db/schema';
 import type { Mail } from '../mail';
 import type { Services } from '../services';
 import { plusMs } from '../time';
+import { mailIn } from '../words';
 
 const PATIENT_CODE_DAYS = 30;
 const INVITATION_DAYS = 7;
@@ -46,8 +48,7 @@ export async function createCode(
 }
 
 /** It leaves out the facility's name, which may name a disease. */
-export const invitationMail = (to: string, { link, code }: EnrolmentCode): Mail => ({
+export const invitationMail = (language: Language, to: string, { link, code }: EnrolmentCode): Mail => ({
   to,
-  subject: 'Your invitation to join your team',
-  text: `You are invited to join your team's dashboard.\n\nOpen ${link} and sign in with this e-mail address, or enter the code ${code} in the app.\n\nThe invitation works once, for ${INVITATION_DAYS} days.\n`,
+  ...mailIn(language, 'invitation', { link, code, days: INVITATION_DAYS }),
 });

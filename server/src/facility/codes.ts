@@ -1,6 +1,6 @@
 import type { EnrolmentCode } from '@ms-monitoring/core/api/facility';
 import { and, desc, eq, gt, isNull } from 'drizzle-orm';
-import type { FastifyBaseLogger } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { recordAudit } from '../audit/record';
 import { facilityIdOf, type Caller } from '../auth/caller';
 import type { Tx } from '../db/queries';
@@ -11,6 +11,7 @@ import type { DataAccess } from '../http/dataAccess';
 import { mailRefusal } from '../http/mailRefusal';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { languageOf } from '../words';
 
 const { code, revoked, usedAt, expiresAt, invitedEmail } = enrolmentCodes;
 const isAt = (facilityId: string) => eq(enrolmentCodes.facilityId, facilityId);
@@ -65,12 +66,12 @@ export async function revokeCode(services: Services, tx: Tx, admin: Caller, type
   await revokeAll(services, tx, admin, [found]);
 }
 
-/** An earlier invitation holds until the new one has been mailed. */
+/** An earlier invitation holds until the new one has been mailed, in the language of whoever invites. */
 export async function invite(
   services: Services,
   data: DataAccess,
   invitee: Invitee & { email: string },
-  log: FastifyBaseLogger,
+  request: FastifyRequest,
 ): Promise<EnrolmentCode> {
   const facilityId = facilityIdOf(data.caller);
   const { earlier, invitation } = await data.asCaller(async (tx) => ({
@@ -78,13 +79,13 @@ export async function invite(
     invitation: await createCode(services, tx, facilityId, invitee, data.caller),
   }));
   try {
-    await services.sendMail(invitationMail(invitee.email, invitation));
+    await services.sendMail(invitationMail(languageOf(request), invitee.email, invitation));
   } catch (error) {
     await data.asCaller(async (tx) => {
       await tx.delete(enrolmentCodes).where(eq(code, invitation.code));
       await recordRevocation(tx, invitation, data.caller, services.now());
     });
-    throw mailRefusal(error, log);
+    throw mailRefusal(error, request.log);
   }
   await data.asSystem((tx) => revokeAll(services, tx, data.caller, earlier));
   return invitation;

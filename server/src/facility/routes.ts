@@ -55,7 +55,7 @@ export function facilityRoutes(api: Api): void {
       throw new Refusal('alreadyEnrolled', 'This address already belongs to a member of staff here.');
     }
     const use = await enforceLimit(services, CODES_A_DAY, facilityId);
-    return invite(services, data, body, request.log).catch(async (error: unknown) => {
+    return invite(services, data, body, request).catch(async (error: unknown) => {
       if (error instanceof Refusal) await use.takeBack();
       throw error;
     });

@@ -27,7 +27,9 @@ export const loadInstrument = defineOperation(
         })
         .returning();
       if (!stored) {
-        throw new OperatorError(`${instrumentId} is already loaded with other content. Give this file a new version.`);
+        throw new OperatorError(
+          `${instrumentId} is already loaded with other content. Give this file a new version. A translation needs its own id.`,
+        );
       }
       return { facilityName: facility.name, instrumentId };
     }),

@@ -1,3 +1,4 @@
+import { languageOfInstrument } from '@ms-monitoring/core/questionnaire/choose';
 import { desc, eq } from 'drizzle-orm';
 import { instruments } from '../db/schema';
 import type { Api } from '../http/api';
@@ -5,13 +6,15 @@ import type { Api } from '../http/api';
 export function instrumentRoutes(api: Api): void {
   api.handle('listInstruments', async ({ caller: { facilityId }, data }) => {
     if (facilityId === null) return { instruments: [] };
-    const newestOfEachKind = await data.asCaller((tx) =>
+    const newestFirst = await data.asCaller((tx) =>
       tx
-        .selectDistinctOn([instruments.kind], { definition: instruments.definition })
+        .select({ definition: instruments.definition })
         .from(instruments)
         .where(eq(instruments.facilityId, facilityId))
         .orderBy(instruments.kind, desc(instruments.loadedAt)),
     );
-    return { instruments: newestOfEachKind.map(({ definition }) => definition) };
+    const all = newestFirst.map(({ definition }) => definition);
+    const places = all.map((each) => `${each.kind} ${languageOfInstrument(each)}`);
+    return { instruments: all.filter((_, index) => places.findIndex((place) => place === places[index]) === index) };
   });
 }

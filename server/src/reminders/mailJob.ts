@@ -1,6 +1,8 @@
+import type { Language } from '@ms-monitoring/core/locales/languages';
 import { WEB_PREFIX } from '@ms-monitoring/core/api/web';
 import { planMails } from '@ms-monitoring/core/reminderMail';
 import { and, eq } from 'drizzle-orm';
+import { languageOfUser } from '../account/language';
 import { sendOncePerDay } from '../dailyMail/oncePerDay';
 import { patients, reminderMails } from '../db/schema';
 import type { Job } from '../job';
@@ -8,9 +10,9 @@ import type { Mail } from '../mail';
 import { refreshPatient } from '../marks/refresh';
 import type { Services } from '../services';
 import { HOUR_MS, MINUTE_MS, plusMs } from '../time';
+import { mailIn } from '../words';
 import { stopPath } from './stopLink';
 import { readSubscriber, rowVersion, waitingSubscribers } from './subscribers';
-import { REMINDER_WORDS, type ReminderWords } from './words';
 
 const PATIENTS_PER_RUN = 200;
 /** A mail server that is down makes each try wait for its time-out. */
@@ -19,10 +21,9 @@ const RETRY_AFTER_MS = 5 * MINUTE_MS;
 /** After a longer outage the mail is left out, and the next one comes at its own time. */
 const MOST_LATE_MS = 12 * HOUR_MS;
 
-function reminderMail({ mail }: ReminderWords, to: string, publicUrl: string, stopSecret: string): Mail {
+function reminderMail(language: Language, to: string, publicUrl: string, stopSecret: string): Mail {
   const stopUrl = publicUrl + stopPath(stopSecret);
-  const text = `${mail.ready}\n${publicUrl}/${WEB_PREFIX}\n\n${mail.stop}\n${stopUrl}\n`;
-  return { to, subject: mail.subject, text, stopUrl };
+  return { to, stopUrl, ...mailIn(language, 'reminder', { link: `${publicUrl}/${WEB_PREFIX}`, stopUrl }) };
 }
 
 async function takeInNewResults(services: Services, patientId: string): Promise<void> {
@@ -47,7 +48,8 @@ async function attendTo(services: Services, patientId: string): Promise<void> {
   const mails = recipient ? planMails(recipient.facts, subscriber, now) : [];
   const owed = mails.findLast(({ at }) => at <= now && now <= plusMs(at, MOST_LATE_MS));
   if (recipient && owed && nextAt && nextAt <= now) {
-    const mail = reminderMail(REMINDER_WORDS, recipient.address, publicUrl, stopSecret);
+    const language = await db.direct((tx) => languageOfUser(tx, patientId));
+    const mail = reminderMail(language, recipient.address, publicUrl, stopSecret);
     try {
       await sendOncePerDay(services, { userId: patientId, kind: 'reminder', day: owed.day }, mail);
     } catch (error) {

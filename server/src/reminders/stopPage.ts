@@ -1,5 +1,6 @@
 import { WEB_PREFIX } from '@ms-monitoring/core/api/web';
-import type { ReminderWords } from './words';
+import type { Language } from '@ms-monitoring/core/locales/languages';
+import { wordsIn } from '../words';
 
 const STYLE = `
   :root { --page: #0D0F1A; --text: #FFFFFF; --accent: #E8C468 }
@@ -12,10 +13,11 @@ const STYLE = `
   button { border: 0; border-radius: 12px; background: linear-gradient(#D4A843, #B8922F); color: #0D0F1A; cursor: pointer }`;
 
 /** It needs no script and no sign-in, and holds nothing from the request. */
-export function stopPage(words: ReminderWords, state: keyof ReminderWords['pages']): string {
-  const { title, text } = words.pages[state];
+export function stopPage(language: Language, state: 'ask' | 'stopped' | 'unknown'): string {
+  const words = wordsIn(language).stopPage;
+  const { title, text } = words.states[state];
   return `<!doctype html>
-<html lang="${words.language}">
+<html lang="${language}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="robots" content="noindex">

@@ -1,3 +1,4 @@
+import { builtInInstrument } from '@ms-monitoring/core/questionnaire/builtIn';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import { isQuestionnaire, KIND_OF_TASK } from '@ms-monitoring/core/questionnaire/schema';
 import { CLOCK_TOLERANCE_MS } from '@ms-monitoring/core/session/clock';
@@ -6,7 +7,6 @@ import type { Session } from '@ms-monitoring/core/session/schema';
 import { settleSession } from '@ms-monitoring/core/session/settle';
 import { Refusal } from '../http/refusal';
 import { assertUsableYear } from './dates';
-import { builtInInstrument } from './instrumentOf';
 
 type FindInstrument = (instrumentId: string) => Promise<Instrument | undefined>;
 

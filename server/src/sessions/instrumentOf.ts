@@ -1,11 +1,7 @@
-import { BUILT_IN_INSTRUMENTS } from '@ms-monitoring/core/questionnaire/builtIn';
-import { instrumentIdOf, type Instrument } from '@ms-monitoring/core/questionnaire/instrument';
+import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import { and, desc, eq } from 'drizzle-orm';
 import type { Tx } from '../db/queries';
 import { consents, instruments } from '../db/schema';
-
-export const builtInInstrument = (instrumentId: string): Instrument | undefined =>
-  Object.values(BUILT_IN_INSTRUMENTS).find((instrument) => instrumentIdOf(instrument) === instrumentId);
 
 /** From the patient's facility or, for answers given before a move, from an earlier one. Needs to see every row. */
 export async function licensedInstrument(

@@ -73,7 +73,9 @@ export function ChartCard({ trend, choice, stops, focus, notesOf, onFocus, onOpe
         lineAt={centre?.at}
         stops={stops}
         selected={selected}
-        selectedText={[date, ...(point ? [valueText(measure, point.value)] : []), ...remarks].join(', ')}
+        selectedText={[date, ...(point ? [valueText(measure, point.value)] : []), ...remarks].join(
+          t('common.listSeparator'),
+        )}
         onSelect={select}
         onOpen={open}
         below={(scale) => <Timeline {...{ entries, period, ...scale }} selectedId={centre?.id} onChoose={centreOn} />}

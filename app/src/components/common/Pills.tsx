@@ -7,18 +7,26 @@ import { Tappable } from './Tappable';
 
 interface PillProps {
   label: string;
+  /** Of the label, where it is not the app's. */
+  language?: string;
   selected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox' | 'tab';
 }
 
-export function Pill({ label, selected, onPress, role = 'radio' }: PillProps) {
+export function Pill({ label, language, selected, onPress, role = 'radio' }: PillProps) {
   const styles = useStyles();
   const state = role === 'tab' ? { 'aria-selected': selected } : { 'aria-checked': selected };
   return (
-    <Tappable role={role} {...state} onPress={onPress} style={[styles.pill, selected && styles.selected]}>
+    <Tappable
+      accessibilityLanguage={language}
+      role={role}
+      {...state}
+      onPress={onPress}
+      style={[styles.pill, selected && styles.selected]}
+    >
       {selected && role !== 'tab' && <Icon name="checkmark" tone="onGold" size={18} />}
-      <AppText variant={selected ? 'strong' : 'body'} tone={selected ? 'onGold' : 'text'}>
+      <AppText lang={language} variant={selected ? 'strong' : 'body'} tone={selected ? 'onGold' : 'text'}>
         {label}
       </AppText>
     </Tappable>

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { useAppearance } from '../../contexts/AppearanceContext';
+import { localeTag } from '../../utils/format';
 import { ActionButton } from './ActionButton';
 import { IconButton } from './IconButton';
 
@@ -60,6 +61,7 @@ export function useCalendar({ day, bounds, onPick }: CalendarOptions): { button:
           {...picker}
           testID="calendar"
           display="inline"
+          locale={localeTag()}
           themeVariant={scheme}
           accentColor={colors.accent}
         />

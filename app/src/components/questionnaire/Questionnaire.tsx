@@ -8,6 +8,7 @@ import { Card } from '../common/Card';
 import { TaskFrame } from '../task/TaskFrame';
 import { AfterAnswers } from './AfterAnswers';
 import { DraftKeptPage } from './DraftKeptPage';
+import { OtherQuestionsNotice } from './OtherQuestionsNotice';
 import { QuestionnaireForm } from './QuestionnaireForm';
 import { ResumeNotice } from './ResumeNotice';
 import { SourceNote } from './SourceNote';
@@ -22,6 +23,7 @@ export function Questionnaire({ taskType }: { taskType: QuestionnaireTask }) {
   const [started, setStarted] = useState<Instrument>();
   const instrument = started ?? current;
   const draft = useDraft(instrument);
+  const startAfresh = () => draft.clear().then(() => setStarted(undefined));
   const instructions = (
     <Card title={instrument.name}>
       <AppText>{instrument.instructions}</AppText>
@@ -47,7 +49,12 @@ export function Questionnaire({ taskType }: { taskType: QuestionnaireTask }) {
         { icon: 'time-outline', text: t('questionnaire.noLimit') },
         { icon: 'bookmark-outline', text: t('questionnaire.draftKept') },
       ]}
-      readyExtra={draft.answers && <ResumeNotice answers={draft.answers} onClear={draft.clear} />}
+      readyExtra={
+        <>
+          {draft.answers && <ResumeNotice answers={draft.answers} onClear={startAfresh} />}
+          <OtherQuestionsNotice taskType={taskType} instrument={instrument} />
+        </>
+      }
       test={(run) => (
         <QuestionnaireForm title={t(`tasks.${taskType}`)} onStart={setStarted} {...{ instrument, draft, run }} />
       )}

@@ -1,5 +1,4 @@
-import { BUILT_IN_INSTRUMENTS } from '@ms-monitoring/core/questionnaire/builtIn';
-import { instrumentIdOf } from '@ms-monitoring/core/questionnaire/instrument';
+import { builtInInstrument } from '@ms-monitoring/core/questionnaire/builtIn';
 import type { QuestionnaireConditions, QuestionnaireTask } from '@ms-monitoring/core/questionnaire/schema';
 import type { SessionOf } from '@ms-monitoring/core/session/schema';
 import { t } from '../../locales/i18n';
@@ -12,8 +11,7 @@ import { DraftNote } from './DraftNote';
 /** A licensed instrument's wording is not repeated here: its answers go by number. */
 function answerFacts({ conditions, results: [response] }: SessionOf<QuestionnaireTask>): Fact[] {
   if (!response) return [];
-  const builtIn = BUILT_IN_INSTRUMENTS[response.instrument];
-  const items = conditions?.instrumentId === instrumentIdOf(builtIn) ? builtIn.items : [];
+  const items = builtInInstrument(conditions?.instrumentId)?.items ?? [];
   return response.answers.map((score, index) => {
     const item = items[index];
     const label = item?.options.find((option) => option.score === score)?.label;

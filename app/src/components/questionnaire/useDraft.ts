@@ -4,7 +4,7 @@ import { useCallback, useEffect } from 'react';
 import { defineSetting } from '../../data/settings';
 import { useSetting } from '../../hooks/useSetting';
 
-const DRAFTS = {
+export const DRAFTS = {
   fatigue: defineSetting('fatigueDraft', draftSchema.nullable(), null),
   mood: defineSetting('moodDraft', draftSchema.nullable(), null),
 };

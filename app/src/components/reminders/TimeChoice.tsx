@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useAppearance } from '../../contexts/AppearanceContext';
+import { localeTag } from '../../utils/format';
 import { ActionButton } from '../common/ActionButton';
 import { asMoment, asTimeLocal, formatTimeLocal } from './clockTime';
 
@@ -43,7 +44,7 @@ export function TimeChoice({ name, timeLocal, onChange }: TimeChoiceProps) {
         aria-expanded={wheelsOpen}
         onPress={open}
       />
-      {wheelsOpen && <DateTimePicker {...picker} testID="time-wheels" themeVariant={scheme} />}
+      {wheelsOpen && <DateTimePicker {...picker} testID="time-wheels" locale={localeTag()} themeVariant={scheme} />}
     </>
   );
 }

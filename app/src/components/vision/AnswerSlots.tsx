@@ -14,7 +14,9 @@ export function AnswerSlots({ entry }: { entry: LineEntry }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const answers = entry.answers.map(({ answer }) => answer);
-  const spoken = answers.map((answer) => (answer === 'cannotSee' ? t('vision.cannotSee') : answer)).join(', ');
+  const spoken = answers
+    .map((answer) => (answer === 'cannotSee' ? t('vision.cannotSee') : answer))
+    .join(t('common.listSeparator'));
   return (
     <Row accessible role="img" aria-label={t('vision.answersSoFar', { answers: spoken })} gap="small" centred>
       {Array.from({ length: LETTERS_PER_LINE }, (_, index) => (

@@ -1,7 +1,9 @@
 import { ANSWER_MODES, type AnswerMode } from '@ms-monitoring/core/vision/schema';
+import { SPOKEN_LANGUAGE } from '@ms-monitoring/core/vision/spoken';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../contexts/LanguageContext';
 import { useSetting } from '../../hooks/useSetting';
 import { askForMicrophone, canRecogniseSpeech } from '../../services/device/speech';
 import { AppText } from '../common/AppText';
@@ -18,7 +20,12 @@ export function useAnswerStep(): { mode: AnswerMode; step: IntroStep } {
   const [remembered, remember] = useSetting(ANSWER_MODE);
   const [chosen, choose] = useState(remembered);
   const [refused, setRefused] = useState(false);
-  const { data: canSpeak } = useQuery({ queryKey: ['speech'], queryFn: canRecogniseSpeech, networkMode: 'always' });
+  const { language } = useLanguage();
+  const { data: canSpeak } = useQuery({
+    queryKey: ['speech', language],
+    queryFn: canRecogniseSpeech,
+    networkMode: 'always',
+  });
   const mode = chosen === 'speech' && canSpeak === false ? 'companion' : chosen;
 
   async function onNext() {
@@ -46,7 +53,8 @@ export function useAnswerStep(): { mode: AnswerMode; step: IntroStep } {
       )}
     </>
   );
-  const noSpeech = canSpeak === false && <AppText tone="muted">{t('vision.noSpeech')}</AppText>;
+  const whyNot = language === SPOKEN_LANGUAGE ? t('vision.noSpeech') : t('vision.noSpeechInLanguage');
+  const noSpeech = canSpeak === false && <AppText tone="muted">{whyNot}</AppText>;
   const content = (
     <>
       {choice}

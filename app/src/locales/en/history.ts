@@ -110,6 +110,7 @@ export const history = {
     sharing: 'Sharing',
     received: 'Received',
     device: 'Phone',
+    browser: '{{system}} browser, {{size}}',
     version: 'Version',
     versionValue: 'App {{app}}, method {{method}}',
     aid: 'Walking aid',

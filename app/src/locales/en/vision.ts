@@ -24,6 +24,8 @@ export const vision = {
     companion: 'Read each letter aloud. Your companion taps exactly what you say, and gives no hints.',
   },
   noSpeech: 'This device cannot recognise speech privately. To read aloud, ask someone to tap for you.',
+  noSpeechInLanguage:
+    'The app does not understand spoken letters in this language. To read aloud, ask someone to tap for you.',
   microphoneTitle: 'Microphone access needed',
   microphoneMessage: 'Allow the microphone in settings, or choose another way to answer.',
   microphoneDirections: 'Open your phone’s settings, find this app and allow the microphone.',

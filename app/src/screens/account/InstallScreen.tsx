@@ -7,6 +7,7 @@ import { AppText } from '../../components/common/AppText';
 import { Column } from '../../components/common/Layout';
 import { Page } from '../../components/common/Page';
 import { StepHeading } from '../../components/common/StepHeading';
+import { LanguagePicker } from '../../components/account/LanguagePicker';
 import { SignedOutNotices } from '../../components/account/SignedOutNotices';
 import { useInvitation } from '../../hooks/useInvitation';
 
@@ -24,6 +25,7 @@ export function InstallScreen({ onDecline }: { onDecline: () => void }) {
         <AppText variant="caption" tone="muted" centred>
           {t('install.already')}
         </AppText>
+        <LanguagePicker centred />
       </Column>
     </Page>
   );

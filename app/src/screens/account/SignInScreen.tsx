@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppMark } from '../../components/account/AppMark';
 import { CodeForm } from '../../components/account/CodeForm';
 import { EmailForm } from '../../components/account/EmailForm';
+import { LanguagePicker } from '../../components/account/LanguagePicker';
 import { LeftBehind } from '../../components/account/LeftBehind';
 import { SignedOutNotices } from '../../components/account/SignedOutNotices';
 import { Column } from '../../components/common/Layout';
@@ -28,6 +29,7 @@ export function SignInScreen() {
         ) : (
           <EmailForm email={email} onSent={onSent} />
         )}
+        {!sent && <LanguagePicker centred />}
         {!sent && <LeftBehind />}
       </Column>
     </Page>

@@ -25,6 +25,9 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
       <Card title={t('about.limitsTitle')}>
         <AppText>{t('about.limits')}</AppText>
       </Card>
+      <Card title={t('language.aboutTitle')}>
+        <AppText>{t('language.about')}</AppText>
+      </Card>
     </Page>
   );
 }

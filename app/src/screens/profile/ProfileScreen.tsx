@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LanguagePicker } from '../../components/account/LanguagePicker';
 import { AppText } from '../../components/common/AppText';
 import { Overline } from '../../components/common/Card';
 import { Column } from '../../components/common/Layout';
@@ -67,6 +68,10 @@ export function ProfileScreen() {
           {role === 'clinician' && group === 'you' && <DailyMailChoice />}
         </Column>
       ))}
+      <Column gap="small" style={styles.group}>
+        <Overline>{t('language.title')}</Overline>
+        <LanguagePicker />
+      </Column>
       <Column gap="small" style={styles.group}>
         <Overline>{t('profile.theme')}</Overline>
         <PickOne

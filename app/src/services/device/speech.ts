@@ -1,7 +1,8 @@
-import type { Guess } from '@ms-monitoring/core/vision/spoken';
+import { SPOKEN_LANGUAGE, type Guess } from '@ms-monitoring/core/vision/spoken';
 import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule as recogniser } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
+import { currentLanguage } from '../../locales/i18n';
 
 const SILENCE_ERRORS = ['no-speech', 'speech-timeout', 'aborted'];
 /** About how long after speech begins its first partial result comes. */
@@ -20,10 +21,10 @@ export interface Listener {
  */
 async function onDeviceLanguage(): Promise<string | null> {
   try {
-    if (!recogniser.supportsOnDeviceRecognition()) return null;
+    if (currentLanguage() !== SPOKEN_LANGUAGE || !recogniser.supportsOnDeviceRecognition()) return null;
     // Empty up to Android 12, where the library cannot insist on the on-device recogniser.
     const { installedLocales } = await recogniser.getSupportedLocales({});
-    const english = installedLocales.filter((locale) => locale.startsWith('en-'));
+    const english = installedLocales.filter((locale) => locale.startsWith(`${SPOKEN_LANGUAGE}-`));
     const own = english.find((locale) => locale === getLocales()[0]?.languageTag);
     // iOS answers the first question only for the phone's own language.
     return own ?? (Platform.OS === 'android' ? english[0] : null) ?? null;
