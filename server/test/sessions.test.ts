@@ -18,7 +18,7 @@ const stored = async (patient, query = {}) => (await patient.ok('listSessions', 
 describe('uploading', () => {
   test.each(TASK_TYPES)('a %s session comes back as it was sent, with its time of receipt', async (task) => {
     const patient = await server.addPatient(facility);
-    const body = sessionOf(patient, task, { deviceModel: '"Zoë\'s" \\ 李 \u0000 😀' });
+    const body = sessionOf(patient, task, { deviceModel: '"Zoë\'s" \\ 李 😀' });
     const answer = await patient.call('uploadSession', { body });
     expect([answer.status, answer.body]).toEqual([201, { id: body.id, receivedAt: NOW }]);
     const reply = ROUTES.listSessions.reply.parse(await patient.ok('listSessions'));

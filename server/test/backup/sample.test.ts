@@ -8,16 +8,17 @@ import { receiptsFolder } from '../../src/privacy/receipts';
 import { clientOf } from '../support/client';
 import { peopleOf } from '../support/people';
 import { refusalOf, upload } from '../support/suite';
+import { POSTGRES_URL } from '../support/testDatabase';
+import { unpackFolder } from './folderArchive';
 import { newTarget, serve } from './target';
 
 // A folder for each release, written by makeSample.ts. Every later release must open them as they are.
 const SAMPLES = fileURLToPath(new URL('samples', import.meta.url));
 
-test.each(await readdir(SAMPLES))('the stored database of release %s opens, with nothing lost', async (release) => {
+const RELEASES = await readdir(SAMPLES);
+
+async function expectWhole(release, settings) {
   const known = JSON.parse(await readFile(join(SAMPLES, release, 'known.json'), 'utf8'));
-  const settings = await newTarget();
-  await cp(join(SAMPLES, release, 'erasure-receipts'), receiptsFolder(settings), { recursive: true });
-  await restore(settings, join(SAMPLES, release, 'backup.gz'));
   const { services, url } = await serve(settings);
   services.now = () => new Date(known.exported.exportedAt);
 
@@ -31,4 +32,17 @@ test.each(await readdir(SAMPLES))('the stored database of release %s opens, with
   await upload(patient, 'walk');
   const clinician = await peopleOf(services, url).addUser(known.clinicianEmail);
   expect((await clinician.ok('listPatients')).patients).toMatchObject([{ id: patient.id, hasNewResults: true }]);
+}
+
+test.each(RELEASES)('the stored database of release %s opens, with nothing lost', async (release) => {
+  const settings = await newTarget();
+  await cp(join(SAMPLES, release, 'erasure-receipts'), receiptsFolder(settings), { recursive: true });
+  await restore(settings, join(SAMPLES, release, 'backup.gz'));
+  await expectWhole(release, settings);
+});
+
+test.skipIf(POSTGRES_URL).each(RELEASES)('the data directory of release %s opens in place', async (release) => {
+  const settings = await newTarget();
+  unpackFolder(join(SAMPLES, release, 'data.tar.br'), settings.DATA_DIR);
+  await expectWhole(release, settings);
 });
