@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SPACE } from '../../constants/metrics';
@@ -20,6 +20,7 @@ interface PageProps extends Partial<PageHeaderProps> {
   /** Fills the window and never scrolls or shifts: for running tests, and for screens with their own list. */
   fixed?: boolean;
   maxWidth?: number;
+  scrollRef?: Ref<ScrollView>;
 }
 
 export function Page({
@@ -33,6 +34,7 @@ export function Page({
   onRefresh,
   fixed,
   maxWidth = COLUMN_WIDTH,
+  scrollRef,
 }: PageProps) {
   const styles = useStyles();
   const { colors } = useAppearance();
@@ -64,6 +66,7 @@ export function Page({
         <View style={[column, styles.fill]}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollRef}
           // A keyboard can scroll only what it can focus.
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"

@@ -27,13 +27,13 @@ interface VisitSummaryProps extends SummarySource {
 /** The visit summary, as a sheet over the present screen. It is the same for patient and clinician. */
 export function VisitSummary({ onClose, cover, ...source }: VisitSummaryProps) {
   const { t } = useTranslation();
-  const { name, details, sessions, story, schedule, consentedAt, timeZone } = source;
+  const { name, details, sessions, story, schedule, consentedAt, timeZone, onlyShared } = source;
   const choice = usePeriodChoice(sessions, timeZone, 6, story);
   const { period } = choice;
   const courses = useCourses(sessions, timeZone);
   const summary = useMemo(
-    () => summaryOf({ name, details, sessions, story, schedule, consentedAt, timeZone }, courses, choice),
-    [name, details, sessions, story, schedule, consentedAt, timeZone, courses, choice],
+    () => summaryOf({ name, details, sessions, story, schedule, consentedAt, timeZone, onlyShared }, courses, choice),
+    [name, details, sessions, story, schedule, consentedAt, timeZone, onlyShared, courses, choice],
   );
   const printing = useMutation({
     mutationFn: () => printPage(summaryPage(summary), `visit-summary-${period.lastDay}`),

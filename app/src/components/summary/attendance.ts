@@ -29,7 +29,7 @@ function tally(label: string, texts: readonly string[]): string[] {
 }
 
 export function attendanceOf(
-  { schedule, consentedAt }: Pick<ScheduleFacts, 'schedule' | 'consentedAt'>,
+  { schedule, consentedAt, onlyShared }: Pick<ScheduleFacts, 'schedule' | 'consentedAt'> & { onlyShared?: boolean },
   sessions: readonly Session[],
   timeline: readonly TimelineEntry[],
   period: Period,
@@ -48,7 +48,9 @@ export function attendanceOf(
   const others = tally(t('summary.quality'), notesOn(inPeriod.filter((one) => !wasUnable(one))));
   const tags = entriesWithin(period, timeline).filter((entry) => !('event' in entry || 'report' in entry));
   return {
-    columns: (['task', 'done', 'couldNot', 'missed'] as const).map((column) => t(`summary.${column}`)),
+    columns: (['task', 'done', 'couldNot', onlyShared ? 'notReceived' : 'missed'] as const).map((column) =>
+      t(`summary.${column}`),
+    ),
     rows,
     notes: [...tally(t('summary.context'), tags.map(kindLabel)), ...reasons, ...others],
   };

@@ -20,6 +20,8 @@ export interface SummarySource extends Pick<ScheduleFacts, 'schedule' | 'consent
   details?: string;
   sessions: readonly Session[];
   story?: Story;
+  /** The care team cannot tell a missed test from one that was kept private or is still unsent. */
+  onlyShared?: boolean;
 }
 
 export interface SummaryChart {

@@ -10,8 +10,12 @@ import { RecordNumberCard } from './RecordNumberCard';
 import type { RecordParts } from './recordParts';
 import { ScheduleCard } from './ScheduleCard';
 
+interface RecordCardsProps extends Omit<RecordParts, 'courses'> {
+  showCharts: () => void;
+}
+
 /** The rest of a record, under its charts. */
-export function RecordCards({ record: { detail, story }, choice }: Omit<RecordParts, 'courses'>) {
+export function RecordCards({ record: { detail, story }, choice, showCharts }: RecordCardsProps) {
   const { facility, refresh } = useDesk();
   const column = useCellStyle(360);
   return (
@@ -23,7 +27,10 @@ export function RecordCards({ record: { detail, story }, choice }: Omit<RecordPa
           consented={story.consented}
           timeZone={facility.timezone}
           selectedId={choice.centre?.id}
-          onChoose={choice.centreOn}
+          onChoose={(entry) => {
+            choice.centreOn(entry);
+            showCharts();
+          }}
           onChanged={refresh}
         />
         <ReportsCard story={story} reviewedCount={detail.reviewed.reports} timeZone={facility.timezone} />

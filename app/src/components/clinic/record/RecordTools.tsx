@@ -42,6 +42,7 @@ export function RecordTools({ record, courses, choice }: RecordParts) {
       {sheet === 'summary' && (
         <VisitSummary
           {...{ sessions, story }}
+          onlyShared
           name={detail.displayName}
           details={[facilityName, identifiersOf(detail)].join(t('common.listSeparator'))}
           schedule={detail.schedule.entries}

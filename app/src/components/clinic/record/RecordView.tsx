@@ -2,7 +2,7 @@ import { DAY_MS } from '@ms-monitoring/core/calendar';
 import { currentEvents } from '@ms-monitoring/core/reports/event';
 import type { TaskType } from '@ms-monitoring/core/tasks';
 import type { PeriodLength } from '@ms-monitoring/core/trends/period';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -62,6 +62,9 @@ export function RecordView({ record, query, goTo }: RecordViewProps) {
   const [openedTask, openTask] = useState<TaskType>();
   const opened = courses.find(({ taskType }) => taskType === openedTask);
 
+  const page = useRef<ScrollView>(null);
+  const chartsTop = useRef(0);
+
   const review = useReview(detail, { cursor, reportsCursor: story.reportsCursor });
   const reviewAndNext = () => review.save(() => goTo(nextToReview(rows, detail.id, view.only)?.id));
   const { keyArea, mainButton } = useReviewKeys(review.choose, () => record.isWhole && reviewAndNext());
@@ -77,14 +80,20 @@ export function RecordView({ record, query, goTo }: RecordViewProps) {
         maxWidth={WIDEST_PAGE}
         header={<RecordHeader detail={detail} status={!atDesk && !isCramped && freshness} onBack={() => goTo()} />}
         onRefresh={refresh}
+        scrollRef={page}
       >
         {!atDesk && isCramped && freshness}
         {!atDesk && findings}
         {!atDesk && awaitsReview && reviewCard}
-        <RecordTools {...{ record, courses, choice }} />
+        <View onLayout={({ nativeEvent }) => (chartsTop.current = nativeEvent.layout.y)}>
+          <RecordTools {...{ record, courses, choice }} />
+        </View>
         <ChartLanes {...{ record, courses, choice }} onOpen={openTask} />
         {!atDesk && !awaitsReview && reviewCard}
-        <RecordCards {...{ record, choice }} />
+        <RecordCards
+          {...{ record, choice }}
+          showCharts={() => page.current?.scrollTo({ y: chartsTop.current, animated: false })}
+        />
       </Page>
       {atDesk && (
         <SafeAreaView edges={['top', 'right', 'bottom']} style={[styles.side, { width: sideWidth }]}>
