@@ -19,7 +19,9 @@ export const PROFILE_MENU: { group: keyof typeof profile.groups; entries: MenuEn
     group: 'privacy',
     entries: [
       { screen: 'MyData', icon: 'shield-checkmark-outline', patientsOnly: true },
+      { screen: 'Address', icon: 'mail-outline' },
       { screen: 'Passkeys', icon: 'key-outline' },
+      { screen: 'Devices', icon: 'phone-portrait-outline' },
     ],
   },
   {

@@ -3,6 +3,7 @@ import { IdleLock } from '../components/account/IdleLock';
 import { useAuth } from '../contexts/AuthContext';
 import { clearInvitation, useInvitation } from '../hooks/useInvitation';
 import { useReminderCleanup } from '../hooks/useReminders';
+import { AddPasskeyScreen } from '../screens/account/AddPasskeyScreen';
 import { CannotContinueScreen } from '../screens/account/CannotContinueScreen';
 import { ConsentScreen } from '../screens/account/ConsentScreen';
 import { EnrolmentScreen } from '../screens/account/EnrolmentScreen';
@@ -39,7 +40,7 @@ export function Entrance() {
   if (role === 'patient') return <SignedInNavigation role={role} />;
   return (
     <IdleLock staffId={account.user.id}>
-      <SignedInNavigation role={role} />
+      {account.passkeyNeeded ? <AddPasskeyScreen /> : <SignedInNavigation role={role} />}
     </IdleLock>
   );
 }

@@ -39,6 +39,8 @@ export const linking: LinkingOptions<StackParams> = {
       Reminders: 'reminders',
 
       Details: 'details',
+      Address: 'address',
+      Devices: 'devices',
       Passkeys: 'passkeys',
       Help: 'help',
       About: 'about',

@@ -9,7 +9,9 @@ import { useLanguage } from '../contexts/LanguageContext';
 import { useAtDesk } from '../hooks/useAtDesk';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { AboutScreen } from '../screens/profile/AboutScreen';
+import { AddressScreen } from '../screens/profile/AddressScreen';
 import { DetailsScreen } from '../screens/profile/DetailsScreen';
+import { DevicesScreen } from '../screens/profile/DevicesScreen';
 import { PasskeysScreen } from '../screens/profile/PasskeysScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import type { StackParams, TabParams } from './routes';
@@ -46,6 +48,8 @@ export function RoleStack({ children }: { children: ReactNode }) {
     <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false, animation }}>
       {children}
       <Stack.Screen name="Details" component={DetailsScreen} />
+      <Stack.Screen name="Address" component={AddressScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Passkeys" component={PasskeysScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>

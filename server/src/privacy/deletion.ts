@@ -21,7 +21,10 @@ export async function closeAccount(services: Services, tx: Tx, { id, userId }: R
   const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
   if (!user) return;
   await tx.update(users).set({ authSubject: userId, facilityId: null }).where(eq(users.id, userId));
-  await tx.update(tokens).set({ deletionId: id }).where(eq(tokens.userId, userId));
+  await tx
+    .update(tokens)
+    .set({ deletionId: id, deviceName: '', signedInAt: null, byPasskey: false })
+    .where(eq(tokens.userId, userId));
   await tx
     .update(patients)
     .set({ facilityId: null, monitoring: false, sharing: false })

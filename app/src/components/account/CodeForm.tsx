@@ -4,28 +4,31 @@ import { ROUTES } from '@ms-monitoring/core/api/routes';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAuth } from '../../contexts/AuthContext';
-import { api } from '../../services/api';
-import { requestCode, withDeviceProofs } from '../../services/auth/deviceProofs';
 import { notify } from '../common/notify';
 import { ActionButton } from '../common/ActionButton';
 import { FailureText } from '../common/FailureText';
 import { FormField } from '../common/FormField';
 import { StepHeading } from '../common/StepHeading';
 
-export function CodeForm({ email, onResent, onBack }: { email: string; onResent?: () => void; onBack: () => void }) {
+interface CodeFormProps {
+  level: 1 | 2;
+  email: string;
+  submitLabel: string;
+  sendCode: (email: string) => Promise<unknown>;
+  onCode: (code: string) => Promise<void>;
+  onBack: () => void;
+}
+
+/** Asks for the code that was sent to an address. */
+export function CodeForm({ level, email, submitLabel, sendCode, onCode, onBack }: CodeFormProps) {
   const { t } = useTranslation();
-  const { completeSignIn } = useAuth();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(ROUTES.verifyCode.body),
     defaultValues: { email, code: '' },
   });
-  const verify = useMutation({
-    mutationFn: async (body: { email: string; code: string }) =>
-      completeSignIn(await withDeviceProofs((deviceProofs) => api('verifyCode', { body: { ...body, deviceProofs } }))),
-  });
+  const verify = useMutation({ mutationFn: (body: { code: string }) => onCode(body.code) });
   const resend = useMutation({
-    mutationFn: () => requestCode(email).then(onResent),
+    mutationFn: () => sendCode(email),
     onSuccess: () => notify(t('signIn.resent')),
   });
   const submit = handleSubmit((body) => verify.isPending || verify.mutate(body));
@@ -33,7 +36,7 @@ export function CodeForm({ email, onResent, onBack }: { email: string; onResent?
   return (
     <>
       <StepHeading
-        level={1}
+        level={level}
         centred
         title={t('signIn.codeTitle')}
         subtitle={t('signIn.codeSubtitle', { email, minutes: SIGN_IN_CODE_MINUTES })}
@@ -48,7 +51,7 @@ export function CodeForm({ email, onResent, onBack }: { email: string; onResent?
         autoFocus
         onSubmitEditing={() => submit()}
       />
-      <ActionButton label={t('signIn.submit')} busy={verify.isPending} onPress={submit} />
+      <ActionButton label={submitLabel} busy={verify.isPending} onPress={submit} />
       <ActionButton kind="quiet" label={t('signIn.resend')} busy={resend.isPending} onPress={resend.mutate} />
       <FailureText error={resend.error} />
       <ActionButton kind="quiet" label={t('signIn.otherAddress')} onPress={onBack} />

@@ -5,6 +5,7 @@ import { LoadFailure, LoadingCards } from '../../components/common/States';
 import { CodesCard } from '../../components/facility/CodesCard';
 import { MembersCard } from '../../components/facility/MembersCard';
 import { NumbersCard } from '../../components/facility/NumbersCard';
+import { PasskeyRuleCard } from '../../components/facility/PasskeyRuleCard';
 import { StaffCard } from '../../components/facility/StaffCard';
 import { FACILITY_KEY } from '../../hooks/useFacilityChange';
 import { usePolling } from '../../hooks/usePolling';
@@ -29,6 +30,7 @@ export function FacilityScreen() {
         <>
           <CodesCard codes={data.codes.filter(({ role }) => role === 'patient')} />
           <StaffCard staff={data.staff} invitations={data.codes.filter(({ role }) => role !== 'patient')} />
+          <PasskeyRuleCard />
           <NumbersCard phone={data.facility.phone} emergencyPhone={data.facility.emergencyPhone} />
           <MembersCard />
         </>

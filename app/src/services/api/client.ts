@@ -89,7 +89,8 @@ export function createApi(transport: Transport, token?: string, onTokenRefused?:
     try {
       return (await call(ROUTES[name], (request ?? {}) as RequestParts)) as ReplyOf<Name>;
     } catch (error) {
-      if (isApiError(error, 'unauthenticated', 'accountDeleted', 'forbidden')) await onTokenRefused?.(error);
+      if (isApiError(error, 'unauthenticated', 'accountDeleted', 'forbidden', 'passkeyRequired', 'passkeyNeeded'))
+        await onTokenRefused?.(error);
       throw error;
     }
   };

@@ -3,6 +3,7 @@ import type * as Passkeys from 'react-native-passkeys';
 import { AppReplaced, loadScript } from '../../utils/script';
 import { api } from '../api';
 import { withDeviceProofs } from '../auth/deviceProofs';
+import { deviceName } from './model';
 
 /** Loaded on demand: the native module is missing in Expo Go, where the rest of the app must still open. */
 async function onDevice<Answer>(ask: (passkeys: typeof Passkeys) => Promise<Answer | null>): Promise<Answer> {
@@ -25,6 +26,6 @@ export async function signInWithPasskey(): Promise<SignedIn> {
   const { options } = await api('passkeySignInOptions');
   const response = await onDevice(({ get }) => get(options as unknown as Parameters<typeof get>[0]));
   return withDeviceProofs((deviceProofs) =>
-    api('passkeySignIn', { body: { response: { ...response }, deviceProofs } }),
+    api('passkeySignIn', { body: { response: { ...response }, deviceProofs, deviceName: deviceName() } }),
   );
 }
