@@ -3,6 +3,7 @@ import { backupCommand, restoreCommand } from './commands/backup';
 import { facilityCommand } from './commands/facility';
 import { instrumentCommand } from './commands/instrument';
 import { passkeysCommand } from './commands/passkeys';
+import { patientCommand } from './commands/patient';
 import { startCommand } from './commands/start';
 import { OperatorError } from './operatorError';
 
@@ -13,6 +14,7 @@ const program = new Command('ms-monitoring')
   .description('Home monitoring for multiple sclerosis. Settings come from environment variables.')
   .addCommand(startCommand())
   .addCommand(facilityCommand())
+  .addCommand(patientCommand())
   .addCommand(instrumentCommand())
   .addCommand(passkeysCommand())
   .addCommand(backupCommand())

@@ -1,5 +1,6 @@
 import { addressRoutes } from './account/addressRoutes';
 import { accountRoutes } from './account/routes';
+import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
 import { clinicRoutes } from './clinic/routes';
 import { consentRoutes } from './consent/routes';
@@ -13,6 +14,7 @@ import { passkeyRoutes } from './passkeys/routes';
 import { passkeyRuleRoutes } from './passkeys/ruleRoutes';
 import { syncRoutes } from './patients/routes';
 import { privacyRoutes } from './privacy/routes';
+import { privacyNoticeRoutes } from './privacyNotice/routes';
 import { reminderRoutes } from './reminders/routes';
 import { reportRoutes } from './reports/routes';
 import { scheduleRoutes } from './schedule/routes';
@@ -37,4 +39,6 @@ export const SUBJECTS: ((api: Api) => void)[] = [
   passkeyRoutes,
   passkeyRuleRoutes,
   privacyRoutes,
+  privacyNoticeRoutes,
+  auditRoutes,
 ];

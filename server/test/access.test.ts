@@ -6,6 +6,7 @@ import { passkeys } from '../src/db/schema';
 import { ACCOUNT_ACCESS } from './access/account';
 import { CLINIC_ACCESS } from './access/clinic';
 import { FACILITY_ACCESS } from './access/facility';
+import { OVERSIGHT_ACCESS } from './access/oversight';
 import { OWN_ACCESS } from './access/ownAccess';
 import { PRIVACY_ACCESS } from './access/privacy';
 import { REMINDERS_ACCESS } from './access/reminders';
@@ -59,6 +60,7 @@ const MATRIX = {
   ...CLINIC_ACCESS,
   ...FACILITY_ACCESS,
   ...PRIVACY_ACCESS,
+  ...OVERSIGHT_ACCESS,
 };
 
 /** What must be in no reply to this caller. */

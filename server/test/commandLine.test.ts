@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -6,7 +7,7 @@ import { createFacility, createPatientCode, inviteStaff } from '../src/commands/
 import { perform } from '../src/commands/operation';
 import { readSettings } from '../src/settings';
 import { clientOf } from './support/client';
-import { runCli, spawnServer } from './support/cliProcess';
+import { FROM_SOURCE, launch, runCli, spawnServer } from './support/cliProcess';
 import { ALL_ON } from './support/people';
 import { upload } from './support/suite';
 import { createPostgresDatabase, POSTGRES_URL } from './support/testDatabase';
@@ -49,6 +50,17 @@ test('from the line that start suggests, a walk reaches the clinician and outliv
   const again = clientOf(server.url, clinician.token);
   expect((await again.ok('listPatients')).patients).toMatchObject([{ initials: 'AS', hasNewResults: true }]);
   expect((await again.ok('listSessions', { query: { patientId: patient.id } })).sessions).toMatchObject([{ id }]);
+});
+
+test('erasing a patient from the command line shows who it is, and waits for their reference', async () => {
+  const patient = await signIn('ada@example.org');
+  const command = launch([...FROM_SOURCE, 'patient', 'erase', 'Ada@example.org'], env);
+  const [question] = await once(command.stderr, 'data');
+  const [, reference] = /^Ada Synthetic \(reference (\w+)\), at My clinic\n/.exec(question);
+  await patient.ok('getAccount');
+  command.stdin.write(`${reference}\n`);
+  expect(await once(command, 'exit')).toEqual([0, null]);
+  expect((await patient.call('getAccount')).body.code).toBe('accountDeleted');
 });
 
 test('commands accept what people type, and name what is wrong', async () => {

@@ -1,4 +1,6 @@
+import { AuditScreen } from '../screens/staff/AuditScreen';
 import { FacilityScreen } from '../screens/staff/FacilityScreen';
+import { PrivacyNoticeScreen } from '../screens/staff/PrivacyNoticeScreen';
 import { RoleStack, RoleTabs, Stack, Tab } from './navigators';
 
 function AdminTabs() {
@@ -13,6 +15,8 @@ export function AdminNavigator() {
   return (
     <RoleStack>
       <Stack.Screen name="Tabs" component={AdminTabs} />
+      <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
+      <Stack.Screen name="Audit" component={AuditScreen} />
     </RoleStack>
   );
 }

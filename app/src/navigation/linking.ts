@@ -29,6 +29,8 @@ export const linking: LinkingOptions<StackParams> = {
       OwnReports: 'my-reports',
 
       Patient: 'patients/:id',
+      PrivacyNotice: 'privacy-notice',
+      Audit: 'audit',
 
       MyData: 'my-data',
       Keep: 'keep',

@@ -24,6 +24,8 @@ export type StackParams = {
   OwnReports: undefined;
 
   Patient: { id: string };
+  PrivacyNotice: undefined;
+  Audit: undefined;
 
   MyData: undefined;
   Keep: undefined;

@@ -5,11 +5,14 @@ import { receivedReportSchema } from '../reports/report';
 import { instantSchema, receivedSessionSchema } from '../session/schema';
 import { testRequestSchema } from '../testRequests';
 import { consentSchema, facilitySchema, passkeySchema, scheduleSchema, signInSchema, userSchema } from './account';
+import { auditEntrySchema } from './audit';
 import { detailsSchema } from './details';
+import { privacyNoticeSchema } from './privacyNotice';
 import { reviewSchema } from './reviews';
 
 export const accessEntrySchema = z.object({
   at: instantSchema,
+  /** Empty for the server's operator. */
   viewerName: z.string(),
   facilityName: z.string(),
   action: z.enum(['viewed', 'exported']),
@@ -33,6 +36,9 @@ export const deletionRequestSchema = z.object({
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
 
+/** Names the file in which the app or the operator hands an export over. */
+export const EXPORT_FORMAT = 'ms-monitoring export 1';
+
 export const exportSchema = z.object({
   exportedAt: instantSchema,
   user: userSchema,
@@ -43,11 +49,14 @@ export const exportSchema = z.object({
   testRequests: z.array(testRequestSchema),
   details: detailsSchema.optional(),
   consents: z.array(consentSchema),
+  /** Those that the consents name. */
+  privacyNotices: z.array(privacyNoticeSchema).optional(),
   schedule: scheduleSchema,
   sessions: z.array(receivedSessionSchema),
   reports: z.array(receivedReportSchema).default([]),
   events: z.array(receivedEventSchema).default([]),
   accessLog: z.array(accessEntrySchema),
+  auditEntries: z.array(auditEntrySchema.pick({ at: true, action: true, actor: true, actorName: true })).optional(),
   devices: z.array(deviceRegistrationSchema),
   passkeys: z.array(passkeySchema),
   signIns: z.array(signInSchema).optional(),

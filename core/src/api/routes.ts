@@ -4,6 +4,7 @@ import { ACCESS_ROUTES } from './subjects/access';
 import { ACCOUNT_ROUTES } from './subjects/account';
 import { CLINIC_ROUTES } from './subjects/clinic';
 import { FACILITY_ROUTES } from './subjects/facility';
+import { OVERSIGHT_ROUTES } from './subjects/oversight';
 import { PRIVACY_ROUTES } from './subjects/privacy';
 import { REMINDERS_ROUTES } from './subjects/reminders';
 import { REPORTS_ROUTES } from './subjects/reports';
@@ -25,6 +26,7 @@ export const ROUTES = {
   ...CLINIC_ROUTES,
   ...FACILITY_ROUTES,
   ...PRIVACY_ROUTES,
+  ...OVERSIGHT_ROUTES,
 };
 
 export type Routes = typeof ROUTES;

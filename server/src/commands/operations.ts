@@ -3,6 +3,7 @@ import { loadInstrument } from '../instruments/load';
 import { createFacility, createPatientCode, inviteStaff, listFacilities } from './facilityOperations';
 import type { Operation } from './operation';
 import { issuePasskeyLink, liftPasskeyRule } from './passkeyOperations';
+import { changePatientAddress, erasePatient, exportPatient, lookUpPatient } from './patientOperations';
 
 /** What a running server does on behalf of the command line. */
 export const OPERATIONS: Operation[] = [
@@ -10,6 +11,10 @@ export const OPERATIONS: Operation[] = [
   inviteStaff,
   createPatientCode,
   listFacilities,
+  lookUpPatient,
+  changePatientAddress,
+  exportPatient,
+  erasePatient,
   loadInstrument,
   issuePasskeyLink,
   liftPasskeyRule,

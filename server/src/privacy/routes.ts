@@ -1,15 +1,12 @@
 import { and, eq, ne } from 'drizzle-orm';
-import { liveTokensOf, toSignIn } from '../auth/signIns';
 import { currentConsent } from '../consent/records';
 import { deviceRegistrations } from '../db/schema';
-import { endingsOf } from '../endings/read';
 import { OK, RawJson, type Api } from '../http/api';
 import { enforceLimit } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
-import { reminderMailsOf } from '../reminders/choice';
 import { HOUR_MS } from '../time';
 import { requestDeletion } from './deletion';
-import { accessLogOf, everythingAbout } from './ownData';
+import { accessLogOf, exportOf } from './ownData';
 
 const MAX_DEVICES = 100;
 /** The export holds the whole log. */
@@ -41,14 +38,10 @@ export function privacyRoutes(api: Api): void {
     entries: await data.asCaller((tx) => accessLogOf(tx, caller.userId, ACCESS_ENTRIES_LISTED)),
   }));
 
-  api.handle('exportData', async ({ caller, data, now }) => {
+  api.handle('exportData', async ({ caller, now }) => {
     await enforceLimit(services, EXPORTS_PER_USER, caller.userId);
-    const own = await data.asCaller((tx) => everythingAbout(tx, caller.userId, now));
-    const accessEndings = await data.asSystem((tx) => endingsOf(tx, caller.userId));
-    const reminderMails = await data.asSystem((tx) => reminderMailsOf(tx, caller.userId));
-    const signIns = (await data.asSystem((tx) => liveTokensOf(tx, caller.userId, now))).map(toSignIn);
     // Sessions go out as they were stored, whatever today's schema would make of them.
-    return new RawJson(JSON.stringify({ ...own, accessEndings, reminderMails, signIns }));
+    return new RawJson(JSON.stringify(await exportOf(services.db, caller, now)));
   });
 
   api.handle('requestDeletion', ({ caller, data }) =>

@@ -7,7 +7,7 @@ import type { Environment } from '../../src/settings';
 const path = (relative: string) => fileURLToPath(new URL(relative, import.meta.url));
 
 /** Node's arguments for the command line: from source, which needs no build, or as built. */
-const FROM_SOURCE = ['--import', 'tsx', path('../../src/cli.ts')];
+export const FROM_SOURCE = ['--import', 'tsx', path('../../src/cli.ts')];
 export const BUILT = [path('../../../dist/server/cli.js')];
 
 /** Only `env` reaches the process, so no setting of the machine can point a test at real data. */

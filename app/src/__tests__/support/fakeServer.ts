@@ -83,6 +83,7 @@ const usualHandlers = {
   changeDetails: ({ body }) => (server.details = { ...server.details, ...body }),
   getReminderMail: () => ({ choice: server.mailChoice, canSend: true }),
   putReminderMail: ({ body }) => ({ choice: (server.mailChoice = body), canSend: true }),
+  getPrivacyNotice: () => ({ notice: null, agreedVersion: null }),
   accessLog: () => ({ entries: [] }),
   getSchedule: ({ account }) => ({
     patientId: account.user.id,

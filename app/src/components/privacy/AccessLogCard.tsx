@@ -27,7 +27,7 @@ export function AccessLogCard() {
       {log.isSuccess && entries.length === 0 && <AppText>{t('myData.nobody')}</AppText>}
       {entries.slice(0, count).map(({ at, viewerName, facilityName, action }, index) => (
         <Column key={index} accessible gap="hair">
-          <AppText>{[viewerName, facilityName].join(t('common.listSeparator'))}</AppText>
+          <AppText>{[viewerName || t('audit.actors.operator'), facilityName].join(t('common.listSeparator'))}</AppText>
           <AppText variant="caption" tone="muted">
             {t(`myData.accessed.${action}`, { date: formatInstant(at, 'dateTime') })}
           </AppText>

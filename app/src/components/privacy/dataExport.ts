@@ -1,9 +1,7 @@
-import type { ServerExport } from '@ms-monitoring/core/api/privacy';
+import { EXPORT_FORMAT, type ServerExport } from '@ms-monitoring/core/api/privacy';
 import type { RecordStore } from '../../data/recordStore';
 import { shareFile } from '../../services/device/files';
 import type { PatientData } from '../../services/sync/patientData';
-
-const FORMAT = 'ms-monitoring export 1';
 
 /** Offers one JSON file with the server's part, or null for none, and whatever only this phone holds. */
 export async function shareExport(data: PatientData, server: ServerExport | null): Promise<void> {
@@ -30,6 +28,6 @@ export async function shareExport(data: PatientData, server: ServerExport | null
   await shareFile({
     name: `my-data-${exportedAt.slice(0, 10)}.json`,
     mimeType: 'application/json',
-    text: JSON.stringify({ format: FORMAT, exportedAt, server, phone }, null, 2),
+    text: JSON.stringify({ format: EXPORT_FORMAT, exportedAt, server, phone }, null, 2),
   });
 }

@@ -1,20 +1,30 @@
 import type { ConsentChoices, Purpose } from '@ms-monitoring/core/api/account';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { usePatient, usePatientData } from '../../contexts/PatientContext';
 import { useConfirm } from '../../hooks/useConfirm';
+import { noticeQuery } from '../../hooks/usePrivacyNotice';
+import { currentLanguage } from '../../locales/i18n';
 
 type Change = Partial<Record<Purpose | 'sendNotShared' | 'acceptsNewText', boolean>>;
 
 /** Changes of consent, each made only after its consequences have been confirmed. Render `dialog`. */
 export function useConsentChange() {
   const { t } = useTranslation();
+  const client = useQueryClient();
   const data = usePatientData();
   const { account, notSharedCount } = usePatient();
   const { confirm, dialog } = useConfirm();
   const change = useMutation({
-    mutationFn: ({ sendNotShared, acceptsNewText, ...choices }: Change) =>
-      data.changeConsent(choices, { sendNotShared, acceptsNewText }),
+    mutationFn({ sendNotShared, acceptsNewText, ...choices }: Change) {
+      // Only a notice that has been offered on a screen is in the cache.
+      const noticeId = client.getQueryData(noticeQuery(account.user.facilityId).queryKey)?.notice?.id;
+      return data.changeConsent(choices, {
+        sendNotShared,
+        acceptsNewText,
+        terms: { noticeId, language: currentLanguage() },
+      });
+    },
   });
 
   const askToSend = () =>

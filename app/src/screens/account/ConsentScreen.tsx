@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CONSENT_VERSION, type Account, type ConsentChoices } from '@ms-monitoring/core/api/account';
 import { ROUTES } from '@ms-monitoring/core/api/routes';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,10 @@ import { FailureText } from '../../components/common/FailureText';
 import { FormField } from '../../components/common/FormField';
 import { Page } from '../../components/common/Page';
 import { PurposeCards } from '../../components/consent/PurposeCards';
+import { NoticeRow } from '../../components/privacy/NoticeRow';
 import { useAuth } from '../../contexts/AuthContext';
+import { noticeQuery, usePrivacyNotice } from '../../hooks/usePrivacyNotice';
+import { currentLanguage } from '../../locales/i18n';
 import { api } from '../../services/api';
 
 const NOTHING: ConsentChoices = { monitoring: false, sharing: false, reminders: false };
@@ -25,6 +28,8 @@ interface ConsentScreenProps {
 
 export function ConsentScreen({ account, name, onDecline }: ConsentScreenProps) {
   const { t } = useTranslation();
+  const client = useQueryClient();
+  const privacyNotice = usePrivacyNotice(account.user.facilityId);
   const { setAccount } = useAuth();
   const [choices, setChoices] = useState(NOTHING);
   const knownName = name || account.user.displayName;
@@ -34,7 +39,9 @@ export function ConsentScreen({ account, name, onDecline }: ConsentScreenProps) 
   });
   const answer = useMutation({
     async mutationFn(given: ConsentChoices & { displayName?: string }) {
-      const answered = await api('putConsent', { body: { ...given, version: CONSENT_VERSION } });
+      const shown = given.monitoring ? await client.ensureQueryData(noticeQuery(account.user.facilityId)) : undefined;
+      const terms = { version: CONSENT_VERSION, noticeId: shown?.notice?.id, language: currentLanguage() };
+      const answered = await api('putConsent', { body: { ...given, ...terms } });
       if (!given.monitoring) onDecline();
       await setAccount(answered);
     },
@@ -47,10 +54,13 @@ export function ConsentScreen({ account, name, onDecline }: ConsentScreenProps) 
       onBack={() => answer.isPending || goBack.mutate()}
       footer={
         <>
-          <FailureText error={answer.error ?? goBack.error} />
+          <FailureText error={answer.error ?? goBack.error ?? (privacyNotice.isLoadingError && privacyNotice.error)} />
+          {privacyNotice.isLoadingError && (
+            <ActionButton kind="secondary" label={t('common.tryAgain')} onPress={privacyNotice.refetch} />
+          )}
           <ActionButton
             label={t('consent.accept')}
-            disabled={!choices.monitoring}
+            disabled={!choices.monitoring || privacyNotice.isLoadingError}
             busy={answer.isPending}
             onPress={handleSubmit((named) => answer.mutate({ ...choices, ...named }))}
           />
@@ -65,6 +75,7 @@ export function ConsentScreen({ account, name, onDecline }: ConsentScreenProps) 
     >
       <AppText tone="muted">{t('consent.subtitle')}</AppText>
       {!knownName && <FormField control={control} name="displayName" label={t('enrolment.name')} autoComplete="name" />}
+      <NoticeRow facility={account.facility} />
       <PurposeCards
         facility={account.facility?.name ?? ''}
         hasEarlierHistory={account.firstConsentAt !== null}

@@ -9,6 +9,7 @@ import { IconLine } from '../../components/common/IconLine';
 import { Page } from '../../components/common/Page';
 import { PurposeCards } from '../../components/consent/PurposeCards';
 import { TEXT_PUT_OFF } from '../../components/consent/textPutOff';
+import { NoticeRow } from '../../components/privacy/NoticeRow';
 import { useConsentChange } from '../../components/privacy/useConsentChange';
 import { usePatient } from '../../contexts/PatientContext';
 import { useSetting } from '../../hooks/useSetting';
@@ -56,6 +57,7 @@ export function ConsentTextScreen({ navigation }: ScreenProps<'Consent'>) {
         </Card>
       )}
       <AppText tone="muted">{t('consent.subtitle')}</AppText>
+      <NoticeRow facility={account.facility} />
       <PurposeCards
         facility={account.facility?.name ?? t('myData.yourFacility')}
         choices={choices}

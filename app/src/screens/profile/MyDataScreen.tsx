@@ -4,6 +4,7 @@ import { Page } from '../../components/common/Page';
 import { AccessLogCard } from '../../components/privacy/AccessLogCard';
 import { ConsentCard } from '../../components/privacy/ConsentCard';
 import { ExportRow } from '../../components/privacy/ExportRow';
+import { NoticeRow } from '../../components/privacy/NoticeRow';
 import { useConsentChange } from '../../components/privacy/useConsentChange';
 import { usePatient } from '../../contexts/PatientContext';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,6 +24,7 @@ export function MyDataScreen({ navigation }: ScreenProps<'MyData'>) {
           onPress={() => navigation.navigate('Consent')}
         />
       )}
+      <NoticeRow facility={account.facility} />
       <AccessLogCard />
       <ExportRow />
       <MenuRow

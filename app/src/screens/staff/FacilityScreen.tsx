@@ -5,6 +5,7 @@ import { LoadFailure, LoadingCards } from '../../components/common/States';
 import { CodesCard } from '../../components/facility/CodesCard';
 import { MembersCard } from '../../components/facility/MembersCard';
 import { NumbersCard } from '../../components/facility/NumbersCard';
+import { OversightRows } from '../../components/facility/OversightRows';
 import { PasskeyRuleCard } from '../../components/facility/PasskeyRuleCard';
 import { StaffCard } from '../../components/facility/StaffCard';
 import { FACILITY_KEY } from '../../hooks/useFacilityChange';
@@ -32,6 +33,7 @@ export function FacilityScreen() {
           <StaffCard staff={data.staff} invitations={data.codes.filter(({ role }) => role !== 'patient')} />
           <PasskeyRuleCard />
           <NumbersCard phone={data.facility.phone} emergencyPhone={data.facility.emergencyPhone} />
+          <OversightRows facilityId={data.facility.id} />
           <MembersCard />
         </>
       )}

@@ -3,6 +3,7 @@ import {
   PURPOSES,
   type Account,
   type ConsentChoices,
+  type ConsentTerms,
   type Purpose,
 } from '@ms-monitoring/core/api/account';
 import { consentCovers } from '@ms-monitoring/core/api/consentText';
@@ -102,12 +103,12 @@ export class ConsentKeeper {
   }
 
   /** Starts from the server's current record, so that it switches on only what was asked for. */
-  async grant(purposes: Purpose[], acceptsNewText: boolean): Promise<void> {
+  async grant(purposes: Purpose[], acceptsNewText: boolean, terms: ConsentTerms): Promise<void> {
     await this.reconcile();
     const current = this.inForce();
     const choices = choicesWhere((purpose) => current[purpose] || purposes.includes(purpose));
     const version = acceptsNewText ? CONSENT_VERSION : this.versionInForce();
-    await this.link.setAccount(await this.link.api('putConsent', { body: { ...choices, version } }));
+    await this.link.setAccount(await this.link.api('putConsent', { body: { ...choices, version, ...terms } }));
     await this.forget(['unknown']);
   }
 

@@ -1,4 +1,4 @@
-import { PURPOSES, type ConsentChoices } from '@ms-monitoring/core/api/account';
+import { PURPOSES, type ConsentChoices, type ConsentTerms } from '@ms-monitoring/core/api/account';
 import type { ContextTag } from '@ms-monitoring/core/session/flags';
 import type { OpenSession } from '@ms-monitoring/core/session/lifecycle';
 import type { Session } from '@ms-monitoring/core/session/schema';
@@ -126,7 +126,7 @@ export class PatientData extends Observable {
   /** What is switched off holds at once, even offline. Switching on needs the server, and rejects without it. */
   readonly changeConsent = async (
     choices: Partial<ConsentChoices>,
-    { sendNotShared = false, acceptsNewText = false } = {},
+    { sendNotShared = false, acceptsNewText = false, terms = {} as ConsentTerms } = {},
   ): Promise<void> => {
     const before = this.consent.inForce();
     const mayBeOn = { ...before, sharing: before.sharing || this.view.sharingUnknown };
@@ -135,7 +135,7 @@ export class PatientData extends Observable {
     try {
       if (withdrawn.length > 0) await this.consent.withdraw(withdrawn);
       if (granted.length > 0 || acceptsNewText) {
-        await this.loop.whileNoPassRuns(() => this.consent.grant(granted, acceptsNewText));
+        await this.loop.whileNoPassRuns(() => this.consent.grant(granted, acceptsNewText, terms));
       }
       if (sendNotShared) for (const records of this.store.everyKind) await this.consent.requeue(records, 'notShared');
     } finally {
