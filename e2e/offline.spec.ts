@@ -20,6 +20,7 @@ test.describe('with a worker', () => {
     await enter(page, server, patient, '/app/history');
     await expect(text(page, /217/).first()).toBeVisible();
     await untilStored(page);
+    await expect(text(page, 'A new version is ready')).toBeHidden();
     await page.reload();
     await expect(text(page, /217/).first()).toBeVisible();
     const paths = await cachedPaths(page);

@@ -1,7 +1,11 @@
+import { addDays, dayIn } from '@ms-monitoring/core/calendar';
+import { TASK_TYPES } from '@ms-monitoring/core/tasks';
+import { reminderMailJob } from '../server/src/reminders/mailJob';
 import { button, enter, openTab, originOf, press, text } from './support/browser';
 import { rowsOf } from './support/dashboard';
 import { expect, test } from './support/fixtures';
 import { followSystemTheme, inspect } from './support/inspect';
+import { sessionsOf } from './support/sessions';
 import { finishQuestionnaire, IPHONE, startQuestionnaire, untilStored } from './support/webApp';
 
 /** Opens the sheet, and returns a page that holds what the browser was asked to print. */
@@ -20,12 +24,15 @@ async function launch(phone, address) {
   return app;
 }
 
+test.afterEach(({ server }) => server.setNow(undefined));
+
 test('a new patient goes from the sheet to the dashboard, tests offline in the installed app, and gets one mail', async ({
   anotherPage,
   server,
   facility,
   clinician,
 }) => {
+  test.slow();
   const desk = await anotherPage();
   await followSystemTheme(desk);
   await enter(desk, server, clinician, '/app/profile');
@@ -82,6 +89,23 @@ test('a new patient goes from the sheet to the dashboard, tests offline in the i
   await expect(button(app, /^Keep your results/)).toBeHidden();
   await press(app, 'Done');
   await openTab(app, 'Profile');
+  await press(app, 'Reminders');
+  await app.getByRole('switch', { name: 'Send me e-mails' }).click();
+  await expect(app.getByRole('switch', { name: 'Send me e-mails' })).toBeChecked();
+
+  // With the rest paused, the two results decide the day.
+  const [{ id: patientId }] = (await clinician.ok('listPatients')).patients;
+  const entries = TASK_TYPES.map((taskType) => ({ taskType, everyDays: 7, paused: !taskType.endsWith('Q') }));
+  await clinician.ok('putSchedule', { body: { patientId, revision: 0, entries } });
+  const [first] = await sessionsOf(await server.addUser(email));
+  const mailsBefore = server.mails.length;
+  const mailsSoFar = [];
+  for (const daysLater of [1, 6, 7, 7, 8]) {
+    server.setNow(`${addDays(dayIn(facility.timezone, first.endedAt), daysLater)}T10:00:00Z`);
+    await reminderMailJob.run(server.services);
+    mailsSoFar.push(server.mails.slice(mailsBefore).filter(({ to }) => to === email).length);
+  }
+  expect(mailsSoFar).toEqual([0, 0, 1, 1, 1]);
 });
 
 test('the sheet prints on one page, and a clinician gets none without a patient code', async ({

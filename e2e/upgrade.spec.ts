@@ -38,6 +38,7 @@ test.describe('with a worker', () => {
     patient,
     clinician,
   }) => {
+    test.slow();
     const idle = await context.newPage();
     await idle.goto(originOf(server));
     await idle.getByLabel('E-mail address').fill(clinician.email);

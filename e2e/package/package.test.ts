@@ -80,7 +80,7 @@ describe.each(['file', 'git'])('installed from %s', (from) => {
     const page = await (await fetch(invitation)).text();
     const linked = (rel) => new URL(page.match(`rel="${rel}" href="([^"]+)"`)[1], invitation);
     const manifest = await (await fetch(linked('manifest'))).json();
-    expect(manifest).toMatchObject({ name: 'Home Checks', display: 'standalone', start_url: '/?join=ABCD2345' });
+    expect(manifest).toMatchObject({ name: 'Home Checks', display: 'standalone', start_url: '/app/?join=ABCD2345' });
     for (const icon of [linked('apple-touch-icon'), ...manifest.icons.map(({ src }) => server.url + src)]) {
       expect((await (await fetch(icon)).blob()).type).toBe('image/png');
     }

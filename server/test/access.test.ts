@@ -100,7 +100,7 @@ test('the server has no route outside the table, but for public files', async ()
     parents.splice(Math.floor(indent.length / 4), Infinity, part);
     return methods.split(', ').map((method) => `${method} ${parents.join('')}`);
   });
-  const isPublicFile = (route) => /^HEAD |^GET (\/|\/openapi\.json|\/\.well-known\/.*|\/app|.*\*)$/.test(route);
+  const isPublicFile = (route) => /^HEAD |^GET (\/openapi\.json|\/\.well-known\/.*|\/app|.*\*)$/.test(route);
   const inTable = Object.values(ROUTES).map(({ method, path }) => `${method} ${path}`);
   const stopPage = ['GET /stop/:secret', 'POST /stop/:secret'];
   expect(served.filter((route) => !isPublicFile(route)).sort()).toEqual([...inTable, ...stopPage].sort());

@@ -10,6 +10,6 @@ test.each([
   ['/app/task/walk?manifest', ''],
 ])('an app installed from %s starts with the code "%s"', (page, code) => {
   const { start_url, id } = manifestFor(page);
-  expect({ start_url, id }).toEqual({ start_url: code ? `/?join=${code}` : '/', id: '/' });
+  expect({ start_url, id }).toEqual({ start_url: code ? `/app/?join=${code}` : '/app/', id: '/' });
   expect(codeInLink(start_url)).toBe(code);
 });

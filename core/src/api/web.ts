@@ -4,7 +4,7 @@ export const WEB_PREFIX = 'app';
 export const joinPath = (code: string): string => `/${WEB_PREFIX}/join/${code}`;
 
 /** Where an installed app starts. Unlike `joinPath`, it opens Home for someone who has joined. */
-export const startPath = (code: string): string => `/?join=${code}`;
+export const startPath = (code: string): string => `/${WEB_PREFIX}/?join=${code}`;
 
 /** The code in a link to either path, or an empty string. */
 export function codeInLink(link: string): string {

@@ -1,5 +1,5 @@
 import { enrolmentCodeField } from '@ms-monitoring/core/api/fields';
-import { codeInLink, startPath } from '@ms-monitoring/core/api/web';
+import { codeInLink, startPath, WEB_PREFIX } from '@ms-monitoring/core/api/web';
 
 const PAGE_COLOUR = '#0D0F1A';
 
@@ -20,7 +20,7 @@ export function manifestFor(pageUrl: string) {
     id: '/',
     name: 'Home Checks',
     short_name: 'Home Checks',
-    start_url: code ? startPath(code) : '/',
+    start_url: code ? startPath(code) : `/${WEB_PREFIX}/`,
     scope: '/',
     display: 'standalone',
     orientation: 'portrait',

@@ -10,7 +10,7 @@ export const task = {
   practise: 'Practise again',
   unable: "I can't do this today",
   unableTitle: 'That is all right',
-  unableSubtitle: 'What is in the way today? This is kept as an attempt, not as a score.',
+  unableSubtitle: 'What is in the way today? This counts as an attempt, not as a score.',
   unableReason: 'Reason',
   stop: 'Stop',
   stopTitle: 'Stop this test?',
@@ -48,7 +48,7 @@ export const result = {
   unableTitle: 'Noted for today',
   unableLater: 'You can take it whenever you feel able.',
   openHelp: 'New or worse symptoms?',
-  attemptKept: 'It is kept as an attempt, and does not affect your charts.',
+  attemptKept: 'It counts as an attempt, and does not affect your charts.',
   retry: 'Retry',
   delivery: {
     synced: 'Saved, and sent to your care team.',

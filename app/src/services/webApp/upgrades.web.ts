@@ -19,16 +19,18 @@ async function fetchNewest(): Promise<ServiceWorker | null | undefined> {
   }
 }
 
+/** Scripts are named by their content, so the stored page names this page's only if it is the same build. */
+async function compareWithStored(): Promise<void> {
+  const stored = await (await fetch('/index.html')).text();
+  const own = [...document.querySelectorAll('script[src^="/_expo/"][defer]')];
+  newVersionReady.set(own.some((script) => !stored.includes(script.getAttribute('src') ?? '')));
+}
+
 export function keepForOffline(): (() => void) | undefined {
   if (__DEV__ || !workers) return;
   const listening = new AbortController();
   const { signal } = listening;
-  let hadWorker = workers.controller !== null;
-  const onTakeOver = () => {
-    newVersionReady.set(hadWorker);
-    hadWorker = true;
-  };
-  workers.addEventListener('controllerchange', onTakeOver, { signal });
+  workers.addEventListener('controllerchange', () => compareWithStored().catch(() => undefined), { signal });
   // An installed app can stay open for weeks without loading a page.
   document.addEventListener('visibilitychange', () => document.hidden || fetchNewest(), { signal });
   window.addEventListener('online', fetchNewest, { signal });
@@ -44,7 +46,7 @@ export const useNewVersionReady = (): boolean => useFact(newVersionReady);
 export async function openNewVersion(): Promise<void> {
   const askedAt = location.href;
   const worker = await fetchNewest();
-  while (worker && worker.state !== 'activated' && worker.state !== 'redundant') {
+  while (worker?.state === 'installing' || worker?.state === 'installed') {
     await new Promise((changed) => worker.addEventListener('statechange', changed, { once: true }));
   }
   // During a slow download the reader may have gone on to a test.
@@ -54,7 +56,7 @@ export async function openNewVersion(): Promise<void> {
 export async function wasReplaced(failure: unknown): Promise<boolean> {
   // Expo's loader names the script, but a script element does not tell a 404 from a lost connection.
   if (!(failure instanceof Error && 'request' in failure && typeof failure.request === 'string')) return false;
-  const reply = await fetch(failure.request, { method: 'HEAD', signal: AbortSignal.timeout(15_000) }).catch(() => null);
+  const reply = await fetch(failure.request, { method: 'HEAD' }).catch(() => null);
   if (reply?.status === 404) newVersionReady.set(true);
   return reply?.status === 404;
 }
