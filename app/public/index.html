@@ -20,6 +20,14 @@
         background: #0d0f1a;
         color: #fff;
       }
+      /* A word that is longer than its line then breaks between syllables. */
+      html:not(:lang(en)) {
+        -webkit-hyphens: auto;
+        -webkit-hyphenate-limit-before: 6;
+        -webkit-hyphenate-limit-after: 4;
+        hyphens: auto;
+        hyphenate-limit-chars: 13 5 4;
+      }
       #root {
         display: flex;
       }

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { BUILT_IN_INSTRUMENTS } from '../../src/questionnaire/builtIn';
+import { BUILT_IN_INSTRUMENTS, EVERY_BUILT_IN } from '../../src/questionnaire/builtIn';
 import { scoreAnswers, type Instrument } from '../../src/questionnaire/instrument';
 import { InstrumentError, parseInstrument } from '../../src/questionnaire/parse';
-import { INSTRUMENT_KINDS } from '../../src/questionnaire/schema';
 import { sum } from '../../src/statistics';
 import { licensedFile } from './licensedFile';
 
@@ -15,8 +14,8 @@ const scoring = (...scores: unknown[]) => ({ options: scores.map((score, at) => 
 const mood = licensedFile('mood');
 const fatigue = licensedFile('fatigue');
 
-describe.each(INSTRUMENT_KINDS)('the built-in %s items', (kind) => {
-  const instrument = BUILT_IN_INSTRUMENTS[kind];
+describe.each(EVERY_BUILT_IN)('the items of $id', (instrument) => {
+  const { kind } = instrument;
 
   test('have the shape that a facility file must have', () => {
     expect(parseInstrument({ ...instrument, id: 'copy' }).kind).toBe(kind);
@@ -24,7 +23,7 @@ describe.each(INSTRUMENT_KINDS)('the built-in %s items', (kind) => {
 
   test('claim no validation and name no published scale or condition', () => {
     expect(instrument.validated).toBe(false);
-    expect(JSON.stringify(instrument)).not.toMatch(/MFIS|HADS|depress|anxiety/i);
+    expect(JSON.stringify(instrument)).not.toMatch(/MFIS|EMIF|HADS|d[eé]press|anxi[eé]t/i);
   });
 
   test('cannot be replaced by a facility file', () => {

@@ -45,7 +45,8 @@ export async function renamePatient(tx: Tx, userId: string, displayName: string)
 const MIN_REFERENCE_SEARCH = 3;
 
 /** What the app prints before a reference or a record number. */
-const PRINTED_LABEL = /(?<![\p{L}\p{N}])(r[eé]f(erence)?|record n(o|umber))[.:\s]+(?=[\p{L}\p{N}])/giu;
+const PRINTED_LABEL =
+  /(?<![\p{L}\p{N}])(r[eé]f([eé]rence)?|record n(o|umber)|dossier\sn[°ºo]|aktenn(r|ummer))[.:\s]+(?=[\p{L}\p{N}])/giu;
 
 /** Folded words hold no wildcard. */
 export const searchWords = (search: string): string[] => fold(search.replace(PRINTED_LABEL, ' ')).match(/\S+/g) ?? [];
