@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { IdleLock } from '../components/account/IdleLock';
 import { useAuth } from '../contexts/AuthContext';
 import { clearInvitation, useInvitation } from '../hooks/useInvitation';
+import { useMailLanguage } from '../hooks/useMailLanguage';
 import { useReminderCleanup } from '../hooks/useReminders';
 import { AddPasskeyScreen } from '../screens/account/AddPasskeyScreen';
 import { CannotContinueScreen } from '../screens/account/CannotContinueScreen';
@@ -17,6 +18,7 @@ export function Entrance() {
   const { status, account } = useAuth();
   const invitation = useInvitation();
   useReminderCleanup();
+  useMailLanguage();
   // Enrolment asks for the name, but it stays on the device until it goes with the consent.
   const [name, setName] = useState('');
   const [declined, setDeclined] = useState(false);
