@@ -14,7 +14,7 @@ const flat = (texts, prefix = '') =>
 async function textsIn(code) {
   const load = (file) => import(/* @vite-ignore */ new URL(`${code}/${file}`, LOCALES).href);
   const { loadAppWords, loadServerWords, ...rest } = (await load('index.ts'))[code];
-  const app = code === 'en' ? await import('../../app/src/locales/en') : await loadAppWords();
+  const app = await loadAppWords();
   return { ...rest, app, server: await loadServerWords(), permissions: (await load('permissions.json')).default };
 }
 

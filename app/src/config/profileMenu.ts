@@ -1,5 +1,5 @@
 import type { IconName } from '../components/common/Icon';
-import type { profile } from '../locales/en/profile';
+import type { profile } from '@ms-monitoring/core/locales/en/app/profile';
 
 interface MenuEntry {
   screen: keyof typeof profile.rows;

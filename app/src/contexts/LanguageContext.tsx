@@ -25,11 +25,6 @@ async function languageAtLaunch(): Promise<Language> {
   return languageAmong([chosen, ...getLocales().map(({ languageTag }) => languageTag)]);
 }
 
-const loadTexts = (language: Language) =>
-  loadScript<object>(
-    language === DEFAULT_LANGUAGE ? () => import('../locales/en') : LANGUAGES[language as Language].loadAppWords,
-  );
-
 interface LanguageProviderProps {
   children: ReactNode;
   /** Stands in for the whole app, which has no texts yet. */
@@ -44,7 +39,7 @@ export function LanguageProvider({ children, whenNotLoaded }: LanguageProviderPr
   /** False if another language was asked for meanwhile. */
   const show = useCallback(async (next: Language) => {
     wanted.current = next;
-    const texts = await loadTexts(next);
+    const texts = await loadScript(LANGUAGES[next].loadAppWords);
     if (wanted.current !== next) return false;
     switchTo(next, texts);
     markPageLanguage(next);

@@ -2,7 +2,7 @@ import { languageAmong, type Language } from '@ms-monitoring/core/locales/langua
 import i18next, { type PostProcessorModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { formatIn, formatNumber } from '../utils/format';
-import type * as english from './en';
+import type * as english from '@ms-monitoring/core/locales/en/app/index';
 import './pluralRules';
 
 export type Texts = typeof english;

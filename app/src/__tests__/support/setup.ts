@@ -4,7 +4,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],
   getCalendars: () => [{ timeZone: 'Europe/London' }],
 }));
-require('../../locales/i18n').switchTo('en', require('../../locales/en'));
+require('../../locales/i18n').switchTo('en', require('@ms-monitoring/core/locales/en/app/index'));
 jest.mock('expo-notifications', () => require('./fakeNotifications').notificationsModule);
 beforeEach(() => void require('./fakeNotifications').resetNotifications());
 jest.mock('expo-audio', () => ({

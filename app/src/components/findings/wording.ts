@@ -2,7 +2,7 @@ import type { Measure } from '@ms-monitoring/core/measures';
 import type { TaskCourse } from '@ms-monitoring/core/trends/course';
 import { isConcern, type Finding, type FindingKind } from '@ms-monitoring/core/trends/findings';
 import { sizesOf } from '@ms-monitoring/core/trends/verdict';
-import type { findings } from '../../locales/en/findings';
+import type { findings } from '@ms-monitoring/core/locales/en/app/findings';
 import { t } from '../../locales/i18n';
 import type { IconName } from '../common/Icon';
 import { findingWords } from './findingWords';

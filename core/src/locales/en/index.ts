@@ -5,6 +5,6 @@ export const en: LanguageFolder = {
   name: 'English',
   notLoaded: { message: 'This could not be loaded. Check your connection.', tryAgain: 'Try again' },
   questionnaires,
-  loadAppWords: () => Promise.reject(new Error('The app holds its English texts itself.')),
+  loadAppWords: () => import('./app'),
   loadServerWords: () => import('./server'),
 };

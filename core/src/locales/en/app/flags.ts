@@ -1,4 +1,4 @@
-import type { AbortReason, ContextTag, Flag } from '@ms-monitoring/core/session/flags';
+import type { AbortReason, ContextTag, Flag } from '../../../session/flags';
 
 // Patients and clinicians both read these, so they address neither.
 export const flags = {

@@ -1,5 +1,5 @@
-import type { MeasureId } from '@ms-monitoring/core/measures';
-import type { BreakKind } from '@ms-monitoring/core/trends/comparable';
+import type { MeasureId } from '../../../measures';
+import type { BreakKind } from '../../../trends/comparable';
 
 export const hands = { left: 'Left hand', right: 'Right hand' } as const;
 

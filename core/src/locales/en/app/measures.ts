@@ -1,5 +1,5 @@
-import type { MeasureId, SeriesId } from '@ms-monitoring/core/measures';
-import type { TaskType } from '@ms-monitoring/core/tasks';
+import type { MeasureId, SeriesId } from '../../../measures';
+import type { TaskType } from '../../../tasks';
 
 export const tasks = {
   walk: 'Walking',

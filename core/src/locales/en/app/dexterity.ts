@@ -1,4 +1,4 @@
-import type { Cue } from '@ms-monitoring/core/dexterity/scene';
+import type { Cue } from '../../../dexterity/scene';
 
 export const dexterity = {
   howTitle: 'Pinch and drag',

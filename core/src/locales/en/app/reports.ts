@@ -1,4 +1,4 @@
-import type { Side, Symptom, Trigger } from '@ms-monitoring/core/reports/report';
+import type { Side, Symptom, Trigger } from '../../../reports/report';
 
 // Patients and clinicians both read these, so they address neither.
 export const symptoms = {

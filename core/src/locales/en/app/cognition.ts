@@ -1,4 +1,4 @@
-import type { SymbolId } from '@ms-monitoring/core/cognition/symbols';
+import type { SymbolId } from '../../../cognition/symbols';
 
 export const cognition = {
   keyTitle: 'Each symbol has a number',

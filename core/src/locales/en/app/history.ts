@@ -1,4 +1,4 @@
-import type { BreakKind } from '@ms-monitoring/core/trends/comparable';
+import type { BreakKind } from '../../../trends/comparable';
 
 // Patients and clinicians read the same words, so these address neither.
 export const chart = {
