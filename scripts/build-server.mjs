@@ -1,14 +1,16 @@
-// Bundles the server into dist/server/cli.js, with its migrations in dist/migrations.
+// Bundles the server into dist/server/cli.js, with its migrations in dist/migrations. An argument replaces dist.
 import { cpSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
-for (const folder of ['dist/server', 'dist/migrations']) rmSync(folder, { recursive: true, force: true });
+const [server, migrations] = ['server', 'migrations'].map((name) => join(process.argv[2] ?? 'dist', name));
+for (const folder of [server, migrations]) rmSync(folder, { recursive: true, force: true });
 
 await build({
   entryPoints: ['server/src/cli.ts'],
-  outdir: 'dist/server',
+  outdir: server,
   bundle: true,
   // A server on PostgreSQL then never loads the embedded database.
   splitting: true,
@@ -26,4 +28,4 @@ await build({
   },
   logLevel: 'warning',
 });
-cpSync('server/migrations', 'dist/migrations', { recursive: true, filter: (path) => !path.endsWith('_snapshot.json') });
+cpSync('server/migrations', migrations, { recursive: true, filter: (path) => !path.endsWith('_snapshot.json') });

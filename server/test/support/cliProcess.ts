@@ -1,13 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import type { Environment } from '../../src/settings';
+import { BUNDLE_DIR } from './bundle';
 
 const path = (relative: string) => fileURLToPath(new URL(relative, import.meta.url));
 
-/** Node's arguments for the command line: from source, which needs no build, or as built. */
-export const FROM_SOURCE = ['--import', 'tsx', path('../../src/cli.ts')];
+/** Node's arguments for the command line: as bundled from source for this run of tests, or as built. */
+export const FROM_SOURCE = [join(BUNDLE_DIR, 'server/cli.js')];
 export const BUILT = [path('../../../dist/server/cli.js')];
 
 /** Only `env` reaches the process, so no setting of the machine can point a test at real data. */
