@@ -8,7 +8,8 @@ export const PHONE = { ...PLACE, viewport: { width: 390, height: 844 }, hasTouch
 export const DESK = { ...PLACE, viewport: { width: 1280, height: 900 }, hasTouch: false };
 
 export function launchOptions() {
-  const onPath = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+  // The headless shell starts no window for each test, which takes much less time.
+  const onPath = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
     (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
