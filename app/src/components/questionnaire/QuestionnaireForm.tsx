@@ -5,7 +5,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useTextScale } from '../../hooks/useTextScale';
 import type { Run } from '../task/taskRun';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
@@ -20,6 +21,8 @@ import type { DraftHandle } from './useDraft';
 
 /** Longer instructions would push the answers off a small screen, so they stand in the intro only. */
 const LONGEST_REPEATED_INSTRUCTIONS = 120;
+/** In a shorter window the note on the source would do the same, so it follows the answers. */
+const TALL_WINDOW = 760;
 
 interface QuestionnaireFormProps {
   title: string;
@@ -32,6 +35,7 @@ interface QuestionnaireFormProps {
 export function QuestionnaireForm({ title, instrument, draft, run, onStart }: QuestionnaireFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTall = useWindowDimensions().height / useTextScale() >= TALL_WINDOW;
   const { items, instructions } = instrument;
   const lastIndex = items.length - 1;
   const { control, setValue, getValues } = useForm<{ answers: DraftAnswers }>({
@@ -97,7 +101,7 @@ export function QuestionnaireForm({ title, instrument, draft, run, onStart }: Qu
       }
     >
       <ProgressTrack value={position.number} total={position.total} label={t('questionnaire.progress', position)} />
-      <SourceNote instrument={instrument} />
+      {isTall && <SourceNote instrument={instrument} />}
       {draftFailed && <Notice tone="bad" message={t('questionnaire.draftFailed')} />}
       {index === lastIndex && skipped.length > 0 && (
         <Notice message={t('questionnaire.gaps', { count: skipped.length })}>
@@ -124,6 +128,7 @@ export function QuestionnaireForm({ title, instrument, draft, run, onStart }: Qu
         </AppText>
       </Column>
       <Options item={item} score={answers[index] ?? null} onChange={choose} />
+      {!isTall && <SourceNote instrument={instrument} />}
     </Page>
   );
 }
