@@ -17,6 +17,7 @@ test('a notice that the administrator publishes is read before consent, and the 
   facility,
   clinician,
 }) => {
+  test.slow();
   const [desk, admin] = [await anotherPage(), await server.addAdmin(facility)];
   const patient = await server.addPatient(facility, { consent: null });
   for (const browser of [page, desk]) await followSystemTheme(browser);

@@ -11,7 +11,7 @@ export function OversightRows({ facilityId }: { facilityId: string }) {
   return (
     <>
       <MenuRow
-        icon="shield-checkmark-outline"
+        icon="reader-outline"
         label={t('privacyNotice.title')}
         hint={
           data &&

@@ -20,7 +20,7 @@ export function NoticeRow({ facility }: { facility: Facility | null }) {
   return (
     <>
       <MenuRow
-        icon="shield-checkmark-outline"
+        icon="reader-outline"
         label={title}
         hint={t(notice === null ? 'privacyNotice.noneHint' : 'privacyNotice.hint')}
         onPress={() => setOpen(true)}
@@ -35,7 +35,7 @@ export function NoticeRow({ facility }: { facility: Facility | null }) {
           {notice && <NoticeText notice={notice} />}
           {notice === null && (
             <EmptyState
-              icon="shield-checkmark-outline"
+              icon="reader-outline"
               title={t('privacyNotice.noneTitle')}
               message={t(facility ? 'privacyNotice.none' : 'privacyNotice.noFacility')}
             >

@@ -15,6 +15,7 @@ import { FailureText } from '../../components/common/FailureText';
 import { Notice } from '../../components/common/Notice';
 import { notify } from '../../components/common/notify';
 import { Page } from '../../components/common/Page';
+import { ProblemText } from '../../components/common/ProblemText';
 import { LoadFailure, LoadingCards } from '../../components/common/States';
 import { NoticeField } from '../../components/facility/NoticeField';
 import { NoticeText, versionFacts } from '../../components/privacy/NoticeText';
@@ -58,7 +59,7 @@ function Editor({ atStart, onBack }: { atStart: PrivacyNotice | null; onBack: ()
   const footer = (
     <>
       {seen.isAnothers && isApiError(publish.error, 'editConflict') ? (
-        <Notice tone="bad" title={t('privacyNotice.edit.clashTitle')} message={t('privacyNotice.edit.clash')} />
+        <ProblemText>{t('privacyNotice.edit.clashTitle')}</ProblemText>
       ) : (
         <FailureText error={publish.error} />
       )}
@@ -71,14 +72,20 @@ function Editor({ atStart, onBack }: { atStart: PrivacyNotice | null; onBack: ()
   );
   return (
     <Page title={t('privacyNotice.title')} onBack={onBack} footer={footer}>
-      <AppText variant="strong">
-        {seen.notice ? t('privacyNotice.version', versionFacts(seen.notice)) : t('privacyNotice.edit.missing')}
-      </AppText>
+      {seen.isAnothers && seen.notice ? (
+        <>
+          <Notice tone="bad" message={t('privacyNotice.edit.clash')} />
+          <NoticeText notice={seen.notice} />
+        </>
+      ) : (
+        <AppText variant="strong">
+          {seen.notice ? t('privacyNotice.version', versionFacts(seen.notice)) : t('privacyNotice.edit.missing')}
+        </AppText>
+      )}
       <AppText tone="muted">{t('privacyNotice.edit.intro')}</AppText>
       {NOTICE_PARTS.map((part) => (
         <NoticeField key={part} control={control} part={part} />
       ))}
-      {seen.isAnothers && seen.notice && <NoticeText notice={seen.notice} />}
       {leaveQuestion}
     </Page>
   );
