@@ -12,6 +12,8 @@ export interface RouteSchemas {
   reply: z.ZodType;
   /** The app hands this reply on as it came, with whatever it does not know. */
   keptWhole?: boolean;
+  /** How long the app waits for a reply that may take longer than others. */
+  patienceMs?: number;
 }
 
 export interface RouteHead {

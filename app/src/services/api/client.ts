@@ -32,10 +32,10 @@ interface RequestParts {
   body?: unknown;
 }
 
-async function send({ baseUrl, clock, adapter }: Transport, request: AxiosRequestConfig) {
+async function send({ baseUrl, clock, adapter }: Transport, timeoutMs: number, request: AxiosRequestConfig) {
   // axios's own time-out has misfired on Android.
   const abort = new AbortController();
-  const cancelTimer = clock.after(TIMEOUT_MS, () => abort.abort());
+  const cancelTimer = clock.after(timeoutMs, () => abort.abort());
   try {
     return await axios.request<string>({
       ...request,
@@ -61,7 +61,7 @@ export function createApi(transport: Transport, token?: string, onTokenRefused?:
     const key = `${route.method} ${url} ${JSON.stringify(query)}`;
     const known = remembered.get(key);
     const sentMs = transport.clock.nowMs();
-    const response = await send(transport, {
+    const response = await send(transport, route.patienceMs ?? TIMEOUT_MS, {
       method: route.method,
       url,
       params: query,

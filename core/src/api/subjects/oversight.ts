@@ -24,5 +24,8 @@ export const OVERSIGHT_ROUTES = {
     query: z.object({ after: z.string().max(200).optional() }),
     reply: z.object({ entries: z.array(auditEntrySchema), next }),
   }),
-  downloadAudit: route('GET', '/facility/audit/csv', ['admin'], 'The whole audit log as CSV', { reply: z.string() }),
+  downloadAudit: route('GET', '/facility/audit/csv', ['admin'], 'The whole audit log as CSV', {
+    reply: z.string(),
+    patienceMs: 300_000,
+  }),
 };
