@@ -36,7 +36,7 @@ export const cognition = {
   symbols: {
     halfMoon: 'demi-lune',
     peak: 'triangle',
-    bow: 'nœud',
+    bow: 'nœud papillon',
     waves: 'vagues',
     spark: 'étincelle',
     tiles: 'deux carrés',

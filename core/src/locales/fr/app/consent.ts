@@ -17,8 +17,7 @@ export const consent = {
   points: {
     measures:
       'L’application mesure votre marche, les mouvements de vos mains, votre vitesse de réflexion et votre vue, et pose des questions sur la fatigue et l’humeur.',
-    reports:
-      'Elle conserve aussi les symptômes, les questions et le numéro où vous rappeler que vous choisissez d’indiquer.',
+    reports: 'Elle conserve aussi ce que vous choisissez d’indiquer : symptômes, questions et numéro où vous rappeler.',
     sent: 'Vos résultats, vos signalements, votre taille et votre main dominante sont transmis, sous forme chiffrée, au serveur de votre établissement.',
     events:
       'Les soignants peuvent ajouter des traitements, des consultations, des épisodes et des notes. Vous pouvez tout consulter ou exporter.',

@@ -14,7 +14,7 @@ export const desk = {
     attention: 'Aucun patient ne requiert d’attention',
     followUp: 'Aucune réévaluation n’est à faire',
     overdue: 'Personne n’est en retard',
-    silent: 'Personne n’est resté {{days, number}} jours sans donner de nouvelles',
+    silent: 'Aucun patient sans nouvelles depuis {{days, number}} jours',
     mine: 'Aucun patient ne vous est attribué',
   },
   howToAssign: 'Ouvrez le dossier d’un patient pour l’attribuer.',
@@ -33,7 +33,7 @@ export const desk = {
   moreMarks_other: '+{{count, number}} autres',
   silent: 'Sans nouvelles',
   overdueAndSilent: 'Retard, sans nouvelles',
-  followUpDue: 'Réévaluation due le {{date}}',
+  followUpDue: 'À réévaluer depuis le {{date}}',
   lookAgain: 'Réévaluer le {{date}}',
   unsavedNote: 'Note non enregistrée',
   updating_one: 'Les points à relire d’un patient sont en cours de mise à jour',
@@ -125,9 +125,8 @@ export const review = {
 };
 
 export const careTeam = {
-  requestTitle: 'Votre équipe soignante demande un test : {{task}}',
+  askedFor: 'Demandé',
   request: '{{name}} l’a demandé le {{date}}. Merci de le faire quand vous le pourrez.',
-  takeIt: 'Le faire maintenant',
   lookedBy: '{{name}} a regardé vos résultats le {{date}}',
   looked: 'Votre équipe soignante a regardé vos résultats le {{date}}',
   callIf: 'Si quelque chose vous gêne et que cela dure ou s’aggrave, appelez votre équipe soignante.',

@@ -39,8 +39,8 @@ export const reasons = {
   inPain: 'Douleurs',
   noSuitablePlace: 'Pas d’endroit adapté',
   otherReason: 'Autre raison',
-  neitherHand: 'Impossible d’utiliser l’une ou l’autre main',
-  neitherEye: 'Impossible d’utiliser l’un ou l’autre œil',
+  neitherHand: 'Aucune des deux mains n’est utilisable',
+  neitherEye: 'Aucun des deux yeux n’est utilisable',
 };
 
 export const contextTags = {

@@ -109,6 +109,7 @@ export const history = {
     sharing: 'Partage',
     received: 'Réception',
     device: 'Téléphone',
+    browser: 'Navigateur {{system}}, {{size}}',
     version: 'Version',
     versionValue: 'Application {{app}}, méthode {{method}}',
     aid: 'Aide à la marche',

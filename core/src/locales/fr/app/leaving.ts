@@ -7,7 +7,7 @@ export const leaving = {
     signInEnded: 'Votre session a pris fin. Veuillez vous reconnecter.',
     idle: 'L’écran s’est verrouillé après 15 minutes d’inactivité. Connectez-vous pour continuer.',
     passkeyRequired:
-      'Votre établissement exige désormais que le personnel se connecte avec une clé d’accès. Veuillez utiliser la vôtre.',
+      'Votre établissement exige que vous vous connectiez avec votre clé d’accès. Si elle est perdue, demandez un lien au gestionnaire de votre serveur.',
     passkeyAdded: 'Votre clé d’accès est prête. Utilisez-la maintenant pour vous connecter.',
     accountDeleted: 'Votre demande de suppression a été reçue, et vos données ont été effacées de cet appareil.',
     deletionNotMade:
@@ -19,7 +19,7 @@ export const leaving = {
       'Un administrateur a retiré votre compte de l’établissement : vous ne pouvez donc plus rien y voir.',
   },
   remove: 'Effacer de cet appareil',
-  removeHint: 'Vous déconnecte et efface vos résultats ici',
+  removeHint: 'Ferme votre session et efface vos résultats ici',
   removal: {
     action: 'Se déconnecter et effacer',
     device: 'Votre session sera fermée, et vos résultats et réglages seront effacés de cet appareil.',

@@ -58,7 +58,7 @@ export const myData = {
   exportOfflineTitle: 'Le serveur est injoignable',
   exportOffline:
     'Vous pouvez exporter ce qui se trouve sur ce téléphone. Il manquerait l’historique de vos consentements et le journal des accès.',
-  exportPhoneOnly: 'Exporter de ce téléphone seul',
+  exportPhoneOnly: 'Exporter les données du téléphone',
 };
 
 export const deletion = {
@@ -66,7 +66,7 @@ export const deletion = {
   heading: 'Supprimer votre compte et vos données',
   access: 'Votre équipe soignante perd immédiatement son accès, et votre session est fermée sur tous vos appareils.',
   phone:
-    'Vos données sont effacées tout de suite de ce téléphone, et des autres appareils où votre session est ouverte dès leur prochaine connexion. Sur un appareil où elle est fermée, choisissez « Effacer de cet appareil » à l’écran « Bienvenue ».',
+    'Vos données sont effacées tout de suite de ce téléphone. Sur les autres appareils où votre session est ouverte, elles le seront à leur prochaine connexion. Sur un appareil où votre session est fermée, choisissez « Effacer de cet appareil » à l’écran « Bienvenue ».',
   server: 'Le serveur efface vos données sous 30 jours.',
   care: 'Cela ne change rien à vos soins habituels. Les copies que votre établissement a versées à ses propres dossiers y restent.',
   exportFirst:

@@ -57,7 +57,7 @@ export const about = {
 export const help = {
   emergencyTitle: 'En cas d’urgence',
   emergency:
-    'Appelez tout de suite les secours en cas de faiblesse ou de difficulté à parler soudaines, de difficulté à respirer ou à avaler, de crise d’épilepsie, de chute grave, ou si vous risquez de vous faire du mal.',
+    'Appelez tout de suite les secours en cas de faiblesse soudaine, de difficulté soudaine à parler, de difficulté à respirer ou à avaler, de crise d’épilepsie ou de convulsions, de chute grave, ou si vous risquez de vous faire du mal.',
   symptomsTitle: 'Symptômes nouveaux ou aggravés',
   notLive: 'Personne ne surveille vos résultats en direct : n’attendez donc ni un test ni une réponse.',
   lasting: 'Contactez votre équipe soignante si un symptôme apparaît ou s’aggrave et que cela dure plus d’un jour.',

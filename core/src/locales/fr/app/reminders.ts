@@ -21,7 +21,7 @@ export const reminders = {
     label: 'Recevoir des e-mails',
     hint: 'Un seul e-mail à {{address}} pour tout ce qui est à faire : le jour même, deux jours après, puis chaque semaine pendant deux mois.',
     next: 'Le prochain est prévu le {{date}}.',
-    noNext: 'Aucun e-mail n’est prévu. Les envois reprendront quand une nouvelle activité sera à faire.',
+    noNext: 'Aucun e-mail n’est prévu. Les envois reprendront quand une activité sera de nouveau à faire.',
     cannotSend:
       'Le serveur de votre établissement n’est pas configuré pour envoyer des e-mails : vous n’en recevrez pas.',
     otherZone: 'Cette heure suit le fuseau horaire {{zone}}.',

@@ -29,7 +29,7 @@ export const reports = {
   signs: {
     stroke: 'Faiblesse soudaine, visage qui s’affaisse ou difficulté soudaine à parler',
     breathing: 'Difficulté à respirer ou à avaler',
-    seizure: 'Crise d’épilepsie ou chute grave',
+    seizure: 'Crise d’épilepsie, convulsions ou chute grave',
     selfHarm: 'Sentiment que vous pourriez vous faire du mal',
   },
   notLive: 'Personne ne surveille les signalements en direct',

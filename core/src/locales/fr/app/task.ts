@@ -10,8 +10,7 @@ export const task = {
   practise: 'M’entraîner encore',
   unable: 'Je ne peux pas aujourd’hui',
   unableTitle: 'C’est entendu',
-  unableSubtitle:
-    'Qu’est-ce qui vous en empêche aujourd’hui ? Ce sera enregistré comme une tentative, pas comme un score.',
+  unableSubtitle: 'Qu’est-ce qui vous en empêche aujourd’hui ? Cela compte comme une tentative, pas comme un score.',
   unableReason: 'Raison',
   stop: 'Arrêter',
   stopTitle: 'Arrêter ce test ?',
@@ -44,8 +43,8 @@ export const result = {
   higher: '{{amount}} de plus que la dernière fois',
   lower: '{{amount}} de moins que la dernière fois',
   same: 'Comme la dernière fois',
-  noEarlier: 'Aucune valeur la dernière fois',
-  noValue: 'Sans valeur',
+  noEarlier: 'Pas de mesure la dernière fois',
+  noValue: 'Pas de mesure',
   notes: 'Bon à savoir',
   discuss:
     'Les résultats ne sont pas un diagnostic. Si quelque chose vous préoccupe, parlez-en avec votre équipe soignante.',
@@ -54,7 +53,7 @@ export const result = {
   unableTitle: 'C’est noté pour aujourd’hui',
   unableLater: 'Vous pourrez le faire quand vous vous en sentirez capable.',
   openHelp: 'Symptômes nouveaux ou aggravés ?',
-  attemptKept: 'C’est enregistré comme une tentative, sans effet sur vos graphiques.',
+  attemptKept: 'Cela compte comme une tentative, sans effet sur vos graphiques.',
   retry: 'Réessayer',
   delivery: {
     synced: 'Enregistré et envoyé à votre équipe soignante.',

@@ -27,6 +27,8 @@ export const vision = {
   },
   noSpeech:
     'Cet appareil ne peut pas reconnaître la voix de façon confidentielle. Pour lire à voix haute, demandez à quelqu’un de taper pour vous.',
+  noSpeechInLanguage:
+    'L’application ne comprend pas les lettres prononcées dans cette langue. Pour lire à voix haute, demandez à quelqu’un de taper pour vous.',
   microphoneTitle: 'Accès au micro nécessaire',
   microphoneMessage: 'Autorisez le micro dans les réglages, ou choisissez une autre façon de répondre.',
   microphoneDirections: 'Ouvrez les réglages de votre téléphone, cherchez cette application et autorisez le micro.',

@@ -5,7 +5,7 @@ export const walk = {
     picture: 'Une personne marche sur un parcours plat et dégagé, un téléphone dans la poche de son pantalon',
     route:
       'Choisissez un parcours plat et dégagé, sans escalier ni circulation. Des allers-retours dans un couloir conviennent.',
-    pace: 'Marchez aussi vite que possible sans prendre de risque, avec votre aide à la marche habituelle. Vous pouvez vous reposer.',
+    pace: 'Marchez d’un pas aussi vif que possible sans prendre de risque, avec votre aide à la marche habituelle. Vous pouvez vous reposer.',
     safe: 'Pouvez-vous marcher sans danger aujourd’hui ?',
     onlyIfSafe: 'Ne marchez que si c’est sans danger pour vous aujourd’hui',
     yes: 'Oui, sans danger',
@@ -64,7 +64,7 @@ export const walk = {
     countdown: 'Préparez-vous',
     countdownHint: 'Téléphone dans la poche. Partez au son long.',
     walking: 'Continuez à marcher',
-    walkingHint: 'Aussi vite que possible sans risque. Vous pouvez vous reposer.',
+    walkingHint: 'D’un pas aussi vif que possible, sans risque. Vous pouvez vous reposer.',
   },
   lock: {
     locked: 'L’écran ignore le toucher',
