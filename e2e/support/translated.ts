@@ -22,7 +22,8 @@ function faultyTexts(englishOnly: string[]): string[] {
       const range = new Range();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
-      if (range.getClientRects().length > 1 && !/@|:\/\//.test(text)) faults.add(`broken: ${word}`);
+      const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lines.size > 1 && !/@|:\/\//.test(text)) faults.add(`broken: ${word}`);
     }
   }
   return [...faults];

@@ -22,7 +22,11 @@ const pressRole = (role, name) => act(async () => fireEvent.press(screen.getByRo
 
 test('numbers, plurals and dates follow the language', () => {
   switchTo('fr', fr);
-  expect([formatNumber(1.5, 1), t('units.steps', { count: 0 }), t('units.points', { count: 0 })]).toEqual(['1,5', 'pas', 'point']);
+  expect([formatNumber(1.5, 1), t('units.steps', { count: 0 }), t('units.points', { count: 0 })]).toEqual([
+    '1,5',
+    'pas',
+    'point',
+  ]);
   switchTo('de', de);
   expect([formatNumber(1234.5, 1), t('units.points', { count: 0 })]).toEqual(['1.234,5', 'Punkte']);
   expect(t('findings.facts.sentence', { text: formatDay('2026-01-09', 'short') })).toBe('9. Jan.');

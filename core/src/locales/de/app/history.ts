@@ -81,7 +81,7 @@ export const history = {
     range: 'Üblicher Bereich',
     rangeNote: 'Hier wurde das letzte Ergebnis erwartet',
     newRange: 'Bereich seit der Veränderung',
-    baseline: 'Zum ersten Ausgangswert',
+    baseline: 'Gegenüber dem Anfang',
     baselineNote: 'Etwa {{baseline}} ab {{date}}, zuletzt etwa {{recent}}',
     setupNote: 'Die Bedingungen haben sich seitdem geändert',
     practiceNote: 'Die Werte steigen durch Übung',

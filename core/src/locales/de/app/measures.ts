@@ -9,7 +9,7 @@ export const tasks = {
 
 export const measures = {
   steps: 'Schritte in 2 Minuten',
-  cadence: 'Schrittfrequenz',
+  cadence: 'Schrittrate',
   speed: 'Geschätztes Tempo',
   turnSpeed: 'Wendetempo (nicht validiert)',
   pinches: 'Griffe in 30 Sekunden',

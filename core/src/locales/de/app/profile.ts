@@ -64,7 +64,7 @@ export const help = {
   sight: 'Rufen Sie bei plötzlichem Sehverlust oder bei Augenschmerzen sofort dort an.',
   triggers: 'Berichten Sie dem Team von Fieber, Infekten oder Hitze. All das kann Symptome vorübergehend verstärken.',
   mood: 'Wenn Sie niedergeschlagen oder besorgt sind, möchte Ihr Team auch das wissen.',
-  callTeam: 'Behandlungsteam: {{number}}',
+  callTeam: 'Team: {{number}}',
   callEmergency: 'Notruf: {{number}}',
   generalNumber:
     'Vom Handy aus funktioniert die 112 in den meisten Ländern. Sie können auch Ihre örtliche Notrufnummer wählen.',
