@@ -22,7 +22,7 @@ export const questionnaires: QuestionnaireWords = {
       'Ich war zu müde, um eine richtige Mahlzeit zuzubereiten oder zu essen.',
       'Abwasch, Wäsche oder andere Hausarbeit sammelte sich an, weil ich müde war.',
       'Briefe, Rechnungen oder Nachrichten blieben liegen, weil ich zu müde dafür war.',
-      'Warmes Wetter, ein warmer Raum oder heißes Wasser raubte mir die Kraft.',
+      'Warmes Wetter, ein warmer Raum oder heißes Wasser raubten mir die Kraft.',
       'Lärm, Menschenmengen oder helles Licht raubten mir die Kraft.',
       'Auf einen Bildschirm oder eine gedruckte Seite zu schauen hat mich erschöpft.',
       'Etwas, das ich am Vortag getan hatte, steckte mir noch in den Knochen.',

@@ -1,6 +1,6 @@
 export const cognition = {
   keyTitle: 'Jedes Symbol hat eine Zahl',
-  keySubtitle: 'Welche, zeigt die Legende oben. Sie bleibt sichtbar, Sie müssen sich also nichts merken.',
+  keySubtitle: 'Welche, zeigt die Legende oben. Diese bleibt sichtbar, Sie müssen sich also nichts merken.',
   keyPicture:
     'Eine Legende mit neun Symbolen und ihren Zahlen. Ein großes Symbol ist in der Legende markiert, über der Zahl 5.',
   tapTitle: 'Tippen Sie auf seine Zahl',

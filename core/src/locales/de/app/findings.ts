@@ -11,8 +11,8 @@ export const findings = {
   since: { down: '{{subject}}: {{size}} weniger seit {{date}}', up: '{{subject}}: {{size}} mehr seit {{date}}' },
   on: { down: '{{subject}}: {{size}} weniger am {{date}}', up: '{{subject}}: {{size}} mehr am {{date}}' },
   recovered: {
-    down: '{{subject}}: {{size}} weniger ab {{date}}, wieder erholt am {{end}}',
-    up: '{{subject}}: {{size}} mehr ab {{date}}, wieder erholt am {{end}}',
+    down: '{{subject}}: {{size}} weniger ab {{date}}, erholt am {{end}}',
+    up: '{{subject}}: {{size}} mehr ab {{date}}, erholt am {{end}}',
   },
   over: {
     down: '{{subject}}: {{size}} weniger vom {{date}} bis zum {{end}}',
@@ -106,6 +106,6 @@ export const comparison = {
     phone: 'Damals war es ein anderes Handy. Das kann die Werte etwas verschieben.',
     hand: 'Damals begann die andere Hand. Das kann die Werte etwas verschieben.',
     input: 'Damals wurde auf andere Weise geantwortet. Das kann die Werte etwas verschieben.',
-    instrument: 'Damals waren die Fragen andere.',
+    instrument: 'Damals waren es andere Fragen.',
   },
 };

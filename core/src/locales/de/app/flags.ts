@@ -35,7 +35,7 @@ export const reasons = {
   finishLater: 'Zum späteren Fortsetzen zurückgestellt.',
   tooTired: 'Zu müde',
   unsafe: 'Heute zu unsicher',
-  unwell: 'Unwohl oder stärkere Symptome',
+  unwell: 'Unwohlsein oder stärkere Symptome',
   inPain: 'Schmerzen',
   noSuitablePlace: 'Kein geeigneter Ort',
   otherReason: 'Anderer Grund',

@@ -108,6 +108,7 @@ export const history = {
     sharing: 'Teilen',
     received: 'Eingegangen',
     device: 'Handy',
+    browser: 'Browser ({{system}}), {{size}}',
     version: 'Version',
     versionValue: 'App {{app}}, Methode {{method}}',
     aid: 'Gehhilfe',

@@ -10,7 +10,7 @@ export const home = {
     start: 'Mit „{{task}}“ starten',
   },
   why: {
-    walk: 'Kann unmerklich langsame Veränderungen zeigen',
+    walk: 'Kann schleichende Veränderungen zeigen',
     dexterity: 'Eine Hand kann sich früher verändern als die andere',
     cognition: 'Das eigene Denktempo ist schwer einzuschätzen',
     vision: 'Blasse Buchstaben können kleine Veränderungen zeigen',

@@ -7,7 +7,7 @@ export const leaving = {
     signInEnded: 'Sie sind nicht mehr angemeldet. Bitte melden Sie sich erneut an.',
     idle: 'Der Bildschirm wurde nach 15 Minuten ohne Nutzung gesperrt. Melden Sie sich an, um fortzufahren.',
     passkeyRequired:
-      'Ihre Einrichtung verlangt vom Personal jetzt die Anmeldung mit einem Passkey. Bitte melden Sie sich mit Ihrem an.',
+      'Ihre Einrichtung verlangt die Anmeldung mit Ihrem Passkey. Wenn Sie ihn verloren haben, bitten Sie den Betreiber Ihres Servers um einen Link.',
     passkeyAdded: 'Ihr Passkey ist bereit. Melden Sie sich jetzt damit an.',
     accountDeleted: 'Ihr Antrag auf Löschung ist eingegangen, und Ihre Daten wurden von diesem Gerät gelöscht.',
     deletionNotMade:

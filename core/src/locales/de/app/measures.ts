@@ -52,7 +52,7 @@ export const units = {
 
 export const sharing = {
   synced: 'Übertragen',
-  pending: 'Wartet auf Senden',
+  pending: 'Noch nicht gesendet',
   notShared: 'nicht geteilt',
   refused: 'Vom Server nicht angenommen',
 };

@@ -65,7 +65,7 @@ export const deletion = {
   heading: 'Ihr Konto und Ihre Daten löschen',
   access: 'Ihr Behandlungsteam verliert sofort den Zugriff, und Sie werden überall abgemeldet.',
   phone:
-    'Von diesem Handy werden Ihre Daten jetzt gelöscht, von anderen Geräten, auf denen Sie angemeldet sind, bei deren nächster Verbindung. Wo Sie abgemeldet sind, wählen Sie auf der Seite „Willkommen“ den Punkt „Von diesem Gerät entfernen“.',
+    'Ihre Daten werden jetzt von diesem Handy gelöscht. Andere Geräte, auf denen Sie angemeldet sind, löschen sie bei der nächsten Verbindung. Sind Sie auf einem Gerät abgemeldet, wählen Sie dort auf der Seite „Willkommen“ den Punkt „Von diesem Gerät entfernen“.',
   server: 'Der Server löscht Ihre Daten innerhalb von 30 Tagen.',
   care: 'An Ihrer gewohnten Behandlung ändert sich nichts. Kopien, die Ihre Einrichtung in ihre eigenen Unterlagen übernommen hat, bleiben dort.',
   exportFirst:

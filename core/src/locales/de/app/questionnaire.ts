@@ -30,7 +30,7 @@ export const questionnaire = {
   gaps_other: 'Beantworten Sie vor dem Abschließen noch {{count, number}} ausgelassene Fragen.',
   gap: 'Frage {{number, number}}',
   notLive:
-    'Niemand überwacht Ihre Ergebnisse in Echtzeit. Wenn Sie Hilfe brauchen, holen Sie sich bitte welche und warten Sie nicht auf eine Antwort.',
+    'Niemand überwacht Ihre Ergebnisse in Echtzeit. Bitte holen Sie sich Hilfe, wenn Sie welche brauchen, und warten Sie nicht auf eine Antwort.',
   openHelp: 'Hier finden Sie Hilfe',
   supportTitle: 'Das klingt nach einer schweren Zeit',
   support:

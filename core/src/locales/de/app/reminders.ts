@@ -38,7 +38,7 @@ export const reminders = {
   further: 'Weitere Erinnerungen zur selben Uhrzeit',
   noticeTitle: 'Eine Aufgabe steht bereit',
   notice: {
-    walk: 'Ihr kurzer Spaziergang steht an. Zum Starten tippen.',
+    walk: 'Ihre kurze Gehrunde steht an. Zum Starten tippen.',
     dexterity: 'Greifen und Ziehen steht an. Zum Starten tippen.',
     cognition: 'Das Zuordnen von Symbolen steht an. Zum Starten tippen.',
     vision: 'Das Lesen von Buchstaben steht an. Zum Starten tippen.',

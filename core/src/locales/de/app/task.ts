@@ -10,7 +10,7 @@ export const task = {
   practise: 'Noch einmal üben',
   unable: 'Ich kann das heute nicht',
   unableTitle: 'Das ist in Ordnung',
-  unableSubtitle: 'Was hindert Sie heute? Das wird als Versuch gespeichert, nicht als Wert.',
+  unableSubtitle: 'Was hindert Sie heute? Das zählt als Versuch, nicht als Wert.',
   unableReason: 'Grund',
   stop: 'Stopp',
   stopTitle: 'Diesen Test abbrechen?',
@@ -52,7 +52,7 @@ export const result = {
   unableTitle: 'Für heute vermerkt',
   unableLater: 'Sie können den Test machen, wann immer Sie es sich zutrauen.',
   openHelp: 'Neue oder stärkere Symptome?',
-  attemptKept: 'Das wird als Versuch gespeichert und wirkt sich nicht auf Ihre Diagramme aus.',
+  attemptKept: 'Das zählt als Versuch und wirkt sich nicht auf Ihre Diagramme aus.',
   retry: 'Wiederholen',
   delivery: {
     synced: 'Gespeichert und an Ihr Behandlungsteam gesendet.',

@@ -28,6 +28,8 @@ export const vision = {
   },
   noSpeech:
     'Dieses Gerät kann Sprache nicht vertraulich erkennen. Wenn Sie vorlesen möchten, bitten Sie jemanden, für Sie zu tippen.',
+  noSpeechInLanguage:
+    'Die App versteht in dieser Sprache keine gesprochenen Buchstaben. Wenn Sie vorlesen möchten, bitten Sie jemanden, für Sie zu tippen.',
   microphoneTitle: 'Zugriff auf das Mikrofon nötig',
   microphoneMessage: 'Erlauben Sie das Mikrofon in den Einstellungen oder wählen Sie eine andere Art zu antworten.',
   microphoneDirections:

@@ -38,7 +38,7 @@ export const walk = {
     soundOnly: 'Stellen Sie den Ton laut. Töne zeigen Start, Halbzeit und Ende an.',
   },
   missing: {
-    sound: 'Die Töne ließen sich nicht abspielen. Sie brauchen jemanden, der Ihre 2 Minuten stoppt.',
+    sound: 'Die Töne ließen sich nicht abspielen. Sie brauchen jemanden, der die 2 Minuten für Sie stoppt.',
     screen:
       'Der Bildschirm könnte sich sperren und den Test abbrechen. Schalten Sie den Energiesparmodus aus oder stellen Sie die automatische Sperre auf mindestens 3 Minuten.',
   },
