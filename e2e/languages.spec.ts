@@ -115,9 +115,11 @@ test("patients' and staff's pages fit in German at 320 wide", async ({
   await openTab(page, de.history.overview);
   await press(page, de.summary.open);
   await look(page, 'summary', button(page, de.summary.print));
-  await lookAtEach(page, server, ['home', 'report', 'question', 'my-reports', 'no-tests', 'profile', 'details']);
+  await lookAtEach(page, server, ['home', 'question', 'my-reports', 'no-tests', 'profile', 'details']);
   await lookAtEach(page, server, ['reminders', 'my-data', 'keep', 'remove', 'deletion', 'passkeys', 'help', 'about']);
-  await lookAtEach(page, server, ['address', 'devices']);
+  await lookAtEach(page, server, ['address', 'devices', 'report']);
+  await press(page, de.reports.noEmergency);
+  await look(page, 'report-form', text(page, de.reports.what));
 
   for (const [size, options] of Object.entries({ phone: GERMAN, desk: { ...DESK, locale: 'de-DE' } })) {
     const staff = await anotherPage(options);
@@ -182,6 +184,9 @@ test('each task fits in German at 320 wide', async ({ page, server, patient }) =
   await open('walk');
   await standStill(page);
   await pressEach(de.walk.how.yes, next, next, practiseFirst, de.walk.practice.done, start);
+  const anyway = button(page, de.task.startAnyway);
+  await expect(anyway.or(text(page, de.walk.lock.hold))).toBeVisible();
+  if (await anyway.isVisible()) await pressEach(de.task.startAnyway);
   await look(page, 'walk-running', text(page, de.walk.lock.hold));
 
   await open('fatigueQ');

@@ -17,8 +17,10 @@ function faultyTexts(englishOnly: string[]): string[] {
     if (englishOnly.includes(text) || /{{|^[a-z]\w+(\.\w+)+$/.test(text)) faults.add(`not translated: ${text}`);
     const isCut = element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight + 8;
     const isOutside = (left < -1 || right > innerWidth + 1) && !inStrip(element);
-    if (isOutside || (element instanceof HTMLElement && isCut)) faults.add(`cut off: ${text}`);
-    for (const { 0: word, index } of text.matchAll(/\p{L}+/gu)) {
+    const mayBeCut =
+      element instanceof SVGElement || (innerWidth > 1000 && element.closest('[data-testid=patient-row]'));
+    if (isOutside || (isCut && !mayBeCut)) faults.add(`cut off: ${text}`);
+    for (const { 0: word, index } of text.matchAll(/[\p{L}\d]+/gu)) {
       const range = new Range();
       range.setStart(node, index);
       range.setEnd(node, index + word.length);

@@ -6,6 +6,7 @@ import { readDay } from '@ms-monitoring/core/typedDay';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, Settings } from 'react-native';
 import * as en from '@ms-monitoring/core/locales/en/app/index';
+import { DRAFTS } from '../components/questionnaire/useDraft';
 import { switchTo, t } from '../locales/i18n';
 import { canRecogniseSpeech } from '../services/device/speech';
 import { formatDay, formatNumber } from '../utils/format';
@@ -48,18 +49,11 @@ test('spoken answers are offered in English only', async () => {
 });
 
 test('a choice reaches reminders, prompts and the server, and a begun questionnaire keeps its wording', async () => {
-  await seedPatient({ sessions: [syntheticSession('fatigueQ', { endedAt: '2026-01-05T15:00:00Z' })] });
+  const draft = { instrumentId: 'built-in-mood@1', answers: [1, ...Array(13).fill(null)], savedAtMs: Date.now() };
+  const sessions = [syntheticSession('fatigueQ', { endedAt: '2026-01-05T15:00:00Z' })];
+  await seedPatient({ sessions, settings: [[DRAFTS.mood, draft]] });
   renderApp();
-  await untilText('Mood');
-  await pressButton(/^Mood/);
-  await untilText('Next');
-  for (const name of ['Next', 'Start']) await pressButton(name);
-  await untilText('On a few days');
-  await pressRole('radio', /On a few days/);
-  await until(() => notifications.pending.length > 0);
-  await pressButton('Finish later');
-  await untilText('Saved for later');
-  await pressButton('Done');
+  await until(() => notifications.pending.length > 0 && screen.queryByRole('tab', { name: 'Profile' }));
 
   await pressRole('tab', 'Profile');
   await pressRole('radio', 'Deutsch');
@@ -75,6 +69,7 @@ test('a choice reaches reminders, prompts and the server, and a begun questionna
   expect(screen.getByText(builtInInstrumentsIn('de').fatigue.name)).toBeOnTheScreen();
   await pressButton(de.common.back);
   await pressButton(new RegExp(`^${de.tasks.moodQ}`));
-  await untilText(de.questionnaire.startAfresh);
-  expect(screen.getByText(builtInInstrumentsIn('en').mood.name)).toBeOnTheScreen();
+  await until(() => screen.queryByText(builtInInstrumentsIn('en').mood.name));
+  await pressButton(de.common.next);
+  await until(() => screen.queryByText(de.questionnaire.startAfresh));
 });

@@ -32,9 +32,15 @@ export function LaneValues({ lane: { taskType, trend }, layout, stop, isNew }: L
         series.map(({ id }, index) => {
           const point = stop.points[index];
           return (
-            <Row key={id} gap="small">
-              {series.length > 1 && <SeriesLabel index={index} text={seriesName(taskType, id)} />}
-              <AppText variant="strong">{point ? figure(measure, point.value) : NOT_TESTED}</AppText>
+            <Row key={id} gap="small" style={styles.value}>
+              {series.length > 1 && (
+                <View style={styles.name}>
+                  <SeriesLabel index={index} text={seriesName(taskType, id)} />
+                </View>
+              )}
+              <AppText variant="strong" style={styles.figure}>
+                {point ? figure(measure, point.value) : NOT_TESTED}
+              </AppText>
             </Row>
           );
         })}
@@ -47,5 +53,9 @@ export function LaneValues({ lane: { taskType, trend }, layout, stop, isNew }: L
 
 const styles = StyleSheet.create({
   values: { maxWidth: '100%', alignItems: 'flex-end', justifyContent: 'center' },
+  value: { maxWidth: '100%' },
+  // A long name gives way, so that no number breaks between its digits.
+  name: { flexShrink: 1 },
+  figure: { flexShrink: 0 },
   date: { textAlign: 'right' },
 });

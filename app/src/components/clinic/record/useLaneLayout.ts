@@ -9,7 +9,7 @@ import { useWidth } from '../../charts/useWidth';
 import type { LaneLayout } from './lanes';
 
 const WIDE_FROM = 720;
-const [NAME_WIDTH, VALUES_WIDTH] = [236, 136];
+const [NAME_WIDTH, VALUES_WIDTH] = [236, 152];
 const LABEL_SIZE = 13;
 /** The name, the tools, the time axis and the timeline, which share the first screen with the lanes. */
 const HEIGHT_OF_THE_REST = 360;

@@ -4,7 +4,7 @@ export const desk = {
   show: 'Angezeigte Patienten',
   filters: {
     attention: 'Zu beachten',
-    followUp: 'Wiedervorlage fällig',
+    followUp: 'Erneut zu sichten',
     overdue: 'Überfällig',
     silent: 'Seit {{days, number}} Tagen inaktiv',
     mine: 'Meine',
