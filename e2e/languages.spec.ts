@@ -190,6 +190,6 @@ test('each task fits in German at 320 wide', async ({ page, server, patient }) =
   await look(page, 'walk-running', text(page, de.walk.lock.hold));
 
   await open('fatigueQ');
-  await pressEach(next, de.task.unable);
+  await pressEach(de.task.unable);
   await look(page, 'unable');
 });
