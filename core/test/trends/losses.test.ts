@@ -70,6 +70,11 @@ describe('a real loss is told', () => {
     expect(told(every(28, 'vision', methods))).toMatchObject({ mark: 'largeDrop', from: 32, now: 15 });
   });
 
+  test('a change of setup does not excuse a hand that goes from a few pinches to none', () => {
+    const sessions = weekly('dexterity', [...times(6, { score: [5, 20] }), { score: [0, 20], deviceModel: 'Another' }]);
+    expect(read(sessions).finding).toMatchObject({ kind: 'suspect', shift: { from: 5, now: 0, acrossSetup: true } });
+  });
+
   test('a slow decline is told by its size against the first baseline', () => {
     const walks = syntheticHistory('slowDecline', { now: atWeek(52) })
       .filter(({ taskType }) => taskType === 'walk')

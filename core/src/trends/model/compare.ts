@@ -30,7 +30,7 @@ export function compare(measure: Measure, state: SeriesState, { value, at, setup
   const { model, offsets } = state;
   const forecast = forecastOf(rule, model, at);
   const size = meaningfulSize(rule, forecast.estimate.level);
-  const setup = withSetup(offsets, setupKey, oriented(measure, value) - forecast.estimate.level, size);
+  const setup = withSetup(offsets, setupKey, oriented(measure, value), forecast.estimate.level, size);
   const [suspected, pause] = [suspectedFall(model), pauseOf(state, forecast, size)];
 
   const { from = model.estimate.level, since = at } = pause ?? suspected ?? {};

@@ -8,8 +8,8 @@ export interface Offset {
 }
 
 const LEARNT_FROM_RESULTS = 3;
-/** A setup explains a step of less than so many meaningful sizes. */
-const EXCUSED_SIZES = 1.5;
+/** A setup explains a step of less than so many meaningful sizes, and for a low scorer less than this share. */
+const EXCUSED = { sizes: 1.5, shareOfLevel: 0.5 };
 const REMEMBERED_SETUPS = 6;
 
 export const firstOffsets = (setupKey: string): Offset[] => [
@@ -17,15 +17,17 @@ export const firstOffsets = (setupKey: string): Offset[] => [
 ];
 
 /**
- * `offsets` has the latest setup first, and `distance` is a score less the expected level. An excused score has gone
+ * `offsets` has the latest setup first, and `level` is what was expected of the score. An excused score has gone
  * into its setup's shift, and says nothing about the level. A step too large to excuse is not excused in part either.
  */
-export function withSetup(offsets: readonly Offset[], setupKey: string, distance: number, size: number) {
+export function withSetup(offsets: readonly Offset[], setupKey: string, score: number, level: number, size: number) {
+  const distance = score - level;
   const others = offsets.filter((offset) => offset.setupKey !== setupKey);
   const before = others[0]?.shift ?? 0;
   const known = offsets.find((offset) => offset.setupKey === setupKey);
   const offset = { ...(known ?? { setupKey, shift: before, results: 0, total: 0 }) };
-  const isSmall = (step: number) => Math.abs(step) < EXCUSED_SIZES * size;
+  const isSmall = (step: number) =>
+    Math.abs(step) < Math.min(EXCUSED.sizes * size, EXCUSED.shareOfLevel * Math.abs(level));
 
   let excused = false;
   if (offset.results < LEARNT_FROM_RESULTS) {
