@@ -2,7 +2,7 @@ import { marksOf } from '@ms-monitoring/core/trends/marks/keep';
 import { syntheticHistory } from '@ms-monitoring/core/synthetic/history';
 import { DAY_MS } from '@ms-monitoring/core/calendar';
 import { seededRandom, shuffled } from '@ms-monitoring/core/random';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { patients, taskWatches } from '../src/db/schema';
 import { catchUp } from '../src/marks/catchUp';
@@ -90,6 +90,20 @@ test('an upgrade brings back nothing that was reviewed, and keeps what was not',
   expect(await row()).toMatchObject({ marksStale: true });
   await sendWeekly('dexterity', [8]);
   expect(await marks()).toEqual(unreviewed);
+});
+
+test.each(['\\u0000', '\\ud800'])("%s in a phone's model, as 1.0.0 stored it, holds up nobody's marks", async (bad) => {
+  const { facility, clinician, patient } = await newPatient();
+  const other = await newPatient(facility);
+  await other.sendWeekly('walk', [210, 90]);
+  await upload(patient, 'dexterity', { deviceModel: 'Phone@' });
+  await db.direct((tx) =>
+    tx.execute(sql`update sessions set document = replace(document, '@', ${bad}) where patient_id = ${patient.id}`),
+  );
+  expect(await clinician.ok('listPatients')).toMatchObject({
+    updating: 0,
+    patients: [{ id: other.patient.id, attention: [{ kind: 'largeDrop' }] }, { id: patient.id }],
+  });
 });
 
 test('a refresh does bounded work, and leaves the rest noted as stale', async () => {

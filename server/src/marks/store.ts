@@ -1,5 +1,6 @@
 import { MODEL_VERSION } from '@ms-monitoring/core/trends/model/settings';
 import type { Database } from '../db/database';
+import { printable } from '../sessions/printable';
 import type { ListEntry } from './listEntry';
 import type { StalePatient, StoredWatch } from './stalePatients';
 
@@ -47,7 +48,8 @@ export async function storeMarks(db: Database, refreshed: readonly Refreshed[]):
     return { id, rowVersion, watchedCount, receivedCount, timeZone, ...entry };
   });
   const watches = refreshed.flatMap(({ patient: { id }, changed }) => changed.map((watch) => ({ id, ...watch })));
-  const values = [JSON.stringify(entries), JSON.stringify(watches)];
+  // A state names the phone's model, where release 1.0.0 may have stored a NUL, which would fail the whole statement.
+  const values = [JSON.stringify(entries), printable(JSON.stringify(watches))];
   const { rows } = await db.direct((_tx, client) => client.query({ ...STORE, values }));
   return rows.length === refreshed.length;
 }
