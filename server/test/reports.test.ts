@@ -95,7 +95,11 @@ test('a correction keeps the earlier version and its author, and two corrections
   expect([current, others]).toMatchObject([{ score: 2.5, authorName: 'Dr Synthetic' }, []]);
   expect(earlierVersions(current, events)).toMatchObject([{ score: 3.5, authorName: 'Dr Locum' }]);
 
-  await clinician.ok('addEvent', { body: patient.event({ kind: 'removed', corrects: current.id }) });
+  const removal = await clinician.ok('addEvent', { body: patient.event({ kind: 'removed', corrects: current.id }) });
+  for (const kind of ['visit', 'removed']) {
+    const answer = await clinician.call('addEvent', { body: patient.event({ kind, corrects: removal.id }) });
+    expect(answer.body).toMatchObject({ code: 'badRequest', message: expect.stringMatching(/^corrects: .*removal/) });
+  }
   const after = await patient.ok('listEvents');
   expect([after.events.length, currentEvents(after.events)]).toEqual([3, []]);
 });

@@ -7,9 +7,9 @@ import { Refusal } from '../http/refusal';
 import { findEntry, isRepeatOf, lockForEntry, nextPosition } from './ledger';
 
 async function assertCorrectable(tx: Tx, patientId: string, id: string): Promise<void> {
-  if (!(await findEntry(tx, events, patientId, id))) {
-    throw new Refusal('badRequest', "corrects: must be the id of one of this patient's events");
-  }
+  const earlier = await findEntry(tx, events, patientId, id);
+  if (!earlier) throw new Refusal('badRequest', "corrects: must be the id of one of this patient's events");
+  if (earlier.kind === 'removed') throw new Refusal('badRequest', 'corrects: must name an event, not its removal');
   if (await tx.$count(events, eq(events.corrects, id))) throw new Refusal('editConflict');
 }
 
