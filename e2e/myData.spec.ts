@@ -188,7 +188,7 @@ test('a result unsent for 7 days raises the banner, is counted at sign-out, and 
   await inspect(page, 'home-unsent');
   await openTab(page, 'Profile');
   await press(page, 'Sign out');
-  await expect(text(page, '1 result or report has not been sent.')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('1 result or report is only in this browser');
   await answerDialog(page, 'Sign out');
   await expect(text(page, 'Welcome')).toBeVisible();
 

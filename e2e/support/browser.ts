@@ -4,7 +4,13 @@ import { TAB_TOKEN_KEY } from '@ms-monitoring/core/api/web';
 import type { Page } from '@playwright/test';
 
 const PLACE = { locale: 'en-GB', timezoneId: 'Europe/Paris' };
-export const PHONE = { ...PLACE, viewport: { width: 390, height: 844 }, hasTouch: true };
+export const PHONE = {
+  ...PLACE,
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  // A phone's browser grants this without asking, and the headless shell does not.
+  permissions: ['screen-wake-lock'],
+};
 export const DESK = { ...PLACE, viewport: { width: 1280, height: 900 }, hasTouch: false };
 
 export function launchOptions() {

@@ -61,7 +61,8 @@ test.each(readdirSync(SAMPLES))('the phone store of release %s opens, with nothi
   keychain.items = new Map(stored.keychain);
   network.online = false;
   const data = await openPatient(await launch({ clock: new ManualClock(), appVersion: 'later' }));
-  expect(data.view).toMatchObject({ ...known.view, unsentCount: 2, history: 'known' });
+  // The session that was in progress has now ended, and counts too.
+  expect(data.view).toMatchObject({ ...known.view, unsentCount: 2, onlyHereCount: 4, history: 'known' });
   expect(await sessionsOf(data)).toMatchObject(known.sessions);
   for (const [setting, value] of SETTINGS) expect(data.store.settings.get(setting)).toEqual(value);
 
