@@ -8,8 +8,8 @@ export const PHONE = {
   ...PLACE,
   viewport: { width: 390, height: 844 },
   hasTouch: true,
-  // A phone's browser grants this without asking, and the headless shell does not.
-  permissions: ['screen-wake-lock'],
+  // A phone's browser grants these without asking, and the headless shell does not.
+  permissions: ['screen-wake-lock', 'accelerometer', 'gyroscope'],
 };
 export const DESK = { ...PLACE, viewport: { width: 1280, height: 900 }, hasTouch: false };
 
