@@ -197,3 +197,12 @@ test('covered scores are not on the page until asked for, while advice, mood sup
   fireEvent.press(screen.getByLabelText('Open the visit summary'));
   expect(shown('history')).not.toMatch(/57|90|210/);
 });
+
+test('a result taken on a clock that is a year slow is judged at its corrected date', async () => {
+  const sessions = every(7, 'walk', [210, 210, 90]);
+  const asTaken = { ...sessions.at(-1), startedAt: '2025-03-02T09:58:00.000Z', endedAt: '2025-03-02T10:00:00.000Z' };
+  await renderScreen(() => <ResultPage session={asTaken} onDone={jest.fn()} />, { sessions });
+  const result = textOf(screen.root);
+  expect(result).not.toContain('This is your first result.');
+  expect(result).toMatch(/Walking down 57%.*call your care team now/s);
+});

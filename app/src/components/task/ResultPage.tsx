@@ -29,15 +29,18 @@ interface ResultPageProps {
   onDone: () => void;
 }
 
-export function ResultPage({ session, advice, details, onDone }: ResultPageProps) {
+export function ResultPage({ session: asTaken, advice, details, onDone }: ResultPageProps) {
   const { t } = useTranslation();
   const {
     scheduleFacts: { timeZone },
     history,
   } = usePatient();
   const { covered, uncover } = useScoreCover();
-  const sessions = useSessions(session.taskType);
-  const sharing = sessions?.find(({ id }) => id === session.id)?.sharing;
+  const sessions = useSessions(asTaken.taskType);
+  // The store corrects a wrong clock's date, which decides where the result stands in the history.
+  const stored = sessions?.find(({ id }) => id === asTaken.id);
+  const session = stored ?? asTaken;
+  const sharing = stored?.sharing;
   useEffect(feelDone, []);
 
   const words = (
