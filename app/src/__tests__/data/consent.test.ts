@@ -127,3 +127,24 @@ test.each([true, false])('switching reminders to %s never undoes a withdrawal ma
   expect(account.consent).toMatchObject({ sharing: false, reminders });
   expect(app.data.view.consent).toEqual({ ...NOT_SHARING, reminders });
 });
+
+test('a withdrawal that still waits after a wipe holds when the patient signs in again', async () => {
+  const account = accountOf({ withdrawalSecret: '3f2b1c4d-5e6f-4a7b-8c9d-0e1f2a3b4c5d' });
+  const wiped = await runApp(account);
+  network.online = false;
+  await wiped.data.changeConsent(NOT_SHARING);
+  await wiped.idle();
+  await wiped.auth.wipeDevice('deviceWiped');
+  wiped.data.close();
+
+  network.online = true;
+  const app = await runApp(account);
+  expect(app.data.view).toMatchObject({ consent: NOT_SHARING, withdrawalPending: true });
+  await app.takeTest();
+  await app.data.sync();
+  expect([account.consent.sharing, uploads()]).toEqual([false, []]);
+
+  await app.data.changeConsent(ALL_ON);
+  await app.idle();
+  expect((await app.restart()).data.view.consent).toEqual(ALL_ON);
+});

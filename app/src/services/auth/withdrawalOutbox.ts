@@ -35,6 +35,10 @@ export class WithdrawalOutbox extends Observable {
     await this.device.storage.setItem(PREFIX + patientId, JSON.stringify(withdrawal));
   }
 
+  async purposesOf(patientId: string): Promise<Purpose[]> {
+    return (await this.read(patientId).catch(() => null))?.purposes ?? [];
+  }
+
   remove(patientId: string): Promise<void> {
     return this.device.storage.multiRemove([PREFIX + patientId]);
   }
@@ -62,10 +66,14 @@ export class WithdrawalOutbox extends Observable {
     return patientIds;
   }
 
-  private async sendOne(patientId: string): Promise<void> {
+  private async read(patientId: string): Promise<Withdrawal | null> {
     const stored = await this.device.storage.getItem(PREFIX + patientId);
-    if (!stored) return;
-    const body = JSON.parse(stored) as Withdrawal;
+    return stored ? (JSON.parse(stored) as Withdrawal) : null;
+  }
+
+  private async sendOne(patientId: string): Promise<void> {
+    const body = await this.read(patientId);
+    if (!body) return;
     const { withdrawn } = await this.api('withdrawBySecret', { body }).catch((error: unknown) => {
       if (isApiError(error, 'notFound')) return { withdrawn: false };
       throw error;

@@ -73,6 +73,12 @@ export class ConsentKeeper {
     if (secret && purposes.length > 0) await this.link.withdrawals.put(user.id, { secret, purposes });
   }
 
+  /** A withdrawal that outlasted a wipe is missing from the new store, and the outbox leaves it to this sync. */
+  async takeOver(): Promise<void> {
+    const purposes = await this.link.withdrawals.purposesOf(this.link.vault.userId);
+    if (purposes.length > 0) await this.withdraw(purposes);
+  }
+
   /** Before each upload, since another tab may have withdrawn a moment ago. */
   async tellWithdrawal(): Promise<void> {
     await this.store.withdrawn.reload();

@@ -155,6 +155,7 @@ export class PatientData extends Observable {
 
   private async tidyUp(names: readonly string[]): Promise<void> {
     const { sessions, openSessions } = this.store;
+    await this.consent.takeOver();
     await this.consent.handOver();
     await this.consent.holdBack();
     for (const ending of await openSessions.abandoned(names)) {
