@@ -23,7 +23,10 @@ export class OpenSessions {
         });
       this.vault.exclusive(name, hold).catch(failed);
     });
-    await this.vault.write(name, open);
+    await this.vault.write(name, open).catch((error: unknown) => {
+      this.end(open.id);
+      throw error;
+    });
   }
 
   /** Stores the ending that a running session gets if the app is closed from now on. */

@@ -166,3 +166,12 @@ test('migrations run once each, resume after a crash, and a newer format is left
   expect((await launch()).state.status).toBe('unavailable');
   expect([...storage.items]).toEqual(before);
 });
+
+test('a test that could not start on a full disk does not hold up the poll', async () => {
+  const app = await runApp();
+  storage.full = true;
+  await expect(app.data.startSession('walk', [])).rejects.toThrow('full');
+  storage.full = false;
+  await app.data.poll();
+  expect(server.requestsTo('getFingerprint')).toHaveLength(1);
+});
