@@ -13,7 +13,8 @@ function faultyTexts(englishOnly: string[]): string[] {
   for (let node = nodes.nextNode(); node; node = nodes.nextNode()) {
     const [text, element] = [node.textContent ?? '', node.parentElement!];
     const { left, right, width } = element.getBoundingClientRect();
-    if (width <= 1) continue;
+    const isIcon = /^\p{Co}$/u.test(text);
+    if (width <= 1 || isIcon) continue;
     if (englishOnly.includes(text) || /{{|^[a-z]\w+(\.\w+)+$/.test(text)) faults.add(`not translated: ${text}`);
     const isCut = element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight + 8;
     const isOutside = (left < -1 || right > innerWidth + 1) && !inStrip(element);
