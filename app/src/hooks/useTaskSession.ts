@@ -19,11 +19,16 @@ export function useTaskSession<Task extends TaskType>(taskType: Task) {
   const [phase, setPhase] = useState<SessionPhase<Task>>({ name: 'idle' });
   const onScreen = useRef(true);
   const starting = useRef(false);
+  /** Runs on while the save can be tried again, or another tab would end it as abandoned. */
+  const unsavedId = useRef<string>(undefined);
 
   useEffect(() => {
     onScreen.current = true;
-    return () => void (onScreen.current = false);
-  }, []);
+    return () => {
+      onScreen.current = false;
+      if (unsavedId.current) store.openSessions.end(unsavedId.current);
+    };
+  }, [store]);
 
   const run = phase.name === 'running' ? phase.run : undefined;
   useEffect(() => {
@@ -36,13 +41,17 @@ export function useTaskSession<Task extends TaskType>(taskType: Task) {
   }, [run]);
 
   async function save(session: Session) {
+    unsavedId.current = undefined;
     setPhase({ name: 'saving', session });
     try {
       await saveSession(session);
       setPhase({ name: 'saved', session });
     } catch {
       setPhase({ name: 'saveFailed', session });
-      if (!onScreen.current) notify(t('task.saveFailedAfterLeaving'), 'error');
+      unsavedId.current = session.id;
+      if (onScreen.current) return;
+      store.openSessions.end(session.id);
+      notify(t('task.saveFailedAfterLeaving'), 'error');
     }
   }
 

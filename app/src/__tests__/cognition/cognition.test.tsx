@@ -263,6 +263,20 @@ test('a score that cannot be stored is not called final', async () => {
   storage.full = false;
 });
 
+test('a failed save counts as running only until its screen is left', async () => {
+  const { data } = await renderScreen(CognitionScreen, { sessions: [syntheticSession('cognition')] });
+  await pressButton('Start');
+  await untilText('Get ready');
+  await pass(3000);
+  storage.full = true;
+  await runOut();
+  await untilText('Your result is not saved yet');
+  storage.full = false;
+  expect(data.store.openSessions.anyRunning).toBe(true);
+  screen.unmount();
+  expect(data.store.openSessions.anyRunning).toBe(false);
+});
+
 test('a returning patient can read the whole intro, and go back to the Ready page', async () => {
   await openReadyStep([syntheticSession('cognition')]);
   await pressButton('How it works');

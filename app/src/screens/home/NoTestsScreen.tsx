@@ -6,7 +6,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useNotedToday } from '../../components/home/useNotedToday';
 import { UnablePage } from '../../components/task/UnablePage';
-import { usePatient } from '../../contexts/PatientContext';
+import { usePatient, usePatientData } from '../../contexts/PatientContext';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../navigation/routes';
 export function NoTestsScreen({ navigation }: ScreenProps<'NoTests'>) {
   const { t } = useTranslation();
   const { scheduleFacts, startSession, saveSession } = usePatient();
+  const { openSessions } = usePatientData().store;
   const now = useNow();
   const noted = useNotedToday(dayIn(scheduleFacts.timeZone, now), scheduleFacts.timeZone);
   const open = tasksDue(scheduleFacts, now).filter(({ status }) => status === 'due' || status === 'overdue');
@@ -21,7 +22,7 @@ export function NoTestsScreen({ navigation }: ScreenProps<'NoTests'>) {
     async mutationFn(reason: UnableReason) {
       for (const { taskType } of open.filter((task) => !noted.includes(task.taskType))) {
         const session = await startSession(taskType, []);
-        await saveSession(abortSession(session, reason, session.startedAt));
+        await saveSession(abortSession(session, reason, session.startedAt)).finally(() => openSessions.end(session.id));
       }
     },
   });
