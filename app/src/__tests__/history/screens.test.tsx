@@ -206,3 +206,10 @@ test('a result taken on a clock that is a year slow is judged at its corrected d
   expect(result).not.toContain('This is your first result.');
   expect(result).toMatch(/Walking down 57%.*call your care team now/s);
 });
+
+test('the first result after a change of questionnaire is not called the first of all', async () => {
+  const [earlier, latest] = every(7, 'moodQ', times(2, [5, 5]));
+  await openAll([{ ...earlier, conditions: { ...earlier.conditions, instrumentId: 'another' } }, latest]);
+  expect(shown('result')).toContain('This is your first result with these questions.');
+  expect(shown('result')).not.toContain('This is your first result.');
+});

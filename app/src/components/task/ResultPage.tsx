@@ -1,5 +1,5 @@
 import type { Session } from '@ms-monitoring/core/session/schema';
-import { previousComparable } from '@ms-monitoring/core/trends/comparable';
+import { previousComparable, scaleOf } from '@ms-monitoring/core/trends/comparable';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePatient } from '../../contexts/PatientContext';
@@ -41,6 +41,8 @@ export function ResultPage({ session: asTaken, advice, details, onDone }: Result
   const stored = sessions?.find(({ id }) => id === asTaken.id);
   const session = stored ?? asTaken;
   const sharing = stored?.sharing;
+  const hadOtherQuestions = sessions?.some((one) => one.status === 'completed' && scaleOf(one) !== scaleOf(session));
+  const first = hadOtherQuestions ? 'result.firstWithQuestions' : 'result.first';
   useEffect(feelDone, []);
 
   const words = (
@@ -73,7 +75,7 @@ export function ResultPage({ session: asTaken, advice, details, onDone }: Result
           <Scores
             {...{ session, timeZone }}
             previous={previousComparable(sessions, session)}
-            withoutPrevious={t(history === 'known' ? 'result.first' : 'history.notFetched')}
+            withoutPrevious={t(history === 'known' ? first : 'history.notFetched')}
           >
             {words}
           </Scores>

@@ -39,6 +39,7 @@ export const result = {
   title: 'Ergebnis: {{task}}',
   completed: 'Geschafft',
   first: 'Das ist Ihr erstes Ergebnis.',
+  firstWithQuestions: 'Das ist Ihr erstes Ergebnis mit diesen Fragen.',
   nextTask: 'Weiter: {{task}}',
   higher: '{{amount}} mehr als zuletzt',
   lower: '{{amount}} weniger als zuletzt',

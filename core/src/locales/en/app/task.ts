@@ -35,6 +35,7 @@ export const result = {
   title: '{{task}} result',
   completed: 'All done',
   first: 'This is your first result.',
+  firstWithQuestions: 'This is your first result with these questions.',
   nextTask: 'Next: {{task}}',
   higher: '{{amount}} higher than last time',
   lower: '{{amount}} lower than last time',

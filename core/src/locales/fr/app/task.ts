@@ -39,6 +39,7 @@ export const result = {
   title: '{{task}} : résultat',
   completed: 'C’est terminé',
   first: 'C’est votre premier résultat.',
+  firstWithQuestions: 'C’est votre premier résultat avec ces questions.',
   nextTask: 'Suivant : {{task}}',
   higher: '{{amount}} de plus que la dernière fois',
   lower: '{{amount}} de moins que la dernière fois',
