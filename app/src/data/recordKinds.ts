@@ -16,6 +16,7 @@ export const recordStoresIn = (vault: Vault) => ({
     folder: 'reports/',
     needs: 'reports',
     datedAt: ({ madeAt }) => madeAt,
+    takesBack: (report) => (report.kind === 'takenBack' ? report.reportId : undefined),
     send: (api, body) => api('uploadReport', { body }),
     fetch: (api, after) => api('listReports', { query: { after } }).then((page) => ({ page, items: page.reports })),
   }),

@@ -1,7 +1,7 @@
 import type { Local, Sharing } from './localSession';
 import { Observable } from './observable';
 import { idsOn, OPEN, recordName, SET_ASIDE, SHELVES } from './storedRecord';
-import type { Entry, RecordKind, Shelf, StoredRecord, Ticket } from './storedRecord';
+import type { Entry, RecordKind, Shelf, StoredRecord } from './storedRecord';
 import { StoredValue } from './storedValue';
 import { UNREADABLE, type Vault } from './vault';
 
@@ -70,7 +70,7 @@ export class RecordStore<Item extends Entry = Entry> extends Observable {
         return before === sharing ? [] : [this.nameOf(before, id)];
       });
       await this.vault.writeMany(
-        records.map(({ item, ticket }) => [this.nameOf(item.sharing, item.id), { ...this.pack(item), ticket }]),
+        records.map(({ item, ...rest }) => [this.nameOf(item.sharing, item.id), { ...this.pack(item), ...rest }]),
       );
       for (const record of records) this.remember(record);
       this.notify();
@@ -158,12 +158,13 @@ export class RecordStore<Item extends Entry = Entry> extends Observable {
 
   /** False if another tab has moved one of them. */
   private async read(wanted: [string, Sharing][]): Promise<boolean> {
-    const values = await this.vault.readMany<{ ticket?: Ticket }>(wanted.map(([id, shelf]) => this.nameOf(shelf, id)));
+    const names = wanted.map(([id, shelf]) => this.nameOf(shelf, id));
+    const values = await this.vault.readMany<Omit<StoredRecord<Item>, 'item'>>(names);
     for (const [index, [id, shelf]] of wanted.entries()) {
       const value = values[index];
       if (value !== undefined && value !== UNREADABLE) {
-        const { ticket, ...packed } = value;
-        this.remember({ item: this.unpack(packed, id), ticket });
+        const { ticket, queuedUnder, ...packed } = value;
+        this.remember({ item: this.unpack(packed, id), ticket, queuedUnder });
         continue;
       }
       this.shelfOf.delete(id);

@@ -20,6 +20,8 @@ export interface RecordKind<Item extends Entry> {
   /** What the consent text must name before one is sent. */
   needs?: ConsentSubject;
   datedAt(item: Item): string;
+  /** The id of the entry that this one takes back, if any. */
+  takesBack?(item: Item): string | undefined;
   fetch(api: Api, after: string | undefined): Promise<Fetched<Item>>;
   /** Absent for a kind that others write. */
   send?(api: Api, item: Item): Promise<{ id: string; receivedAt: string }>;
@@ -34,11 +36,15 @@ export interface Ticket {
   nextTryAtMs: number;
   /** The last try did not reach the server at all, so any sign of a connection ends the wait. */
   wasOffline: boolean;
+  /** The server had it once, and has lost it. */
+  wasReceived?: boolean;
 }
 
 export interface StoredRecord<Item> {
   item: Local<Item>;
   ticket?: Ticket;
+  /** For one that left the queue unsent, the only period of sharing in which it may still go unasked. */
+  queuedUnder?: string;
 }
 
 /**

@@ -16,6 +16,17 @@ const ALL_ON = { monitoring: true, sharing: true, reminders: true };
 const UPLOADS = ['uploadSession', 'uploadReport'] as const;
 const MINUTE_MS = 60_000;
 
+/** Leaves out each report that was taken back and never reached the server, with its take-back. */
+function withoutCancelled(saved: Entry[], onPhones: Entry[], onServer: Entry[]) {
+  const arrived = new Set<unknown>(onServer.map(({ id }) => id));
+  const cancelled = new Set(
+    onPhones.flatMap((entry) =>
+      'reportId' in entry && !arrived.has(entry.reportId) ? [entry.id, entry.reportId] : [],
+    ),
+  );
+  return saved.filter(({ id }) => !cancelled.has(id));
+}
+
 /**
  * One patient with two phones tests and reports while everything goes wrong. What may be sent is judged from the
  * patient's actions and the traffic alone, never from the app's own state.
@@ -142,7 +153,7 @@ export async function livePatientStory(server: StandIn, email: string, seed: num
   for (const { phone, saved } of sides) {
     const onPhone = await phone.sessionsAndReports();
     const kept = new Set(onPhone.filter(({ sharing }) => everWithdrew && sharing === 'notShared').map(({ id }) => id));
-    const shareable = saved.filter(({ id }) => !kept.has(id));
+    const shareable = withoutCancelled(saved, onPhone, arrived).filter(({ id }) => !kept.has(id));
     tally('lost', compare(saved, onPhone).lost + compare(shareable, arrived).lost);
     tally('keptAsNotShared', kept.size);
   }
@@ -160,8 +171,10 @@ export async function livePatientStory(server: StandIn, email: string, seed: num
     sessionsAndReportsOnServer(await server.addUser(email)),
     ...sides.map(({ phone }) => phone.sessionsAndReports()),
   ];
-  for (const found of await Promise.all(holders)) {
-    const { lost, twice } = compare(saved, found);
+  const [onServer, ...onPhones] = await Promise.all(holders);
+  const due = withoutCancelled(saved, onPhones.flat(), onServer);
+  for (const found of [onServer, ...onPhones]) {
+    const { lost, twice } = compare(due, found);
     tally('lost', lost);
     tally('storedTwice', twice);
   }

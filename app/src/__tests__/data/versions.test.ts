@@ -83,3 +83,27 @@ test('a new device does not claim to know the history until it has it, and soon 
   }
   expect([app.data.view.history, (await app.restart()).data.view.history]).toEqual(['known', 'known']);
 });
+
+test.each([
+  ['this release', (record) => record],
+  ['a release that stored no period', ({ item }) => ({ item })],
+])('after a break in sharing, a result refused under %s leaves only when the patient asks', async (_, asStored) => {
+  const account = accountOf({ sharingSince: '2026-01-01T09:00:00.000Z' });
+  const app = await synced('1', account);
+  server.on.uploadSession = () => refusal('sessionInvalid');
+  const { id, endedAt } = await app.takeTest();
+  const { sessions } = app.data.store;
+  await sessions.change(() => [asStored(sessions.get(id))]);
+  await app.data.changeConsent({ sharing: false });
+  await app.idle();
+  account.sharingSince = new Date(Date.parse(endedAt) + 1000).toISOString();
+  await app.data.changeConsent({ sharing: true });
+  await app.idle();
+
+  server.on.uploadSession = server.usual.uploadSession;
+  const updated = await synced('2', account);
+  expect([uploads(), updated.data.view.refusedCount]).toEqual([1, 1]);
+  await updated.data.changeConsent({}, { sendNotShared: true });
+  await updated.idle();
+  expect(server.sessions).toMatchObject([{ id }]);
+});

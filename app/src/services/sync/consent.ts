@@ -141,7 +141,8 @@ export class ConsentKeeper {
       records
         .on(shelf)
         .filter(({ item }) => isWanted(item.id))
-        .map(({ item }) => this.place(records.kind, withoutDelivery(item))),
+        .map(({ item }) => this.place(records.kind, withoutDelivery(item)))
+        .map(({ item, ticket }) => ({ item, ticket: ticket && { ...ticket, wasReceived: shelf === 'synced' } })),
     );
   }
 

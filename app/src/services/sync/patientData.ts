@@ -12,6 +12,7 @@ import type { Entry } from '../../data/storedRecord';
 import type { PatientLink } from '../auth/types';
 import { ConsentKeeper } from './consent';
 import { hasDetailsToSend } from './details';
+import { renewRefused } from './offerAgain';
 import type { SyncParts } from './parts';
 import { patientViewOf, type PatientView } from './patientView';
 import { createPoll } from './poll';
@@ -137,7 +138,10 @@ export class PatientData extends Observable {
       if (granted.length > 0 || acceptsNewText) {
         await this.loop.whileNoPassRuns(() => this.consent.grant(granted, acceptsNewText, terms));
       }
-      if (sendNotShared) for (const records of this.store.everyKind) await this.consent.requeue(records, 'notShared');
+      if (sendNotShared) {
+        for (const records of this.store.everyKind) await this.consent.requeue(records, 'notShared');
+        await renewRefused(this.parts);
+      }
     } finally {
       void this.sync();
     }

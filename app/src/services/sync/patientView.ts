@@ -3,6 +3,7 @@ import { DAY_MS } from '@ms-monitoring/core/calendar';
 import type { Instrument } from '@ms-monitoring/core/questionnaire/instrument';
 import type { ScheduleFacts } from '@ms-monitoring/core/schedule';
 import type { RecordStore } from '../../data/recordStore';
+import { cancelledIn } from './cancelled';
 import type { SyncParts } from './parts';
 
 const UNSENT_TOO_LONG_MS = 7 * DAY_MS;
@@ -25,12 +26,17 @@ export interface PatientView {
   /** Entries of every kind that may be shared and are waiting to be sent. */
   unsentCount: number;
   unsentTooLong: boolean;
+  /** Entries that were kept back, and that the patient can still choose to send. */
   notSharedCount: number;
   refusedCount: number;
   unreadableCount: number;
   /** Entries that the server does not have. */
   onlyHereCount: number;
 }
+
+const keptBackCount = (records: RecordStore): number =>
+  records.count('notShared') -
+  [...cancelledIn(records)].filter((id) => records.get(id)?.item.sharing === 'notShared').length;
 
 export function patientViewOf({ device, link, store, consent, time }: SyncParts, downloadFailed: boolean): PatientView {
   const account = link.account();
@@ -54,7 +60,7 @@ export function patientViewOf({ device, link, store, consent, time }: SyncParts,
     instruments: store.instruments.value,
     unsentCount: pending.length,
     unsentTooLong: pending.some(({ ticket }) => ticket && nowMs - ticket.queuedAtMs >= UNSENT_TOO_LONG_MS),
-    notSharedCount: total(({ count }) => count('notShared')),
+    notSharedCount: total(keptBackCount),
     refusedCount: total(({ count }) => count('refused')),
     onlyHereCount: total(({ count }) => count('pending') + count('notShared') + count('refused')),
     unreadableCount: total(({ unreadableCount }) => unreadableCount()),

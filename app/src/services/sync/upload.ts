@@ -1,7 +1,10 @@
 import type { RecordStore } from '../../data/recordStore';
+import { notSharedRecord } from '../../data/storedRecord';
 import { isApiError } from '../api/ApiError';
 import { afterFailure, waitLeftMs } from './backOff';
+import { isCancelled, resumeTakeBacks } from './cancelled';
 import { deliver } from './deliver';
+import { downloadRecords } from './downloadRecords';
 import type { SyncParts } from './parts';
 
 interface Waiting {
@@ -25,13 +28,22 @@ async function postpone({ store, device }: SyncParts, waiting: Waiting[], wasOff
 /** Resolves to whether the server's view of consent should be checked before going on. */
 async function uploadOne(parts: SyncParts, { records, id }: Waiting): Promise<boolean> {
   const { link, consent } = parts;
+  const seemsCancelled = await isCancelled(records, id);
   await consent.tellWithdrawal();
   const record = records.get(id);
   if (!record?.ticket || record.ticket.sharingPeriod !== consent.sharingPeriod(records.kind)) return false;
   if (!link.isSignedIn()) return false;
+  const queuedUnder = record.ticket.sharingPeriod;
   try {
+    if (seemsCancelled) {
+      // Only the server knows whether an earlier try arrived and its reply was lost.
+      await downloadRecords(parts, records);
+      if (!(await isCancelled(records, id))) return uploadOne(parts, { records, id });
+      await records.change(() => [{ ...notSharedRecord(record.item), queuedUnder }]);
+      return false;
+    }
     const outcome = await deliver(link.api, records.kind, record.item);
-    await records.change(() => [outcome]);
+    await records.change(() => [outcome.item.sharing === 'refused' ? { ...outcome, queuedUnder } : outcome]);
     return outcome.item.sharing === 'notShared';
   } catch (error) {
     if (isApiError(error, 'tooManyRequests') || !link.isSignedIn()) throw error;
@@ -46,6 +58,7 @@ async function uploadOne(parts: SyncParts, { records, id }: Waiting): Promise<bo
  */
 export async function uploadPending(parts: SyncParts, ignoreBackOff: boolean): Promise<void> {
   const { link, store, consent, device } = parts;
+  await resumeTakeBacks(parts);
   const nowMs = device.clock.nowMs();
   const waiting = store.everyKind
     .flatMap((records) =>
