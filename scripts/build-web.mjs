@@ -12,9 +12,11 @@ const COMPRESSORS = {
   gz: (bytes) => promisify(gzip)(bytes, { level: 9 }),
 };
 
+const MINIFYING = { ecma: 2020, compress: { passes: 2 } };
+
 async function shrink(path) {
   // Metro minifies module by module. Whole scripts get the same short names throughout, which compress better.
-  if (path.endsWith('.js')) await writeFile(path, (await minify(await readFile(path, 'utf8'))).code);
+  if (path.endsWith('.js')) await writeFile(path, (await minify(await readFile(path, 'utf8'), MINIFYING)).code);
   for (const [extension, compress] of Object.entries(COMPRESSORS)) {
     await writeFile(`${path}.${extension}`, await compress(await readFile(path)));
   }
