@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays, dayIn, type Day } from './calendar';
+import { addDays, DAY_MS, dayIn, type Day } from './calendar';
 import { TASK_TYPES, TASKS, type TaskType } from './tasks';
 
 export const OVERDUE_AFTER_DAYS = 2;
@@ -74,6 +74,23 @@ export function tasksDue({ schedule, lastCompleted, consentedAt, timeZone }: Sch
     if (dueDay > today) return { taskType, dueDay, status: lastDay === today ? 'done' : 'upcoming' };
     return { taskType, dueDay, status: addDays(dueDay, OVERDUE_AFTER_DAYS) <= today ? 'overdue' : 'due' };
   });
+}
+
+/** Clock changes can put two due days out of the order of their instants by this much. */
+const CLOCK_CHANGES_MS = DAY_MS / 6;
+
+/** The earliest due day, unless all is paused. Days in a zone are slow to find, so only the likeliest tasks get one. */
+export function firstDueDay(facts: ScheduleFacts, now: Date): Day | undefined {
+  const dueAt = ({ taskType, everyDays }: ScheduleEntry) => {
+    const last = facts.lastCompleted[taskType];
+    return Math.min(Date.parse(last ?? facts.consentedAt), now.getTime()) + (last ? everyDays * DAY_MS : 0);
+  };
+  const active = facts.schedule.filter(({ paused }) => !paused);
+  const soonest = Math.min(...active.map(dueAt));
+  const schedule = active.filter((entry) => dueAt(entry) <= soonest + CLOCK_CHANGES_MS);
+  return tasksDue({ ...facts, schedule }, now)
+    .flatMap(({ dueDay }) => dueDay ?? [])
+    .sort()[0];
 }
 
 /** A session dated in the future counts as done no later than the server received it. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, dayIn } from '../src/calendar';
-import { countsAsDoneAt, DEFAULT_SCHEDULE, everyDaysField, tasksDue } from '../src/schedule';
+import { countsAsDoneAt, DEFAULT_SCHEDULE, everyDaysField, firstDueDay, tasksDue } from '../src/schedule';
 
 const walkDue = (now, { last, everyDays = 7, paused = false, timeZone = 'Europe/Paris' } = {}) =>
   tasksDue(
@@ -81,4 +81,25 @@ test('a typed frequency is a whole number of days from 1 to 90', () => {
   for (const typed of ['', '0', '91', '1.5', '-3', '1e1', 'weekly']) {
     expect(everyDaysField.safeParse(typed).error.issues[0].message).toBe('everyDaysRange');
   }
+});
+
+test('the first due day is the earliest of all tasks, across clock changes too', () => {
+  const task = fc.record({
+    hour: fc.option(fc.nat(120)),
+    everyDays: fc.integer({ min: 1, max: 3 }),
+    paused: fc.boolean(),
+  });
+  const starts = fc.constantFrom('2026-03-27', '2026-10-23');
+  fc.assert(
+    fc.property(starts, fc.tuple(...DEFAULT_SCHEDULE.map(() => task)), (start, tasks) => {
+      const at = (hour) => new Date(Date.parse(start) + hour * 3_600_000);
+      const schedule = tasks.map((chosen, index) => ({ ...DEFAULT_SCHEDULE[index], ...chosen }));
+      const done = schedule.filter(({ hour }) => hour !== null);
+      const lastCompleted = Object.fromEntries(done.map(({ taskType, hour }) => [taskType, at(hour).toISOString()]));
+      const facts = { schedule, lastCompleted, consentedAt: at(70).toISOString(), timeZone: 'Europe/Paris' };
+      const days = tasksDue(facts, at(100)).flatMap(({ dueDay }) => dueDay ?? []);
+      expect(firstDueDay(facts, at(100))).toBe(days.sort()[0]);
+    }),
+    { numRuns: 1000 },
+  );
 });

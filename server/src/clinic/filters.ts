@@ -2,9 +2,16 @@ import { SILENT_AFTER_DAYS, type PatientFilter } from '@ms-monitoring/core/api/c
 import { NO_ATTENTION_RANK } from '@ms-monitoring/core/api/marks';
 import { addDays, dayIn, type Day } from '@ms-monitoring/core/calendar';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
-import { eq, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { one, prepared, type Tx } from '../db/queries';
 import { facilities, patients, storedPriority } from '../db/schema';
+
+export interface Viewer {
+  facilityId: string;
+  userId: string;
+}
+
+export const listedAt = (facilityId: string) => and(eq(patients.facilityId, facilityId), patients.sharing);
 
 export interface FacilityDay {
   today: Day;

@@ -8,8 +8,9 @@ import type { DataAccess } from '../http/dataAccess';
 import { Refusal } from '../http/refusal';
 import { addReview, undoReview } from '../reviews/write';
 import { readDetail } from './detail';
-import { listPatients } from './list';
+import { listPage } from './list';
 import { openRecord } from './openRecord';
+import { listOverview } from './overview';
 import { refreshFacility, refreshPatient } from '../marks/refresh';
 import { recordKeyOf } from './search';
 import { setTestRequest } from './testRequests';
@@ -52,7 +53,13 @@ export function clinicRoutes(api: Api): void {
   api.handle('listPatients', async ({ caller, data, query, now }) => {
     const facilityId = facilityIdOf(caller);
     await refreshFacility(api.services, facilityId);
-    return data.asCaller((tx) => listPatients(tx, { facilityId, userId: caller.userId }, query, now));
+    const viewer = { facilityId, userId: caller.userId };
+    // A search and the counts each read the whole facility, so they run side by side.
+    const [page, overview] = await Promise.all([
+      data.asCaller((tx) => listPage(tx, viewer, query, now)),
+      data.asCaller((tx) => listOverview(tx, viewer, now)),
+    ]);
+    return { ...page, ...overview };
   });
 
   api.handle('listClinicians', async ({ data }) => ({ clinicians: await colleaguesOf(data) }));

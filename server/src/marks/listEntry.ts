@@ -1,6 +1,6 @@
 import { isUrgent, NO_ATTENTION_RANK, rankOf } from '@ms-monitoring/core/api/marks';
 import { addDays } from '@ms-monitoring/core/calendar';
-import { DEFAULT_SCHEDULE, OVERDUE_AFTER_DAYS, tasksDue } from '@ms-monitoring/core/schedule';
+import { DEFAULT_SCHEDULE, firstDueDay, OVERDUE_AFTER_DAYS } from '@ms-monitoring/core/schedule';
 import { openMarks } from '@ms-monitoring/core/trends/marks/keep';
 import { NEVER } from '../db/schema';
 import type { StalePatient, StoredWatch } from './stalePatients';
@@ -10,10 +10,8 @@ const newest = (instants: number[]) => (instants.length > 0 ? new Date(Math.max(
 function overdueFrom({ schedule: edited, consentedAt, timeZone }: StalePatient, watches: StoredWatch[], now: Date) {
   const schedule = DEFAULT_SCHEDULE.map((entry) => edited.find(({ taskType }) => taskType === entry.taskType) ?? entry);
   const lastCompleted = Object.fromEntries(watches.map(({ taskType, digest }) => [taskType, digest.lastCompletedAt]));
-  const [firstDueDay] = tasksDue({ schedule, lastCompleted, consentedAt, timeZone }, now)
-    .flatMap(({ dueDay }) => dueDay ?? [])
-    .sort();
-  return firstDueDay === undefined ? NEVER : addDays(firstDueDay, OVERDUE_AFTER_DAYS);
+  const dueDay = firstDueDay({ schedule, lastCompleted, consentedAt, timeZone }, now);
+  return dueDay === undefined ? NEVER : addDays(dueDay, OVERDUE_AFTER_DAYS);
 }
 
 /** What the patient list shows and sorts by. Nothing in it changes with time alone, so it can be stored. */
