@@ -2,7 +2,6 @@ import { DEFAULT_REMINDERS, planReminders, reminderSettingsSchema } from '@ms-mo
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { z } from 'zod';
-import { useAuth } from '../contexts/AuthContext';
 import { useLanguage } from '../contexts/LanguageContext';
 import { usePatient, usePatientData } from '../contexts/PatientContext';
 import { defineSetting } from '../data/settings';
@@ -60,13 +59,4 @@ export function useReminderTaps(): void {
       }),
     [navigation, openSessions],
   );
-}
-
-/** Not tied to unmounting, which on Android also happens when the app is merely closed. */
-export function useReminderCleanup(): void {
-  const { status, account } = useAuth();
-  const nobodyToRemind = status === 'signedOut' || account?.consentNeeded === true;
-  useEffect(() => {
-    if (nobodyToRemind) void planKeeper.replace([]);
-  }, [nobodyToRemind]);
 }

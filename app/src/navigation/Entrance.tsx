@@ -3,7 +3,7 @@ import { IdleLock } from '../components/account/IdleLock';
 import { useAuth } from '../contexts/AuthContext';
 import { clearInvitation, useInvitation } from '../hooks/useInvitation';
 import { useMailLanguage } from '../hooks/useMailLanguage';
-import { useReminderCleanup } from '../hooks/useReminders';
+import { useReminderCleanup } from '../hooks/useReminderCleanup';
 import { AddPasskeyScreen } from '../screens/account/AddPasskeyScreen';
 import { CannotContinueScreen } from '../screens/account/CannotContinueScreen';
 import { ConsentScreen } from '../screens/account/ConsentScreen';
