@@ -56,8 +56,18 @@ test('a secret withdraws its own consent, and neither reads anything nor reaches
   expect(refusalOf(late)).toBe('404 notFound');
 });
 
+test('an unreadable withdrawal is sent from the copy that is kept for after a sign-out', async () => {
+  const { patient, phone, line } = await withdrawnOffline();
+  phone.storage.items.set(`ms/${patient.id}/withdrawn`, 'damaged');
+  line.isUp = true;
+  await phone.launch();
+  await phone.data.refresh();
+  expect([await shares(patient), (await patient.ok('listSessions')).sessions]).toEqual([false, []]);
+});
+
 test('when the stored withdrawal cannot be read, nothing is sent until the patient chooses again', async () => {
   const { patient, phone, line } = await withdrawnOffline();
+  await phone.auth.withdrawals.remove(patient.id);
   phone.storage.items.set(`ms/${patient.id}/withdrawn`, 'damaged');
   line.isUp = true;
   await phone.launch();
