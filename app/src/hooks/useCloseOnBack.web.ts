@@ -24,9 +24,12 @@ function keepSpare() {
 const keepSpareSoon = () => void setTimeout(keepSpare);
 
 addEventListener('popstate', () => {
-  if (spare) closers.at(-1)?.();
+  const close = spare && closers.at(-1);
   spare = undefined;
   isDroppingSpare = false;
+  // The sheet below needs its copy at once, since a second Back can come while the top one is closing.
+  if (close && closers.length > 1) keepSpare();
+  close?.();
   keepSpareSoon();
 });
 
